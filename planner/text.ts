@@ -1,0 +1,58 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import { counted, formatCount } from './format';
+
+/** Limits in characters as a person sees them. Notes stay under Google's 8,192. */
+export const TEXT_LIMITS = { grateful: 200, excitement: 300, title: 500, notes: 8000 } as const;
+
+/** A field refuses a paste past this many code units, before anything has to count them. */
+const PASTE_LIMIT = 20_000;
+
+// U+2800 is the blank Braille cell, which no Unicode property calls invisible.
+const BLANK = String.raw`\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\u2800`;
+// Invisible, but part of the emoji or letter before them.
+const ATTACHED = String.raw`\p{Variation_Selector}\u200C\u200D\u{E0020}-\u{E007F}`;
+const VISIBLE = new RegExp(`[^${BLANK}]`, 'u');
+const VISIBLE_SPAN = new RegExp(`[^${BLANK}](?:[^]*[^${BLANK}])?[${ATTACHED}]*`, 'u');
+const BREAKS = /[\p{Cc}\u2028\u2029]+/u;
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE.test(text);
+}
+
+export function trim(text: string): string {
+  return VISIBLE_SPAN.exec(text)?.[0] ?? '';
+}
+
+/** The text as it is saved: trimmed, with each line break turned into one space. */
+export function cleanLine(text: string): string {
+  return text.split(BREAKS).map(trim).filter(Boolean).join(' ');
+}
+
+function countCharacters(text: string): number {
+  return countGraphemes(cleanLine(text));
+}
+
+/** The count once it is worth showing, from four fifths of the limit on. */
+export function countNearLimit(text: string, limit: number): number | null {
+  const near = limit * 0.8;
+  const count = text.length < near ? 0 : countCharacters(text);
+  return count < near ? null : count;
+}
+
+export function lengthProblem(name: string, text: string, limit: number): string | null {
+  const excess = text.length <= limit ? 0 : countCharacters(text) - limit;
+  return excess > 0
+    ? `${name} is ${counted(excess, 'character')} over the limit of ${formatCount(limit)}.`
+    : null;
+}
+
+export function exceedsPasteLimit(text: string): boolean {
+  return text.length > PASTE_LIMIT;
+}
+
+export function pasteRefusal(text: string, limit: number): string | null {
+  return exceedsPasteLimit(text)
+    ? `That is too much text to paste. This field holds ${counted(limit, 'character')}.`
+    : null;
+}
