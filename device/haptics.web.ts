@@ -1,0 +1,2 @@
+/** A browser can only buzz, which is nothing like a light tap. */
+export function lightTap(): void {}

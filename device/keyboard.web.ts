@@ -1,0 +1,3 @@
+export function hasKeysAtHand(): boolean {
+  return matchMedia('(pointer: fine)').matches;
+}

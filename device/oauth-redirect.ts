@@ -1,0 +1,8 @@
+import { applicationId } from 'expo-application';
+
+/** Google's iOS client type redirects to the bundle id, and has no secret. */
+export const CLIENT_HAS_SECRET: boolean = false;
+
+export function redirectUri(): string {
+  return `${applicationId}:/oauthredirect`;
+}

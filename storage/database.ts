@@ -1,0 +1,111 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindParams } from 'expo-sqlite';
+import pLimit from 'p-limit';
+
+import { migrate } from './migrations';
+
+const FILE_NAME = 'planner.db';
+
+export type Topic = 'tasks' | 'lists' | 'days' | 'calendar' | 'integrations';
+
+/** What a write changed. `taskIds` names the tasks, unless their lists changed too. */
+export type Change = { topics: Set<Topic>; taskIds: string[] };
+
+export type Reader = {
+  /** Runs a query whose one column, `item`, is JSON. */
+  items<Item>(sql: string, params?: SQLiteBindParams): Promise<Item[]>;
+};
+
+export type Writer = Reader & {
+  /** Runs a statement, and notes `topic` as changed if any row was. */
+  run(topic: Topic, sql: string, params?: SQLiteBindParams): Promise<void>;
+  changedTasks(ids: readonly string[]): void;
+};
+
+export type Database = {
+  read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  /** One transaction. It resolves once the listeners have caught up with it. */
+  write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
+  onChange(listener: (change: Change) => Promise<unknown> | void): () => void;
+  /** Work that is queued still runs, and anything later is refused. */
+  close(): Promise<void>;
+};
+
+export async function openDatabase(): Promise<Database> {
+  const connection = await openDatabaseAsync(FILE_NAME);
+  try {
+    await Promise.all([
+      connection.execAsync(
+        'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY',
+      ),
+      migrate(connection),
+    ]);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+
+  // Overlapping transactions on one connection both fail, and a read would see half of one.
+  const queue = pLimit(1);
+  const listeners = new Set<Parameters<Database['onChange']>[0]>();
+  let closed = false;
+
+  const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> =>
+    closed ? Promise.reject(new Error('The database is closed.')) : queue(work);
+
+  const reader: Reader = {
+    // One string crosses from SQLite to JavaScript many times faster than its rows would.
+    async items<Item>(sql: string, params: SQLiteBindParams = []) {
+      const row = await connection.getFirstAsync<{ items: string | null }>(
+        `SELECT group_concat(item) AS items FROM (${sql})`,
+        params,
+      );
+      return JSON.parse(`[${row?.items ?? ''}]`) as Item[];
+    },
+  };
+
+  return {
+    read: (work) => inTurn(() => work(reader)),
+
+    async write<Result>(work: (writer: Writer) => Promise<Result>) {
+      const change: Change = { topics: new Set(), taskIds: [] };
+      const writer: Writer = {
+        ...reader,
+        async run(topic, sql, params = []) {
+          const { changes } = await connection.runAsync(sql, params);
+          if (changes > 0) change.topics.add(topic);
+        },
+        changedTasks(ids) {
+          change.taskIds = change.taskIds.concat(ids);
+        },
+      };
+      let result!: Result;
+      await inTurn(() =>
+        connection.withTransactionAsync(async () => {
+          result = await work(writer);
+        }),
+      );
+      if (change.topics.size > 0) {
+        await Promise.allSettled([...listeners].map((listener) => listener(change)));
+      }
+      return result;
+    },
+
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close() {
+      const closing = inTurn(() => connection.closeAsync());
+      closed = true;
+      return closing;
+    },
+  };
+}
+
+/** Deletes the file, and with it every trace of its text. */
+export async function deleteDatabase(): Promise<void> {
+  // Deleting a missing file throws, and opening creates one.
+  await (await openDatabaseAsync(FILE_NAME)).closeAsync();
+  await deleteDatabaseAsync(FILE_NAME);
+}

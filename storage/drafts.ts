@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+
+import { BLANK_DRAFT, type Draft } from '@/planner/check-in';
+import { SLOTS } from '@/planner/focus';
+import type { Drafts } from '@/planner/new-day';
+
+import type { KeyValues } from './key-values';
+
+// All dates share one key, so that a draft moves to a new date in a single write.
+const KEY = 'drafts';
+
+// Each part falls back alone: a damaged pick must not cost the words beside it.
+const TEXT = v.fallback(v.string(), '');
+const PICK = v.fallback(v.nullable(v.object({ id: v.string(), title: TEXT })), null);
+const DRAFT = v.fallback(
+  v.object({
+    step: v.fallback(v.picklist([1, 2, 3]), 1),
+    grateful1: TEXT,
+    grateful2: TEXT,
+    grateful3: TEXT,
+    excitement: TEXT,
+    picks: v.fallback(v.pipe(v.array(PICK), v.length(SLOTS.length)), BLANK_DRAFT.picks),
+    newTask: TEXT,
+    editedAt: v.fallback(v.number(), 0),
+  }),
+  BLANK_DRAFT,
+);
+
+export function parseDraft(stored: unknown): Draft {
+  return v.parse(DRAFT, stored);
+}
+
+export function loadDrafts(values: KeyValues): Promise<Drafts> {
+  return values.load(KEY, v.fallback(v.record(v.pipe(v.string(), v.isoDate()), DRAFT), {}));
+}
+
+export function saveDrafts(values: KeyValues, drafts: Drafts): Promise<void> {
+  return values.save(KEY, drafts);
+}

@@ -1,0 +1,121 @@
+import {
+  cleanLines,
+  type Draft,
+  LINE_FIELDS,
+  type Lines,
+  linesProblem,
+  type PickedTask,
+  pickedIds,
+} from '@/planner/check-in';
+import type { LocalDate } from '@/planner/day';
+import { slotRefusal, SLOTS } from '@/planner/focus';
+import type { HistoryEntry } from '@/planner/history';
+import type { EntryState } from '@/planner/new-day';
+import { Refusal } from '@/planner/refusal';
+
+import type { Reader, Writer } from './database';
+import { parseDraft } from './drafts';
+import { fillSlots } from './focus';
+import { columns, EACH, flag } from './sql';
+import { readTasks } from './tasks';
+
+const COMPLETE = flag('complete', "status = 'complete'");
+
+export async function readEntries(
+  reader: Reader,
+  dates: readonly LocalDate[],
+): Promise<EntryState[]> {
+  type Row = { date: LocalDate; complete: boolean; lines: Lines; progress: object | null };
+  const rows = await reader.items<Row>(
+    `SELECT json_object('date', date, ${COMPLETE}, 'progress', json(progress),
+       'lines', json_object(${columns('e', LINE_FIELDS.join(' '))})) AS item
+     FROM day_entries e WHERE date IN ${EACH}`,
+    [JSON.stringify(dates)],
+  );
+  return rows.map(({ date, complete, lines, progress }) => ({
+    date,
+    complete,
+    draft: parseDraft({ ...progress, ...lines }),
+  }));
+}
+
+export function startEntry(writer: Writer, date: LocalDate): Promise<void> {
+  return writer.run('days', 'INSERT INTO day_entries (date) VALUES (?) ON CONFLICT DO NOTHING', [
+    date,
+  ]);
+}
+
+function lineValues(lines: Lines): string[] {
+  const clean = cleanLines(lines);
+  return LINE_FIELDS.map((field) => clean[field]);
+}
+
+const SET_LINES = `SET (${LINE_FIELDS.join()}) = (?, ?, ?, ?)`;
+
+/** Keeps a check-in that its day ended on, so that History can show its words. */
+export async function keepUnfinished(writer: Writer, date: LocalDate, draft: Draft): Promise<void> {
+  const { step, picks, newTask, editedAt } = draft;
+  await startEntry(writer, date);
+  await writer.run(
+    'days',
+    `UPDATE day_entries ${SET_LINES}, progress = ? WHERE date = ? AND status = 'draft'`,
+    [...lineValues(draft), JSON.stringify({ step, picks, newTask, editedAt }), date],
+  );
+}
+
+/** Completes the entry, or changes nothing and returns the picks that are no longer open. */
+export async function completeEntry(
+  writer: Writer,
+  date: LocalDate,
+  draft: Draft,
+  now: number,
+): Promise<PickedTask[]> {
+  const tasks = await readTasks(writer, pickedIds(draft));
+  const chosen = SLOTS.flatMap((slot) => {
+    const task = tasks.find(({ id }) => id === draft.picks[slot - 1]?.id);
+    return task && !slotRefusal(task, []) ? [{ slot, task }] : [];
+  });
+  const stale = draft.picks.filter(
+    (pick): pick is PickedTask => pick !== null && !chosen.some(({ task }) => task.id === pick.id),
+  );
+  if (stale.length > 0) return stale;
+
+  await startEntry(writer, date);
+  await fillSlots(writer, date, chosen);
+  await writer.run(
+    'days',
+    `UPDATE day_entries ${SET_LINES}, status = 'complete', progress = NULL, completedAt = ?
+     WHERE date = ?`,
+    [...lineValues(draft), now, date],
+  );
+  return [];
+}
+
+export async function correctLines(writer: Writer, date: LocalDate, lines: Lines): Promise<void> {
+  const problem = linesProblem(lines, LINE_FIELDS);
+  if (problem) throw new Refusal(problem);
+  await writer.run('days', `UPDATE day_entries ${SET_LINES} WHERE date = ?`, [
+    ...lineValues(lines),
+    date,
+  ]);
+}
+
+/** The newest `limit` entries up to today, and the date that they reach back to. */
+export async function readHistory(
+  reader: Reader,
+  today: LocalDate,
+  limit: number,
+): Promise<{ entries: HistoryEntry[]; oldest: LocalDate; hasMore: boolean }> {
+  const entries = await reader.items<HistoryEntry>(
+    `SELECT json_object('date', date, ${COMPLETE}) AS item FROM day_entries
+     WHERE date <= ? AND ${LINE_FIELDS.join(' || ')} <> '' ORDER BY date DESC LIMIT ?`,
+    [today, limit],
+  );
+  const hasMore = entries.length === limit;
+  const [oldest = today] = hasMore
+    ? [entries.at(-1)?.date]
+    : await reader.items<LocalDate>(
+        'SELECT json_quote(date) AS item FROM day_entries ORDER BY date LIMIT 1',
+      );
+  return { entries, oldest, hasMore };
+}

@@ -1,0 +1,145 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+const isDate = (column: string): string => `${column} IS date(${column}, '+0 days')`;
+
+/**
+ * Step N takes a database from version N - 1 to N. A released step never changes: add another.
+ * Instants are epoch milliseconds, and dates are YYYY-MM-DD.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE task_lists (
+    id TEXT PRIMARY KEY,
+    source TEXT NOT NULL CHECK (source IN ('local', 'apple', 'google')),
+    externalId TEXT,
+    name TEXT NOT NULL,
+    enabled INTEGER NOT NULL DEFAULT 1 CHECK (enabled IN (0, 1)),
+    -- The source no longer lists it. The row stays for the tasks that were in it.
+    gone INTEGER NOT NULL DEFAULT 0 CHECK (gone IN (0, 1)),
+    CHECK ((source = 'local') = (externalId IS NULL)),
+    UNIQUE (source, externalId),
+    UNIQUE (id, source)
+  ) STRICT;
+
+  INSERT INTO task_lists (id, source, name) VALUES ('local', 'local', 'My list');
+
+  CREATE TABLE tasks (
+    position INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    title TEXT NOT NULL,
+    notes TEXT,
+    due TEXT CHECK (${isDate('due')}),
+    done INTEGER NOT NULL DEFAULT 0 CHECK (done IN (0, 1)),
+    doneAt INTEGER,
+    source TEXT NOT NULL,
+    externalId TEXT,
+    listId TEXT NOT NULL,
+    remoteCreatedAt INTEGER,
+    remoteUpdatedAt INTEGER,
+    localUpdatedAt INTEGER NOT NULL,
+    pendingSync TEXT NOT NULL DEFAULT 'none'
+      CHECK (pendingSync IN ('none', 'create', 'update', 'delete')),
+    changedFields TEXT NOT NULL DEFAULT '[]' CHECK (json_type(changedFields) = 'array'),
+    sent TEXT CHECK (json_type(sent) = 'object'),
+    deleted INTEGER NOT NULL DEFAULT 0 CHECK (deleted IN (0, 1)),
+    CHECK (done = (doneAt IS NOT NULL)),
+    CHECK (source <> 'local' OR (externalId IS NULL AND pendingSync = 'none')),
+    CHECK (pendingSync <> 'create' OR externalId IS NULL),
+    CHECK (pendingSync <> 'update' OR externalId IS NOT NULL),
+    CHECK (pendingSync <> 'delete' OR deleted),
+    FOREIGN KEY (listId, source) REFERENCES task_lists (id, source)
+  ) STRICT;
+
+  CREATE UNIQUE INDEX tasks_by_remote_id ON tasks (source, externalId) WHERE externalId IS NOT NULL;
+  CREATE INDEX tasks_to_push ON tasks (source) WHERE pendingSync <> 'none';
+
+  CREATE TABLE day_entries (
+    date TEXT PRIMARY KEY CHECK (${isDate('date')}),
+    status TEXT NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'complete')),
+    grateful1 TEXT NOT NULL DEFAULT '',
+    grateful2 TEXT NOT NULL DEFAULT '',
+    grateful3 TEXT NOT NULL DEFAULT '',
+    excitement TEXT NOT NULL DEFAULT '',
+    -- The step and picks of a check-in that was left unfinished.
+    progress TEXT CHECK (json_type(progress) = 'object'),
+    completedAt INTEGER,
+    CHECK ((status = 'complete') = (completedAt IS NOT NULL)),
+    CHECK (status = 'draft' OR '' NOT IN (grateful1, grateful2, grateful3, excitement))
+  ) STRICT, WITHOUT ROWID;
+
+  -- In slot order, the taskId column is an entry's focusTaskIds.
+  CREATE TABLE focus_snapshots (
+    date TEXT NOT NULL REFERENCES day_entries (date),
+    slot INTEGER NOT NULL CHECK (slot BETWEEN 1 AND 4),
+    taskId TEXT NOT NULL REFERENCES tasks (id),
+    titleAtSelection TEXT NOT NULL,
+    doneAtEndOfDay INTEGER NOT NULL DEFAULT 0 CHECK (doneAtEndOfDay IN (0, 1)),
+    repeated INTEGER NOT NULL DEFAULT 0 CHECK (repeated IN (0, 1)),
+    PRIMARY KEY (date, slot),
+    UNIQUE (taskId, date)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TRIGGER entries_start_as_drafts BEFORE INSERT ON day_entries
+  WHEN NEW.status <> 'draft'
+  BEGIN SELECT RAISE(ABORT, 'An entry starts as a draft'); END;
+
+  CREATE TRIGGER complete_entries_have_four_tasks BEFORE UPDATE OF status ON day_entries
+  WHEN NEW.status = 'complete' AND (SELECT count(*) FROM focus_snapshots WHERE date = NEW.date) <> 4
+  BEGIN SELECT RAISE(ABORT, 'A complete entry has four tasks'); END;
+
+  CREATE TABLE calendar_sources (
+    id TEXT PRIMARY KEY,
+    source TEXT NOT NULL CHECK (source IN ('apple', 'google')),
+    externalId TEXT NOT NULL,
+    name TEXT NOT NULL,
+    color TEXT NOT NULL,
+    enabled INTEGER NOT NULL DEFAULT 1 CHECK (enabled IN (0, 1)),
+    fetched TEXT CHECK (json_type(fetched) = 'object'),
+    UNIQUE (source, externalId)
+  ) STRICT;
+
+  CREATE TABLE event_cache (
+    calendarSourceId TEXT NOT NULL REFERENCES calendar_sources (id) ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    title TEXT NOT NULL,
+    location TEXT,
+    allDay INTEGER NOT NULL CHECK (allDay IN (0, 1)),
+    startsAt INTEGER,
+    endsAt INTEGER,
+    firstDate TEXT CHECK (${isDate('firstDate')}),
+    lastDate TEXT CHECK (${isDate('lastDate')}),
+    fetchedAt INTEGER NOT NULL,
+    CHECK (iif(allDay, firstDate <= lastDate, startsAt <= endsAt) IS 1),
+    PRIMARY KEY (calendarSourceId, id)
+  ) STRICT;
+
+  CREATE TABLE integrations (
+    kind TEXT PRIMARY KEY CHECK (kind IN ('apple_tasks', 'apple_calendar', 'google')),
+    status TEXT NOT NULL DEFAULT 'off'
+      CHECK (status IN ('off', 'linked', 'needs_permission', 'error')),
+    accountId TEXT,
+    accountLabel TEXT,
+    lastSyncAt INTEGER,
+    lastError TEXT
+  ) STRICT;
+
+  INSERT INTO integrations (kind) VALUES ('apple_tasks'), ('apple_calendar'), ('google');
+  `,
+];
+
+/** All steps run in one transaction, so one that fails leaves the data as it was. */
+export async function migrate(
+  connection: SQLiteDatabase,
+  steps: readonly string[] = MIGRATIONS,
+): Promise<void> {
+  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > steps.length) {
+    throw new Error('It was saved by a newer version of this app. Update the app to open it.');
+  }
+  if (version === steps.length) return;
+  await connection.withTransactionAsync(async () => {
+    for (const step of steps.slice(version)) await connection.execAsync(step);
+    await connection.execAsync(`PRAGMA user_version = ${steps.length}`);
+  });
+}
