@@ -1,0 +1,3 @@
+export const UNCACHED: { cache?: RequestCache; headers?: Record<string, string> } = {
+  cache: 'no-store',
+};

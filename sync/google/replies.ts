@@ -1,0 +1,127 @@
+import * as v from 'valibot';
+
+import type { EventTime } from '@/planner/calendar';
+import type { RemoteTask } from '@/planner/conflict';
+import { addDays } from '@/planner/day';
+
+import {
+  DEFAULT_CALENDAR_COLOR,
+  type RemoteCalendar,
+  type RemoteEvent,
+  type RemoteList,
+  UNTITLED_EVENT,
+} from '../source';
+
+const ID = v.pipe(v.string(), v.nonEmpty());
+const TEXT = v.nullish(v.string(), '');
+const INSTANT = v.pipe(v.string(), v.isoTimestamp(), v.transform(Date.parse), v.finite());
+const DATE = v.pipe(
+  v.string(),
+  // A due date comes as midnight UTC, and means that date in every zone.
+  v.transform((text) => text.slice(0, 10)),
+  v.isoDate(),
+  v.check((date) => addDays(date, 0) === date),
+);
+
+export const PAGE = v.pipe(
+  v.unknown(),
+  v.check((page) => !Array.isArray(page)),
+  v.object({
+    items: v.optional(v.array(v.unknown()), []),
+    nextPageToken: v.nullish(v.string()),
+    error: v.optional(v.never()),
+  }),
+);
+
+/** Whatever name can be found for an item that failed its own schema. */
+export const NAME = v.pipe(
+  v.fallback(v.object({ title: v.fallback(TEXT, ''), summary: v.fallback(TEXT, '') }), {
+    title: '',
+    summary: '',
+  }),
+  v.transform(({ title, summary }) => title || summary),
+);
+
+export const TASK_LIST = v.pipe(
+  v.object({ id: ID, title: TEXT }),
+  v.transform(({ id, title }): RemoteList => ({ id, name: title || 'Untitled list' })),
+);
+
+export const TASK_FIELDS = 'id,title,notes,due,status,completed,updated,deleted';
+
+export const TASK = v.pipe(
+  v.object({
+    id: ID,
+    title: TEXT,
+    notes: TEXT,
+    due: v.nullish(DATE, null),
+    status: v.picklist(['needsAction', 'completed']),
+    completed: v.nullish(INSTANT, null),
+    updated: INSTANT,
+    deleted: v.optional(v.boolean(), false),
+  }),
+  v.transform(
+    (task): Omit<RemoteTask, 'listId'> => ({
+      id: task.id,
+      title: task.title,
+      notes: task.notes || null,
+      due: task.due,
+      done: task.status === 'completed',
+      doneAt: task.completed,
+      createdAt: null,
+      updatedAt: task.updated,
+      repeats: false,
+      deleted: task.deleted,
+    }),
+  ),
+);
+
+export const CALENDAR = v.pipe(
+  v.object({
+    id: ID,
+    summary: TEXT,
+    summaryOverride: TEXT,
+    backgroundColor: v.fallback(v.pipe(v.string(), v.hexColor()), DEFAULT_CALENDAR_COLOR),
+  }),
+  v.transform(
+    ({ id, summary, summaryOverride, backgroundColor }): RemoteCalendar => ({
+      id,
+      name: summaryOverride || summary || 'Untitled calendar',
+      color: backgroundColor,
+    }),
+  ),
+);
+
+const EVENT_TEXT = { id: ID, summary: TEXT, location: TEXT };
+const AT_TIME = v.object({ dateTime: INSTANT });
+const ON_DATE = v.object({ date: DATE });
+
+function toEvent(
+  { id, summary, location }: Record<keyof typeof EVENT_TEXT, string>,
+  time: EventTime,
+): RemoteEvent {
+  return { id, title: summary || UNTITLED_EVENT, location: location || null, time };
+}
+
+export const EVENT_FIELDS = 'id,status,summary,location,start,end';
+
+/** Null for a cancelled event, which may have nothing but its id. */
+export const EVENT = v.union([
+  v.pipe(
+    v.object({ status: v.literal('cancelled') }),
+    v.transform(() => null),
+  ),
+  v.pipe(
+    v.object({ ...EVENT_TEXT, start: AT_TIME, end: AT_TIME }),
+    v.transform(({ start: { dateTime: start }, end, ...text }) =>
+      toEvent(text, { allDay: false, start, end: Math.max(start, end.dateTime) }),
+    ),
+  ),
+  v.pipe(
+    v.object({ ...EVENT_TEXT, start: ON_DATE, end: ON_DATE }),
+    v.transform(({ start: { date: first }, end, ...text }) =>
+      // Google's end date is the day after the last one.
+      toEvent(text, { allDay: true, first, last: end.date > first ? addDays(end.date, -1) : first }),
+    ),
+  ),
+]);

@@ -1,0 +1,102 @@
+import pTimeout from 'p-timeout';
+import * as v from 'valibot';
+
+import { UNCACHED } from '@/device/uncached';
+import { SIGN_IN_AGAIN } from '@/planner/integration';
+
+import { SyncError } from '../source';
+import { type GoogleApi, TIMEOUT, UNREACHABLE } from './endpoints';
+import { accessToken, refreshAccessToken, signedOut } from './tokens';
+
+type Call = {
+  method?: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  query?: Record<string, string>;
+  body?: object;
+};
+
+/** Each part of `path` is escaped. Resolves to the reply's JSON, or null if it has none. */
+export type GoogleRequest = (api: GoogleApi, path: string[], call?: Call) => Promise<unknown>;
+
+type Reply = { status: number; json: unknown };
+
+const JSON_BODY = v.fallback(v.pipe(v.string(), v.parseJson()), null);
+
+const ERROR_BODY = v.fallback(
+  v.object({
+    error: v.object({
+      message: v.fallback(v.string(), ''),
+      errors: v.fallback(v.array(v.object({ reason: v.string() })), []),
+    }),
+  }),
+  { error: { message: '', errors: [] } },
+);
+
+function errorFor(api: GoogleApi, { status, json }: Reply): SyncError {
+  const { message, errors } = v.parse(ERROR_BODY, json).error;
+  const reasons = errors.map(({ reason }) => reason).join();
+  if (status === 429 || (status === 403 && /LimitExceeded|quotaExceeded/.test(reasons))) {
+    return new SyncError('unreachable', 'Google asked for a pause. The next sync tries again.');
+  }
+  if (status >= 500 || status === 408) {
+    return new SyncError('unreachable', `${api.name} is having trouble. The next sync tries again.`);
+  }
+  if (reasons.includes('accessNotConfigured')) {
+    return new SyncError('denied', `Enable the ${api.name} API in your Google Cloud project.`);
+  }
+  if (reasons.includes('insufficientPermissions')) {
+    return new SyncError('denied', `${SIGN_IN_AGAIN}, and allow access to ${api.name}.`);
+  }
+  if (status === 404 || status === 410) return new SyncError('not-found', 'Google no longer has it.');
+  return new SyncError('rejected', `Google refused: ${message || `error ${status}`}`);
+}
+
+/** Requests for one sync. They share one token, and one refresh when it has expired. */
+export function createGoogleRequest(signal: AbortSignal): GoogleRequest {
+  let token: Promise<string> | undefined;
+
+  async function send(url: string, { method = 'GET', body }: Call, bearer: string): Promise<Reply> {
+    // A write that timed out must not arrive later, after the pull that looked for it.
+    const stopper = new AbortController();
+    const stop = (): void => stopper.abort();
+    signal.addEventListener('abort', stop);
+    if (signal.aborted) stop();
+    const exchange = async (): Promise<Reply> => {
+      const response = await fetch(url, {
+        // Replies hold the user's tasks, which "Delete all data" could not reach in a cache.
+        ...UNCACHED,
+        method,
+        headers: {
+          ...UNCACHED.headers,
+          Authorization: `Bearer ${bearer}`,
+          ...(body && { 'Content-Type': 'application/json' }),
+        },
+        body: body && JSON.stringify(body),
+        signal: stopper.signal,
+      });
+      return { status: response.status, json: v.parse(JSON_BODY, await response.text()) };
+    };
+    try {
+      return await pTimeout(exchange(), { milliseconds: TIMEOUT });
+    } catch {
+      stop();
+      throw new SyncError('unreachable', UNREACHABLE);
+    } finally {
+      signal.removeEventListener('abort', stop);
+    }
+  }
+
+  return async (api, path, call = {}) => {
+    const query = call.query ? `?${new URLSearchParams(call.query).toString()}` : '';
+    const escaped = path.map((part) => (part === '@me' ? part : encodeURIComponent(part)));
+    const url = api.root + escaped.join('/') + query;
+    const used = (token ??= accessToken());
+    let reply = await send(url, call, await used);
+    if (reply.status === 401) {
+      if (token === used) token = refreshAccessToken(signal);
+      reply = await send(url, call, await token);
+      if (reply.status === 401) throw await signedOut(signal);
+    }
+    if (reply.status >= 300) throw errorFor(api, reply);
+    return reply.json;
+  };
+}

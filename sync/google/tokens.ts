@@ -1,0 +1,66 @@
+import { refreshAsync, TokenError } from 'expo-auth-session';
+import pTimeout from 'p-timeout';
+
+import { SIGN_IN_AGAIN } from '@/planner/integration';
+import { deleteTokens, readToken, writeToken } from '@/storage/tokens';
+
+import { SyncError } from '../source';
+import { OAUTH, TIMEOUT, UNREACHABLE } from './endpoints';
+import { type GoogleCredentials, type Grant, secretParams } from './sign-in';
+
+/** Google's answers to a refresh that will never work. Any other may be passing. */
+const FINAL_ERRORS = ['invalid_grant', 'invalid_client', 'unauthorized_client', 'deleted_client'];
+
+export async function storeGrant(credentials: GoogleCredentials, grant: Grant): Promise<void> {
+  await deleteTokens();
+  await writeToken('clientId', credentials.clientId);
+  if (credentials.clientSecret) await writeToken('clientSecret', credentials.clientSecret);
+  if (grant.refreshToken) await writeToken('refresh', grant.refreshToken);
+  await writeToken('access', grant.accessToken);
+}
+
+/** Without tokens, every later sync stops before it sends anything. */
+export async function signedOut(signal: AbortSignal): Promise<SyncError> {
+  if (!signal.aborted) await deleteTokens();
+  return new SyncError('denied', SIGN_IN_AGAIN);
+}
+
+/** A locked device cannot read its keychain, and that is no sign-out. */
+function read(name: Parameters<typeof readToken>[0]): Promise<string | null> {
+  return readToken(name).catch(() => {
+    throw new SyncError('unreachable', 'The saved sign-in could not be read just now.');
+  });
+}
+
+export async function accessToken(): Promise<string> {
+  const token = await read('access');
+  if (token === null) throw new SyncError('denied', SIGN_IN_AGAIN);
+  return token;
+}
+
+export async function refreshAccessToken(signal: AbortSignal): Promise<string> {
+  const [refreshToken, clientId, clientSecret] = await Promise.all([
+    read('refresh'),
+    read('clientId'),
+    read('clientSecret'),
+  ]);
+  if (refreshToken === null || clientId === null) throw await signedOut(signal);
+
+  const refresh = refreshAsync(
+    { clientId, refreshToken, extraParams: secretParams(clientSecret) },
+    OAUTH,
+  );
+  const tokens = await pTimeout(refresh, { milliseconds: TIMEOUT }).catch(async (error: unknown) => {
+    if (error instanceof TokenError && FINAL_ERRORS.includes(error.code)) {
+      throw await signedOut(signal);
+    }
+    return null;
+  });
+  if (!tokens?.accessToken || signal.aborted) throw new SyncError('unreachable', UNREACHABLE);
+  await Promise.all([
+    writeToken('access', tokens.accessToken),
+    // Most replies have no refresh token, and the old one then still holds.
+    tokens.refreshToken && writeToken('refresh', tokens.refreshToken),
+  ]);
+  return tokens.accessToken;
+}
