@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { CENTERED, RADIUS, TARGET } from './theme/shapes';
+import { themedStyles } from './theme/ThemeProvider';
+
+type Props<Value> = {
+  label: string;
+  options: readonly { value: Value; text: string }[];
+  value: Value;
+  onChange(value: Value): void;
+};
+
+/** A few radios as pills. */
+export function Choice<Value extends string>(props: Props<Value>): ReactNode {
+  const { label, options, value, onChange } = props;
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="radio"
+            checked={chosen}
+            surface={chosen ? 'selected' : 'plain'}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, chosen && styles.chosen]}
+          >
+            <Text kind="strong" tone={chosen ? 'text' : 'accent'}>
+              {option.text}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 8 },
+  option: {
+    ...CENTERED,
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 18,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+  },
+  chosen: { borderColor: colors.accent },
+}));

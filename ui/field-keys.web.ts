@@ -1,0 +1,24 @@
+import type { KeyboardEvent } from 'react';
+import type { TextInputProps, TextStyle } from 'react-native';
+
+import type { FieldKeys } from './field-keys';
+import { arrowOf } from './keys.web';
+
+// Safari ends a composition before its Return arrives, and only this key code gives it away.
+const INPUT_METHOD_KEY = 229;
+
+/** react-native-web ignores `submitBehavior` in a multiline field. */
+export function fieldKeyProps({ onReturn, onArrowDown }: FieldKeys): TextInputProps {
+  return {
+    onKeyPress(press) {
+      const event = press as unknown as KeyboardEvent;
+      if (event.nativeEvent.isComposing || event.keyCode === INPUT_METHOD_KEY) return;
+      const handler = event.key === 'Enter' ? onReturn : arrowOf(event) === 1 && onArrowDown;
+      if (!handler) return;
+      event.preventDefault();
+      if (!event.repeat) handler();
+    },
+  };
+}
+
+export const GROWING = { fieldSizing: 'content', outlineStyle: 'none' } as unknown as TextStyle;

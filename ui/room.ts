@@ -1,0 +1,27 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useSystemTextScale } from './theme/type-size';
+
+export const MAX_TEXT_SCALE = 2;
+
+type Room = {
+  /** Room for a sidebar, or for two columns. */
+  wide: boolean;
+  /** A phone on its side, or large text: every line of height counts. */
+  short: boolean;
+  /** The window's width as the text feels it: large text makes a window narrow. */
+  textWidth: number;
+  textScale: number;
+};
+
+export function useRoom(): Room {
+  const { width, height } = useWindowDimensions();
+  const textScale = Math.min(useSystemTextScale(), MAX_TEXT_SCALE);
+  const textWidth = width / textScale;
+  return {
+    wide: width >= 768 && textWidth >= 560,
+    short: height / textScale < 500,
+    textWidth,
+    textScale,
+  };
+}

@@ -1,0 +1,35 @@
+import { blackA, mint, mintDark, red, redDark } from '@radix-ui/colors';
+
+export type Scheme = 'light' | 'dark';
+export type ThemePreference = Scheme | 'system';
+
+function roles(scale: typeof mint, errors: typeof red, scrim: string) {
+  return {
+    page: scale.mint1,
+    backdrop: scale.mint2,
+    fill: scale.mint3,
+    fillHover: scale.mint4,
+    fillPressed: scale.mint5,
+    border: scale.mint5,
+    borderStrong: scale.mint7,
+    primary: scale.mint9,
+    primaryHover: scale.mint10,
+    // Step 9 is bright in both themes, so its text is the light theme's darkest step in both.
+    onPrimary: mint.mint12,
+    // In the light theme this reaches 4.5:1 on steps 1 to 4 only.
+    accent: scale.mint11,
+    text: scale.mint12,
+    danger: errors.red11,
+    dangerFill: errors.red2,
+    dangerBorder: errors.red7,
+    scrim,
+  };
+}
+
+export type Colors = ReturnType<typeof roles>;
+export type ColorRole = keyof Colors;
+
+export const PALETTES: Record<Scheme, Colors> = {
+  light: roles(mint, red, blackA.blackA5),
+  dark: roles(mintDark, redDark, blackA.blackA8),
+};

@@ -1,0 +1,29 @@
+import type { Colors } from './theme/palette';
+import { RADIUS } from './theme/shapes';
+
+export type ToastAction = { label: string; onClick(): void };
+
+/** Long enough to reach an Undo. */
+export function toastDuration(action: ToastAction | undefined): number {
+  return action ? 10_000 : 5000;
+}
+
+export function toastBox(colors: Colors) {
+  return {
+    backgroundColor: colors.fill,
+    borderColor: colors.borderStrong,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  };
+}
+
+export function toastButton(colors: Colors) {
+  return {
+    backgroundColor: colors.primary,
+    borderWidth: 0,
+    borderRadius: RADIUS.pill,
+    minHeight: 44,
+    paddingLeft: 18,
+    paddingRight: 18,
+  };
+}

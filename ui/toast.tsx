@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { toast, Toaster } from 'sonner-native';
+
+import { announce } from './announce';
+import { TYPE } from './Text';
+import { useColors, useScheme } from './theme/ThemeProvider';
+import { type ToastAction, toastBox, toastButton, toastDuration } from './toast-style';
+
+/** One at a time: a new toast replaces the last. */
+export function showToast(text: string, action?: ToastAction): void {
+  announce(text);
+  toast.dismiss();
+  const id = toast(text, {
+    duration: toastDuration(action),
+    action: action && {
+      label: action.label,
+      onClick() {
+        toast.dismiss(id);
+        action.onClick();
+      },
+    },
+  });
+}
+
+export function Toasts(): ReactNode {
+  const colors = useColors();
+  return (
+    <Toaster
+      position="top-center"
+      theme={useScheme()}
+      visibleToasts={1}
+      toastOptions={{
+        style: toastBox(colors),
+        toastContainerStyle: { maxWidth: 500, alignSelf: 'center' },
+        titleStyle: { ...TYPE.body, color: colors.text },
+        actionButtonStyle: { ...toastButton(colors), justifyContent: 'center' },
+        actionButtonTextStyle: { ...TYPE.strong, color: colors.onPrimary },
+      }}
+    />
+  );
+}
