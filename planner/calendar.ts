@@ -16,8 +16,7 @@ export type CalendarSource = {
 
 /** All-day events are dates, not instants, so they keep their days in every zone. */
 export type EventTime =
-  | { allDay: false; start: number; end: number }
-  | ({ allDay: true } & DateRange);
+  { allDay: false; start: number; end: number } | ({ allDay: true } & DateRange);
 
 export type EventDetails = { title: string; location: string | null; time: EventTime };
 

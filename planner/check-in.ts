@@ -120,6 +120,11 @@ export function whatIsMissing(draft: Draft, step: Step): string | null {
   }
 }
 
+export function tooFewTasksHint(openTasks: number): string | null {
+  const needed = SLOTS.length - openTasks;
+  return needed > 0 ? `Add ${needed} more task${needed === 1 ? '' : 's'}, then pick four.` : null;
+}
+
 export function firstUnfinishedStep(draft: Draft): Step | null {
   return ([1, 2, 3] as const).find((step) => whatIsMissing(draft, step)) ?? null;
 }
@@ -131,7 +136,10 @@ export function resume(draft: Draft): Draft {
 }
 
 export function withoutPicks(draft: Draft, ids: readonly string[]): Draft {
-  return { ...draft, picks: draft.picks.map((pick) => (pick && ids.includes(pick.id) ? null : pick)) };
+  return {
+    ...draft,
+    picks: draft.picks.map((pick) => (pick && ids.includes(pick.id) ? null : pick)),
+  };
 }
 
 export function droppedPicksNote(picks: readonly PickedTask[]): string {

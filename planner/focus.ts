@@ -35,3 +35,7 @@ export function isTicked(card: FocusCard): boolean {
 export function isFocusComplete(cards: readonly FocusCard[]): boolean {
   return cards.filter((card) => !card.task.deleted && isTicked(card)).length === SLOTS.length;
 }
+
+export function cardTitle({ task }: FocusCard): string {
+  return task.deleted ? 'Task removed' : displayTitle(task);
+}

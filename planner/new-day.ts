@@ -1,5 +1,5 @@
 import { BLANK_DRAFT, type Draft, hasContent, resume } from './check-in';
-import { type LocalDate, MINUTE } from './day';
+import { addDays, type LocalDate, MINUTE } from './day';
 
 export type Drafts = Record<LocalDate, Draft>;
 
@@ -36,4 +36,13 @@ export function draftsForDate(
   const [from, draft] = fresh;
   // The blank replaces any older copy of the moved words in the entry that they leave.
   return { drafts: { ...drafts, [from]: BLANK_DRAFT, [today]: resume(draft) }, carried: true };
+}
+
+/** What the gate says when the date has changed under it. */
+export function newDayNote(from: LocalDate, to: LocalDate, carried: boolean): string | null {
+  if (carried) return 'A new day has started. What you wrote came with you.';
+  if (from === to) return null;
+  return addDays(from, 1) === to
+    ? 'A new day has started. Yesterday is saved.'
+    : 'A new day has started. Your last one is saved.';
 }

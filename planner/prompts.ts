@@ -1,5 +1,7 @@
 import type { Lines } from './check-in';
 import { DAY, type LocalDate, utcMidnight } from './day';
+import type { Task } from './task';
+import { cleanLine } from './text';
 
 // One of each kind a day. The lists differ in length, so the same mix is rare.
 const PEOPLE = [
@@ -61,4 +63,30 @@ export function greetingAt(minutesIntoDay: number): string {
   if (hour < 4) return 'Hello';
   if (hour < 12) return 'Good morning';
   return hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+const MAX_SUGGESTIONS = 6;
+
+export type Suggestion = { text: string; kind: 'event' | 'task' };
+
+/** Things in the day that someone might look forward to: its events, then its due tasks. */
+export function suggestionsFrom(
+  events: readonly { title: string }[],
+  tasks: readonly Task[],
+  today: LocalDate,
+): Suggestion[] {
+  const suggestions = new Map<string, Suggestion>();
+  const offer = (titled: readonly { title: string }[], kind: Suggestion['kind']): void => {
+    for (const { title } of titled) {
+      if (suggestions.size === MAX_SUGGESTIONS) return;
+      const text = cleanLine(title);
+      if (text && !suggestions.has(text)) suggestions.set(text, { text, kind });
+    }
+  };
+  offer(events, 'event');
+  offer(
+    tasks.filter((task) => task.due === today),
+    'task',
+  );
+  return [...suggestions.values()];
 }

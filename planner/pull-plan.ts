@@ -35,7 +35,8 @@ function findCreated(
 ): RemoteTask | undefined {
   const candidates = strangers.filter(
     // The clocks may differ, but an old deleted namesake must not swallow a new task.
-    (remote) => remote.title === sent.title && remote.updatedAt >= sent.at - (remote.deleted ? 0 : DAY),
+    (remote) =>
+      remote.title === sent.title && remote.updatedAt >= sent.at - (remote.deleted ? 0 : DAY),
   );
   const live = candidates.filter((remote) => !remote.deleted);
   return live.find((remote) => sameContent(remote, sent)) ?? live[0] ?? candidates[0];
@@ -64,9 +65,13 @@ function merge(task: StoredTask, remote: RemoteTask, listId: string): StoredTask
   }
   const inPlace = task.externalId === remote.id && task.listId === listId;
   // Pending changes are weighed against the source by their push.
-  if (task.pendingSync !== 'none') return inPlace ? task : { ...task, externalId: remote.id, listId };
+  if (task.pendingSync !== 'none')
+    return inPlace ? task : { ...task, externalId: remote.id, listId };
   const unchanged =
-    inPlace && !task.deleted && task.remoteUpdatedAt === remote.updatedAt && sameContent(task, remote);
+    inPlace &&
+    !task.deleted &&
+    task.remoteUpdatedAt === remote.updatedAt &&
+    sameContent(task, remote);
   return unchanged ? task : adopt({ ...task, listId }, remote);
 }
 
@@ -116,7 +121,9 @@ export function planPull(
   unlisted.sort((a, b) => Number(isSpent(a)) - Number(isSpent(b)));
 
   for (const task of unlisted.filter(({ externalId }) => externalId !== null)) {
-    const bornThen = (byBirth.get(task.remoteCreatedAt) ?? []).filter(({ id }) => strangers.has(id));
+    const bornThen = (byBirth.get(task.remoteCreatedAt) ?? []).filter(({ id }) =>
+      strangers.has(id),
+    );
     const reissued = findReissued(task, bornThen);
     if (reissued) claim(task, reissued);
     else if (task.pendingSync === 'delete') plan.absent.push(task);

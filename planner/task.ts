@@ -20,6 +20,11 @@ export type TaskList = {
   enabled: boolean;
 };
 
+/** A list's name with its source, since Apple and Google may both have one called "Work". */
+export function listLabel({ name, source }: TaskList): string {
+  return source === 'local' ? name : `${name} · ${SOURCE_NAMES[source]}`;
+}
+
 /** The fields that a user edits and that a source stores. */
 export type TaskContent = {
   title: string;

@@ -33,15 +33,19 @@ function countCharacters(text: string): number {
   return countGraphemes(cleanLine(text));
 }
 
-/** The count once it is worth showing, from four fifths of the limit on. */
-export function countNearLimit(text: string, limit: number): number | null {
+/** The counter once it is worth showing, from four fifths of the limit on. */
+export function counterFor(text: string, limit: number): string | null {
   const near = limit * 0.8;
   const count = text.length < near ? 0 : countCharacters(text);
-  return count < near ? null : count;
+  return count < near ? null : `${formatCount(count)} / ${formatCount(limit)}`;
+}
+
+export function excessOver(text: string, limit: number): number {
+  return text.length <= limit ? 0 : Math.max(0, countCharacters(text) - limit);
 }
 
 export function lengthProblem(name: string, text: string, limit: number): string | null {
-  const excess = text.length <= limit ? 0 : countCharacters(text) - limit;
+  const excess = excessOver(text, limit);
   return excess > 0
     ? `${name} is ${counted(excess, 'character')} over the limit of ${formatCount(limit)}.`
     : null;
@@ -55,4 +59,11 @@ export function pasteRefusal(text: string, limit: number): string | null {
   return exceedsPasteLimit(text)
     ? `That is too much text to paste. This field holds ${counted(limit, 'character')}.`
     : null;
+}
+
+const AROUND_CREDENTIALS = new RegExp(`https?://|[${BLANK}"'“”‘’,]`, 'gu');
+
+/** An ID or a secret, without what copying it from a web page or a JSON file brings along. */
+export function cleanCredential(text: string): string {
+  return text.replace(AROUND_CREDENTIALS, '');
 }

@@ -11,13 +11,14 @@ import type { LocalDate } from '@/planner/day';
 import { slotRefusal, SLOTS } from '@/planner/focus';
 import type { HistoryEntry } from '@/planner/history';
 import type { EntryState } from '@/planner/new-day';
+import { titlesFrom } from '@/planner/pasted-list';
 import { Refusal } from '@/planner/refusal';
 
 import type { Reader, Writer } from './database';
 import { parseDraft } from './drafts';
 import { fillSlots } from './focus';
 import { columns, EACH, flag } from './sql';
-import { readTasks } from './tasks';
+import { addLocalTasks, readTasks } from './tasks';
 
 const COMPLETE = flag('complete', "status = 'complete'");
 
@@ -80,6 +81,8 @@ export async function completeEntry(
   );
   if (stale.length > 0) return stale;
 
+  // A task that was typed but not yet added would otherwise go with the draft.
+  await addLocalTasks(writer, titlesFrom(draft.newTask), now);
   await startEntry(writer, date);
   await fillSlots(writer, date, chosen);
   await writer.run(

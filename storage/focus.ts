@@ -46,7 +46,11 @@ export function fillSlots(
 }
 
 /** `date` is the day that the user was looking at, which may have ended since. */
-async function readLiveFocus(reader: Reader, date: LocalDate, moment: Moment): Promise<FocusCard[]> {
+async function readLiveFocus(
+  reader: Reader,
+  date: LocalDate,
+  moment: Moment,
+): Promise<FocusCard[]> {
   const cards = date === localDate(moment) ? await readFocus(reader, date) : [];
   if (cards.length === 0) throw new Refusal('A new day has started. Do its check-in first.');
   return cards;

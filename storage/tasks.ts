@@ -1,7 +1,9 @@
+import { randomUUID } from 'expo-crypto';
+
 import { type LocalDate, localDate, type Moment } from '@/planner/day';
 import { Refusal } from '@/planner/refusal';
 import type { RemoteSource, Task } from '@/planner/task';
-import type { StoredTask } from '@/planner/task-edits';
+import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/task-edits';
 
 import type { Reader, Writer } from './database';
 import { columns, EACH, flag } from './sql';
@@ -30,7 +32,9 @@ export function readListedTasks(reader: Reader, done: boolean): Promise<Task[]> 
 }
 
 export function readTasks(reader: Reader, ids: readonly string[]): Promise<Task[]> {
-  return reader.items(`${TASKS} WHERE t.id IN ${EACH}`, [JSON.stringify(ids)]);
+  return reader.items(`${TASKS} WHERE t.id IN ${EACH} ORDER BY t.position DESC`, [
+    JSON.stringify(ids),
+  ]);
 }
 
 export function readStoredTasks(reader: Reader, ids: readonly string[]): Promise<StoredTask[]> {
@@ -62,6 +66,20 @@ export async function saveTasks(writer: Writer, tasks: readonly StoredTask[]): P
     [JSON.stringify(tasks)],
   );
   writer.changedTasks(tasks.map((task) => task.id));
+}
+
+export async function addLocalTasks(
+  writer: Writer,
+  titles: readonly string[],
+  now: number,
+): Promise<Task[]> {
+  if (titles.length === 0) return [];
+  const tasks = titles.map((title) => newTask(randomUUID(), { title }, LOCAL_LIST, now));
+  await saveTasks(writer, tasks);
+  return readTasks(
+    writer,
+    tasks.map(({ id }) => id),
+  );
 }
 
 /** A task has been done, or open, from the date `since`. */

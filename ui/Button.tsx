@@ -32,7 +32,11 @@ export function Button({ text, icon, size = 'regular', style, ...rest }: Props):
       style={[styles.pill, styles[size], rest.disabled && !flow && styles.dormant, style]}
     >
       {icon && !flow && <Icon name={icon} size={20} tone={tone} />}
-      <Text kind={flow ? 'action' : rest.disabled ? 'body' : 'strong'} tone={tone} style={styles.text}>
+      <Text
+        kind={flow ? 'action' : rest.disabled ? 'body' : 'strong'}
+        tone={tone}
+        style={styles.text}
+      >
         {text}
       </Text>
       {icon && flow && <Icon name={icon} tone={tone} weight={2.4} />}

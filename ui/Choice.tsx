@@ -10,7 +10,7 @@ type Props<Value> = {
   label: string;
   options: readonly { value: Value; text: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 /** A few radios as pills. */

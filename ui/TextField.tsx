@@ -26,13 +26,16 @@ export type TextFieldProps = InputProps &
     before?: ReactNode;
     after?: ReactNode;
     problem?: string | null;
+    /** Marks the field when its problem is spelled out elsewhere. */
+    invalid?: boolean;
     counter?: string | null;
     ref?: Ref<TextInput>;
   };
 
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, showLabel, large, verbatim, before, after, problem, counter, ...rest } = props;
-  const { onReturn, onArrowDown, ...input } = rest;
+  const { onReturn, onArrowDown, invalid: marked, ...input } = rest;
+  const invalid = marked || Boolean(problem);
   const styles = useStyles();
   const colors = useColors();
   const scheme = useScheme();
@@ -44,14 +47,14 @@ export function TextField(props: TextFieldProps): ReactNode {
           {label}
         </Text>
       )}
-      <View style={[styles.box, focused && styles.focused, Boolean(problem) && styles.invalid]}>
+      <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
         {before && <View style={[styles.before, large && styles.beforeLarge]}>{before}</View>}
         <TextInput
           {...input}
           {...fieldKeyProps({ onReturn, onArrowDown })}
           {...(verbatim && { autoCapitalize: 'none', autoCorrect: false })}
           aria-label={label}
-          aria-invalid={Boolean(problem)}
+          aria-invalid={invalid}
           autoComplete="off"
           disableFullscreenUI
           keyboardAppearance={scheme}
@@ -69,7 +72,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         <View style={styles.under}>
           <View style={styles.problem}>{problem && <Notice tone="danger" text={problem} />}</View>
           {counter && (
-            <Text kind="caption" tone={problem ? 'danger' : 'accent'}>
+            <Text kind="caption" tone={invalid ? 'danger' : 'accent'}>
               {counter}
             </Text>
           )}

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 
 /** Has a screen reader say this. */
 export function announce(text: string): void {
@@ -8,7 +8,7 @@ export function announce(text: string): void {
 /** For text that is on screen with the role `alert`, which only a browser reads out by itself. */
 export const announceAlert: (text: string) => void = announce;
 
-/** Moves a screen reader to an element, such as the heading of a new step. */
-export function moveFocusTo(element: Parameters<typeof AccessibilityInfo.sendAccessibilityEvent>[0]): void {
-  AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+/** As a `ref`, moves a screen reader to the element when it appears. */
+export function moveFocusTo(element: HostInstance | null): void {
+  if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
 }

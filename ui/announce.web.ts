@@ -11,7 +11,8 @@ export function announce(text: string): void {
 
 export function announceAlert(): void {}
 
-export function moveFocusTo(element: HTMLElement): void {
+export function moveFocusTo(element: HTMLElement | null): void {
+  if (!element) return;
   element.tabIndex = -1;
   element.focus({ preventScroll: true });
 }

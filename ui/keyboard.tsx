@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import {
-  KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
   useKeyboardState,
+  useReanimatedKeyboardAnimation,
 } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const CARET_MARGIN = 24;
@@ -42,17 +43,22 @@ export function FormPage({ footer, ...scroll }: FormPageProps): ReactNode {
 }
 
 type Props = {
-  /** How far below the top of the window the parent starts. */
-  top?: number;
+  /** For a parent that reaches the window's bottom edge, and not just the safe area's. */
+  edgeToEdge?: boolean;
   children: ReactNode;
 };
 
 /** Fills its parent, less whatever the keyboard covers. */
-export function AboveKeyboard({ top = 0, children }: Props): ReactNode {
+export function AboveKeyboard({ edgeToEdge, children }: Props): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const gap = edgeToEdge ? 0 : bottom;
+  // The height is negative while the keyboard is up.
+  const { height } = useReanimatedKeyboardAnimation();
+  const padding = useAnimatedStyle(() => ({ paddingBottom: Math.max(0, -height.get() - gap) }));
   return (
-    <KeyboardAvoidingView pointerEvents="box-none" behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+    <Animated.View pointerEvents="box-none" style={[styles.fill, padding]}>
       {children}
-    </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 

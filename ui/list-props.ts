@@ -1,6 +1,9 @@
 import type { FlashListProps } from '@shopify/flash-list';
 
-export const LIST_PROPS: Pick<FlashListProps<unknown>, 'keyboardDismissMode' | 'nestedScrollEnabled' | 'CellRendererComponent'> = {
+export const LIST_PROPS: Pick<
+  FlashListProps<unknown>,
+  'keyboardDismissMode' | 'nestedScrollEnabled' | 'CellRendererComponent'
+> = {
   keyboardDismissMode: 'on-drag',
   nestedScrollEnabled: true,
 };

@@ -23,7 +23,7 @@ export function SheetFrame({ label, swipeable, onClose, children }: SheetFramePr
   return (
     <Overlay label={label} onClose={onClose}>
       <GestureRoot style={styles.fill} pointerEvents="box-none">
-        <AboveKeyboard>
+        <AboveKeyboard edgeToEdge>
           <View style={styles.fill} pointerEvents="box-none">
             <BottomSheet
               // The default makes the whole sheet one element, and hides its controls from VoiceOver.

@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+
+import type { LocalDate } from '@/planner/day';
+import { focusIdsOf } from '@/planner/focus';
+import type { Task } from '@/planner/task';
+
+import { useFocus, useTasks } from './queries';
+
+/** The open tasks that are not in the day's Focus 4. */
+export function useMasterTasks(date: LocalDate): Task[] | undefined {
+  const tasks = useTasks();
+  const cards = useFocus(date);
+  return useMemo(() => {
+    const focusIds = cards && focusIdsOf(cards);
+    return focusIds && tasks?.filter(({ id }) => !focusIds.includes(id));
+  }, [tasks, cards]);
+}

@@ -1,0 +1,21 @@
+import { type CalendarSource, type DaySchedule, isLoaded, scheduleOf } from '@/planner/calendar';
+import type { LocalDate } from '@/planner/day';
+
+import { useZone } from './day';
+import { useCalendars, useEvents } from './queries';
+
+export function useShownCalendars(): CalendarSource[] {
+  return useCalendars()?.filter((calendar) => calendar.enabled) ?? [];
+}
+
+/** `note` says why a day shows no events, where there is a calendar to have had some. */
+export function useSchedule(date: LocalDate): DaySchedule & { note: string | null } {
+  const calendars = useShownCalendars();
+  const events = useEvents();
+  const zone = useZone();
+  const loaded = isLoaded(calendars, date);
+  const schedule = scheduleOf((loaded && events) || [], date, zone);
+  const busy = schedule.allDay.length + schedule.timed.length > 0;
+  const note = calendars.length === 0 || busy ? null : loaded ? 'No events' : 'Not loaded';
+  return { ...schedule, note };
+}
