@@ -1,0 +1,1 @@
+export { Launcher as default } from '@/components/layout/Launcher';

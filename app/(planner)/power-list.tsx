@@ -1,0 +1,1 @@
+export { PowerList as default } from '@/components/power-list/PowerList';

@@ -1,0 +1,1 @@
+export { MasterList as default } from '@/components/tasks/MasterList';

@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLocale, useToday } from '@/context/day';
+import { addDays, type LocalDate, weekOf } from '@/planner/day';
+import { formatDate } from '@/planner/format';
+import { Button, IconButton } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Cluster } from '@/ui/Stack';
+
+import { GUTTER, Screen } from '../layout/Screen';
+import { DayView } from './DayView';
+import { WeekView } from './WeekView';
+
+const SPANS = [
+  { value: 'day', text: 'Day' },
+  { value: 'week', text: 'Week' },
+] as const;
+
+export function Calendar(): ReactNode {
+  const locale = useLocale();
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  const [span, setSpan] = useState<'day' | 'week'>('day');
+  const week = weekOf(date, locale.firstWeekday);
+  const step = span === 'day' ? 1 : 7;
+  const subtitle =
+    span === 'day'
+      ? formatDate(locale, date, 'long', today)
+      : [week[0], week[6]].map((end = date) => formatDate(locale, end, 'short', today)).join(' – ');
+
+  const openDay = (day: LocalDate): void => {
+    setDate(day);
+    setSpan('day');
+  };
+
+  return (
+    <Screen title="Calendar" subtitle={subtitle}>
+      <Cluster style={styles.controls}>
+        <Choice label="Show" options={SPANS} value={span} onChange={setSpan} />
+        <Cluster gap={0}>
+          <IconButton
+            icon="back"
+            label={`Previous ${span}`}
+            onPress={() => setDate(addDays(date, -step))}
+          />
+          <Button text="Today" surface="plain" onPress={() => setDate(today)} />
+          <IconButton
+            icon="forward"
+            label={`Next ${span}`}
+            onPress={() => setDate(addDays(date, step))}
+          />
+        </Cluster>
+      </Cluster>
+      {span === 'day' ? <DayView date={date} /> : <WeekView dates={week} onOpen={openDay} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { justifyContent: 'space-between', paddingHorizontal: GUTTER, paddingBottom: 4 },
+});

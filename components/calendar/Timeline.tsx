@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useSchedule } from '@/context/schedule';
+import { eventsOf } from '@/planner/calendar';
+import type { LocalDate } from '@/planner/day';
+import { Dot } from '@/ui/Dot';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { Stack } from '@/ui/Stack';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { RADIUS } from '@/ui/theme/shapes';
+import { themedStyles } from '@/ui/theme/ThemeProvider';
+
+import { useEventWords } from './event-words';
+import { EventSheet } from './EventSheet';
+import { UpdatedNote } from './UpdatedNote';
+
+/** A day's events in order, along a line. */
+export function Timeline({ date }: { date: LocalDate }): ReactNode {
+  const styles = useStyles();
+  const sheets = useSheets();
+  const schedule = useSchedule(date);
+  const events = eventsOf(schedule);
+  const { brief } = useEventWords();
+  return (
+    <Stack gap={4}>
+      {schedule.note && <Text tone="accent">{schedule.note}</Text>}
+      <View>
+        {events.map((event, index) => (
+          <Tappable
+            key={event.id}
+            label={`${event.title}, ${brief(event.time)}`}
+            wide
+            onPress={() => sheets.open(<EventSheet event={event} />)}
+            style={styles.event}
+          >
+            <View style={styles.rail}>
+              <View style={[styles.lead, index > 0 && styles.line]} />
+              <Dot color={event.color} />
+              <View style={[styles.tail, index < events.length - 1 && styles.line]} />
+            </View>
+            <View style={styles.text}>
+              <Text kind="caption" tone="accent">
+                {brief(event.time)}
+              </Text>
+              <Text numberOfLines={2}>{event.title}</Text>
+            </View>
+          </Tappable>
+        ))}
+      </View>
+      <UpdatedNote />
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  event: { flexDirection: 'row', gap: 22, paddingHorizontal: 8, borderRadius: RADIUS.chip },
+  rail: { alignItems: 'center' },
+  lead: { width: 2, height: 10 },
+  tail: { width: 2, flex: 1 },
+  line: { backgroundColor: colors.border },
+  text: { flex: 1, paddingVertical: 5 },
+}));

@@ -1,0 +1,103 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { useLocale, useToday } from '@/context/day';
+import { useHistory } from '@/context/queries';
+import { formatDate } from '@/planner/format';
+import type { HistoryRow } from '@/planner/history';
+import { Icon } from '@/ui/Icon';
+import { List } from '@/ui/List';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { COLUMN, RADIUS, ROW } from '@/ui/theme/shapes';
+import { themedStyles } from '@/ui/theme/ThemeProvider';
+
+import { GUTTER, Screen } from '../layout/Screen';
+import { PastDaySheet } from './PastDaySheet';
+
+/** Entries are read in growing batches, so that ten years open as fast as a month. */
+const FIRST_BATCH = 32;
+
+function DayRow({ row }: { row: HistoryRow }): ReactNode {
+  const styles = useStyles();
+  const sheets = useSheets();
+  const locale = useLocale();
+  const today = useToday();
+  const dates =
+    row.kind === 'skipped' && row.until !== row.date
+      ? [row.date, row.until].map((date) => formatDate(locale, date, 'short', today)).join(' – ')
+      : formatDate(locale, row.date, 'long', today);
+  const done = row.kind === 'done';
+  const status = done ? 'Done' : 'No check-in';
+  const words = (
+    <>
+      <Text tone={done ? 'text' : 'accent'} style={styles.dates}>
+        {dates}
+      </Text>
+      <Text kind={done ? 'captionStrong' : 'caption'} tone="accent">
+        {status}
+      </Text>
+    </>
+  );
+  return (
+    <View style={styles.place}>
+      {row.kind === 'skipped' ? (
+        <View accessible style={[styles.row, styles.skipped]}>
+          {words}
+        </View>
+      ) : (
+        <Tappable
+          label={`${dates}, ${status}`}
+          surface={done ? 'filled' : 'plain'}
+          wide
+          onPress={() => sheets.open(<PastDaySheet date={row.date} title={dates} />)}
+          style={[styles.row, !done && styles.unfinished]}
+        >
+          {words}
+          <Icon name="forward" size={18} />
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+export function History(): ReactNode {
+  const styles = useStyles();
+  const [limit, setLimit] = useState(FIRST_BATCH);
+  const history = useHistory(limit);
+  return (
+    <Screen title="History" column>
+      <List
+        data={history?.rows}
+        renderItem={({ item }) => <DayRow row={item} />}
+        onEndReached={() => history?.hasMore && setLimit(limit * 4)}
+        contentContainerStyle={styles.rows}
+        ListFooterComponent={
+          history?.rows.length === 1 ? (
+            <Text tone="accent" style={styles.first}>
+              This is your first day. Each morning’s Power List is kept here.
+            </Text>
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  rows: { paddingBottom: 24 },
+  place: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 4 },
+  row: {
+    ...ROW,
+    gap: 10,
+    minHeight: 60,
+    paddingHorizontal: 18,
+    paddingVertical: 8,
+    borderRadius: RADIUS.card,
+  },
+  skipped: { minHeight: 44, paddingRight: 46 },
+  unfinished: { borderWidth: 1, borderColor: colors.border },
+  dates: { flex: 1 },
+  first: { padding: 24, textAlign: 'center' },
+}));

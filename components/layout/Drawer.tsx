@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/ui/Button';
+import { Overlay } from '@/ui/Overlay';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { Slide } from '@/ui/Slide';
+import { RADIUS } from '@/ui/theme/shapes';
+import { themedStyles } from '@/ui/theme/ThemeProvider';
+
+import { Sidebar } from './Sidebar';
+
+/** The sidebar, for a window too narrow to keep it in view. */
+export function Drawer(): ReactNode {
+  const styles = useStyles();
+  const { close } = useSheets();
+  const { top, bottom, left } = useSafeAreaInsets();
+  return (
+    <Overlay label="Menu" onClose={close}>
+      <Slide
+        from="left"
+        style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
+      >
+        <Sidebar onLeave={close} />
+        <IconButton icon="close" label="Close" onPress={close} style={[styles.close, { top }]} />
+      </Slide>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  drawer: {
+    flex: 1,
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    paddingRight: 10,
+    borderTopRightRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
+    backgroundColor: colors.backdrop,
+  },
+  close: { position: 'absolute', right: 12, marginTop: 22 },
+}));

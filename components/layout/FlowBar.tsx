@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/ui/Button';
+import { Progress } from '@/ui/Progress';
+import { useRoom } from '@/ui/room';
+import { ROW } from '@/ui/theme/shapes';
+
+import { GUTTER } from './Screen';
+
+type Props = { step: number; onBack?(): void; action: ReactNode };
+
+/** The top of a guided screen of three steps. */
+export function FlowBar({ step, onBack, action }: Props): ReactNode {
+  const { short, wide } = useRoom();
+  return (
+    <View style={[styles.bar, short ? styles.short : wide && styles.wide]}>
+      <View style={styles.back}>
+        {onBack && <IconButton icon="back" label="Back" surface="filled" onPress={onBack} />}
+      </View>
+      <View style={styles.progress}>
+        <Progress step={step} steps={3} />
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...ROW,
+    justifyContent: 'space-between',
+    gap: 16,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  short: { paddingVertical: 4 },
+  wide: { paddingVertical: 18 },
+  back: { width: 45, height: 45 },
+  progress: { flex: 1, maxWidth: 420 },
+});

@@ -1,0 +1,52 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+
+import { useDay } from '@/context/day';
+import { useSetting } from '@/context/settings';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { useColors } from '@/ui/theme/ThemeProvider';
+
+import { Routes } from './Routes';
+import { Shell } from './Shell';
+
+/** A route that is guarded does not exist, and a link to it shows the first route that does. */
+export function Gate(): ReactNode {
+  const open = useDay((state) => state.gate === 'open');
+  const onboarded = useSetting('onboarded');
+  const { page } = useColors();
+  const { closeViews } = useSheets();
+  useLayoutEffect(() => {
+    if (!open) closeViews();
+  }, [open, closeViews]);
+
+  return (
+    <Shell withSidebar={open}>
+      <Routes
+        screenOptions={{
+          headerShown: false,
+          // An animation would show a guarded screen on its way out.
+          animation: 'none',
+          gestureEnabled: false,
+          cardStyle: { flex: 1, backgroundColor: page },
+        }}
+      >
+        <Routes.Protected guard={!open && !onboarded}>
+          <Routes.Screen name="welcome" />
+        </Routes.Protected>
+        <Routes.Protected guard={!open && onboarded}>
+          <Routes.Screen name="power-list" />
+        </Routes.Protected>
+        <Routes.Protected guard={open}>
+          <Routes.Screen name="today" />
+          <Routes.Screen name="tasks" />
+          <Routes.Screen name="calendar" />
+          <Routes.Screen name="history" />
+        </Routes.Protected>
+        <Routes.Screen name="profile" />
+        {/* So "/" opens on the right screen, with no redirect to wait for. */}
+        <Routes.Protected guard={false}>
+          <Routes.Screen name="index" />
+        </Routes.Protected>
+      </Routes>
+    </Shell>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Background } from '@/context/Background';
+import { useSetting } from '@/context/settings';
+import { GestureRoot } from '@/ui/GestureRoot';
+import { KeyboardRoot } from '@/ui/keyboard';
+import { SheetHost } from '@/ui/sheet/SheetHost';
+import { ThemeProvider } from '@/ui/theme/ThemeProvider';
+import { Toasts } from '@/ui/toast';
+
+import { Gate } from './Gate';
+
+function AfterFirstPaint(): ReactNode {
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(setPainted, 0, true)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+  return (
+    painted && (
+      <>
+        <Background />
+        <Toasts />
+      </>
+    )
+  );
+}
+
+export function Planner(): ReactNode {
+  return (
+    <ThemeProvider preference={useSetting('theme')}>
+      <GestureRoot style={styles.fill}>
+        <KeyboardRoot>
+          <SheetHost>
+            <Gate />
+          </SheetHost>
+          <AfterFirstPaint />
+        </KeyboardRoot>
+      </GestureRoot>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

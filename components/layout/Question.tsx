@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { moveFocusTo } from '@/ui/announce';
+import { useRoom } from '@/ui/room';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+type Props = {
+  label?: string;
+  title: string;
+  subtitle?: string;
+  compact?: boolean;
+  /** For a step that has no field to put the focus in. */
+  takesFocus?: boolean;
+};
+
+/** The heading of a guided screen. */
+export function Question({ label, title, subtitle, compact, takesFocus }: Props): ReactNode {
+  const { short, textWidth } = useRoom();
+  const small = compact || short || textWidth < 340;
+  return (
+    <Stack gap={4}>
+      {label && (
+        <Text kind="label" tone="accent">
+          {label}
+        </Text>
+      )}
+      <Text
+        ref={takesFocus ? moveFocusTo : undefined}
+        kind={small ? 'title' : 'display'}
+        tone="accent"
+        level={1}
+      >
+        {title}
+      </Text>
+      {subtitle && (
+        <Text kind={small ? 'body' : 'lead'} tone="accent">
+          {subtitle}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDay } from '@/context/day';
+import { IconButton } from '@/ui/Button';
+import { useRoom } from '@/ui/room';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { Text } from '@/ui/Text';
+import { COLUMN, ROW } from '@/ui/theme/shapes';
+
+import { Drawer } from './Drawer';
+
+/** The space between a screen's content and its edge. */
+export const GUTTER = 20;
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+  /** For a screen whose content is one readable column. */
+  column?: boolean;
+  children: ReactNode;
+};
+
+function backToGate(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({ title, subtitle, action, column, children }: Props): ReactNode {
+  const { wide, short } = useRoom();
+  const sheets = useSheets();
+  const behindGate = useDay((state) => state.gate !== 'open');
+  const roomy = wide && !short;
+  return (
+    <View style={styles.fill}>
+      <View style={[styles.header, roomy && styles.roomyHeader, column && COLUMN]}>
+        {behindGate && (
+          <IconButton icon="back" label="Back" surface="filled" onPress={backToGate} />
+        )}
+        {!behindGate && !wide && (
+          <IconButton
+            icon="menu"
+            label="Menu"
+            surface="filled"
+            onPress={() => sheets.open(<Drawer />)}
+          />
+        )}
+        <View style={styles.fill}>
+          <Text kind={roomy ? 'display' : short ? 'heading' : 'title'} tone="accent" level={1}>
+            {title}
+          </Text>
+          {subtitle && (
+            <Text kind={roomy ? 'body' : 'caption'} tone="accent">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { ...ROW, gap: 12, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  roomyHeader: { paddingTop: 24, paddingBottom: 16 },
+});

@@ -1,0 +1,69 @@
+import { type ReactNode, useRef } from 'react';
+import type { TextInput } from 'react-native';
+
+import { useCheckIn } from '@/context/check-in';
+import { useDay, useToday } from '@/context/day';
+import { useTasks } from '@/context/queries';
+import { useSchedule } from '@/context/schedule';
+import { eventsOf } from '@/planner/calendar';
+import { suggestionsFrom } from '@/planner/prompts';
+import { isBlank } from '@/planner/text';
+import { Chip } from '@/ui/Button';
+import { focusAtEnd } from '@/ui/caret';
+import { Cluster } from '@/ui/Stack';
+
+import { FlowPage } from '../layout/FlowPage';
+import { Question } from '../layout/Question';
+import { DayNote } from './DayNote';
+import { LineInput } from './LineInput';
+import { useStepFocus } from './step-focus';
+import { StepFooter } from './StepFooter';
+
+function Suggestions({ onChoose }: { onChoose(text: string): void }): ReactNode {
+  const today = useToday();
+  const suggestions = suggestionsFrom(eventsOf(useSchedule(today)), useTasks() ?? [], today);
+  // A chip never replaces the user's own words.
+  const filled = useDay((state) => !isBlank(state.draft.excitement));
+  return (
+    suggestions.length > 0 && (
+      <Cluster>
+        {suggestions.map(({ text, kind }) => (
+          <Chip
+            key={text}
+            text={text}
+            icon={kind === 'event' ? 'calendar' : 'checkCircle'}
+            disabled={filled}
+            onPress={() => onChoose(text)}
+          />
+        ))}
+      </Cluster>
+    )
+  );
+}
+
+export function ExcitementStep({ onLeave }: { onLeave(byReturn: boolean): void }): ReactNode {
+  const { act } = useCheckIn();
+  const field = useRef<TextInput>(null);
+  useStepFocus(() => focusAtEnd(field.current));
+  const next = (byReturn: boolean): void => {
+    onLeave(byReturn);
+    act({ kind: 'next', from: 2 });
+  };
+  return (
+    <FlowPage footer={<StepFooter step={2} onPress={() => next(false)} />}>
+      <DayNote />
+      <Question
+        label="Daily excitement"
+        title="What are you looking forward to?"
+        subtitle="One thing in the day ahead, however small."
+      />
+      <LineInput ref={field} field="excitement" onReturn={() => next(true)} />
+      <Suggestions
+        onChoose={(text) => {
+          act({ kind: 'type', field: 'excitement', text });
+          field.current?.focus();
+        }}
+      />
+    </FlowPage>
+  );
+}

@@ -1,0 +1,91 @@
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useCheckIn } from '@/context/check-in';
+import { useDay } from '@/context/day';
+import { onBackButton } from '@/device/back-button';
+import { hasKeysAtHand } from '@/device/keyboard';
+import type { Step } from '@/planner/check-in';
+import { Arrival } from '@/ui/Arrival';
+import { Button, IconButton } from '@/ui/Button';
+import type { EntranceSide } from '@/ui/entrance';
+import { AboveKeyboard, useKeyboardShown } from '@/ui/keyboard';
+import { useRoom } from '@/ui/room';
+
+import { FlowBar } from '../layout/FlowBar';
+import { Interruption } from '../layout/Interruption';
+import { ExcitementStep } from './ExcitementStep';
+import { FocusStep } from './FocusStep';
+import { GratefulStep } from './GratefulStep';
+
+/** The side that a step slides in from: the right going on, the left going back. */
+function useEntrance(step: Step): EntranceSide | null {
+  const [shown, setShown] = useState<{ step: Step; from: EntranceSide | null }>({
+    step,
+    from: null,
+  });
+  if (shown.step === step) return shown.from;
+  const from = step > shown.step ? 'right' : 'left';
+  setShown({ step, from });
+  return from;
+}
+
+function Undecided(): ReactNode {
+  const failure = useDay((state) => state.failure);
+  return (
+    failure && (
+      <Interruption title="Nothing is lost" text={failure.text}>
+        <Button text="Retry" surface="primary" onPress={failure.retry} />
+      </Interruption>
+    )
+  );
+}
+
+export function PowerList(): ReactNode {
+  const { act } = useCheckIn();
+  const step = useDay((state) => state.draft.step);
+  const decided = useDay((state) => state.gate === 'closed');
+  const from = useEntrance(step);
+  const [cameByReturn, setCameByReturn] = useState(false);
+  const onTop = useIsFocused();
+  const { short } = useRoom();
+  // A phone on its side has room for the keyboard and the field, but not for the bar as well.
+  const barless = useKeyboardShown() && short;
+
+  useEffect(() => {
+    if (!onTop || step === 1) return undefined;
+    return onBackButton(() => {
+      act({ kind: 'back', from: step });
+      return true;
+    });
+  }, [act, onTop, step]);
+
+  if (!decided) return <Undecided />;
+  return (
+    <>
+      {!barless && (
+        <FlowBar
+          step={step}
+          onBack={step > 1 ? () => act({ kind: 'back', from: step }) : undefined}
+          action={
+            <IconButton
+              icon="person"
+              label="Profile"
+              surface="filled"
+              onPress={() => router.navigate('/profile')}
+            />
+          }
+        />
+      )}
+      <Arrival key={step} from={from}>
+        {step === 1 && <GratefulStep />}
+        {step === 2 && <ExcitementStep onLeave={setCameByReturn} />}
+        {step === 3 && (
+          <AboveKeyboard>
+            <FocusStep typing={cameByReturn || hasKeysAtHand()} />
+          </AboveKeyboard>
+        )}
+      </Arrival>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useCoveredBySheet } from '@/ui/sheet/SheetHost';
+
+/** Places the focus when a step comes to the front: at first, after Profile, and after a sheet. */
+export function useStepFocus(placeFocus: () => void): void {
+  const covered = useCoveredBySheet();
+  const inFront = useIsFocused() && !covered;
+  const place = useEffectEvent(placeFocus);
+  useEffect(() => {
+    if (inFront) place();
+  }, [inFront]);
+}

@@ -1,0 +1,16 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { type ReactNode, useEffect } from 'react';
+
+import { ThemeProvider } from '@/ui/theme/ThemeProvider';
+
+import { Interruption } from '../layout/Interruption';
+
+/** Hands Google's answer to the tab that asked. It opens no database, which that tab holds. */
+export function OAuthRedirect(): ReactNode {
+  useEffect(() => void maybeCompleteAuthSession(), []);
+  return (
+    <ThemeProvider>
+      <Interruption title="Back to your planner" text="You can close this window." />
+    </ThemeProvider>
+  );
+}

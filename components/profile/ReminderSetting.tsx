@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+
+import { useLocale } from '@/context/day';
+import { attempt } from '@/context/failure';
+import { CAN_REMIND, useSetReminder } from '@/context/reminder';
+import { useSetting } from '@/context/settings';
+import { formatTime } from '@/planner/format';
+import { Card } from '@/ui/Card';
+import { PickerField } from '@/ui/PickerField';
+import { Cluster } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
+
+import { PermissionHelp } from './PermissionHelp';
+
+const FIRST_TIME = '07:30';
+
+export function ReminderSetting(): ReactNode {
+  const time = useSetting('reminderTime');
+  const locale = useLocale();
+  const setReminder = useSetReminder();
+  const [refused, setRefused] = useState(false);
+  if (!CAN_REMIND) {
+    return <Text tone="accent">A reminder needs the app on a tablet or phone.</Text>;
+  }
+
+  const change = (next: string | null): void =>
+    void attempt(async () => setRefused(!(await setReminder(next))));
+
+  return (
+    <Card>
+      <Toggle
+        text="Remind me each morning"
+        on={time !== null}
+        onChange={(on) => change(on ? FIRST_TIME : null)}
+      />
+      {time !== null && (
+        <Cluster>
+          <PickerField
+            label="Reminder time"
+            mode="time"
+            value={time}
+            text={formatTime(locale, { now: Date.parse(`2000-01-01T${time}:00Z`), zone: 'UTC' })}
+            onChange={change}
+          />
+        </Cluster>
+      )}
+      {refused && <PermissionHelp text="Notifications are switched off for this app." />}
+    </Card>
+  );
+}

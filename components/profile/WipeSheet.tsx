@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useServices } from '@/context/services';
+import { useSubmission } from '@/context/submission';
+import { Failure } from '@/ui/Notice';
+import { Sheet } from '@/ui/sheet/Sheet';
+import { useSheets } from '@/ui/sheet/SheetHost';
+
+import { Confirm } from '../layout/Confirm';
+
+export function WipeSheet(): ReactNode {
+  const { wipe } = useServices();
+  const { close } = useSheets();
+  // Profile is open to everyone, so the new launch would otherwise start there.
+  const { failure, submit } = useSubmission(() => router.replace('/'));
+  return (
+    <Sheet title="Start again from nothing?">
+      {failure && <Failure {...failure} />}
+      <Confirm
+        text="Your check-ins, tasks, settings and sign-ins will be erased from this device, with any changes not yet synced. Nothing is deleted at Apple or Google. This cannot be undone."
+        action="Delete everything"
+        onConfirm={() => submit(wipe)}
+        onCancel={close}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { capNote } from '@/planner/task-rows';
+import { Text } from '@/ui/Text';
+
+export function CapNote({ total }: { total: number }): ReactNode {
+  const note = capNote(total);
+  return (
+    note && (
+      <Text kind="caption" tone="accent" style={{ paddingTop: 8, textAlign: 'center' }}>
+        {note}
+      </Text>
+    )
+  );
+}

@@ -1,0 +1,107 @@
+import { memo, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { useDay } from '@/context/day';
+import { attempt } from '@/context/failure';
+import { useTaskActions } from '@/context/task-actions';
+import { lightTap } from '@/device/haptics';
+import type { Task } from '@/planner/task';
+import type { TaskRow } from '@/planner/task-rows';
+import { announce } from '@/ui/announce';
+import { CheckMark } from '@/ui/CheckMark';
+import { Icon } from '@/ui/Icon';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+
+import { useRowStyles } from './row-styles';
+import { RowHeading, TaskText, useTaskWords } from './TaskText';
+
+export type PickerControls = {
+  toggle(task: Task, picked: boolean): void;
+  focusRow(index: number, direction: 1 | -1): void;
+  registerRow(index: number, view: View | null): void;
+  /** The tasks marked "Already done" here, whose rows offer Undo. */
+  doneHere: Set<string>;
+};
+
+type Props = TaskRow & { index: number; query: string; controls: PickerControls };
+
+function AlreadyDone({
+  task,
+  gone,
+  title,
+  doneHere,
+}: TaskRow & { title: string; doneHere: Set<string> }): ReactNode {
+  const styles = useRowStyles();
+  const actions = useTaskActions();
+  const [busy, setBusy] = useState(false);
+  if (gone && !doneHere.has(task.id)) return <View style={styles.action} />;
+
+  async function mark(): Promise<void> {
+    if (busy) return;
+    setBusy(true);
+    doneHere.add(task.id);
+    lightTap();
+    if (await attempt(() => actions.change(task.id, { done: !gone }))) {
+      announce(gone ? `${title} is open again` : `${title} is done`);
+    }
+    setBusy(false);
+  }
+
+  return (
+    <Tappable
+      label={`${gone ? 'Undo' : 'Already done'}: ${title}`}
+      onPress={mark}
+      style={styles.action}
+    >
+      <Text kind={gone ? 'captionStrong' : 'caption'} tone="accent" style={styles.actionText}>
+        {gone ? 'Undo' : 'Already\ndone'}
+      </Text>
+    </Tappable>
+  );
+}
+
+export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
+  const { task, heading, gone, index, query, controls } = props;
+  const styles = useRowStyles();
+  const slot = useDay(({ draft }) => draft.picks.findIndex((pick) => pick?.id === task.id) + 1);
+  const words = useTaskWords(task);
+  const picked = slot > 0;
+  return (
+    <>
+      <RowHeading text={heading} />
+      <View style={styles.row}>
+        {gone ? (
+          <View
+            accessible
+            role="note"
+            aria-label={`No longer open: ${words.title}`}
+            style={styles.main}
+          >
+            <View style={styles.goneMark}>
+              <Icon name={controls.doneHere.has(task.id) ? 'check' : 'close'} size={18} />
+            </View>
+            <TaskText words={words} struck />
+          </View>
+        ) : (
+          <Tappable
+            ref={(view) => controls.registerRow(index, view)}
+            role="checkbox"
+            label={picked ? `${words.label}, slot ${slot}` : words.label}
+            checked={picked}
+            surface={picked ? 'selected' : 'plain'}
+            wide
+            onPress={() => controls.toggle(task, picked)}
+            onArrow={(direction) => controls.focusRow(index + direction, direction)}
+            // While searching, the outline shows what Return will pick.
+            style={[styles.main, index === 0 && query !== '' && styles.target]}
+          >
+            <CheckMark checked={picked} number={slot} />
+            <TaskText words={words} query={query} />
+          </Tappable>
+        )}
+        <AlreadyDone task={task} gone={gone} title={words.title} doneHere={controls.doneHere} />
+      </View>
+    </>
+  );
+});

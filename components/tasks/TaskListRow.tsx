@@ -1,0 +1,57 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { attempt } from '@/context/failure';
+import { useTaskActions } from '@/context/task-actions';
+import type { Task } from '@/planner/task';
+import { CheckMark } from '@/ui/CheckMark';
+import { Tappable } from '@/ui/Tappable';
+import { showToast } from '@/ui/toast';
+
+import { useOpenTaskForm } from './open-task-form';
+import { useRowStyles } from './row-styles';
+import { TaskText, useTaskWords } from './TaskText';
+import { useTick } from './tick';
+
+type Props = {
+  task: Task;
+  inFocus?: boolean;
+  /** Says whether a press was really the end of a drag. */
+  wasDragged?(): boolean;
+  after?: ReactNode;
+};
+
+/** A task to tick, or to open in the form. */
+export const TaskListRow = memo(function TaskListRow(props: Props): ReactNode {
+  const { task, inFocus, wasDragged, after } = props;
+  const styles = useRowStyles();
+  const actions = useTaskActions();
+  const openForm = useOpenTaskForm();
+  const words = useTaskWords(task, inFocus && 'Focus 4');
+  const [done, toggle] = useTick(task.id, task.done, async (nowDone) => {
+    await actions.change(task.id, { done: nowDone });
+    showToast(nowDone ? 'Marked done.' : 'Open again.', {
+      label: 'Undo',
+      onClick: () => void attempt(() => actions.change(task.id, { done: !nowDone })),
+    });
+  });
+  const unlessDragged = (action: () => void) => (): void => void (wasDragged?.() || action());
+  const open = unlessDragged(() => openForm(task));
+  return (
+    <View style={styles.row}>
+      <Tappable
+        role="checkbox"
+        label={`Done: ${words.title}`}
+        checked={done}
+        onPress={unlessDragged(toggle)}
+        style={styles.side}
+      >
+        <CheckMark checked={done} />
+      </Tappable>
+      <Tappable label={words.label} wide onPress={open} onLongPress={open} style={styles.main}>
+        <TaskText words={words} struck={done} />
+      </Tappable>
+      {after}
+    </View>
+  );
+});

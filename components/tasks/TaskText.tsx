@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocale, useToday } from '@/context/day';
+import { formatDue } from '@/planner/format';
+import { markMatches } from '@/planner/search';
+import { displayTitle, SOURCE_NAMES, type Task } from '@/planner/task';
+import { Text } from '@/ui/Text';
+
+import { useRowStyles } from './row-styles';
+
+export type TaskWords = { title: string; source: string; details: string; label: string };
+
+/** What a row says of its task, to the eye and to a screen reader. */
+export function useTaskWords(task: Task, ...extras: (string | false | undefined)[]): TaskWords {
+  const locale = useLocale();
+  const today = useToday();
+  const title = displayTitle(task);
+  const source = SOURCE_NAMES[task.source];
+  const due = task.due !== null && !task.done && formatDue(locale, task.due, today);
+  const details = [due, ...extras].filter(Boolean);
+  return {
+    title,
+    source,
+    details: details.map((detail) => `  ·  ${detail}`).join(''),
+    label: [title, source, ...details].join(', '),
+  };
+}
+
+type Props = { words: TaskWords; struck?: boolean; large?: boolean; query?: string };
+
+export function TaskText({ words, struck, large, query }: Props): ReactNode {
+  const styles = useRowStyles();
+  return (
+    <View style={styles.text}>
+      <Text
+        kind={large ? 'lead' : 'body'}
+        tone={struck ? 'accent' : 'text'}
+        numberOfLines={large ? undefined : 3}
+        style={struck && styles.struck}
+      >
+        {query
+          ? markMatches(words.title, query).map(({ text, matched }, index) =>
+              matched ? (
+                <Text key={index} style={styles.mark}>
+                  {text}
+                </Text>
+              ) : (
+                text
+              ),
+            )
+          : words.title}
+      </Text>
+      <Text kind="caption" tone="accent">
+        <Text kind="captionStrong" tone="accent">
+          {words.source}
+        </Text>
+        {words.details}
+      </Text>
+    </View>
+  );
+}
+
+export function RowHeading({ text }: { text: string | undefined }): ReactNode {
+  const styles = useRowStyles();
+  return (
+    text && (
+      <Text kind="label" tone="accent" style={styles.heading}>
+        {text}
+      </Text>
+    )
+  );
+}

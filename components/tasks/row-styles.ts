@@ -1,0 +1,32 @@
+import { CENTERED, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
+import { themedStyles } from '@/ui/theme/ThemeProvider';
+
+export const useRowStyles = themedStyles((colors) => ({
+  heading: { paddingTop: 16, paddingBottom: 4, paddingHorizontal: 12 },
+  row: { ...ROW, marginVertical: 1 },
+  main: {
+    ...ROW,
+    flex: 1,
+    gap: 12,
+    minHeight: 58,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  target: { borderColor: colors.borderStrong },
+  side: { ...CENTERED, width: TARGET, height: TARGET, borderRadius: RADIUS.pill },
+  action: {
+    ...CENTERED,
+    minWidth: 64,
+    minHeight: 48,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.chip,
+  },
+  actionText: { textAlign: 'center' },
+  goneMark: { ...CENTERED, width: 25 },
+  text: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+  mark: { backgroundColor: colors.primary, color: colors.onPrimary, borderRadius: 3 },
+}));

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GRATEFUL_FIELDS, type Lines } from '@/planner/check-in';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import type { IconName } from '@/ui/icon-paths';
+import { Section } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={18} />
+      </View>
+      <Text selectable style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** A day's gratitudes and excitement. An unfinished check-in shows those that it has. */
+export function DayLines({ lines, action }: { lines: Lines; action?: ReactNode }): ReactNode {
+  const gratitudes = GRATEFUL_FIELDS.filter((field) => lines[field]);
+  return (
+    <Card style={styles.card}>
+      {gratitudes.length > 0 && (
+        <Section title="Grateful for" action={action}>
+          {gratitudes.map((field) => (
+            <Line key={field} icon="heart" text={lines[field]} />
+          ))}
+        </Section>
+      )}
+      {lines.excitement !== '' && (
+        <Section title="Looking forward to">
+          <Line icon="sparkle" text={lines.excitement} />
+        </Section>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 20 },
+  line: { flexDirection: 'row', gap: 10 },
+  icon: { paddingTop: 3 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTaskActions } from '@/context/task-actions';
+import type { LocalDate } from '@/planner/day';
+import { cardTitle, type FocusCard, isFocusComplete, isTicked } from '@/planner/focus';
+import { Button, IconButton } from '@/ui/Button';
+import { CheckMark } from '@/ui/CheckMark';
+import { Notice } from '@/ui/Notice';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { Cluster, Section, Stack } from '@/ui/Stack';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { RADIUS, ROW } from '@/ui/theme/shapes';
+
+import { useOpenTaskForm } from '../tasks/open-task-form';
+import { TaskText, useTaskWords } from '../tasks/TaskText';
+import { useTick } from '../tasks/tick';
+import { DropTarget } from './DropTarget';
+import { ReplacementSheet } from './ReplacementSheet';
+
+type CardProps = { date: LocalDate; card: FocusCard };
+
+function TaskCard({ date, card }: CardProps): ReactNode {
+  const { task } = card;
+  const actions = useTaskActions();
+  const openForm = useOpenTaskForm();
+  const words = useTaskWords(task);
+  const [done, toggle] = useTick(task.id, isTicked(card), (nowDone) =>
+    actions.tickCard(date, task.id, nowDone),
+  );
+  return (
+    <>
+      <Tappable
+        role="checkbox"
+        label={words.label}
+        checked={done}
+        wide
+        onPress={toggle}
+        onLongPress={() => openForm(task)}
+        style={styles.main}
+      >
+        <CheckMark checked={done} />
+        <TaskText words={words} struck={done} large />
+      </Tappable>
+      <IconButton
+        icon="pencil"
+        label={`Edit ${words.title}`}
+        onPress={() => openForm(task)}
+        style={styles.edit}
+      />
+    </>
+  );
+}
+
+function RemovedCard({ date, card }: CardProps): ReactNode {
+  const sheets = useSheets();
+  return (
+    <Cluster style={[styles.main, styles.removed]}>
+      <Text tone="accent">{cardTitle(card)}</Text>
+      <Button
+        text="Pick replacement"
+        onPress={() => sheets.open(<ReplacementSheet date={date} slot={card.slot} />)}
+      />
+    </Cluster>
+  );
+}
+
+type Props = { date: LocalDate; cards: readonly FocusCard[]; acceptDrops: boolean };
+
+export function FocusCards({ date, cards, acceptDrops }: Props): ReactNode {
+  return (
+    <Section title="Focus 4">
+      {cards.map((card) => (
+        <DropTarget
+          key={card.slot}
+          slot={card.slot}
+          accepts={acceptDrops}
+          empty={card.task.deleted}
+        >
+          {card.task.deleted ? (
+            <RemovedCard date={date} card={card} />
+          ) : (
+            <TaskCard date={date} card={card} />
+          )}
+        </DropTarget>
+      ))}
+      {isFocusComplete(cards) && (
+        <Notice text="All four are done. The rest of the day is yours." centered />
+      )}
+    </Section>
+  );
+}
+
+/** The four slots in little room, to drop a task on. */
+export function SlotTray({ cards }: Pick<Props, 'cards'>): ReactNode {
+  return (
+    <Stack gap={6}>
+      {cards.map((card) => (
+        <DropTarget key={card.slot} slot={card.slot} accepts>
+          <View style={[styles.main, styles.compact]}>
+            <CheckMark checked={false} number={card.slot} />
+            <Text numberOfLines={1} style={styles.title}>
+              {cardTitle(card)}
+            </Text>
+          </View>
+        </DropTarget>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: {
+    ...ROW,
+    flex: 1,
+    gap: 14,
+    minHeight: 70,
+    paddingLeft: 16,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card - 2,
+  },
+  edit: { marginRight: 6 },
+  removed: { justifyContent: 'space-between', paddingRight: 10 },
+  compact: { minHeight: 44, paddingVertical: 0, paddingRight: 16 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import type { View } from 'react-native';
+
+import type { Slot } from '@/planner/focus';
+import type { Task } from '@/planner/task';
+
+import type { Drag, Point } from './drag';
+
+const CLICK_AFTER_DRAG = 150;
+
+type Rectangle = { x: number; y: number; width: number; height: number };
+
+type Listeners = {
+  onDragged(task: Task | null): void;
+  /** The pointer, from the top left of the area. */
+  onMove(x: number, y: number): void;
+  onHover(slot: Slot | null): void;
+  onDrop(task: Task, slot: Slot): void;
+};
+
+/** Follows a drag, and works out which slot it is over. */
+export function createDragTracker(
+  listeners: Listeners,
+): Drag & { registerArea(view: View | null): void } {
+  const slotViews = new Map<Slot, View>();
+  const rectangles = new Map<Slot, Rectangle>();
+  let area: View | null = null;
+  let origin = { x: 0, y: 0 };
+  let dragged: Task | null = null;
+  let clickPending = false;
+
+  function slotAt({ absoluteX: x, absoluteY: y }: Point): Slot | null {
+    for (const [slot, box] of rectangles) {
+      if (x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height)
+        return slot;
+    }
+    return null;
+  }
+
+  function move(at: Point): void {
+    // Measured afresh, since the slots may only appear once the drag has begun.
+    for (const [slot, view] of slotViews) {
+      view.measureInWindow((x, y, width, height) => rectangles.set(slot, { x, y, width, height }));
+    }
+    listeners.onMove(at.absoluteX - origin.x, at.absoluteY - origin.y);
+    listeners.onHover(slotAt(at));
+  }
+
+  return {
+    registerArea: (view) => void (area = view),
+    registerSlot: (slot, view) => void (view ? slotViews.set(slot, view) : slotViews.delete(slot)),
+    wasDragged: () => dragged !== null || clickPending,
+    move,
+    start(task, at) {
+      dragged = task;
+      rectangles.clear();
+      area?.measureInWindow((x, y) => {
+        origin = { x, y };
+        if (dragged) move(at);
+      });
+      listeners.onDragged(task);
+    },
+    end(at) {
+      const slot = at && slotAt(at);
+      if (dragged && slot) listeners.onDrop(dragged, slot);
+      dragged = null;
+      clickPending = true;
+      setTimeout(() => (clickPending = false), CLICK_AFTER_DRAG);
+      listeners.onDragged(null);
+      listeners.onHover(null);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { createContext, useContext } from 'react';
+import type { View } from 'react-native';
+
+import type { Slot } from '@/planner/focus';
+import type { Task } from '@/planner/task';
+
+export type Point = { absoluteX: number; absoluteY: number };
+
+/** What rows and slots tell the `DragLayer` above them. */
+export type Drag = {
+  start(task: Task, at: Point): void;
+  move(at: Point): void;
+  /** `at` is null when the drag was cancelled. */
+  end(at: Point | null): void;
+  /** True during a drag and just after it, when a browser still sends the row a click. */
+  wasDragged(): boolean;
+  registerSlot(slot: Slot, view: View | null): void;
+};
+
+export const DragContext = createContext<Drag | null>(null);
+export const HoveredSlotContext = createContext<Slot | null>(null);
+
+export function useDrag(): Drag {
+  const drag = useContext(DragContext);
+  if (!drag) throw new Error('useDrag needs a DragLayer above it.');
+  return drag;
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useChangeSettings } from '@/context/settings';
+import { Arrival } from '@/ui/Arrival';
+import { Button } from '@/ui/Button';
+import type { EntranceSide } from '@/ui/entrance';
+import { useRoom } from '@/ui/room';
+
+import { FlowBar } from '../layout/FlowBar';
+import { FlowPage } from '../layout/FlowPage';
+import { Question } from '../layout/Question';
+import { PanelPoints, type Point } from './PanelPoints';
+
+type Panel = { title: string; subtitle: string; points: Point[] };
+
+const PANELS: readonly [Panel, Panel, Panel] = [
+  {
+    title: 'Begin with the Power List',
+    subtitle: 'Each day opens with a short check-in, before anything else can ask for you.',
+    points: [
+      { icon: 'heart', text: 'Three things you are grateful for' },
+      { icon: 'sparkle', text: 'One thing you look forward to' },
+      { icon: 'target', text: 'The four tasks that matter most' },
+    ],
+  },
+  {
+    title: 'Keep one master list',
+    subtitle: 'Everything you might do waits in one place, so a day only has to hold four.',
+    points: [
+      { icon: 'plus', text: 'Type a task, or paste a whole list' },
+      { icon: 'search', text: 'Find any of them in a few letters' },
+      { icon: 'sync', text: 'Swap your Focus 4 when the day changes' },
+    ],
+  },
+  {
+    title: 'Bring what you already use',
+    subtitle: 'Linking is optional, and you can do it later in Profile.',
+    points: [
+      { icon: 'list', text: 'Apple Reminders and Google Tasks, both ways' },
+      { icon: 'calendar', text: 'Your calendars beside your tasks' },
+      { icon: 'person', text: 'No account and no tracking: your words stay on this device' },
+    ],
+  },
+];
+
+export function Welcome(): ReactNode {
+  const [{ index, from }, show] = useState<{ index: number; from: EntranceSide | null }>({
+    index: 0,
+    from: null,
+  });
+  const { short } = useRoom();
+  const changeSettings = useChangeSettings();
+  const begin = (): void => changeSettings({ onboarded: true });
+  const { title, subtitle, points } = PANELS[index] ?? PANELS[0];
+  const last = index === PANELS.length - 1;
+  return (
+    <>
+      <FlowBar
+        step={index + 1}
+        onBack={index > 0 ? () => show({ index: index - 1, from: 'left' }) : undefined}
+        action={<Button text="Skip" surface="plain" onPress={begin} />}
+      />
+      <Arrival key={index} from={from}>
+        <FlowPage
+          footer={
+            <Button
+              text="Next"
+              icon="forward"
+              size={short ? 'flowShort' : 'flow'}
+              surface="primary"
+              onPress={last ? begin : () => show({ index: index + 1, from: 'right' })}
+            />
+          }
+        >
+          <Question label="Welcome" title={title} subtitle={subtitle} takesFocus={from !== null} />
+          <PanelPoints points={points} />
+          <Button
+            text="Link sources"
+            icon="link"
+            surface={last ? 'filled' : 'plain'}
+            style={{ alignSelf: 'flex-start' }}
+            onPress={() => router.push('/profile')}
+          />
+        </FlowPage>
+      </Arrival>
+    </>
+  );
+}
