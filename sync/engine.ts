@@ -74,7 +74,8 @@ export function createSyncEngine({ database, connect, clock, onProgress }: Parts
     // Tasks and calendars fail apart: one of Google's two APIs may be switched off.
     const results = await Promise.allSettled([
       connecting.then(
-        ({ tasks }) => tasks && taskSource && syncTasks({ ...run, source: taskSource, service: tasks }),
+        ({ tasks }) =>
+          tasks && taskSource && syncTasks({ ...run, source: taskSource, service: tasks }),
       ),
       connecting.then(
         ({ events }) => events && calendarSource && refreshEvents(run, calendarSource, events),

@@ -36,7 +36,9 @@ async function settleWith(run: TaskRun, pushed: StoredTask, remote: RemoteTask):
 async function pushCreate(run: TaskRun, id: string, listId: string): Promise<void> {
   // Noted first: if the reply is lost, the next pull looks for the task before it is sent again.
   const task = await amend(run, id, (current) =>
-    current.deleted ? current : { ...current, sent: { ...contentOf(current), at: run.clock().now } },
+    current.deleted
+      ? current
+      : { ...current, sent: { ...contentOf(current), at: run.clock().now } },
   );
   if (!task || task.deleted) return;
   try {

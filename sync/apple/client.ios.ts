@@ -20,7 +20,10 @@ function explain(error: Error & { code?: string }): never {
     case 'ERR_CALENDAR_ID_NOT_FOUND':
       throw new SyncError('not-found', 'Apple no longer has it.');
     default:
-      throw new SyncError('rejected', `Apple refused: ${error.message.split('Caused by: ').at(-1)}`);
+      throw new SyncError(
+        'rejected',
+        `Apple refused: ${error.message.split('Caused by: ').at(-1)}`,
+      );
   }
 }
 
@@ -70,7 +73,10 @@ function toDetails({ title, notes, due, done }: Partial<TaskContent>): Calendar.
     ...(notes !== undefined && { notes: notes ?? '' }),
     ...(done !== undefined && { completed: done }),
     // A bare date would be ignored without a word.
-    ...(due && { dueDate: new Date(startOfDay(due, readClock().zone)).toISOString(), allDay: true }),
+    ...(due && {
+      dueDate: new Date(startOfDay(due, readClock().zone)).toISOString(),
+      allDay: true,
+    }),
   };
 }
 

@@ -32,7 +32,10 @@ export type AppleClient = {
 
 export const NO_PERMISSION = 'Access is switched off in Settings.';
 
-export async function connectApple(client: AppleClient | null, kind: AppleKind): Promise<SyncSource> {
+export async function connectApple(
+  client: AppleClient | null,
+  kind: AppleKind,
+): Promise<SyncSource> {
   if (!client || !(await client.requestPermissions(ENTITIES[kind], false))) {
     throw new SyncError('no-permission', NO_PERMISSION);
   }
@@ -40,12 +43,17 @@ export async function connectApple(client: AppleClient | null, kind: AppleKind):
     return {
       events: {
         listCalendars: () => client.listCalendars('event'),
-        listEvents: async (...query) => ({ items: await client.listEvents(...query), unreadable: [] }),
+        listEvents: async (...query) => ({
+          items: await client.listEvents(...query),
+          unreadable: [],
+        }),
       },
     };
   }
 
-  const save = async (...change: Parameters<AppleClient['upsertReminder']>): Promise<RemoteTask> => {
+  const save = async (
+    ...change: Parameters<AppleClient['upsertReminder']>
+  ): Promise<RemoteTask> => {
     const id = await client.upsertReminder(...change);
     // The write has happened, so a failure here must not read as a refusal.
     return client.getReminder(id).catch(() => {

@@ -13,16 +13,7 @@ import {
   type TaskService,
 } from '../source';
 import { CALENDAR_API, type GoogleApi, TASKS_API } from './endpoints';
-import {
-  CALENDAR,
-  EVENT,
-  EVENT_FIELDS,
-  NAME,
-  PAGE,
-  TASK,
-  TASK_FIELDS,
-  TASK_LIST,
-} from './replies';
+import { CALENDAR, EVENT, EVENT_FIELDS, NAME, PAGE, TASK, TASK_FIELDS, TASK_LIST } from './replies';
 import type { GoogleRequest } from './request';
 
 export type GoogleClient = TaskService & EventService;
@@ -58,7 +49,7 @@ export function createGoogleClient(request: GoogleRequest): GoogleClient {
   ): Promise<Listing<Item>> {
     const listing: Listing<Item> = { items: [], unreadable: [] };
     const seenTokens = new Set<string>();
-    for (let paging = {}; ; ) {
+    for (let paging = {}; ;) {
       const page = v.safeParse(PAGE, await request(api, path, { query: { ...query, ...paging } }));
       if (!page.success) throw malformed(api);
       for (const item of page.output.items) {

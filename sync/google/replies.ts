@@ -60,20 +60,18 @@ export const TASK = v.pipe(
     updated: INSTANT,
     deleted: v.optional(v.boolean(), false),
   }),
-  v.transform(
-    (task): Omit<RemoteTask, 'listId'> => ({
-      id: task.id,
-      title: task.title,
-      notes: task.notes || null,
-      due: task.due,
-      done: task.status === 'completed',
-      doneAt: task.completed,
-      createdAt: null,
-      updatedAt: task.updated,
-      repeats: false,
-      deleted: task.deleted,
-    }),
-  ),
+  v.transform((task): Omit<RemoteTask, 'listId'> => ({
+    id: task.id,
+    title: task.title,
+    notes: task.notes || null,
+    due: task.due,
+    done: task.status === 'completed',
+    doneAt: task.completed,
+    createdAt: null,
+    updatedAt: task.updated,
+    repeats: false,
+    deleted: task.deleted,
+  })),
 );
 
 export const CALENDAR = v.pipe(
@@ -83,13 +81,11 @@ export const CALENDAR = v.pipe(
     summaryOverride: TEXT,
     backgroundColor: v.fallback(v.pipe(v.string(), v.hexColor()), DEFAULT_CALENDAR_COLOR),
   }),
-  v.transform(
-    ({ id, summary, summaryOverride, backgroundColor }): RemoteCalendar => ({
-      id,
-      name: summaryOverride || summary || 'Untitled calendar',
-      color: backgroundColor,
-    }),
-  ),
+  v.transform(({ id, summary, summaryOverride, backgroundColor }): RemoteCalendar => ({
+    id,
+    name: summaryOverride || summary || 'Untitled calendar',
+    color: backgroundColor,
+  })),
 );
 
 const EVENT_TEXT = { id: ID, summary: TEXT, location: TEXT };
@@ -121,7 +117,11 @@ export const EVENT = v.union([
     v.object({ ...EVENT_TEXT, start: ON_DATE, end: ON_DATE }),
     v.transform(({ start: { date: first }, end, ...text }) =>
       // Google's end date is the day after the last one.
-      toEvent(text, { allDay: true, first, last: end.date > first ? addDays(end.date, -1) : first }),
+      toEvent(text, {
+        allDay: true,
+        first,
+        last: end.date > first ? addDays(end.date, -1) : first,
+      }),
     ),
   ),
 ]);

@@ -38,7 +38,10 @@ function errorFor(api: GoogleApi, { status, json }: Reply): SyncError {
     return new SyncError('unreachable', 'Google asked for a pause. The next sync tries again.');
   }
   if (status >= 500 || status === 408) {
-    return new SyncError('unreachable', `${api.name} is having trouble. The next sync tries again.`);
+    return new SyncError(
+      'unreachable',
+      `${api.name} is having trouble. The next sync tries again.`,
+    );
   }
   if (reasons.includes('accessNotConfigured')) {
     return new SyncError('denied', `Enable the ${api.name} API in your Google Cloud project.`);
@@ -46,7 +49,8 @@ function errorFor(api: GoogleApi, { status, json }: Reply): SyncError {
   if (reasons.includes('insufficientPermissions')) {
     return new SyncError('denied', `${SIGN_IN_AGAIN}, and allow access to ${api.name}.`);
   }
-  if (status === 404 || status === 410) return new SyncError('not-found', 'Google no longer has it.');
+  if (status === 404 || status === 410)
+    return new SyncError('not-found', 'Google no longer has it.');
   return new SyncError('rejected', `Google refused: ${message || `error ${status}`}`);
 }
 

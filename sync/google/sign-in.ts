@@ -11,7 +11,12 @@ import { CALENDAR_API, OAUTH, TASKS_API, TIMEOUT } from './endpoints';
 /** The user's own OAuth client. Only a Web client has a secret. */
 export type GoogleCredentials = { clientId: string; clientSecret: string };
 
-export type Grant = { accountId: string; email: string; accessToken: string; refreshToken?: string };
+export type Grant = {
+  accountId: string;
+  email: string;
+  accessToken: string;
+  refreshToken?: string;
+};
 
 const APIS = [TASKS_API, CALENDAR_API];
 const ACCOUNT = v.object({ sub: v.string(), email: v.string() });

@@ -50,12 +50,14 @@ export async function refreshAccessToken(signal: AbortSignal): Promise<string> {
     { clientId, refreshToken, extraParams: secretParams(clientSecret) },
     OAUTH,
   );
-  const tokens = await pTimeout(refresh, { milliseconds: TIMEOUT }).catch(async (error: unknown) => {
-    if (error instanceof TokenError && FINAL_ERRORS.includes(error.code)) {
-      throw await signedOut(signal);
-    }
-    return null;
-  });
+  const tokens = await pTimeout(refresh, { milliseconds: TIMEOUT }).catch(
+    async (error: unknown) => {
+      if (error instanceof TokenError && FINAL_ERRORS.includes(error.code)) {
+        throw await signedOut(signal);
+      }
+      return null;
+    },
+  );
   if (!tokens?.accessToken || signal.aborted) throw new SyncError('unreachable', UNREACHABLE);
   await Promise.all([
     writeToken('access', tokens.accessToken),

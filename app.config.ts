@@ -1,0 +1,79 @@
+import { mint, mintDark } from '@radix-ui/colors';
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const NAME = 'Mindful Daily Planner';
+// Google's sign-in redirects to this id, so it is also a URL scheme. Use your own for a store build.
+const APP_ID = process.env.APP_ID ?? 'app.mindfuldailyplanner';
+
+// The Android template and the libraries ask for these, and the app uses none of them.
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_CALENDAR',
+  'android.permission.WRITE_CALENDAR',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+const config: ExpoConfig = {
+  name: NAME,
+  slug: 'mindful-daily-planner',
+  version,
+  scheme: ['mindful-daily-planner', APP_ID],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: mint.mint4,
+    },
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    // First, because mods run last to first and this one undoes expo-notifications' work.
+    './plugins/without-push',
+    // The benchmark builds its baseline from other routes.
+    ['expo-router', { root: process.env.ROUTES_ROOT ?? 'app', sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 200,
+        backgroundColor: mint.mint2,
+        dark: { image: './assets/mark-dark.png', backgroundColor: mintDark.mint2 },
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: `${NAME} shows your events beside your tasks. It never changes them.`,
+        remindersPermission: `${NAME} keeps your reminders in your master list, and ticks them off with you.`,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: mint.mint11 }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    '@react-native-community/datetimepicker',
+    'expo-localization',
+    'expo-sqlite',
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

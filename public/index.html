@@ -1,0 +1,93 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#f2fbf9" />
+    <meta name="referrer" content="no-referrer" />
+    <title>%WEB_TITLE%</title>
+    <script src="/first-paint.js"></script>
+    <style>
+      /* The colours are ui/theme/palette.ts's backdrop, accent and strong border. */
+      html {
+        --backdrop: #f2fbf9;
+        --accent: #027864;
+        --scrollbar: #7ecfbd;
+        color-scheme: light;
+        background: var(--backdrop);
+        scrollbar-color: var(--scrollbar) transparent;
+      }
+      html[data-theme='dark'] {
+        --backdrop: #0f1b1b;
+        --accent: #58d5ba;
+        --scrollbar: #1e685f;
+        color-scheme: dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--accent);
+        outline-offset: -2px;
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      :has(> [data-cell]) {
+        reading-flow: source-order;
+      }
+      #announcements {
+        position: absolute;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        [data-springy] {
+          transition: transform 200ms cubic-bezier(0.3, 1.5, 0.6, 1);
+        }
+        [data-slide-from] {
+          animation: slide-in 260ms cubic-bezier(0.2, 0.8, 0.3, 1);
+        }
+      }
+      @media (prefers-reduced-motion: reduce) {
+        [data-springy] {
+          transform: none !important;
+        }
+      }
+      [data-slide-from='right'] {
+        --start: 48px 0;
+      }
+      [data-slide-from='left'] {
+        --start: -48px 0;
+      }
+      [data-slide-from='below'] {
+        --start: 0 14px;
+      }
+      @keyframes slide-in {
+        from {
+          translate: var(--start);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Mindful Daily Planner needs JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="announcements" aria-live="polite"></div>
+  </body>
+</html>

@@ -1,0 +1,4 @@
+import { ensureBuilt } from './web-build.mjs';
+
+ensureBuilt();
+await import('./serve.mjs');

@@ -1,0 +1,59 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { CONTENT_SECURITY_POLICY } from './content-security-policy.mjs';
+import { ensureInstalled, ENV, EXPO, ROOT, run } from './project.mjs';
+
+export const DIST = join(ROOT, 'dist');
+const STAMP = join(DIST, '.source-hash');
+
+const SOURCES =
+  'app assets components context device planner public scripts storage sync ui ' +
+  'app.config.ts babel.config.js metro.config.js package-lock.json';
+
+/**
+ * @param {string} path
+ * @returns {string[]}
+ */
+export function filesUnder(path) {
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path)
+    .sort()
+    .flatMap((name) => filesUnder(join(path, name)));
+}
+
+/** @returns {string} */
+function sourceHash() {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.split(' ').flatMap((name) => filesUnder(join(ROOT, name)))) {
+    if (!file.includes('.test.')) hash.update(file.slice(ROOT.length)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+/**
+ * @param {string} directory
+ * @param {Record<string, string>} [env]
+ */
+export function exportWeb(directory, env) {
+  run(process.execPath, [EXPO, 'export', '--platform', 'web', '--output-dir', directory], {
+    env: { ...ENV, ...env },
+  });
+  // In the page, so that it holds on any server. The development server needs a looser one.
+  const page = join(directory, 'index.html');
+  const policy = `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />`;
+  writeFileSync(page, readFileSync(page, 'utf8').replace('<title>', `${policy}\n    <title>`));
+}
+
+export function buildWeb() {
+  ensureInstalled();
+  const hash = sourceHash();
+  exportWeb(DIST);
+  writeFileSync(STAMP, hash);
+}
+
+export function ensureBuilt() {
+  ensureInstalled();
+  if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sourceHash()) buildWeb();
+}
