@@ -117,6 +117,13 @@ export function createSession(store: Store, stored: Drafts, clock: Clock): Check
     if (others.length > 0) await drafts.save(date);
   }
 
+  /** For a date whose entry is complete. That date may have ended while storage was answering. */
+  function gateAfter(date: LocalDate): DayState['gate'] {
+    if (localDate(clock.moment()) === date) return 'open';
+    void refresh();
+    return 'deciding';
+  }
+
   async function enterCurrentDate(): Promise<void> {
     const moment = clock.moment();
     const date = localDate(moment);
@@ -131,7 +138,7 @@ export function createSession(store: Store, stored: Drafts, clock: Clock): Check
     set({
       moment,
       date,
-      gate: draft ? 'closed' : 'open',
+      gate: draft ? 'closed' : gateAfter(date),
       draft: draft ?? BLANK_DRAFT,
       dayNote: launched || next.carried ? newDayNote(get().date, date, next.carried) : null,
       ...(!next.carried && { message: null, justAdded: new Set() }),
@@ -203,12 +210,22 @@ export function createSession(store: Store, stored: Drafts, clock: Clock): Check
     if (unfinished !== null) return set({ message: whatIsMissing(draft, unfinished) });
 
     finishing = true;
-    const stale = await database
-      .write((writer) => completeEntry(writer, date, draft, clock.now()))
-      .finally(() => (finishing = false));
-    if (stale.length > 0) return dropPicks(stale);
+    try {
+      const stale = await database.write((writer) =>
+        completeEntry(writer, date, draft, clock.now()),
+      );
+      if (stale.length > 0) return dropPicks(stale);
+    } finally {
+      finishing = false;
+    }
     drafts.remove(date);
-    set({ gate: 'open', draft: BLANK_DRAFT, dayNote: null, failure: null, justAdded: new Set() });
+    set({
+      gate: gateAfter(date),
+      draft: BLANK_DRAFT,
+      dayNote: null,
+      failure: null,
+      justAdded: new Set(),
+    });
     // If this fails, the complete entry outranks the draft that is left.
     drafts.save(date).catch(() => {});
   }

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import { readInstant } from '@/device/clock';
 import { lightTap } from '@/device/haptics';
 import { keepStorage } from '@/device/storage-access';
-import { readInstant } from '@/device/clock';
 import { type CheckInAction, type PickedTask, pickedIds } from '@/planner/check-in';
 import { counted } from '@/planner/format';
 import { displayTitle, type Task } from '@/planner/task';

@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readClock, readInstant, readLocale } from '@/device/clock';
+import { readClock, readInstant } from '@/device/clock';
+import { readLocale } from '@/device/locale';
 import type { Locale } from '@/planner/format';
 import type { Settings } from '@/storage/settings';
 import { closeStore, markForWipe, openStore, type Store } from '@/storage/store';
@@ -15,6 +16,8 @@ export type Services = Store & {
   settings: StoreApi<Settings>;
   sync: SyncControl;
   locale: Locale;
+  /** This launch began by deleting everything. */
+  wiped: boolean;
   /** Deletes everything, and launches again. */
   wipe(): Promise<void>;
   close(): Promise<void>;

@@ -1,4 +1,4 @@
-import { getCalendars, getLocales, useCalendars } from 'expo-localization';
+import { getCalendars, useCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 
 import { onForeground } from './foreground';
@@ -12,16 +12,6 @@ export function readInstant(): number {
 /** The zone comes from the system: Hermes keeps the launch zone in `Date` until a restart. */
 export function readClock(): { now: number; zone: string } {
   return { now: readInstant(), zone: getCalendars()[0].timeZone ?? 'UTC' };
-}
-
-export function readLocale(): { tag: string; uses24Hours: boolean | null; firstWeekday: number } {
-  const [calendar] = getCalendars();
-  return {
-    tag: getLocales()[0].languageTag,
-    uses24Hours: calendar.uses24hourClock,
-    // expo-localization counts from 1, Sunday. Browsers do not say, and get Monday.
-    firstWeekday: (calendar.firstWeekday ?? 2) - 1,
-  };
 }
 
 /** Calls `onTick` as each minute begins, on return to the app and on a change of zone. */

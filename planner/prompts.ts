@@ -49,7 +49,8 @@ const AHEAD = [
 /** The day's placeholders. They are only ever shown, never saved. */
 export function promptsFor(date: LocalDate): Lines {
   const dayNumber = Math.abs(utcMidnight(date).getTime() / DAY);
-  const turn = (prompts: string[]): string => prompts[dayNumber % prompts.length] ?? '';
+  const turn = (prompts: string[]): string =>
+    (prompts[dayNumber % prompts.length] ?? '').replace(/\w$/, '$&…');
   return {
     grateful1: turn(PEOPLE),
     grateful2: turn(SENSES),

@@ -130,17 +130,22 @@ export function planPull(
     else if (!task.deleted && pulled.unreadable.length === 0) plan.absent.push(task);
   }
 
+  // A listing that misses known tasks may have missed a lost create too, so that waits a sync.
+  const doubtful = new Set(plan.absent.map(({ listId }) => listId));
+  const neverArrived = ({ sent, listId }: StoredTask): boolean =>
+    sent !== null && !doubtful.has(listId) && !pulled.unreadable.includes(sent.title);
+
   for (const task of unlisted.filter(({ externalId }) => externalId === null)) {
     const inList = (remote: RemoteTask): boolean => listIdOf(remote) === task.listId;
     const created = task.sent && findCreated(task.sent, [...strangers.values()].filter(inList));
     if (created) {
       claim(task, created);
     } else if (task.deleted) {
-      if (task.sent) change(task, removedAtSource(task));
+      if (neverArrived(task)) change(task, removedAtSource(task));
     } else if (pulled.goneLists.has(task.listId)) {
       plan.stranded.push(task);
       change(task, { ...task, ...placedIn(LOCAL_LIST) });
-    } else if (task.sent && !pulled.unreadable.includes(task.sent.title)) {
+    } else if (neverArrived(task)) {
       change(task, { ...task, sent: null });
     }
   }

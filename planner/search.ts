@@ -1,11 +1,9 @@
-import fuzzysort from 'fuzzysort';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { fold } from './fold';
+import { looseMatcher } from './loose-match';
 import type { Task } from './task';
 
-/** fuzzysort scores from 0 to 1. Below this, the letters merely occur in order. */
-const LOOSE_THRESHOLD = 0.3;
 /** With a screenful of exact matches, loose ones would never be seen. */
 const ENOUGH_EXACT = 20;
 
@@ -21,7 +19,7 @@ function folded(task: Task): Folded {
   return text;
 }
 
-export function wordsOf(query: string): string[] {
+function wordsOf(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);
 }
 
@@ -43,17 +41,6 @@ function exactTier({ title, notes }: Folded, phrase: string, words: string[]): n
   return tier;
 }
 
-// fuzzysort builds and keeps several arrays for each text that it sees, so it only gets those
-// that could match.
-function hasLettersInOrder(text: string, word: string): boolean {
-  let at = -1;
-  for (const letter of word) {
-    at = text.indexOf(letter, at + 1);
-    if (at < 0) return false;
-  }
-  return true;
-}
-
 /** Exact matches first, then loose ones. Equal matches keep the order of `tasks`. */
 export function searchTasks(tasks: readonly Task[], query: string): Task[] {
   const words = wordsOf(query);
@@ -64,14 +51,30 @@ export function searchTasks(tasks: readonly Task[], query: string): Task[] {
   const exact = ([] as Task[]).concat(...tiers);
   if (exact.length >= ENOUGH_EXACT) return exact;
 
-  const candidates = others.filter((task) =>
-    words.every((word) => hasLettersInOrder(folded(task).title, word)),
-  );
-  const loose = fuzzysort.go(phrase, candidates, {
-    key: (task) => folded(task).title,
-    threshold: LOOSE_THRESHOLD,
+  const resembles = looseMatcher(words);
+  const loose = others.flatMap((task) => {
+    const match = resembles(folded(task).title);
+    return match ? [{ task, score: match.score }] : [];
   });
-  return exact.concat(loose.map((result) => result.obj));
+  return exact.concat(loose.sort((a, b) => b.score - a.score).map(({ task }) => task));
+}
+
+/**
+ * The index of the result that Return picks: the first that is not picked yet. Null when Return
+ * adds the query as a new task, because nothing matches it or only a pick resembles it.
+ */
+export function returnTarget(
+  results: readonly Task[],
+  query: string,
+  pickedIds: readonly string[],
+): number | null {
+  const [top] = results;
+  if (!top) return null;
+  if (isExactTitle(top, query)) return 0;
+  const free = results.findIndex(({ id }) => !pickedIds.includes(id));
+  if (free >= 0) return free;
+  const words = wordsOf(query);
+  return exactTier(folded(top), words.join(' '), words) < 0 ? null : 0;
 }
 
 function matchedIndexes(title: string, words: string[]): readonly number[] {
@@ -82,8 +85,7 @@ function matchedIndexes(title: string, words: string[]): readonly number[] {
     return at < 0 ? [] : Array.from({ length: part.length }, (_, offset) => at + offset);
   });
   if (exact.every((indexes) => indexes.length > 0)) return exact.flat();
-  const loose = fuzzysort.single(phrase, title);
-  return loose && loose.score >= LOOSE_THRESHOLD ? loose.indexes : exact.flat();
+  return looseMatcher(words)(title)?.indexes ?? exact.flat();
 }
 
 export type TitlePart = { text: string; matched: boolean };

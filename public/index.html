@@ -42,6 +42,8 @@
         outline: 2px solid var(--accent);
         outline-offset: -2px;
       }
+      /* A field's box shows its focus, and a heading takes it only for screen readers. */
+      [aria-invalid]:focus-visible,
       [tabindex='-1']:focus-visible {
         outline: none;
       }

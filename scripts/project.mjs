@@ -18,7 +18,12 @@ export const EXPO = join(ROOT, 'node_modules/expo/bin/cli');
  * @param {import('node:child_process').SpawnSyncOptions} [options]
  */
 export function run(program, args, options) {
-  const { status } = spawnSync(program, args, { cwd: ROOT, env: ENV, stdio: 'inherit', ...options });
+  const { status } = spawnSync(program, args, {
+    cwd: ROOT,
+    env: ENV,
+    stdio: 'inherit',
+    ...options,
+  });
   if (status !== 0) process.exit(status ?? 1);
 }
 

@@ -21,12 +21,15 @@ async function wipe(values: KeyValues): Promise<void> {
   await values.clear();
 }
 
-export async function openStore(): Promise<Store & { settings: Settings; drafts: Drafts }> {
+type Opened = Store & { settings: Settings; drafts: Drafts; wiped: boolean };
+
+export async function openStore(): Promise<Opened> {
   // In the browser both are SQLite files, which must not be opened at the same time.
   const values = await openKeyValues();
-  if (await values.load(WIPE_KEY, v.fallback(v.boolean(), false))) await wipe(values);
+  const wiped = await values.load(WIPE_KEY, v.fallback(v.boolean(), false));
+  if (wiped) await wipe(values);
   const [settings, drafts] = await Promise.all([loadSettings(values), loadDrafts(values)]);
-  return { database: await openDatabase(), values, settings, drafts };
+  return { database: await openDatabase(), values, settings, drafts, wiped };
 }
 
 export async function closeStore({ database, values }: Store): Promise<void> {

@@ -5,8 +5,8 @@ import type { IconName } from './icon-paths';
 import type { Surface, TappableProps } from './surfaces';
 import { Tappable } from './Tappable';
 import { Text, type TextTone } from './Text';
-import { themedStyles } from './theme/ThemeProvider';
 import { CENTERED, RADIUS, TARGET } from './theme/shapes';
+import { themedStyles } from './theme/ThemeProvider';
 
 type Common = Pick<TappableProps, 'onPress' | 'disabled' | 'surface' | 'style' | 'ref'>;
 

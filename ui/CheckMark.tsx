@@ -16,7 +16,7 @@ type Props = {
 export function CheckMark({ checked, number }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.ring, checked && styles.checked]}>
+    <View aria-hidden style={[styles.ring, checked && styles.checked]}>
       {number ? (
         <Text kind="captionStrong" tone={checked ? 'onPrimary' : 'accent'} style={styles.number}>
           {number}

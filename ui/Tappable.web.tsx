@@ -1,7 +1,7 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { Pressable, type PressableStateCallbackType, StyleSheet } from 'react-native';
 
-import { arrowOf } from './keys.web';
+import { arrowOf } from './arrow-keys';
 import { pressedScale, type TappableProps, useSurfaces } from './surfaces';
 
 export function Tappable(props: TappableProps): ReactNode {

@@ -1,8 +1,8 @@
 import type { KeyboardEvent } from 'react';
 import type { TextInputProps, TextStyle } from 'react-native';
 
+import { arrowOf } from './arrow-keys';
 import type { FieldKeys } from './field-keys';
-import { arrowOf } from './keys.web';
 
 // Safari ends a composition before its Return arrives, and only this key code gives it away.
 const INPUT_METHOD_KEY = 229;
@@ -21,4 +21,4 @@ export function fieldKeyProps({ onReturn, onArrowDown }: FieldKeys): TextInputPr
   };
 }
 
-export const GROWING = { fieldSizing: 'content', outlineStyle: 'none' } as unknown as TextStyle;
+export const GROWING = { fieldSizing: 'content' } as unknown as TextStyle;

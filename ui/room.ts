@@ -7,6 +7,10 @@ export const MAX_TEXT_SCALE = 2;
 type Room = {
   /** Room for a sidebar, or for two columns. */
   wide: boolean;
+  /** A tablet on its side: two columns that are each roomy. */
+  ample: boolean;
+  /** A phone held upright, or Split View. */
+  narrow: boolean;
   /** A phone on its side, or large text: every line of height counts. */
   short: boolean;
   /** The window's width as the text feels it: large text makes a window narrow. */
@@ -20,6 +24,8 @@ export function useRoom(): Room {
   const textWidth = width / textScale;
   return {
     wide: width >= 768 && textWidth >= 560,
+    ample: textWidth >= 1000,
+    narrow: textWidth < 500,
     short: height / textScale < 500,
     textWidth,
     textScale,

@@ -3,12 +3,15 @@ import { RADIUS } from './theme/shapes';
 
 export type ToastAction = { label: string; onClick(): void };
 
+/** Properties that mean the same in CSS and in React Native. */
+type SharedStyle = Record<string, string | number>;
+
 /** Long enough to reach an Undo. */
 export function toastDuration(action: ToastAction | undefined): number {
   return action ? 10_000 : 5000;
 }
 
-export function toastBox(colors: Colors) {
+export function toastBox(colors: Colors): SharedStyle {
   return {
     backgroundColor: colors.fill,
     borderColor: colors.borderStrong,
@@ -17,7 +20,7 @@ export function toastBox(colors: Colors) {
   };
 }
 
-export function toastButton(colors: Colors) {
+export function toastButton(colors: Colors): SharedStyle {
   return {
     backgroundColor: colors.primary,
     borderWidth: 0,

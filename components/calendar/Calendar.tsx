@@ -8,9 +8,9 @@ import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Cluster } from '@/ui/Stack';
 
-import { GUTTER, Screen } from '../layout/Screen';
 import { DayView } from './DayView';
 import { WeekView } from './WeekView';
+import { GUTTER, Screen } from '../layout/Screen';
 
 const SPANS = [
   { value: 'day', text: 'Day' },

@@ -9,12 +9,12 @@ import { useRoom } from '@/ui/room';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { usePullToSync } from '../layout/pull-to-sync';
-import { GUTTER } from '../layout/Screen';
-import { TaskListRow } from '../tasks/TaskListRow';
 import { EventBlock } from './EventBlock';
 import { HourGrid } from './HourGrid';
 import { UpdatedNote } from './UpdatedNote';
+import { usePullToSync } from '../layout/pull-to-sync';
+import { GUTTER } from '../layout/Screen';
+import { TaskListRow } from '../tasks/TaskListRow';
 
 /** One day's schedule, beside the tasks that are due on it. */
 export function DayView({ date }: { date: LocalDate }): ReactNode {

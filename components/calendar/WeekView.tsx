@@ -14,11 +14,11 @@ import { Text } from '@/ui/Text';
 import { CENTERED, RADIUS, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
+import { EventBlock } from './EventBlock';
+import { UpdatedNote } from './UpdatedNote';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
 import { useOpenTaskForm } from '../tasks/open-task-form';
-import { EventBlock } from './EventBlock';
-import { UpdatedNote } from './UpdatedNote';
 
 /** The rest are a tap away, in the day view. */
 const TASKS_SHOWN = 4;
@@ -83,7 +83,7 @@ type Props = { dates: readonly LocalDate[]; onOpen(date: LocalDate): void };
 /** Seven columns where they fit, and seven bands where they do not. */
 export function WeekView({ dates, onOpen }: Props): ReactNode {
   const styles = useStyles();
-  const columns = useRoom().textWidth >= 1000;
+  const columns = useRoom().ample;
   return (
     <ScrollView refreshControl={usePullToSync()} contentContainerStyle={styles.page}>
       <View style={columns && styles.columns}>

@@ -13,8 +13,8 @@ import { Text } from '@/ui/Text';
 import { COLUMN, RADIUS, ROW } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
-import { GUTTER, Screen } from '../layout/Screen';
 import { PastDaySheet } from './PastDaySheet';
+import { GUTTER, Screen } from '../layout/Screen';
 
 /** Entries are read in growing batches, so that ten years open as fast as a month. */
 const FIRST_BATCH = 32;

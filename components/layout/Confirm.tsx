@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { moveFocusTo } from '@/ui/announce';
 import { Button } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { moveFocusTo } from '@/ui/announce';
 
 type Props = {
   text: string;

@@ -15,13 +15,13 @@ export function FlowBar({ step, onBack, action }: Props): ReactNode {
   const { short, wide } = useRoom();
   return (
     <View style={[styles.bar, short ? styles.short : wide && styles.wide]}>
-      <View style={styles.back}>
+      <View style={styles.side}>
         {onBack && <IconButton icon="back" label="Back" surface="filled" onPress={onBack} />}
       </View>
       <View style={styles.progress}>
         <Progress step={step} steps={3} />
       </View>
-      {action}
+      <View style={[styles.side, styles.action]}>{action}</View>
     </View>
   );
 }
@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   },
   short: { paddingVertical: 4 },
   wide: { paddingVertical: 18 },
-  back: { width: 45, height: 45 },
-  progress: { flex: 1, maxWidth: 420 },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: 45, minHeight: 45 },
+  action: { flexDirection: 'row', justifyContent: 'flex-end' },
+  progress: { flex: 3, maxWidth: 420 },
 });

@@ -1,6 +1,7 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { useDay } from '@/context/day';
+import { useServices } from '@/context/services';
 import { useSetting } from '@/context/settings';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { useColors } from '@/ui/theme/ThemeProvider';
@@ -12,6 +13,8 @@ import { Shell } from './Shell';
 export function Gate(): ReactNode {
   const open = useDay((state) => state.gate === 'open');
   const onboarded = useSetting('onboarded');
+  // After "Delete all data" the address is still Profile's, and the app must begin at Welcome.
+  const [leavingProfile, setLeavingProfile] = useState(useServices().wiped);
   const { page } = useColors();
   const { closeViews } = useSheets();
   useLayoutEffect(() => {
@@ -21,6 +24,7 @@ export function Gate(): ReactNode {
   return (
     <Shell withSidebar={open}>
       <Routes
+        screenListeners={{ focus: () => setLeavingProfile(false) }}
         screenOptions={{
           headerShown: false,
           // An animation would show a guarded screen on its way out.
@@ -41,10 +45,13 @@ export function Gate(): ReactNode {
           <Routes.Screen name="calendar" />
           <Routes.Screen name="history" />
         </Routes.Protected>
-        <Routes.Screen name="profile" />
-        {/* So "/" opens on the right screen, with no redirect to wait for. */}
+        <Routes.Protected guard={!leavingProfile}>
+          <Routes.Screen name="profile" />
+        </Routes.Protected>
+        {/* So "/" and unknown paths open on the right screen, with no redirect to wait for. */}
         <Routes.Protected guard={false}>
           <Routes.Screen name="index" />
+          <Routes.Screen name="+not-found" />
         </Routes.Protected>
       </Routes>
     </Shell>

@@ -16,7 +16,7 @@ type Props = {
 
 /** The heading of a guided screen. */
 export function Question({ label, title, subtitle, compact, takesFocus }: Props): ReactNode {
-  const { short, textWidth } = useRoom();
+  const { short, narrow, textWidth } = useRoom();
   const small = compact || short || textWidth < 340;
   return (
     <Stack gap={4}>
@@ -34,7 +34,7 @@ export function Question({ label, title, subtitle, compact, takesFocus }: Props)
         {title}
       </Text>
       {subtitle && (
-        <Text kind={small ? 'body' : 'lead'} tone="accent">
+        <Text kind={small || narrow ? 'body' : 'lead'} tone="accent">
           {subtitle}
         </Text>
       )}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDay } from '@/context/day';
+import { useSetting } from '@/context/settings';
 import { IconButton } from '@/ui/Button';
 import { useRoom } from '@/ui/room';
 import { useSheets } from '@/ui/sheet/SheetHost';
@@ -23,9 +24,11 @@ type Props = {
   children: ReactNode;
 };
 
-function backToGate(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+function BackToGate(): ReactNode {
+  const gate = useSetting('onboarded') ? '/power-list' : '/welcome';
+  return (
+    <IconButton icon="back" label="Back" surface="filled" onPress={() => router.dismissTo(gate)} />
+  );
 }
 
 export function Screen({ title, subtitle, action, column, children }: Props): ReactNode {
@@ -36,9 +39,7 @@ export function Screen({ title, subtitle, action, column, children }: Props): Re
   return (
     <View style={styles.fill}>
       <View style={[styles.header, roomy && styles.roomyHeader, column && COLUMN]}>
-        {behindGate && (
-          <IconButton icon="back" label="Back" surface="filled" onPress={backToGate} />
-        )}
+        {behindGate && <BackToGate />}
         {!behindGate && !wide && (
           <IconButton
             icon="menu"

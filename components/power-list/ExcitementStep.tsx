@@ -12,12 +12,12 @@ import { Chip } from '@/ui/Button';
 import { focusAtEnd } from '@/ui/caret';
 import { Cluster } from '@/ui/Stack';
 
-import { FlowPage } from '../layout/FlowPage';
-import { Question } from '../layout/Question';
 import { DayNote } from './DayNote';
 import { LineInput } from './LineInput';
 import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
+import { FlowPage } from '../layout/FlowPage';
+import { Question } from '../layout/Question';
 
 function Suggestions({ onChoose }: { onChoose(text: string): void }): ReactNode {
   const today = useToday();

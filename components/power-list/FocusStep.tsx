@@ -12,15 +12,15 @@ import { Section } from '@/ui/Stack';
 import { COLUMN } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
-import { Timeline } from '../calendar/Timeline';
-import { Question } from '../layout/Question';
-import { GUTTER } from '../layout/Screen';
-import { TaskPicker } from '../tasks/TaskPicker';
 import { AddTaskField } from './AddTaskField';
 import { DayNote } from './DayNote';
 import { Slots } from './Slots';
 import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
+import { Timeline } from '../calendar/Timeline';
+import { Question } from '../layout/Question';
+import { GUTTER } from '../layout/Screen';
+import { TaskPicker } from '../tasks/TaskPicker';
 
 /** `typing` starts in the search field. Without it, no keyboard rises over the list. */
 export function FocusStep({ typing }: { typing: boolean }): ReactNode {

@@ -9,14 +9,13 @@ import { formatDate } from '@/planner/format';
 import { greetingAt } from '@/planner/prompts';
 import { focusAtEnd } from '@/ui/caret';
 import { Stack } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
 
-import { FlowPage } from '../layout/FlowPage';
-import { Question } from '../layout/Question';
 import { DayNote } from './DayNote';
 import { LineInput } from './LineInput';
 import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
+import { FlowPage } from '../layout/FlowPage';
+import { Question } from '../layout/Question';
 
 function Greeting(): ReactNode {
   const today = useToday();
@@ -57,13 +56,9 @@ export function GratefulStep(): ReactNode {
           <LineInput
             key={field}
             field={field}
+            number={index + 1}
             ref={(input) => void (fields.current[index] = input)}
             onReturn={() => leave(index)}
-            before={
-              <Text kind="heading" tone="accent" aria-hidden>
-                {index + 1}
-              </Text>
-            }
           />
         ))}
       </Stack>

@@ -4,21 +4,27 @@ import { useCheckIn } from '@/context/check-in';
 import { useDay, useToday } from '@/context/day';
 import { LINE_RULES, type LineField } from '@/planner/check-in';
 import { promptsFor } from '@/planner/prompts';
+import { isBlank } from '@/planner/text';
+import { CheckMark } from '@/ui/CheckMark';
+import { useRoom } from '@/ui/room';
 import type { TextFieldProps } from '@/ui/TextField';
 
 import { LimitedField } from '../tasks/LimitedField';
 
-type Props = Pick<TextFieldProps, 'ref' | 'onReturn' | 'before'> & { field: LineField };
+type Props = Pick<TextFieldProps, 'ref' | 'onReturn'> & { field: LineField; number?: number };
 
 /** One of the morning's four lines, saved as it is typed. */
-export function LineInput({ field, ...rest }: Props): ReactNode {
+export function LineInput({ field, number, ...rest }: Props): ReactNode {
   const { act } = useCheckIn();
   const value = useDay((state) => state.draft[field]);
   const prompts = promptsFor(useToday());
+  const { narrow } = useRoom();
   return (
     <LimitedField
       {...rest}
-      large
+      large={!narrow}
+      // The mark fills with the field, so that a prompt is never taken for an answer.
+      before={number && <CheckMark checked={!isBlank(value)} number={number} />}
       label={LINE_RULES[field].name}
       limit={LINE_RULES[field].limit}
       placeholder={prompts[field]}

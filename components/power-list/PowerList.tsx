@@ -12,11 +12,11 @@ import type { EntranceSide } from '@/ui/entrance';
 import { AboveKeyboard, useKeyboardShown } from '@/ui/keyboard';
 import { useRoom } from '@/ui/room';
 
-import { FlowBar } from '../layout/FlowBar';
-import { Interruption } from '../layout/Interruption';
 import { ExcitementStep } from './ExcitementStep';
 import { FocusStep } from './FocusStep';
 import { GratefulStep } from './GratefulStep';
+import { FlowBar } from '../layout/FlowBar';
+import { Interruption } from '../layout/Interruption';
 
 /** The side that a step slides in from: the right going on, the left going back. */
 function useEntrance(step: Step): EntranceSide | null {

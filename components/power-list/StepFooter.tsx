@@ -23,8 +23,8 @@ export function StepFooter({ step, onPress, hint, children }: Props): ReactNode 
   const missing = useDay((state) => whatIsMissing(state.draft, step));
   const message = useDay((state) => state.message);
   const failure = useDay((state) => state.failure);
-  const { short, textWidth } = useRoom();
-  const sideways = short && textWidth > 480;
+  const { short, narrow } = useRoom();
+  const sideways = short && !narrow;
 
   const note = (
     <View style={sideways && !children && styles.fill}>

@@ -10,5 +10,6 @@ export function useStepFocus(placeFocus: () => void): void {
   const place = useEffectEvent(placeFocus);
   useEffect(() => {
     if (inFront) place();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates useEffectEvent
   }, [inFront]);
 }

@@ -14,8 +14,8 @@ import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
-import { useEventWords } from '../calendar/event-words';
 import { UnlinkSheet } from './UnlinkSheet';
+import { useEventWords } from '../calendar/event-words';
 
 const STATUS_WORDS: Record<Integration['status'], string> = {
   off: 'Not linked',

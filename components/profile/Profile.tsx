@@ -10,10 +10,10 @@ import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { COLUMN } from '@/ui/theme/shapes';
 
-import { GUTTER, Screen } from '../layout/Screen';
 import { Integrations } from './Integrations';
 import { ReminderSetting } from './ReminderSetting';
 import { WipeSheet } from './WipeSheet';
+import { GUTTER, Screen } from '../layout/Screen';
 
 const THEMES = [
   { value: 'system', text: 'System' },

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useServices } from '@/context/services';
@@ -12,8 +11,7 @@ import { Confirm } from '../layout/Confirm';
 export function WipeSheet(): ReactNode {
   const { wipe } = useServices();
   const { close } = useSheets();
-  // Profile is open to everyone, so the new launch would otherwise start there.
-  const { failure, submit } = useSubmission(() => router.replace('/'));
+  const { failure, submit } = useSubmission();
   return (
     <Sheet title="Start again from nothing?">
       {failure && <Failure {...failure} />}

@@ -12,12 +12,12 @@ import { List } from '@/ui/List';
 import { useRoom } from '@/ui/room';
 import { COLUMN } from '@/ui/theme/shapes';
 
-import { usePullToSync } from '../layout/pull-to-sync';
-import { GUTTER, Screen } from '../layout/Screen';
 import { CapNote } from './CapNote';
 import { useOpenTaskForm } from './open-task-form';
 import { TaskListRow } from './TaskListRow';
 import { RowHeading } from './TaskText';
+import { usePullToSync } from '../layout/pull-to-sync';
+import { GUTTER, Screen } from '../layout/Screen';
 
 const FILTERS = [
   { value: 'open', text: 'Open' },

@@ -10,6 +10,7 @@ import type { TaskRow } from '@/planner/task-rows';
 import { announce } from '@/ui/announce';
 import { CheckMark } from '@/ui/CheckMark';
 import { Icon } from '@/ui/Icon';
+import { useRoom } from '@/ui/room';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 
@@ -24,7 +25,12 @@ export type PickerControls = {
   doneHere: Set<string>;
 };
 
-type Props = TaskRow & { index: number; query: string; controls: PickerControls };
+type Props = TaskRow & {
+  index: number;
+  query: string;
+  targeted: boolean;
+  controls: PickerControls;
+};
 
 function AlreadyDone({
   task,
@@ -34,6 +40,7 @@ function AlreadyDone({
 }: TaskRow & { title: string; doneHere: Set<string> }): ReactNode {
   const styles = useRowStyles();
   const actions = useTaskActions();
+  const { ample } = useRoom();
   const [busy, setBusy] = useState(false);
   if (gone && !doneHere.has(task.id)) return <View style={styles.action} />;
 
@@ -55,14 +62,14 @@ function AlreadyDone({
       style={styles.action}
     >
       <Text kind={gone ? 'captionStrong' : 'caption'} tone="accent" style={styles.actionText}>
-        {gone ? 'Undo' : 'Already\ndone'}
+        {gone ? 'Undo' : ample ? 'Already done' : 'Already\ndone'}
       </Text>
     </Tappable>
   );
 }
 
 export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
-  const { task, heading, gone, index, query, controls } = props;
+  const { task, heading, gone, index, query, targeted, controls } = props;
   const styles = useRowStyles();
   const slot = useDay(({ draft }) => draft.picks.findIndex((pick) => pick?.id === task.id) + 1);
   const words = useTaskWords(task);
@@ -94,7 +101,7 @@ export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
             onPress={() => controls.toggle(task, picked)}
             onArrow={(direction) => controls.focusRow(index + direction, direction)}
             // While searching, the outline shows what Return will pick.
-            style={[styles.main, index === 0 && query !== '' && styles.target]}
+            style={[styles.main, targeted && styles.target]}
           >
             <CheckMark checked={picked} number={slot} />
             <TaskText words={words} query={query} />

@@ -2,7 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { isExactTitle } from '@/planner/search';
+import { useDay } from '@/context/day';
+import { pickedIds } from '@/planner/check-in';
+import { SLOTS } from '@/planner/focus';
+import { isExactTitle, returnTarget } from '@/planner/search';
 import type { Task } from '@/planner/task';
 import type { TaskRow } from '@/planner/task-rows';
 import { cleanLine, lengthProblem, pasteRefusal, TEXT_LIMITS } from '@/planner/text';
@@ -61,11 +64,17 @@ export function TaskPicker(props: Props): ReactNode {
     search('');
   }
 
-  const top = picker?.rows[0];
+  // One more than can be picked, so the first free result is among them.
+  const leading = query ? (picker?.rows.slice(0, SLOTS.length + 1) ?? []) : [];
+  const results = leading.map(({ task }) => task);
+  const target = useDay(({ draft }) => returnTarget(results, query, pickedIds(draft)));
+
   function submit(): void {
-    if (!query) onReturnWithoutQuery?.();
-    else if (picker && !top) add();
-    else if (top && !top.gone && onPick(top.task)) search('');
+    if (!query) return onReturnWithoutQuery?.();
+    if (!picker) return;
+    const task = target === null ? undefined : results[target];
+    if (!task) add();
+    else if (onPick(task)) search('');
   }
 
   const controls: PickerControls = {
@@ -80,7 +89,8 @@ export function TaskPicker(props: Props): ReactNode {
     },
   };
 
-  const offersAdd = query !== '' && picker !== null && !(top && isExactTitle(top.task, query));
+  const offersAdd =
+    query !== '' && picker !== null && !(results[0] && isExactTitle(results[0], query));
   return (
     <View style={styles.picker}>
       <TextField
@@ -105,7 +115,13 @@ export function TaskPicker(props: Props): ReactNode {
         ref={list}
         data={picker?.rows}
         renderItem={({ item, index }) => (
-          <PickerRow {...item} index={index} query={query} controls={controls} />
+          <PickerRow
+            {...item}
+            index={index}
+            query={query}
+            targeted={index === target}
+            controls={controls}
+          />
         )}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={
@@ -120,7 +136,7 @@ export function TaskPicker(props: Props): ReactNode {
             <Tappable
               wide
               onPress={add}
-              style={[rowStyles.main, styles.add, !top && rowStyles.target]}
+              style={[rowStyles.main, styles.add, target === null && rowStyles.target]}
             >
               <Icon name="plus" size={25} />
               <Text tone="accent" numberOfLines={3} style={rowStyles.text}>

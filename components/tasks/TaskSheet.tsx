@@ -16,9 +16,9 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { Confirm, ConfirmDiscard } from '../layout/Confirm';
 import { SlotChoice } from './SlotChoice';
 import { TaskFields } from './TaskFields';
+import { Confirm, ConfirmDiscard } from '../layout/Confirm';
 
 const TITLES = {
   form: 'Edit task',

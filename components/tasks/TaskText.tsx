@@ -22,7 +22,7 @@ export function useTaskWords(task: Task, ...extras: (string | false | undefined)
   return {
     title,
     source,
-    details: details.map((detail) => `  ·  ${detail}`).join(''),
+    details: details.join(' · '),
     label: [title, source, ...details].join(', '),
   };
 }
@@ -36,7 +36,7 @@ export function TaskText({ words, struck, large, query }: Props): ReactNode {
       <Text
         kind={large ? 'lead' : 'body'}
         tone={struck ? 'accent' : 'text'}
-        numberOfLines={large ? undefined : 3}
+        numberOfLines={4}
         style={struck && styles.struck}
       >
         {query
@@ -51,12 +51,16 @@ export function TaskText({ words, struck, large, query }: Props): ReactNode {
             )
           : words.title}
       </Text>
-      <Text kind="caption" tone="accent">
-        <Text kind="captionStrong" tone="accent">
+      <View style={styles.details}>
+        <Text kind="caption" tone="accent" style={styles.badge}>
           {words.source}
         </Text>
-        {words.details}
-      </Text>
+        {words.details !== '' && (
+          <Text kind="caption" tone="accent">
+            {words.details}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

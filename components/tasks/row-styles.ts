@@ -27,6 +27,8 @@ export const useRowStyles = themedStyles((colors) => ({
   actionText: { textAlign: 'center' },
   goneMark: { ...CENTERED, width: 25 },
   text: { flex: 1 },
+  details: { ...ROW, flexWrap: 'wrap', columnGap: 8, marginTop: 2 },
+  badge: { paddingHorizontal: 6, borderRadius: 7, borderWidth: 1, borderColor: colors.border },
   struck: { textDecorationLine: 'line-through' },
-  mark: { backgroundColor: colors.primary, color: colors.onPrimary, borderRadius: 3 },
+  mark: { backgroundColor: colors.borderStrong },
 }));

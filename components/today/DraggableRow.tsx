@@ -5,9 +5,9 @@ import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-
 import type { Task } from '@/planner/task';
 import { Icon } from '@/ui/Icon';
 
+import { useDrag } from './drag';
 import { useRowStyles } from '../tasks/row-styles';
 import { TaskListRow } from '../tasks/TaskListRow';
-import { useDrag } from './drag';
 
 /** How far a touch goes sideways before it is a drag, or up or down before it is a scroll. */
 const SLOP = 12;

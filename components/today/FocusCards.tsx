@@ -7,17 +7,18 @@ import { cardTitle, type FocusCard, isFocusComplete, isTicked } from '@/planner/
 import { Button, IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { Notice } from '@/ui/Notice';
+import { useRoom } from '@/ui/room';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { Cluster, Section, Stack } from '@/ui/Stack';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { RADIUS, ROW } from '@/ui/theme/shapes';
 
+import { DropTarget } from './DropTarget';
+import { ReplacementSheet } from './ReplacementSheet';
 import { useOpenTaskForm } from '../tasks/open-task-form';
 import { TaskText, useTaskWords } from '../tasks/TaskText';
 import { useTick } from '../tasks/tick';
-import { DropTarget } from './DropTarget';
-import { ReplacementSheet } from './ReplacementSheet';
 
 type CardProps = { date: LocalDate; card: FocusCard };
 
@@ -26,6 +27,7 @@ function TaskCard({ date, card }: CardProps): ReactNode {
   const actions = useTaskActions();
   const openForm = useOpenTaskForm();
   const words = useTaskWords(task);
+  const { ample } = useRoom();
   const [done, toggle] = useTick(task.id, isTicked(card), (nowDone) =>
     actions.tickCard(date, task.id, nowDone),
   );
@@ -41,7 +43,7 @@ function TaskCard({ date, card }: CardProps): ReactNode {
         style={styles.main}
       >
         <CheckMark checked={done} />
-        <TaskText words={words} struck={done} large />
+        <TaskText words={words} struck={done} large={ample} />
       </Tappable>
       <IconButton
         icon="pencil"

@@ -10,13 +10,13 @@ import { List } from '@/ui/List';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { DraggableRow } from './DraggableRow';
 import { Timeline } from '../calendar/Timeline';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
 import { CapNote } from '../tasks/CapNote';
 import { useOpenTaskForm } from '../tasks/open-task-form';
 import { RowHeading } from '../tasks/TaskText';
-import { DraggableRow } from './DraggableRow';
 
 /** The day's events, then the master list. `above` scrolls with them in a narrow window. */
 export function SideList({ date, above }: { date: LocalDate; above?: ReactNode }): ReactNode {

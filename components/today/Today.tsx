@@ -12,13 +12,13 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { usePullToSync } from '../layout/pull-to-sync';
-import { GUTTER, Screen } from '../layout/Screen';
 import { DayLines } from './DayLines';
 import { DragLayer } from './DragLayer';
 import { FocusCards, SlotTray } from './FocusCards';
 import { LinesSheet } from './LinesSheet';
 import { SideList } from './SideList';
+import { usePullToSync } from '../layout/pull-to-sync';
+import { GUTTER, Screen } from '../layout/Screen';
 
 function SyncButton(): ReactNode {
   const { syncing, syncNow } = useSyncNow();

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/icon-paths';
+import { useRoom } from '@/ui/room';
 import { Text } from '@/ui/Text';
 import { CENTERED, RADIUS, ROW } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
@@ -12,6 +13,7 @@ export type Point = { icon: IconName; text: string };
 
 export function PanelPoints({ points }: { points: readonly Point[] }): ReactNode {
   const styles = useStyles();
+  const { wide } = useRoom();
   return (
     <Card>
       {points.map(({ icon, text }) => (
@@ -19,7 +21,7 @@ export function PanelPoints({ points }: { points: readonly Point[] }): ReactNode
           <View style={styles.badge}>
             <Icon name={icon} size={24} />
           </View>
-          <Text kind="lead" style={styles.text}>
+          <Text kind={wide ? 'lead' : 'body'} style={styles.text}>
             {text}
           </Text>
         </View>

@@ -7,10 +7,10 @@ import { Button } from '@/ui/Button';
 import type { EntranceSide } from '@/ui/entrance';
 import { useRoom } from '@/ui/room';
 
+import { PanelPoints, type Point } from './PanelPoints';
 import { FlowBar } from '../layout/FlowBar';
 import { FlowPage } from '../layout/FlowPage';
 import { Question } from '../layout/Question';
-import { PanelPoints, type Point } from './PanelPoints';
 
 type Panel = { title: string; subtitle: string; points: Point[] };
 
@@ -59,7 +59,14 @@ export function Welcome(): ReactNode {
       <FlowBar
         step={index + 1}
         onBack={index > 0 ? () => show({ index: index - 1, from: 'left' }) : undefined}
-        action={<Button text="Skip" surface="plain" onPress={begin} />}
+        action={
+          <Button
+            text="Skip"
+            surface="plain"
+            style={{ maxWidth: 'auto', flexShrink: 0, paddingHorizontal: 10 }}
+            onPress={begin}
+          />
+        }
       />
       <Arrival key={index} from={from}>
         <FlowPage

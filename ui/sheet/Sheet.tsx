@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../Button';
 import { Text } from '../Text';
-import { ROW } from '../theme/shapes';
 import { SheetFrame } from './SheetFrame';
 import { useSheets } from './SheetHost';
+import { ROW } from '../theme/shapes';
 
 type Props = {
   title: string;

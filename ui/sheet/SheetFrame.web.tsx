@@ -4,9 +4,9 @@ import { ScrollView } from 'react-native';
 import { Overlay } from '../Overlay';
 import { useRoom } from '../room';
 import { Slide } from '../Slide';
+import type { SheetFrameProps } from './SheetFrame';
 import { RADIUS, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
-import type { SheetFrameProps } from './SheetFrame';
 
 /** In a browser, bottom-sheet neither closes on Escape nor keeps the focus inside. */
 export function SheetFrame({ label, onClose, children }: SheetFrameProps): ReactNode {

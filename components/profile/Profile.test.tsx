@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { Linking, StatusBar } from 'react-native';
+import { Path } from 'react-native-svg';
+
+import { app, connectGoogle, wait } from '@/test/app';
+import { disk } from '@/test/disk';
+import { reminder } from '@/test/recording-reminder';
+import { FINISHED_DAY, FOUR, LINES } from '@/test/seed';
+import { PALETTES } from '@/ui/theme/palette';
+
+const IN_PROFILE = { ...FINISHED_DAY, path: '/profile' };
+const reminderSwitch = () => screen.getByRole('switch', { name: 'Remind me each morning' });
+
+test('acceptance 10: Dark applies at once to screens, icons and the status bar', async () => {
+  await app.open(IN_PROFILE);
+  expect(app.heading('Profile')).toHaveStyle({ color: PALETTES.light.accent });
+  await app.press(screen.getByRole('radio', { name: 'Dark' }));
+  expect(app.heading('Profile')).toHaveStyle({ color: PALETTES.dark.accent });
+  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle).toBe('light-content');
+  for (const icon of screen.UNSAFE_getAllByType(Path)) {
+    expect(Object.values(PALETTES.dark)).toContain(icon.props.stroke);
+  }
+  await app.killAndReopen();
+  expect(app.heading('Today')).toHaveStyle({ color: PALETTES.dark.accent });
+});
+
+test('acceptance 11, ruling 34: Delete all data leaves nothing here, and everything at Google', async () => {
+  const google = connectGoogle();
+  google.account.addTask(google.account.addList('Work'), { title: 'From Google' });
+  await app.open(IN_PROFILE);
+  await app.signIn();
+  await app.press(reminderSwitch());
+  expect(disk.everything()).toContain('From Google');
+
+  await app.press('Delete all data');
+  await app.press('Delete everything');
+  await wait();
+  expect(app.heading('Begin with the Power List')).toBeVisible();
+  for (const text of [FOUR[0], LINES.grateful1, 'From Google', 'token', 'example.com']) {
+    expect(disk.everything()).not.toContain(text);
+  }
+  expect(reminder.time).toBeNull();
+  expect(google.writes()).toEqual([]);
+
+  await app.press('Skip');
+  await app.writeLines();
+  expect(app.text('Your master list is empty')).toBeVisible();
+});
+
+test('ruling 35: one reminder, at the chosen wall-clock time', async () => {
+  await app.open(IN_PROFILE);
+  await app.press(reminderSwitch());
+  expect(reminder.time).toBe('07:30');
+  await app.pickInstant('Reminder time', '2000-01-01T06:15Z');
+  await wait();
+  expect(reminder.time).toBe('06:15');
+  await app.press(reminderSwitch());
+  expect(reminder.time).toBeNull();
+});
+
+test('ruling 35: without permission the reminder shows as off, with a way to the settings', async () => {
+  await app.open({ ...IN_PROFILE, settings: { reminderTime: '07:00' } });
+  expect(reminderSwitch()).toBeChecked();
+  reminder.allowed = false;
+  await app.returnToApp();
+  expect(reminderSwitch()).not.toBeChecked();
+  await app.press(reminderSwitch());
+  expect(reminderSwitch()).not.toBeChecked();
+  expect(reminder.time).toBeNull();
+  await app.press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});

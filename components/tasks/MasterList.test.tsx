@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { app } from '@/test/app';
+import { disk } from '@/test/disk';
+import { FINISHED_DAY, FOUR, SIX } from '@/test/seed';
+
+const ON_THE_LIST = { ...FINISHED_DAY, path: '/tasks' };
+
+test.each(['tablet', 'phone'])('acceptance 5: Move to Focus 4, on a %s', async (size) => {
+  await app.open({ ...ON_THE_LIST, size });
+  await app.press(app.row('Order ink'));
+  await app.press('Move to Focus 4');
+  await app.press(app.row('Slot 2'));
+  await app.goTo('Today');
+  const cards = screen.getAllByRole('checkbox', { name: /, Local$/ });
+  expect(cards[1]).toHaveAccessibleName(/^Order ink/);
+  expect(app.checkboxes(FOUR[1])).toEqual([]);
+  expect(app.row(FOUR[1])).toBeVisible();
+});
+
+test('rulings 20 and 21: a focus task has a badge, and neither it nor a done task can be moved', async () => {
+  await app.open(ON_THE_LIST);
+  await app.press(`${FOUR[0]}, Local, Focus 4`);
+  expect(app.button('Move to Focus 4')).toBeDisabled();
+  await app.press('Close');
+
+  await app.press(app.checkbox('Done: Order ink'));
+  await app.press(screen.getByRole('radio', { name: 'Done' }));
+  await app.press(app.row('Order ink'));
+  expect(app.button('Move to Focus 4')).toBeDisabled();
+  await app.press('Close');
+  await app.press(app.checkbox('Done: Order ink'));
+  expect(app.text('Nothing is done yet')).toBeVisible();
+
+  await app.goTo('Today');
+  expect(screen.queryByRole('button', { name: new RegExp(`^${FOUR[0]}`) })).toBeNull();
+});
+
+test('an empty or overlong title gets a message, and the form keeps its text', async () => {
+  await app.open(ON_THE_LIST);
+  await app.press('New task');
+  await app.type('Notes', 'Two\nlines ');
+  await app.press('Save');
+  expect(app.text('Give the task a title.')).toBeOnTheScreen();
+  await app.type('Title', 'x'.repeat(501));
+  expect(app.text('The title is 1 character over the limit of 500.')).toBeOnTheScreen();
+  expect(app.button('Save')).toBeDisabled();
+
+  await app.press('Close');
+  await app.press('Keep editing');
+  await app.type('Title', ' Book the\nferry ');
+  await app.press('Set a due date');
+  await app.pickInstant('Due date', '2027-04-01T12:00Z');
+  await app.press('Save');
+  expect(app.button('Book the ferry, Local, Due Apr 1')).toBeVisible();
+  expect(disk.query("SELECT notes FROM tasks WHERE title = 'Book the ferry'")).toEqual([
+    { notes: 'Two\nlines' },
+  ]);
+
+  await app.press(app.row('Book the ferry'));
+  await app.press('Clear due date');
+  await app.press('Save');
+  expect(app.button('Book the ferry, Local')).toBeVisible();
+});
+
+test('rulings 30 and 32: a synced task keeps its odd title, and deleting it names its source', async () => {
+  const long = `Long ${'x'.repeat(700)}`;
+  const remote = [long, ''].map((title, index) => ({ id: `g${index}`, title, listId: 'Work' }));
+  await app.open({
+    ...ON_THE_LIST,
+    tasks: [...SIX, ...remote],
+    lists: [{ id: 'Work', source: 'google' }],
+  });
+  await app.press(app.row('Long x'));
+  await app.type('Notes', 'A note');
+  await app.press('Save');
+  expect(disk.query("SELECT title, changedFields FROM tasks WHERE id = 'g0'")).toEqual([
+    { title: long, changedFields: '["notes"]' },
+  ]);
+
+  await app.press(app.row('Untitled'));
+  await app.press('Delete');
+  expect(app.text('“Untitled” will be deleted here and in Google Tasks.')).toBeOnTheScreen();
+});
+
+test('ruling 32: a local task can change lists, and keeps its id and slot', async () => {
+  await app.open({ ...ON_THE_LIST, lists: [{ id: 'Work', source: 'google' }] });
+  await app.press(app.row(FOUR[0]));
+  await app.press(screen.getByRole('radio', { name: 'Work · Google Tasks' }));
+  await app.press('Save');
+  expect(app.button(`${FOUR[0]}, Google Tasks, Focus 4`)).toBeVisible();
+  expect(disk.query("SELECT id FROM tasks WHERE pendingSync = 'create'")).toEqual([
+    { id: FOUR[0] },
+  ]);
+});

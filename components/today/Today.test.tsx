@@ -1,0 +1,96 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { app, wait } from '@/test/app';
+import { disk } from '@/test/disk';
+import { FINISHED_DAY, FOUR, TODAY } from '@/test/seed';
+
+const ALL_DONE = /All four are done/;
+
+test('ruling 22: the quiet note needs four existing, done tasks', async () => {
+  await app.open(FINISHED_DAY);
+  await app.pick(FOUR.slice(0, 3));
+  expect(app.text(ALL_DONE)).toBeNull();
+  await app.pick([FOUR[3]]);
+  expect(app.text(ALL_DONE)).toBeVisible();
+
+  fireEvent(app.checkbox(FOUR[1]), 'longPress');
+  await wait();
+  await app.press('Delete');
+  await app.press('Delete task');
+  expect(app.text(ALL_DONE)).toBeNull();
+  expect(app.text('Task removed')).toBeVisible();
+});
+
+test('a removed task’s slot takes a replacement, found or new', async () => {
+  disk.seed(FINISHED_DAY);
+  disk.exec(`UPDATE tasks SET deleted = 1 WHERE id IN ('${FOUR[0]}', '${FOUR[2]}')`);
+  await app.open();
+  await app.press(screen.getAllByRole('button', { name: 'Pick replacement' })[1]);
+  await app.enter('Search tasks', 'ink');
+  await app.press('Pick replacement');
+  await app.enter('Search tasks', 'Fly a kite');
+  expect(disk.query('SELECT titleAtSelection AS title FROM focus_snapshots')).toEqual(
+    ['Fly a kite', FOUR[1], 'Order ink', FOUR[3]].map((title) => ({ title })),
+  );
+});
+
+test('a tick that cannot be saved goes back, and Retry saves it', async () => {
+  await app.open(FINISHED_DAY);
+  disk.beforeWrite = () => {
+    throw new Error('The disk is full');
+  };
+  await app.pick([FOUR[0]]);
+  expect(app.checkbox(FOUR[0])).not.toBeChecked();
+  disk.beforeWrite = () => {};
+  await app.press(app.text('Retry'));
+  expect(app.checkbox(FOUR[0])).toBeChecked();
+});
+
+test('rulings 6, 22 and 23: History shows each day as it ended', async () => {
+  const unfinished = { grateful1: 'Half a thought', grateful2: '', grateful3: '', excitement: '' };
+  await app.open({
+    ...FINISHED_DAY,
+    days: [...FINISHED_DAY.days, { date: '2027-03-05', lines: unfinished }],
+  });
+  await app.pick([FOUR[0]]);
+  await app.press(`Edit ${FOUR[1]}`);
+  await app.enter('Title', 'Send the late invoice');
+  expect(app.checkbox('Send the late invoice')).toBeVisible();
+
+  jest.setSystemTime(Date.parse('2027-03-13T08:00Z'));
+  await app.returnToApp();
+  await app.writeLines();
+  await app.press('Already done: Send the late invoice');
+  await app.pick([FOUR[2], FOUR[3], 'Mend the gate', 'Order ink']);
+  await app.press('Finish');
+  await app.pick([FOUR[2]]);
+  await app.goTo('History');
+  expect(app.text('Mar 11 – Mar 12')).toBeVisible();
+  expect(app.text('Mar 6 – Mar 9')).toBeVisible();
+  expect(disk.query('SELECT date FROM day_entries')).toHaveLength(3);
+
+  await app.press('Wednesday, March 10, Done');
+  expect(app.text(FOUR[1])).toBeOnTheScreen();
+  expect(screen.getAllByText('Completed')).toHaveLength(1);
+  expect(screen.getAllByText('Left open')).toHaveLength(3);
+  await app.press('Close');
+  await app.press('Friday, March 5, No check-in');
+  expect(app.text('Half a thought')).toBeOnTheScreen();
+});
+
+test('ruling 29: the timeline and the calendar show an event across midnight on both days', async () => {
+  const night = { title: 'Night train', start: `${TODAY}T22:00Z`, end: '2027-03-11T06:00Z' };
+  await app.open({ ...FINISHED_DAY, events: [{ ...night, location: 'Platform 9' }] });
+  await app.press(app.row('Night train'));
+  for (const fact of ['Platform 9', 'Personal', /Thursday, March 11, 6:00\sAM/]) {
+    expect(app.text(fact)).toBeOnTheScreen();
+  }
+  await app.press('Close');
+
+  await app.goTo('Calendar');
+  expect(app.text(/Updated 5:00\sAM/)).toBeVisible();
+  await app.press(screen.getByRole('radio', { name: 'Week' }));
+  expect(screen.getAllByRole('button', { name: /^Night train/ })).toHaveLength(2);
+  await app.press('Previous week');
+  expect(screen.getAllByText('Not loaded')).toHaveLength(2);
+});

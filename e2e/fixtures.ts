@@ -1,0 +1,125 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+
+import { GoogleServer } from '@/test/google-server';
+import { FINISHED_DAY, FOUR, LINES, MORNING } from '@/test/seed';
+
+import { storePlanner } from './stored-data';
+
+export { expect };
+
+/** The app as a person drives it, by the names that a screen reader would say. */
+export function plannerOn(page) {
+  const startingWith = (text) => new RegExp(`^${text.replace(/[^\w\s]/g, '\\$&')}`);
+  const app = {
+    field: (name) => page.getByRole('textbox', { name, exact: true }),
+    button: (name) => page.getByRole('button', { name, exact: true }),
+    row: (title) => page.getByRole('button', { name: startingWith(title) }),
+    checkbox: (title) => page.getByRole('checkbox', { name: startingWith(title) }),
+    heading: (name) => page.getByRole('heading', { name, exact: true }),
+    text: (text) => page.locator('#root, [role=dialog]').getByText(text).filter({ visible: true }),
+
+    async open({ path = '/', now = MORNING, ...data } = {}) {
+      await storePlanner(page, data);
+      if (now) await page.clock.install({ time: now });
+      await page.goto(path);
+    },
+
+    async openFinishedDay(data) {
+      await app.open({ ...FINISHED_DAY, ...data });
+      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    },
+
+    async goTo(name) {
+      if (page.viewportSize().width < 768) await app.button('Menu').click();
+      await page.getByRole('link', { name, exact: true }).click();
+      await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    },
+
+    async writeLines(lines = LINES) {
+      await app.field('Grateful 1').fill(lines.grateful1);
+      await app.field('Grateful 2').fill(lines.grateful2);
+      await app.field('Grateful 3').fill(lines.grateful3);
+      await app.button('Next').click();
+      await app.field('Daily excitement').fill(lines.excitement);
+      await app.button('Next').click();
+    },
+
+    async addTasks(titles) {
+      for (const title of titles) {
+        await app.field('Add task').fill(title);
+        await app.field('Add task').press('Enter');
+      }
+    },
+
+    async pickAndFinish(titles = FOUR) {
+      for (const title of titles) await app.checkbox(title).click();
+      await app.button('Finish').click();
+      await expect(app.heading('Today')).toBeVisible();
+    },
+
+    async signIn() {
+      await app.field('Google client ID').fill('123.apps.googleusercontent.com');
+      await page.getByLabel('Google client secret').fill('the-secret');
+      await app.button('Sign in with Google').click();
+      await expect(app.text(/Last synced/)).toBeVisible();
+    },
+
+    async expectAccessible() {
+      const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+      const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();
+      const found = violations.map(
+        ({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`,
+      );
+      expect(found).toEqual([]);
+    },
+  };
+  return app;
+}
+
+/** Answers for Google inside the browser, so that no request leaves it. */
+export async function routeGoogle(context) {
+  const google = Object.assign(new GoogleServer(), { reachable: true });
+  await context.route('https://accounts.google.com/**', (route) => {
+    const target = JSON.stringify(google.consent(route.request().url()));
+    return route.fulfill({
+      contentType: 'text/html',
+      body: `<script>location.replace(${target})</script>`,
+    });
+  });
+  await context.route('https://*.googleapis.com/**', async (route) => {
+    if (!google.reachable) return route.abort('internetdisconnected');
+    const request = route.request();
+    const { status, text } = await google.handle({
+      method: request.method(),
+      url: request.url(),
+      authorization: request.headers().authorization,
+      body: request.postData() ?? undefined,
+    });
+    const headers = { 'access-control-allow-origin': '*' };
+    return route.fulfill({ status, headers, contentType: 'application/json', body: text });
+  });
+  return google;
+}
+
+export const test = base.extend({
+  // Every test also shows that the app threw nothing, and asked nobody but itself and Google.
+  app: async ({ page, context, baseURL }, provide) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) faults.push(message.text());
+    });
+    await context.route(
+      ({ origin }) => origin !== baseURL,
+      (route) => {
+        faults.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await provide(plannerOn(page));
+    expect(faults).toEqual([]);
+  },
+  // After `app`, since the route that is added last is asked first.
+  google: async ({ app: _app, context }, provide) => provide(await routeGoogle(context)),
+});

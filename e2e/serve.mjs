@@ -1,0 +1,4 @@
+import { serve } from '../scripts/server.mjs';
+
+const [directory, port] = process.argv.slice(2);
+await serve(directory, Number(port));

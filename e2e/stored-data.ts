@@ -1,0 +1,49 @@
+import { readdirSync } from 'node:fs';
+
+import { insertSql, plannerSql, storedValues } from '@/test/seed';
+
+const SCRIPTS = '_expo/static/js/web';
+
+/** Runs SQL on the browser's own files through the app's SQLite worker, with the app closed. */
+export async function runSql(page, scripts) {
+  const worker = readdirSync(`dist/${SCRIPTS}`).find((name) => name.startsWith('worker-'));
+  await page.goto('/first-paint.js');
+  await page.evaluate(
+    async ([url, entries]) => {
+      const sqlite = new Worker(url);
+      const ask = (type, data) =>
+        new Promise((resolve, reject) => {
+          sqlite.onmessage = ({ data: { error } }) => (error ? reject(error) : resolve());
+          sqlite.postMessage({ type, id: 0, data, isSync: false });
+        });
+      for (const [file, source] of entries) {
+        await ask('open', { nativeDatabaseId: 0, databasePath: `./${file}`, options: {} });
+        await ask('exec', { nativeDatabaseId: 0, source });
+        await ask('close', { nativeDatabaseId: 0 });
+      }
+      sqlite.terminate();
+    },
+    [`/${SCRIPTS}/${worker}`, Object.entries(scripts)],
+  );
+}
+
+/** Stores a planner as if it had been used before. */
+export function storePlanner(page, data) {
+  const rows = Object.entries(storedValues(data)).map(([key, value]) => ({ key, value }));
+  return runSql(page, {
+    'planner.db': plannerSql(data),
+    'values.db': `CREATE TABLE storage (key TEXT PRIMARY KEY NOT NULL, value TEXT);
+      ${insertSql('storage', rows)} PRAGMA user_version = 1;`,
+  });
+}
+
+/** Every byte that this origin has stored, as text. */
+export async function storedBytes(page) {
+  await page.goto('/first-paint.js');
+  return page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    let text = JSON.stringify([{ ...localStorage }, { ...sessionStorage }]);
+    for await (const handle of folder.values()) text += await (await handle.getFile()).text();
+    return text;
+  });
+}

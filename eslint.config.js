@@ -1,0 +1,70 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+/** Each folder, and the others that it may import. */
+const LAYERS = {
+  app: ['components', 'context', 'ui'],
+  components: ['context', 'ui', 'planner', 'device'],
+  ui: ['device'],
+  context: ['sync', 'storage', 'planner', 'device', 'ui'],
+  sync: ['storage', 'planner', 'device'],
+  storage: ['planner', 'device'],
+  device: [],
+  planner: [],
+};
+const FOLDERS = [...Object.keys(LAYERS), 'test', 'e2e', 'bench', 'scripts'];
+const TESTS = ['**/*.test.*', 'test/**', 'e2e/**', 'bench/**'];
+
+const zones = Object.entries(LAYERS).map(([folder, allowed]) => ({
+  target: folder,
+  from: FOLDERS.filter((other) => other !== folder && !allowed.includes(other)),
+  message: `${folder}/ may import ${allowed.join(', ') || 'nothing of ours'}.`,
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'ios', 'android'] },
+  expo,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // dayjs and fuzzysort are meant to be used this way.
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', property: 'Segmenter', message: 'Hermes does not have it.' },
+        { object: 'Date', property: 'now', message: 'Only device/clock.ts reads the time.' },
+      ],
+    },
+  },
+  { files: ['device/clock.ts'], rules: { 'no-restricted-properties': 'off' } },
+  {
+    files: ['planner/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }] },
+  },
+  { files: ['*.js', '**/*.mjs', 'plugins/**'], languageOptions: { globals: globals.node } },
+  {
+    files: TESTS,
+    rules: {
+      // Jest's mock factories cannot use imports.
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+]);

@@ -1,0 +1,35 @@
+import { availableParallelism } from 'node:os';
+
+import { defineConfig } from '@playwright/test';
+
+// Not the app's own port, so that tests can run beside a planner that is in use.
+const PORT = 4218;
+
+export const TABLET = { viewport: { width: 1180, height: 820 } };
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+
+export const BROWSER = {
+  baseURL: `http://localhost:${PORT}`,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  launchOptions: { executablePath: process.env.CHROMIUM_PATH },
+};
+
+export const SERVER = { command: `node e2e/serve.mjs dist ${PORT}`, port: PORT };
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: '.cache/e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: Math.min(4, availableParallelism()),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: [['list'], ['json', { outputFile: '.cache/playwright.json' }]],
+  use: BROWSER,
+  webServer: SERVER,
+  projects: [
+    { name: 'tablet', use: TABLET, grepInvert: /@phone-only/ },
+    { name: 'phone', use: PHONE, grep: /acceptance|@phone/ },
+  ],
+});

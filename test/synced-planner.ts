@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteTask, editTask, newTask } from '@/planner/task-edits';
+import { openDatabase } from '@/storage/database';
+import { readIntegrations, updateIntegration } from '@/storage/integrations';
+import { readLists } from '@/storage/lists';
+import { changeTask, readTasksOfSource, saveTasks } from '@/storage/tasks';
+import { connect as connectForReal } from '@/sync/connect';
+import { createSyncEngine } from '@/sync/engine';
+
+import { device } from './device';
+import { disk } from './disk';
+import { eventKit } from './event-kit';
+import { GoogleServer } from './google-server';
+import { MORNING, TODAY } from './seed';
+
+/** A real database and engine, linked to one account that has a list called Inbox. */
+export class SyncedPlanner {
+  now = MORNING;
+  clock = () => ({ now: this.now, zone: device.zone });
+
+  constructor(kind, account, connect = connectForReal) {
+    Object.assign(this, { kind, account, connect, source: kind === 'google' ? 'google' : 'apple' });
+    account.now = () => (this.now += 1000);
+    this.listId = account.addList('Inbox');
+  }
+
+  /** Through the real HTTP client. */
+  static google() {
+    const google = new GoogleServer();
+    global.fetch = google.fetch;
+    disk.secrets.set('google.client-id', 'the-client');
+    disk.secrets.set('google.access-token', google.issue(google.accessTokens));
+    disk.secrets.set('google.refresh-token', google.issue(google.refreshTokens));
+    return Object.assign(new SyncedPlanner('google', google.account), { google });
+  }
+
+  /** Through the real expo-calendar adapter. */
+  static apple(kind = 'apple_tasks') {
+    return new SyncedPlanner(kind, eventKit.account);
+  }
+
+  async open() {
+    this.database = await openDatabase();
+    const { database, connect, clock } = this;
+    this.engine = createSyncEngine({ database, connect, clock, onProgress: () => {} });
+  }
+
+  /** Links the account, holding these tasks, and syncs once. */
+  async start(...tasks) {
+    for (const task of tasks) this.addRemote(task);
+    await this.open();
+    await this.database.write((writer) =>
+      updateIntegration(writer, this.kind, { status: 'linked' }),
+    );
+    await this.sync();
+    return this;
+  }
+
+  sync() {
+    return this.engine.sync();
+  }
+
+  addRemote(task) {
+    return this.account.addTask(this.listId, typeof task === 'string' ? { title: task } : task);
+  }
+
+  editRemote(title, changes) {
+    return this.account.edit(this.account.titled(title).id, changes);
+  }
+
+  async tasks() {
+    const all = await this.database.read((reader) => readTasksOfSource(reader, this.source));
+    return all.filter((task) => !task.deleted);
+  }
+
+  async titles() {
+    return (await this.tasks()).map(({ title }) => title).sort();
+  }
+
+  async task(title) {
+    return (await this.tasks()).find((task) => task.title === title);
+  }
+
+  async status() {
+    return (await this.database.read(readIntegrations))[this.kind];
+  }
+
+  async create(content) {
+    const list = (await this.database.read(readLists)).find(({ source }) => source === this.source);
+    const task = newTask(randomUUID(), content, list, (this.now += 1000));
+    await this.database.write((writer) => saveTasks(writer, [task]));
+    return task;
+  }
+
+  change(id, change) {
+    this.now += 1000;
+    return this.database.write((writer) => changeTask(writer, id, this.clock(), change));
+  }
+
+  async edit(title, changes) {
+    await this.change((await this.task(title)).id, (task) => editTask(task, changes, this.now));
+  }
+
+  async remove(title) {
+    await this.change((await this.task(title)).id, (task) => deleteTask(task, this.now));
+  }
+
+  async putInFocus(title, date = TODAY) {
+    const { id } = await this.task(title);
+    disk.exec(`INSERT INTO day_entries (date) VALUES ('${date}');
+      INSERT INTO focus_snapshots (date, slot, taskId, titleAtSelection) VALUES ('${date}', 1, '${id}', '')`);
+  }
+}
