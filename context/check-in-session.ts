@@ -37,6 +37,8 @@ export type DayState = {
   message: string | null;
   failure: { text: string; retry(): Promise<unknown> } | null;
   justAdded: ReadonlySet<string>;
+  /** The date was finished just now, and not before this launch. */
+  justFinished: boolean;
 };
 
 /** The gate and the check-in behind it. It has no React in it, and none of its calls rejects. */
@@ -70,6 +72,7 @@ export function createSession(store: Store, stored: Drafts, clock: Clock): Check
     message: null,
     failure: null,
     justAdded: new Set(),
+    justFinished: false,
   }));
   const { getState: get, setState: set } = state;
   let launched = false;
@@ -140,6 +143,7 @@ export function createSession(store: Store, stored: Drafts, clock: Clock): Check
       date,
       gate: draft ? 'closed' : gateAfter(date),
       draft: draft ?? BLANK_DRAFT,
+      justFinished: false,
       dayNote: launched || next.carried ? newDayNote(get().date, date, next.carried) : null,
       ...(!next.carried && { message: null, justAdded: new Set() }),
     });
@@ -225,6 +229,7 @@ export function createSession(store: Store, stored: Drafts, clock: Clock): Check
       dayNote: null,
       failure: null,
       justAdded: new Set(),
+      justFinished: true,
     });
     // If this fails, the complete entry outranks the draft that is left.
     drafts.save(date).catch(() => {});

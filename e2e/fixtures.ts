@@ -31,17 +31,21 @@ export function plannerOn(page) {
     },
 
     async goTo(name) {
-      if (page.viewportSize().width < 768) await app.button('Menu').click();
+      if (await app.button('Menu').isVisible()) await app.button('Menu').click();
       await page.getByRole('link', { name, exact: true }).click();
       await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
     },
 
-    async writeLines(lines = LINES) {
-      await app.field('Grateful 1').fill(lines.grateful1);
-      await app.field('Grateful 2').fill(lines.grateful2);
-      await app.field('Grateful 3').fill(lines.grateful3);
+    async writeGratitudes() {
+      for (const number of [1, 2, 3]) {
+        await app.field(`Grateful ${number}`).fill(LINES[`grateful${number}`]);
+      }
       await app.button('Next').click();
-      await app.field('Daily excitement').fill(lines.excitement);
+    },
+
+    async writeLines() {
+      await app.writeGratitudes();
+      await app.field('Daily excitement').fill(LINES.excitement);
       await app.button('Next').click();
     },
 

@@ -10,6 +10,10 @@ export type Section = { title: string; tasks: readonly Task[] };
 /** `heading` is set on the first row of a section. A `gone` row only holds its place. */
 export type TaskRow = { task: Task; heading?: string; gone?: boolean };
 
+export function rowKey({ task }: TaskRow): string {
+  return task.id;
+}
+
 export function rowsOf(sections: readonly Section[]): TaskRow[] {
   const rows: TaskRow[] = [];
   for (const { title, tasks } of sections) {

@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { CENTERED, RADIUS } from './theme/shapes';
 import { themedStyles } from './theme/ThemeProvider';
+import { scaled } from './theme/type-size';
 
 type Props = {
   checked: boolean;
@@ -18,11 +19,11 @@ export function CheckMark({ checked, number }: Props): ReactNode {
   return (
     <View aria-hidden style={[styles.ring, checked && styles.checked]}>
       {number ? (
-        <Text kind="captionStrong" tone={checked ? 'onPrimary' : 'accent'} style={styles.number}>
+        <Text kind="captionStrong" tone={checked ? 'onPrimary' : 'accent'}>
           {number}
         </Text>
       ) : (
-        checked && <Icon name="check" size={17} tone="onPrimary" weight={2.6} />
+        checked && <Icon name="check" size={scaled(17)} tone="onPrimary" weight={2.6} />
       )}
     </View>
   );
@@ -31,12 +32,11 @@ export function CheckMark({ checked, number }: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   ring: {
     ...CENTERED,
-    minWidth: 25,
-    minHeight: 25,
+    width: scaled(25),
+    height: scaled(25),
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
     borderColor: colors.accent,
   },
   checked: { backgroundColor: colors.primary },
-  number: { paddingHorizontal: 4 },
 }));

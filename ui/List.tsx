@@ -5,7 +5,6 @@ import { LIST_PROPS } from './list-props';
 
 const STAY_PUT = { disabled: true };
 
-/** Rows are keyed by index, so that a new search rewrites the rows in place. */
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {

@@ -1,10 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { MAX_TEXT_SCALE } from './room';
 import { FONTS } from './theme/fonts';
 import { themedStyles } from './theme/ThemeProvider';
-import { typeface } from './theme/type-size';
+import { MAX_TEXT_SCALE, typeface } from './theme/type-size';
 
 export const TYPE = StyleSheet.create({
   display: typeface(FONTS.heading, 35, 42),

@@ -3,10 +3,10 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { type FieldKeys, fieldKeyProps, GROWING } from './field-keys';
 import { Notice } from './Notice';
-import { MAX_TEXT_SCALE } from './room';
 import { Text, TYPE } from './Text';
 import { CENTERED, RADIUS } from './theme/shapes';
 import { themedStyles, useColors, useScheme } from './theme/ThemeProvider';
+import { MAX_TEXT_SCALE, scaled } from './theme/type-size';
 
 // No `maxLength`: it cuts emoji in half and breaks input-method composition.
 type InputProps = Pick<
@@ -94,8 +94,15 @@ const useStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  before: { ...CENTERED, minHeight: 46, minWidth: 34, paddingLeft: 12, marginRight: -4 },
-  beforeLarge: { minHeight: 58, paddingLeft: 14 },
+  before: {
+    ...CENTERED,
+    height: scaled(24),
+    marginTop: 11,
+    minWidth: 34,
+    paddingLeft: 12,
+    marginRight: -4,
+  },
+  beforeLarge: { height: scaled(28), marginTop: 15, paddingLeft: 14 },
   input: {
     ...GROWING,
     flex: 1,

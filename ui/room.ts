@@ -1,8 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useSystemTextScale } from './theme/type-size';
-
-export const MAX_TEXT_SCALE = 2;
+import { MAX_TEXT_SCALE, useSystemTextScale } from './theme/type-size';
 
 type Room = {
   /** Room for a sidebar, or for two columns. */
@@ -11,6 +9,8 @@ type Room = {
   ample: boolean;
   /** A phone held upright, or Split View. */
   narrow: boolean;
+  /** Large text on a phone: a word or two fill a line. */
+  tight: boolean;
   /** A phone on its side, or large text: every line of height counts. */
   short: boolean;
   /** The window's width as the text feels it: large text makes a window narrow. */
@@ -26,6 +26,7 @@ export function useRoom(): Room {
     wide: width >= 768 && textWidth >= 560,
     ample: textWidth >= 1000,
     narrow: textWidth < 500,
+    tight: textWidth < 300,
     short: height / textScale < 500,
     textWidth,
     textScale,

@@ -46,6 +46,7 @@ export function DayView({ date }: { date: LocalDate }): ReactNode {
       <View style={styles.tasks}>
         <List
           data={due}
+          keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <View style={styles.row}>
               <TaskListRow task={item} />

@@ -90,7 +90,8 @@ const useStyles = themedStyles((colors) => ({
   place: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 4 },
   row: {
     ...ROW,
-    gap: 10,
+    flexWrap: 'wrap',
+    columnGap: 10,
     minHeight: 60,
     paddingHorizontal: 18,
     paddingVertical: 8,
@@ -98,6 +99,6 @@ const useStyles = themedStyles((colors) => ({
   },
   skipped: { minHeight: 44, paddingRight: 46 },
   unfinished: { borderWidth: 1, borderColor: colors.border },
-  dates: { flex: 1 },
+  dates: { flexGrow: 1, maxWidth: '100%' },
   first: { padding: 24, textAlign: 'center' },
 }));

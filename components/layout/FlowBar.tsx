@@ -5,6 +5,7 @@ import { IconButton } from '@/ui/Button';
 import { Progress } from '@/ui/Progress';
 import { useRoom } from '@/ui/room';
 import { ROW } from '@/ui/theme/shapes';
+import { scaled } from '@/ui/theme/type-size';
 
 import { GUTTER } from './Screen';
 
@@ -36,7 +37,7 @@ const styles = StyleSheet.create({
   },
   short: { paddingVertical: 4 },
   wide: { paddingVertical: 18 },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: 45, minHeight: 45 },
-  action: { flexDirection: 'row', justifyContent: 'flex-end' },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: 50, minHeight: 45 },
+  action: { flexDirection: 'row', minWidth: scaled(50), justifyContent: 'flex-end' },
   progress: { flex: 3, maxWidth: 420 },
 });

@@ -66,7 +66,7 @@ export function Screen({ title, subtitle, action, column, children }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   header: { ...ROW, gap: 12, paddingHorizontal: GUTTER, paddingVertical: 12 },
   roomyHeader: { paddingTop: 24, paddingBottom: 16 },
 });

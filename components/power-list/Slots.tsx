@@ -18,12 +18,12 @@ type Props = { compact?: boolean };
 function SlotButton({ slot, compact }: Props & { slot: Slot }): ReactNode {
   const styles = useStyles();
   const { act } = useCheckIn();
-  const { short, textWidth } = useRoom();
+  const { short, tight } = useRoom();
   const pick = useDay((state) => state.draft.picks[slot - 1]);
   const tasks = useTasks();
   // A sync may have renamed the task since it was picked.
   const title = pick && displayTitle(tasks?.find(({ id }) => id === pick.id) ?? pick);
-  const numberOnly = compact && (textWidth < 300 || !title);
+  const numberOnly = compact && (tight || !title);
   return (
     <Tappable
       label={title ? `Slot ${slot}: ${title}. Clear` : `Slot ${slot}: empty`}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/context/day';
 import { useFocus, useLists, useTasks } from '@/context/queries';
 import { focusIdsOf } from '@/planner/focus';
-import { rowsOf, sectionsByList } from '@/planner/task-rows';
+import { rowKey, rowsOf, sectionsByList } from '@/planner/task-rows';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { EmptyState } from '@/ui/EmptyState';
@@ -38,6 +38,7 @@ function TaskRows({ filter }: { filter: 'open' | 'done' }): ReactNode {
   return (
     <List
       data={rowsOf(sectionsByList(tasks, lists))}
+      keyExtractor={rowKey}
       renderItem={({ item: { task, heading } }) => (
         <View style={styles.row}>
           <RowHeading text={heading} />

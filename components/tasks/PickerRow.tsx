@@ -40,9 +40,9 @@ function AlreadyDone({
 }: TaskRow & { title: string; doneHere: Set<string> }): ReactNode {
   const styles = useRowStyles();
   const actions = useTaskActions();
-  const { ample } = useRoom();
+  const { ample, tight } = useRoom();
   const [busy, setBusy] = useState(false);
-  if (gone && !doneHere.has(task.id)) return <View style={styles.action} />;
+  const closedElsewhere = gone && !doneHere.has(task.id);
 
   async function mark(): Promise<void> {
     if (busy) return;
@@ -59,11 +59,24 @@ function AlreadyDone({
     <Tappable
       label={`${gone ? 'Undo' : 'Already done'}: ${title}`}
       onPress={mark}
+      disabled={closedElsewhere}
       style={styles.action}
     >
-      <Text kind={gone ? 'captionStrong' : 'caption'} tone="accent" style={styles.actionText}>
-        {gone ? 'Undo' : ample ? 'Already done' : 'Already\ndone'}
-      </Text>
+      {tight ? (
+        !closedElsewhere && <Icon name={gone ? 'undo' : 'checkCircle'} size={30} />
+      ) : (
+        <>
+          {/* Always there, so that the row's width, and with it its height, never changes. */}
+          <Text kind="caption" tone="accent" style={[styles.actionText, gone && styles.unseen]}>
+            {ample ? 'Already done' : 'Already\ndone'}
+          </Text>
+          {gone && !closedElsewhere && (
+            <Text kind="captionStrong" tone="accent" style={styles.over}>
+              Undo
+            </Text>
+          )}
+        </>
+      )}
     </Tappable>
   );
 }

@@ -43,6 +43,7 @@ export function TaskPicker(props: Props): ReactNode {
   const [refusal, setRefusal] = useState<string | null>(null);
   const query = cleanLine(typed);
   const picker = usePickerRows(tasks, query);
+  const added = useDay((state) => state.justAdded.size);
   const list = useRef<FlashListRef<TaskRow>>(null);
   const [{ rowViews, doneHere }] = useState(() => ({
     rowViews: new Map<number, View>(),
@@ -113,9 +114,12 @@ export function TaskPicker(props: Props): ReactNode {
       />
       <List
         ref={list}
+        // No keyExtractor: rows go by index, so that each search rewrites them in place.
         data={picker?.rows}
         renderItem={({ item, index }) => (
           <PickerRow
+            // Adding shifts every row, and a press that began on one must not end on another.
+            key={added}
             {...item}
             index={index}
             query={query}

@@ -36,7 +36,6 @@ export function TaskText({ words, struck, large, query }: Props): ReactNode {
       <Text
         kind={large ? 'lead' : 'body'}
         tone={struck ? 'accent' : 'text'}
-        numberOfLines={4}
         style={struck && styles.struck}
       >
         {query

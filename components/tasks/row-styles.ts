@@ -1,5 +1,6 @@
 import { CENTERED, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { scaled } from '@/ui/theme/type-size';
 
 export const useRowStyles = themedStyles((colors) => ({
   heading: { paddingTop: 16, paddingBottom: 4, paddingHorizontal: 12 },
@@ -16,16 +17,18 @@ export const useRowStyles = themedStyles((colors) => ({
     borderColor: 'transparent',
   },
   target: { borderColor: colors.borderStrong },
-  side: { ...CENTERED, width: TARGET, height: TARGET, borderRadius: RADIUS.pill },
+  side: { ...CENTERED, minWidth: TARGET, minHeight: TARGET, borderRadius: RADIUS.pill },
   action: {
     ...CENTERED,
-    minWidth: 64,
+    minWidth: TARGET,
     minHeight: 48,
     paddingHorizontal: 6,
     borderRadius: RADIUS.chip,
   },
   actionText: { textAlign: 'center' },
-  goneMark: { ...CENTERED, width: 25 },
+  unseen: { opacity: 0 },
+  over: { position: 'absolute' },
+  goneMark: { ...CENTERED, width: scaled(25) },
   text: { flex: 1 },
   details: { ...ROW, flexWrap: 'wrap', columnGap: 8, marginTop: 2 },
   badge: { paddingHorizontal: 6, borderRadius: 7, borderWidth: 1, borderColor: colors.border },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMasterTasks } from '@/context/master-tasks';
 import { useLists } from '@/context/queries';
 import type { LocalDate } from '@/planner/day';
-import { rowsOf, sectionsByList } from '@/planner/task-rows';
+import { rowKey, rowsOf, sectionsByList } from '@/planner/task-rows';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { Section } from '@/ui/Stack';
@@ -26,6 +26,7 @@ export function SideList({ date, above }: { date: LocalDate; above?: ReactNode }
   return (
     <List
       data={tasks && rowsOf(sectionsByList(tasks, lists))}
+      keyExtractor={rowKey}
       renderItem={({ item: { task, heading } }) => (
         <View style={styles.row}>
           {lists.length > 1 && <RowHeading text={heading} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useLocale, useToday } from '@/context/day';
+import { useDay, useLocale, useToday } from '@/context/day';
 import { useFocus, useIntegrations, useLines } from '@/context/queries';
 import { useSyncNow } from '@/context/sync-now';
 import { formatDate } from '@/planner/format';
@@ -41,6 +41,7 @@ export function Today(): ReactNode {
   const date = useToday();
   const cards = useFocus(date);
   const lines = useLines(date);
+  const justFinished = useDay((state) => state.justFinished);
   const sheets = useSheets();
   const pullToSync = usePullToSync();
   const { wide, textWidth } = useRoom();
@@ -65,7 +66,7 @@ export function Today(): ReactNode {
   );
 
   return (
-    <Arrival from="below">
+    <Arrival from={justFinished ? 'below' : null}>
       <Screen
         title="Today"
         subtitle={formatDate(useLocale(), date, 'long', date)}

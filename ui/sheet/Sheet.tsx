@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../Button';
+import { useRoom } from '../room';
 import { Text } from '../Text';
 import { SheetFrame } from './SheetFrame';
 import { useSheets } from './SheetHost';
@@ -16,11 +17,12 @@ type Props = {
 
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { close } = useSheets();
+  const { tight } = useRoom();
   return (
     <SheetFrame label={title} swipeable={!onClose} onClose={onClose ?? close}>
       <View style={styles.content}>
         <View style={styles.header}>
-          <Text kind="title" tone="accent" level={2} style={styles.title}>
+          <Text kind={tight ? 'heading' : 'title'} tone="accent" level={2} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label="Close" surface="filled" onPress={onClose ?? close} />
@@ -34,5 +36,5 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: 18, padding: 22 },
   header: { ...ROW, gap: 12 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -1,8 +1,15 @@
-import { type TextStyle, useWindowDimensions } from 'react-native';
+import { PixelRatio, type TextStyle, useWindowDimensions } from 'react-native';
 
 /** A font at a size that follows the system's text size. */
 export function typeface(family: string, size: number, lineHeight: number): TextStyle {
   return { fontFamily: family, fontSize: size, lineHeight };
+}
+
+export const MAX_TEXT_SCALE = 2;
+
+/** A length that grows with the text, for a shape that holds some. */
+export function scaled(size: number): number {
+  return size * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE);
 }
 
 export function useSystemTextScale(): number {

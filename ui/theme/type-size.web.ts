@@ -13,6 +13,12 @@ export function typeface(family: string, size: number, lineHeight: number): Text
 
 const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / REM;
 
+export const MAX_TEXT_SCALE = 2;
+
+export function scaled(size: number): number {
+  return size * scale;
+}
+
 export function useSystemTextScale(): number {
   return scale;
 }

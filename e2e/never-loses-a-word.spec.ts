@@ -1,0 +1,127 @@
+import { chromium } from '@playwright/test';
+
+import { BROWSER } from '@/playwright.config';
+import { FOUR, LINES, SIX, TODAY } from '@/test/seed';
+
+import { expect, plannerOn, test } from './fixtures';
+
+test('a real SIGKILL keeps the step, the words and the picks', async ({}, testInfo) => {
+  async function launch() {
+    const { launchOptions, ...options } = BROWSER;
+    const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+      ...launchOptions,
+      ...options,
+    });
+    const page = await context.newPage();
+    await page.goto('/');
+    return { context, page, app: plannerOn(page) };
+  }
+
+  const first = await launch();
+  await first.app.button('Skip').click();
+  await first.app.writeLines();
+  await first.app.addTasks(FOUR);
+  await first.app.checkbox(FOUR[2]).click();
+  await first.app.field('Add task').pressSequentially('Half a thou');
+  // A write takes a moment to reach the disk. localStorage would take several seconds.
+  await first.page.waitForTimeout(1000);
+  const browser = await first.context.browser().newBrowserCDPSession();
+  const { processInfo } = await browser.send('SystemInfo.getProcessInfo');
+  const closed = first.context.waitForEvent('close');
+  // Playwright makes the browser the leader of its own process group.
+  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+  await closed;
+
+  const { app, context } = await launch();
+  await expect(app.checkbox(FOUR[2])).toBeChecked();
+  await expect(app.field('Add task')).toHaveValue('Half a thou');
+  await app.button('Back').click();
+  await expect(app.field('Daily excitement')).toHaveValue(LINES.excitement);
+  await context.close();
+});
+
+test('a reload in the same instant as a keystroke, and a rotation, lose nothing', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await expect(app.field('Grateful 1')).toBeFocused();
+  await page.keyboard.type('Morning ligh');
+  await page.setViewportSize({ width: 390, height: 844 });
+  const reloaded = page.waitForEvent('load');
+  await page.evaluate(() => {
+    // From here on, nothing more reaches SQLite.
+    Worker.prototype.postMessage = () => {};
+    document.execCommand('insertText', false, 't');
+    location.reload();
+  });
+  await reloaded;
+  await expect(app.field('Grateful 1')).toHaveValue('Morning light');
+  await expect(app.field('Grateful 2')).toBeFocused();
+});
+
+test('ruling 4: midnight while typing takes every keystroke along', async ({ app, page }) => {
+  await app.open({ now: `${TODAY}T23:58:00Z` });
+  await expect(app.field('Grateful 1')).toBeFocused();
+  await page.keyboard.type('Still ');
+  await Promise.all([
+    page.clock.fastForward('02:00'),
+    page.keyboard.type('awake at midnight', { delay: 15 }),
+  ]);
+  await expect(app.text('Thursday, March 11')).toBeVisible();
+  await expect(app.field('Grateful 1')).toBeFocused();
+  await page.reload();
+  await expect(app.field('Grateful 1')).toHaveValue('Still awake at midnight');
+});
+
+test('rulings 1 and 3: midnight closes the gate, and Back in the browser does not open it', async ({
+  app,
+  page,
+}) => {
+  await app.openFinishedDay({ now: `${TODAY}T23:58:00Z` });
+  await app.goTo('Master list');
+  await page.clock.fastForward('02:00');
+  await expect(app.text('A new day has started. Yesterday is saved.')).toBeVisible();
+  await app.button('Profile').click();
+  await expect(app.heading('Profile')).toBeVisible();
+  await page.evaluate((title) => {
+    const watch = () => (window.leaked ||= document.body.textContent.includes(title));
+    new MutationObserver(watch).observe(document.body, { childList: true, subtree: true });
+  }, SIX[0]);
+  await page.goBack();
+  await expect(app.field('Grateful 1')).toBeVisible();
+  await page.goBack();
+  // That was either yesterday's Today, which the gate replaces, or the page before the app.
+  await expect(app.heading('Today')).toBeHidden();
+  expect(await page.evaluate(() => window.leaked)).toBeFalsy();
+});
+
+test('ruling 3: an open form keeps the focus through midnight', async ({ app, page }) => {
+  await app.openFinishedDay({ now: `${TODAY}T23:58:00Z` });
+  await app.button('New task').click();
+  await page.keyboard.type('Late ');
+  await page.clock.fastForward('02:00');
+  await expect(page).toHaveURL(/\/power-list/);
+  await page.keyboard.type('idea');
+  await expect(app.field('Title')).toHaveValue('Late idea');
+  await page.keyboard.press('Enter');
+  await expect(app.field('Grateful 1')).toBeFocused();
+});
+
+test('a second tab explains itself, harms nothing, and carries on when the first closes', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open({ now: null });
+  await app.field('Grateful 1').fill('First tab');
+  const second = await context.newPage();
+  await second.goto('/');
+  const other = plannerOn(second);
+  await expect(other.heading('Your planner is open in another tab')).toBeVisible();
+  await other.expectAccessible();
+  await app.field('Grateful 2').fill('Still the first');
+  await page.close({ runBeforeUnload: true });
+  await expect(other.field('Grateful 1')).toHaveValue('First tab');
+  await expect(other.field('Grateful 2')).toHaveValue('Still the first');
+});

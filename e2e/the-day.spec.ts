@@ -1,0 +1,147 @@
+import { FOUR, LINES, SIX } from '@/test/seed';
+
+import { expect, test } from './fixtures';
+import { storedBytes } from './stored-data';
+
+const MANY = [...SIX, ...Array.from({ length: 40 }, (_, index) => `Chore ${index}.`)];
+const cards = (page) => page.getByRole('checkbox', { name: /, Local$/ });
+
+async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** A finger's path, through the browser's own input so that scrolling competes with it. */
+async function swipe(page, from, target) {
+  const input = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', from);
+  const lifted = { x: from.x, y: from.y - 30 };
+  await touch('touchMove', lifted);
+  const to = await target();
+  for (let step = 1; step <= 8; step++) {
+    const along = (axis) => lifted[axis] + ((to[axis] - lifted[axis]) * step) / 8;
+    await touch('touchMove', { x: along('x'), y: along('y') });
+  }
+  // Resting first, so that the list is not flung.
+  await page.waitForTimeout(200);
+  await touch('touchMove', to);
+  await touch('touchEnd');
+}
+
+test('acceptance 5: Move to Focus 4', async ({ app, page }) => {
+  await app.openFinishedDay({ path: '/tasks' });
+  await app.row('Order ink').click();
+  await app.button('Move to Focus 4').click();
+  await app.row('Slot 2').click();
+  await expect(app.button('Order ink, Local, Focus 4')).toBeVisible();
+  await app.goTo('Today');
+  await expect(cards(page).nth(1)).toHaveAccessibleName(/^Order ink/);
+  await expect(app.checkbox(FOUR[1])).toBeHidden();
+  await expect(app.row(FOUR[1])).toBeAttached();
+});
+
+test('a pointer drag swaps a slot, and one that misses changes nothing', async ({ app, page }) => {
+  await app.openFinishedDay();
+  async function drag(title, target) {
+    await app.row(title).hover();
+    await page.mouse.down();
+    const { x, y } = await centreOf(target);
+    await page.mouse.move(x, y, { steps: 12 });
+    await page.mouse.up();
+  }
+  await drag('Mend the gate', app.text(LINES.grateful2));
+  await drag('Order ink', app.checkbox(FOUR[2]));
+  await expect(cards(page)).toHaveText(
+    [FOUR[0], FOUR[1], 'Order ink', FOUR[3]].map((title) => new RegExp(title)),
+  );
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a finger scrolls the list by its rows, and drags by a grip @phone-only', async ({
+  app,
+  page,
+}) => {
+  await app.openFinishedDay({ tasks: MANY });
+  await swipe(page, { x: 200, y: 780 }, () => ({ x: 200, y: 400 }));
+  await expect(app.checkbox(FOUR[0])).not.toBeInViewport();
+
+  const row = app.row('Order ink');
+  await row.scrollIntoViewIfNeeded();
+  await row.hover();
+  const grip = await centreOf(row.locator('..').getByTestId('grip'));
+  await swipe(page, grip, () => centreOf(app.text(FOUR[3]).last()));
+  await expect(cards(page).nth(3)).toHaveAccessibleName(/^Order ink/);
+});
+
+test('a long press opens the form, Escape asks before losing text, and the date can be cleared', async ({
+  app,
+  page,
+}) => {
+  await app.openFinishedDay();
+  await app.checkbox(FOUR[0]).click({ delay: 800 });
+  await app.field('Title').fill('Water the palms');
+  await page.keyboard.press('Escape');
+  await app.button('Keep editing').click();
+  await app.button('Set a due date').click();
+  await page.getByLabel('Due date', { exact: true }).fill('2027-03-11');
+  await app.button('Save').click();
+  await expect(app.checkbox('Water the palms, Local, Due tomorrow')).not.toBeChecked();
+
+  await app.button('Edit Water the palms').press('Enter');
+  await app.button('Clear due date').click();
+  await app.button('Save').click();
+  await expect(app.checkbox('Water the palms')).toHaveAccessibleName('Water the palms, Local');
+  await expect(app.button('Edit Water the palms')).toBeFocused();
+});
+
+test('acceptance 10: Dark applies at once, and before the first paint of the next launch', async ({
+  app,
+  page,
+}) => {
+  await app.openFinishedDay({ path: '/profile' });
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(14, 21, 21)');
+  await app.goTo('Today');
+  await expect(app.heading('Today')).toHaveCSS('color', 'rgb(88, 213, 186)');
+  await expect(app.button('Edit your lines').locator('path')).toHaveCSS(
+    'stroke',
+    'rgb(88, 213, 186)',
+  );
+
+  await page.route('**/_expo/**', (route) => route.abort());
+  await page.reload();
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(15, 27, 27)');
+});
+
+test('acceptance 11: Delete all data returns to Welcome, and leaves no text behind', async ({
+  app,
+  page,
+}) => {
+  await app.open({ tasks: SIX, settings: { theme: 'dark' } });
+  await app.writeLines();
+  await app.pickAndFinish();
+  expect(await storedBytes(page)).toContain(LINES.grateful1);
+
+  await page.goto('/profile');
+  await app.button('Delete all data').click();
+  await app.button('Delete everything').click();
+  await expect(page).toHaveURL('/welcome');
+  await app.button('Skip').click();
+  await expect(app.field('Grateful 1')).toHaveValue('');
+  expect(await storedBytes(page)).not.toMatch(/breakfast|ferns|dark/);
+});
+
+test('the page may reach only itself and Google', async ({ page }) => {
+  await page.goto('/');
+  const blocked = page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        addEventListener('securitypolicyviolation', ({ blockedURI }) => resolve(blockedURI));
+        // The test's own server, by a name that makes it another origin.
+        fetch(`http://127.0.0.1:${location.port}/`).catch(() => {});
+      }),
+  );
+  expect(await blocked).toMatch('127.0.0.1');
+});
