@@ -1,1 +1,1 @@
-export { Slot as default } from 'expo-router';
+export { Root as default } from '@/components/layout/Root';

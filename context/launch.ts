@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { claimStorage, retryLaunch } from '@/device/storage-access';
+import { loadFonts } from '@/ui/theme/load-fonts';
 
 import { causeOf } from './failure';
 import { type Services, startServices } from './services';
@@ -10,26 +13,45 @@ export type Launch =
   | { phase: 'failed'; cause: string; retry(): void }
   | { phase: 'ready'; services: Services };
 
+function beginLaunch(): StoreApi<Launch> {
+  const state = createStore<Launch>(() => ({ phase: 'loading' }));
+  const claim = claimStorage(() => void show({ phase: 'in-another-tab' }));
+  // The system's font is better than no screen.
+  const fonts = loadFonts().catch(() => {});
+  const show = (launch: Launch): Promise<void> => fonts.then(() => state.setState(launch, true));
+
+  function launch(): void {
+    state.setState({ phase: 'loading' }, true);
+    claim
+      .then(() => startServices(launch))
+      .then(
+        (services) => show({ phase: 'ready', services }),
+        (error: unknown) =>
+          show({ phase: 'failed', cause: causeOf(error), retry: () => retryLaunch(launch) }),
+      );
+  }
+  launch();
+  return state;
+}
+
+let early: StoreApi<Launch> | undefined;
+
+/** Begins before React has drawn anything, so that SQLite starts while the router does. */
+export function launchEarly(): void {
+  early = beginLaunch();
+}
+
+function takeLaunch(): StoreApi<Launch> {
+  const state = early ?? beginLaunch();
+  early = undefined;
+  return state;
+}
+
 /** Opens the stored data. Data that will not open is reported, and never reset. */
 export function useLaunch(): Launch {
-  const [launch, setLaunch] = useState<Launch>({ phase: 'loading' });
-  const [attempt, setAttempt] = useState(0);
-
-  useEffect(() => {
-    const relaunch = (): void => {
-      setLaunch({ phase: 'loading' });
-      setAttempt(attempt + 1);
-    };
-    const starting = claimStorage(() => setLaunch({ phase: 'in-another-tab' })).then(() =>
-      startServices(relaunch),
-    );
-    starting.then(
-      (services) => setLaunch({ phase: 'ready', services }),
-      (error: unknown) =>
-        setLaunch({ phase: 'failed', cause: causeOf(error), retry: () => retryLaunch(relaunch) }),
-    );
-    return () => void starting.then((services) => services.close()).catch(() => {});
-  }, [attempt]);
-
+  const [state] = useState(takeLaunch);
+  const launch = useStore(state);
+  const services = launch.phase === 'ready' ? launch.services : null;
+  useEffect(() => () => services?.sync.stop(), [services]);
   return launch;
 }

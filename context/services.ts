@@ -20,7 +20,6 @@ export type Services = Store & {
   wiped: boolean;
   /** Deletes everything, and launches again. */
   wipe(): Promise<void>;
-  close(): Promise<void>;
 };
 
 export async function startServices(relaunch: () => void): Promise<Services> {
@@ -28,11 +27,6 @@ export async function startServices(relaunch: () => void): Promise<Services> {
   const session = createSession(store, drafts, { moment: readClock, now: readInstant });
   await session.refresh();
   const sync = createSyncControl(store.database);
-  let closing: Promise<void> | undefined;
-  const close = (): Promise<void> => {
-    sync.stop();
-    return (closing ??= closeStore(store));
-  };
   return {
     ...store,
     session,
@@ -41,9 +35,9 @@ export async function startServices(relaunch: () => void): Promise<Services> {
     locale: readLocale(),
     async wipe() {
       await markForWipe(store);
-      await close().finally(relaunch);
+      sync.stop();
+      await closeStore(store).finally(relaunch);
     },
-    close,
   };
 }
 

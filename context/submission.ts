@@ -4,34 +4,37 @@ import { Refusal } from '@/planner/refusal';
 
 import { failureText } from './failure';
 
+type Action = () => Promise<unknown>;
+
 type Submission = {
   busy: boolean;
   failure: { text: string; onRetry?(): void } | null;
   /** A second call while the first is under way does nothing. */
-  submit(action: () => Promise<unknown>): void;
+  submit(action: Action): void;
 };
 
 /** Runs a form's action, and keeps its failure for the form to show. */
 export function useSubmission(onDone?: () => void): Submission {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<Submission['failure']>(null);
+  const [failed, setFailed] = useState<{ error: unknown; action: Action } | null>(null);
 
-  function submit(action: () => Promise<unknown>): void {
+  function submit(action: Action): void {
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    setFailure(null);
+    setFailed(null);
     void action()
-      .then(onDone, (error: unknown) => {
-        const onRetry = error instanceof Refusal ? undefined : () => submit(action);
-        setFailure({ text: failureText(error), onRetry });
-      })
+      .then(onDone, (error: unknown) => setFailed({ error, action }))
       .then(() => {
         running.current = false;
         setBusy(false);
       });
   }
 
+  const failure = failed && {
+    text: failureText(failed.error),
+    onRetry: failed.error instanceof Refusal ? undefined : () => submit(failed.action),
+  };
   return { busy, failure, submit };
 }

@@ -52,6 +52,7 @@ export function Gate(): ReactNode {
         <Routes.Protected guard={false}>
           <Routes.Screen name="index" />
           <Routes.Screen name="+not-found" />
+          <Routes.Screen name="oauthredirect" />
         </Routes.Protected>
       </Routes>
     </Shell>

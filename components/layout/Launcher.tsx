@@ -4,7 +4,6 @@ import { type ReactNode, useEffect } from 'react';
 import { useLaunch } from '@/context/launch';
 import { ServicesProvider } from '@/context/ServicesProvider';
 import { Button } from '@/ui/Button';
-import { useFontsSettled } from '@/ui/theme/fonts';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 
 import { Interruption } from './Interruption';
@@ -15,7 +14,7 @@ void preventAutoHideAsync();
 
 export function Launcher(): ReactNode {
   const launch = useLaunch();
-  const ready = useFontsSettled() && launch.phase !== 'loading';
+  const ready = launch.phase !== 'loading';
   useEffect(() => {
     if (ready) void hideAsync();
   }, [ready]);

@@ -10,6 +10,7 @@ import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { Toasts } from '@/ui/toast';
 
 import { Gate } from './Gate';
+import { loadLaterScreens } from './later';
 
 function AfterFirstPaint(): ReactNode {
   const [painted, setPainted] = useState(false);
@@ -21,6 +22,9 @@ function AfterFirstPaint(): ReactNode {
       clearTimeout(timer);
     };
   }, []);
+  useEffect(() => {
+    if (painted) loadLaterScreens();
+  }, [painted]);
   return (
     painted && (
       <>

@@ -1,1 +1,0 @@
-export { Launcher as default } from '@/components/layout/Launcher';

@@ -1,1 +1,0 @@
-export { History as default } from '@/components/history/History';

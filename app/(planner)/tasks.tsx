@@ -1,1 +1,0 @@
-export { MasterList as default } from '@/components/tasks/MasterList';

@@ -1,1 +1,0 @@
-export { Today as default } from '@/components/today/Today';

@@ -1,0 +1,3 @@
+import { laterScreen } from '@/components/layout/later';
+
+export default laterScreen('Profile');

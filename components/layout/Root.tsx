@@ -1,0 +1,14 @@
+import { Slot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { launchEarly } from '@/context/launch';
+import { isSignInWindow } from '@/device/oauth-redirect';
+
+import { Launcher } from './Launcher';
+
+if (!isSignInWindow()) launchEarly();
+
+/** The window that Google's answer lands in stands outside the gate, and opens no database. */
+export function Root(): ReactNode {
+  return isSignInWindow() ? <Slot /> : <Launcher />;
+}
