@@ -42,6 +42,16 @@ test('acceptance 5: Move to Focus 4', async ({ app, page }) => {
   await expect(app.row(FOUR[1])).toBeAttached();
 });
 
+test('a list under another screen draws only the rows that it showed', async ({ app, page }) => {
+  await app.openFinishedDay({
+    tasks: [...SIX, ...Array.from({ length: 500 }, (_, index) => `${index}`)],
+  });
+  await app.goTo('Master list');
+  await app.checkbox('Done: Order ink').click();
+  await expect(app.row('Order ink')).toBeHidden();
+  expect(await page.locator('[data-cell]').count()).toBeLessThan(60);
+});
+
 test('a pointer drag swaps a slot, and one that misses changes nothing', async ({ app, page }) => {
   await app.openFinishedDay();
   async function drag(title, target) {
@@ -71,7 +81,7 @@ test('a finger scrolls the list by its rows, and drags by a grip @phone-only', a
   await row.scrollIntoViewIfNeeded();
   await row.hover();
   const grip = await centreOf(row.locator('..').getByTestId('grip'));
-  await swipe(page, grip, () => centreOf(app.text(FOUR[3]).last()));
+  await swipe(page, grip, () => centreOf(app.text(FOUR[3]).nth(1)));
   await expect(cards(page).nth(3)).toHaveAccessibleName(/^Order ink/);
 });
 

@@ -19,6 +19,11 @@ function folded(task: Task): Folded {
   return text;
 }
 
+/** Does ahead of time what the first keystroke would otherwise wait for. */
+export function prepareSearch(tasks: readonly Task[]): void {
+  tasks.forEach(folded);
+}
+
 function wordsOf(query: string): string[] {
   return fold(query).split(/\s+/).filter(Boolean);
 }

@@ -47,8 +47,15 @@
       [tabindex='-1']:focus-visible {
         outline: none;
       }
-      :has(> [data-cell]) {
+      [data-list] > div > div {
         reading-flow: source-order;
+      }
+      /* A change in one row then needs no layout outside it. */
+      [data-list] {
+        contain: strict;
+      }
+      [data-cell] {
+        contain: layout style;
       }
       #announcements {
         position: absolute;

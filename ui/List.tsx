@@ -3,6 +3,8 @@ import type { ReactNode, Ref } from 'react';
 
 import { LIST_PROPS } from './list-props';
 
+// By default the first screenful is drawn two rows at a time, with a layout after each pair.
+const AT_ONCE = { initialDrawBatchSize: 20 };
 const STAY_PUT = { disabled: true };
 
 export function List<Item>(
@@ -10,7 +12,8 @@ export function List<Item>(
 ): ReactNode {
   return (
     <FlashList
-      drawDistance={150}
+      drawDistance={120}
+      overrideProps={AT_ONCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_PUT}
       {...LIST_PROPS}

@@ -10,4 +10,4 @@ function OrderedCell({ index, style, ...rest }: ViewProps & { index: number }): 
   return <View {...rest} {...{ dataSet: { cell: '' } }} style={[style, order]} />;
 }
 
-export const LIST_PROPS = { CellRendererComponent: OrderedCell };
+export const LIST_PROPS = { CellRendererComponent: OrderedCell, dataSet: { list: '' } };

@@ -6,7 +6,8 @@ import { useSetting } from '@/context/settings';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { useColors } from '@/ui/theme/ThemeProvider';
 
-import { Routes } from './Routes';
+import { Coverable } from './Coverable';
+import { DefaultTheme, Routes, RouteTheme } from './Routes';
 import { Shell } from './Shell';
 
 /** A route that is guarded does not exist, and a link to it shows the first route that does. */
@@ -23,38 +24,43 @@ export function Gate(): ReactNode {
 
   return (
     <Shell withSidebar={open}>
-      <Routes
-        screenListeners={{ focus: () => setLeavingProfile(false) }}
-        screenOptions={{
-          headerShown: false,
-          // An animation would show a guarded screen on its way out.
-          animation: 'none',
-          gestureEnabled: false,
-          cardStyle: { flex: 1, backgroundColor: page },
-        }}
-      >
-        <Routes.Protected guard={!open && !onboarded}>
-          <Routes.Screen name="welcome" />
-        </Routes.Protected>
-        <Routes.Protected guard={!open && onboarded}>
-          <Routes.Screen name="power-list" />
-        </Routes.Protected>
-        <Routes.Protected guard={open}>
-          <Routes.Screen name="today" />
-          <Routes.Screen name="tasks" />
-          <Routes.Screen name="calendar" />
-          <Routes.Screen name="history" />
-        </Routes.Protected>
-        <Routes.Protected guard={!leavingProfile}>
-          <Routes.Screen name="profile" />
-        </Routes.Protected>
-        {/* So "/" and unknown paths open on the right screen, with no redirect to wait for. */}
-        <Routes.Protected guard={false}>
-          <Routes.Screen name="index" />
-          <Routes.Screen name="+not-found" />
-          <Routes.Screen name="oauthredirect" />
-        </Routes.Protected>
-      </Routes>
+      <RouteTheme value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>
+        {' '}
+        <Routes
+          screenLayout={({ children }) => <Coverable>{children}</Coverable>}
+          screenListeners={{ focus: () => setLeavingProfile(false) }}
+          screenOptions={{
+            headerShown: false,
+            detachPreviousScreen: false,
+            // An animation would show a guarded screen on its way out.
+            animation: 'none',
+            gestureEnabled: false,
+            cardStyle: { flex: 1 },
+          }}
+        >
+          <Routes.Protected guard={!open && !onboarded}>
+            <Routes.Screen name="welcome" />
+          </Routes.Protected>
+          <Routes.Protected guard={!open && onboarded}>
+            <Routes.Screen name="power-list" />
+          </Routes.Protected>
+          <Routes.Protected guard={open}>
+            <Routes.Screen name="today" />
+            <Routes.Screen name="tasks" />
+            <Routes.Screen name="calendar" />
+            <Routes.Screen name="history" />
+          </Routes.Protected>
+          <Routes.Protected guard={!leavingProfile}>
+            <Routes.Screen name="profile" />
+          </Routes.Protected>
+          {/* So "/" and unknown paths open on the right screen, with no redirect to wait for. */}
+          <Routes.Protected guard={false}>
+            <Routes.Screen name="index" />
+            <Routes.Screen name="+not-found" />
+            <Routes.Screen name="oauthredirect" />
+          </Routes.Protected>
+        </Routes>
+      </RouteTheme>
     </Shell>
   );
 }

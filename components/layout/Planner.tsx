@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Background } from '@/context/Background';
 import { useSetting } from '@/context/settings';
 import { GestureRoot } from '@/ui/GestureRoot';
 import { KeyboardRoot } from '@/ui/keyboard';
+import { usePainted } from '@/ui/painted';
 import { SheetHost } from '@/ui/sheet/SheetHost';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { Toasts } from '@/ui/toast';
@@ -13,15 +14,7 @@ import { Gate } from './Gate';
 import { loadLaterScreens } from './later';
 
 function AfterFirstPaint(): ReactNode {
-  const [painted, setPainted] = useState(false);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(setPainted, 0, true)));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
+  const painted = usePainted();
   useEffect(() => {
     if (painted) loadLaterScreens();
   }, [painted]);

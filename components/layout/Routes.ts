@@ -7,6 +7,8 @@ import {
 } from '@react-navigation/stack';
 import { withLayoutContext } from 'expo-router';
 
+export { DefaultTheme, ThemeProvider as RouteTheme } from '@react-navigation/native';
+
 const { Navigator } = createStackNavigator();
 
 export const Routes = withLayoutContext<

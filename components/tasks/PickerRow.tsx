@@ -27,7 +27,6 @@ export type PickerControls = {
 
 type Props = TaskRow & {
   index: number;
-  query: string;
   targeted: boolean;
   controls: PickerControls;
 };
@@ -82,7 +81,7 @@ function AlreadyDone({
 }
 
 export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
-  const { task, heading, gone, index, query, targeted, controls } = props;
+  const { task, heading, gone, index, targeted, controls } = props;
   const styles = useRowStyles();
   const slot = useDay(({ draft }) => draft.picks.findIndex((pick) => pick?.id === task.id) + 1);
   const words = useTaskWords(task);
@@ -117,7 +116,7 @@ export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
             style={[styles.main, targeted && styles.target]}
           >
             <CheckMark checked={picked} number={slot} />
-            <TaskText words={words} query={query} />
+            <TaskText words={words} />
           </Tappable>
         )}
         <AlreadyDone task={task} gone={gone} title={words.title} doneHere={controls.doneHere} />

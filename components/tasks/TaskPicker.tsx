@@ -20,6 +20,7 @@ import { CapNote } from './CapNote';
 import { usePickerRows } from './picker-rows';
 import { type PickerControls, PickerRow } from './PickerRow';
 import { useRowStyles } from './row-styles';
+import { QueryContext } from './TaskText';
 
 type Props = {
   /** The tasks on offer, or undefined while they load. */
@@ -112,44 +113,46 @@ export function TaskPicker(props: Props): ReactNode {
           )
         }
       />
-      <List
-        ref={list}
-        // No keyExtractor: rows go by index, so that each search rewrites them in place.
-        data={picker?.rows}
-        renderItem={({ item, index }) => (
-          <PickerRow
-            // Adding shifts every row, and a press that began on one must not end on another.
-            key={added}
-            {...item}
-            index={index}
-            query={query}
-            targeted={index === target}
-            controls={controls}
-          />
-        )}
-        contentContainerStyle={styles.rows}
-        ListHeaderComponent={
-          <>
-            {!query && <View style={styles.header}>{header}</View>}
-            <CapNote total={picker?.total ?? 0} />
-          </>
-        }
-        ListEmptyComponent={picker && !query ? empty : null}
-        ListFooterComponent={
-          offersAdd ? (
-            <Tappable
-              wide
-              onPress={add}
-              style={[rowStyles.main, styles.add, target === null && rowStyles.target]}
-            >
-              <Icon name="plus" size={25} />
-              <Text tone="accent" numberOfLines={3} style={rowStyles.text}>
-                Add “{query}” and pick it
-              </Text>
-            </Tappable>
-          ) : null
-        }
-      />
+      <QueryContext value={query}>
+        {' '}
+        <List
+          ref={list}
+          // No keyExtractor: rows go by index, so that each search rewrites them in place.
+          data={picker?.rows}
+          renderItem={({ item, index }) => (
+            <PickerRow
+              // Adding shifts every row, and a press that began on one must not end on another.
+              key={added}
+              {...item}
+              index={index}
+              targeted={index === target}
+              controls={controls}
+            />
+          )}
+          contentContainerStyle={styles.rows}
+          ListHeaderComponent={
+            <>
+              {!query && <View style={styles.header}>{header}</View>}
+              <CapNote total={picker?.total ?? 0} />
+            </>
+          }
+          ListEmptyComponent={picker && !query ? empty : null}
+          ListFooterComponent={
+            offersAdd ? (
+              <Tappable
+                wide
+                onPress={add}
+                style={[rowStyles.main, styles.add, target === null && rowStyles.target]}
+              >
+                <Icon name="plus" size={25} />
+                <Text tone="accent" numberOfLines={3} style={rowStyles.text}>
+                  Add “{query}” and pick it
+                </Text>
+              </Tappable>
+            ) : null
+          }
+        />
+      </QueryContext>
     </View>
   );
 }

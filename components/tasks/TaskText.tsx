@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { createContext, type ReactNode, useContext } from 'react';
+import { Text as NativeText, View } from 'react-native';
 
 import { useLocale, useToday } from '@/context/day';
 import { formatDue } from '@/planner/format';
@@ -27,9 +27,27 @@ export function useTaskWords(task: Task, ...extras: (string | false | undefined)
   };
 }
 
-type Props = { words: TaskWords; struck?: boolean; large?: boolean; query?: string };
+/** The search that titles mark. A context, so that a keystroke redraws titles and not rows. */
+export const QueryContext = createContext('');
 
-export function TaskText({ words, struck, large, query }: Props): ReactNode {
+function MarkedTitle({ title }: { title: string }): ReactNode {
+  const styles = useRowStyles();
+  const query = useContext(QueryContext);
+  if (!query) return title;
+  return markMatches(title, query).map(({ text, matched }, index) =>
+    matched ? (
+      <NativeText key={index} style={styles.mark}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );
+}
+
+type Props = { words: TaskWords; struck?: boolean; large?: boolean };
+
+export function TaskText({ words, struck, large }: Props): ReactNode {
   const styles = useRowStyles();
   return (
     <View style={styles.text}>
@@ -38,17 +56,7 @@ export function TaskText({ words, struck, large, query }: Props): ReactNode {
         tone={struck ? 'accent' : 'text'}
         style={struck && styles.struck}
       >
-        {query
-          ? markMatches(words.title, query).map(({ text, matched }, index) =>
-              matched ? (
-                <Text key={index} style={styles.mark}>
-                  {text}
-                </Text>
-              ) : (
-                text
-              ),
-            )
-          : words.title}
+        <MarkedTitle title={words.title} />
       </Text>
       <View style={styles.details}>
         <Text kind="caption" tone="accent" style={styles.badge}>

@@ -1,8 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useDay, useToday } from '@/context/day';
 import { useLeftUnfinished, useLists } from '@/context/queries';
-import { searchTasks } from '@/planner/search';
+import { prepareSearch, searchTasks } from '@/planner/search';
 import type { Task } from '@/planner/task';
 import { rankTasks, rowsOf, type Section, steadyRows, type TaskRow } from '@/planner/task-rows';
 
@@ -37,6 +37,11 @@ export function usePickerRows(
       (query ? [{ title: '', tasks: searchTasks(ranked.tasks, query) }] : ranked.sections),
     [ranked, query],
   );
+
+  useEffect(() => {
+    const timer = setTimeout(prepareSearch, 0, tasks ?? []);
+    return () => clearTimeout(timer);
+  }, [tasks]);
 
   const [shown, setShown] = useState<Shown | null>(null);
   if (!sections) return null;

@@ -7,6 +7,7 @@ import type { LocalDate } from '@/planner/day';
 import { rowKey, rowsOf, sectionsByList } from '@/planner/task-rows';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
+import { usePainted } from '@/ui/painted';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
@@ -23,9 +24,11 @@ export function SideList({ date, above }: { date: LocalDate; above?: ReactNode }
   const tasks = useMasterTasks(date);
   const lists = useLists() ?? [];
   const openForm = useOpenTaskForm();
+  // The rows bring the gesture libraries with them, and the Focus 4 should not wait for those.
+  const rowsDue = usePainted();
   return (
     <List
-      data={tasks && rowsOf(sectionsByList(tasks, lists))}
+      data={rowsDue && tasks ? rowsOf(sectionsByList(tasks, lists)) : null}
       keyExtractor={rowKey}
       renderItem={({ item: { task, heading } }) => (
         <View style={styles.row}>

@@ -11,16 +11,21 @@ type Rectangle = { x: number; y: number; width: number; height: number };
 
 type Listeners = {
   onDragged(task: Task | null): void;
-  /** The pointer, from the top left of the area. */
-  onMove(x: number, y: number): void;
   onHover(slot: Slot | null): void;
   onDrop(task: Task, slot: Slot): void;
 };
 
+/** Takes the pointer's place, from the top left of the area. */
+type Follower = (x: number, y: number) => void;
+
+export type DragTracker = Drag & {
+  registerArea(view: View | null): void;
+  follow(follower: Follower): void;
+};
+
 /** Follows a drag, and works out which slot it is over. */
-export function createDragTracker(
-  listeners: Listeners,
-): Drag & { registerArea(view: View | null): void } {
+export function createDragTracker(listeners: Listeners): DragTracker {
+  let onMove: Follower | undefined;
   const slotViews = new Map<Slot, View>();
   const rectangles = new Map<Slot, Rectangle>();
   let area: View | null = null;
@@ -41,11 +46,12 @@ export function createDragTracker(
     for (const [slot, view] of slotViews) {
       view.measureInWindow((x, y, width, height) => rectangles.set(slot, { x, y, width, height }));
     }
-    listeners.onMove(at.absoluteX - origin.x, at.absoluteY - origin.y);
+    onMove?.(at.absoluteX - origin.x, at.absoluteY - origin.y);
     listeners.onHover(slotAt(at));
   }
 
   return {
+    follow: (follower) => void (onMove = follower),
     registerArea: (view) => void (area = view),
     registerSlot: (slot, view) => void (view ? slotViews.set(slot, view) : slotViews.delete(slot)),
     wasDragged: () => dragged !== null || clickPending,
