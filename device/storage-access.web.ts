@@ -5,6 +5,7 @@ let claim: Promise<void> | undefined;
 /** Only one tab can have the database open, so a later one waits for the first to close. */
 export function claimStorage(onWaiting: () => void): Promise<void> {
   claim ??= new Promise((resolve, reject) => {
+    if (!isSecureContext) throw new Error('A browser only stores it for https and localhost.');
     const holdForLife = (): Promise<never> => {
       resolve();
       return new Promise(() => {});

@@ -8,12 +8,15 @@ export const TEXT_LIMITS = { grateful: 200, excitement: 300, title: 500, notes: 
 /** A field refuses a paste past this many code units, before anything has to count them. */
 const PASTE_LIMIT = 20_000;
 
+// Literals, so that Babel spells their Unicode properties out for Hermes.
 // U+2800 is the blank Braille cell, which no Unicode property calls invisible.
-const BLANK = String.raw`\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\u2800`;
+const VISIBLE = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/u;
 // Invisible, but part of the emoji or letter before them.
-const ATTACHED = String.raw`\p{Variation_Selector}\u200C\u200D\u{E0020}-\u{E007F}`;
-const VISIBLE = new RegExp(`[^${BLANK}]`, 'u');
-const VISIBLE_SPAN = new RegExp(`[^${BLANK}](?:[^]*[^${BLANK}])?[${ATTACHED}]*`, 'u');
+const ATTACHED = /(?:\p{Variation_Selector}|[\u200C\u200D\u{E0020}-\u{E007F}])*/u;
+const VISIBLE_SPAN = new RegExp(
+  `${VISIBLE.source}(?:[^]*${VISIBLE.source})?${ATTACHED.source}`,
+  VISIBLE.flags,
+);
 const BREAKS = /[\p{Cc}\u2028\u2029]+/u;
 
 export function isBlank(text: string): boolean {
@@ -61,9 +64,7 @@ export function pasteRefusal(text: string, limit: number): string | null {
     : null;
 }
 
-const AROUND_CREDENTIALS = new RegExp(`https?://|[${BLANK}"'“”‘’,]`, 'gu');
-
 /** An ID or a secret, without what copying it from a web page or a JSON file brings along. */
 export function cleanCredential(text: string): string {
-  return text.replace(AROUND_CREDENTIALS, '');
+  return text.replace(/https?:\/\/|[^!-~]|["',]/g, '');
 }
