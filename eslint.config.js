@@ -65,6 +65,8 @@ module.exports = defineConfig([
     rules: {
       // Jest's mock factories cannot use imports.
       '@typescript-eslint/no-require-imports': 'off',
+      // Playwright insists on `({}, testInfo)` in a test without fixtures.
+      'no-empty-pattern': 'off',
     },
   },
 ]);

@@ -11,7 +11,8 @@ import { type Services, startServices } from './services';
 export type Launch =
   | { phase: 'loading' | 'in-another-tab' }
   | { phase: 'failed'; cause: string; retry(): void }
-  | { phase: 'ready'; services: Services };
+  // `serial` is a key for the screens, so that none of them outlives its services.
+  | { phase: 'ready'; services: Services; serial: number };
 
 function beginLaunch(): StoreApi<Launch> {
   const state = createStore<Launch>(() => ({ phase: 'loading' }));
@@ -20,12 +21,14 @@ function beginLaunch(): StoreApi<Launch> {
   const fonts = loadFonts().catch(() => {});
   const show = (launch: Launch): Promise<void> => fonts.then(() => state.setState(launch, true));
 
+  let launches = 0;
+
   function launch(): void {
     state.setState({ phase: 'loading' }, true);
     claim
       .then(() => startServices(launch))
       .then(
-        (services) => show({ phase: 'ready', services }),
+        (services) => show({ phase: 'ready', services, serial: ++launches }),
         (error: unknown) =>
           show({ phase: 'failed', cause: causeOf(error), retry: () => retryLaunch(launch) }),
       );

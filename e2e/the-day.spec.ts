@@ -18,7 +18,7 @@ async function swipe(page, from, target) {
     input.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', from);
   const lifted = { x: from.x, y: from.y - 30 };
-  await touch('touchMove', lifted);
+  for (const short of [10, 5, 0]) await touch('touchMove', { x: lifted.x, y: lifted.y + short });
   const to = await target();
   for (let step = 1; step <= 8; step++) {
     const along = (axis) => lifted[axis] + ((to[axis] - lifted[axis]) * step) / 8;

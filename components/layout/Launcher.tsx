@@ -22,7 +22,7 @@ export function Launcher(): ReactNode {
   if (!ready) return null;
   if (launch.phase === 'ready') {
     return (
-      <ServicesProvider services={launch.services}>
+      <ServicesProvider key={launch.serial} services={launch.services}>
         <Planner />
       </ServicesProvider>
     );
