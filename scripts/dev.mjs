@@ -1,4 +1,4 @@
 import { ensureInstalled, EXPO, run } from './project.mjs';
 
 ensureInstalled();
-run(process.execPath, [EXPO, ...process.argv.slice(2)]);
+run(process.execPath, [EXPO, 'start', ...process.argv.slice(2)]);
