@@ -55,6 +55,7 @@ export function useLaunch(): Launch {
   const [state] = useState(takeLaunch);
   const launch = useStore(state);
   const services = launch.phase === 'ready' ? launch.services : null;
-  useEffect(() => () => services?.sync.stop(), [services]);
+  // Android remounts the app, in the same process, when its font size or language changes.
+  useEffect(() => () => void services?.close(), [services]);
   return launch;
 }

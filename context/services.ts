@@ -20,6 +20,7 @@ export type Services = Store & {
   wiped: boolean;
   /** Deletes everything, and launches again. */
   wipe(): Promise<void>;
+  close(): Promise<void>;
 };
 
 export async function startServices(relaunch: () => void): Promise<Services> {
@@ -27,6 +28,11 @@ export async function startServices(relaunch: () => void): Promise<Services> {
   const session = createSession(store, drafts, { moment: readClock, now: readInstant });
   await session.refresh();
   const sync = createSyncControl(store.database);
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> => {
+    sync.stop();
+    return (closing ??= closeStore(store));
+  };
   return {
     ...store,
     session,
@@ -35,9 +41,9 @@ export async function startServices(relaunch: () => void): Promise<Services> {
     locale: readLocale(),
     async wipe() {
       await markForWipe(store);
-      sync.stop();
-      await closeStore(store).finally(relaunch);
+      await close().finally(relaunch);
     },
+    close,
   };
 }
 

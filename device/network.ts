@@ -1,9 +1,14 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
-/** Reports the state now, and again whenever it changes. */
+let current: ((online: boolean) => void) | undefined;
+const report = (state: NetworkState): void => current?.(state.isConnected !== false);
+
+// Never removed: on iOS that cancels the library's one monitor, which cannot start again.
+addNetworkStateListener(report);
+
+/** Reports the state now, and again whenever it changes, to one listener at a time. */
 export function watchNetwork(listener: (online: boolean) => void): () => void {
-  const report = (state: NetworkState): void => listener(state.isConnected !== false);
+  current = listener;
   void getNetworkStateAsync().then(report);
-  const subscription = addNetworkStateListener(report);
-  return () => subscription.remove();
+  return () => void (current = undefined);
 }

@@ -33,13 +33,14 @@ function findCreated(
   sent: NonNullable<StoredTask['sent']>,
   strangers: readonly RemoteTask[],
 ): RemoteTask | undefined {
-  const candidates = strangers.filter(
-    // The clocks may differ, but an old deleted namesake must not swallow a new task.
-    (remote) =>
-      remote.title === sent.title && remote.updatedAt >= sent.at - (remote.deleted ? 0 : DAY),
+  // The clocks may differ, but only a task that is just what was sent gets the benefit of that.
+  const twin = strangers.find(
+    (remote) => !remote.deleted && sameContent(remote, sent) && remote.updatedAt >= sent.at - DAY,
   );
-  const live = candidates.filter((remote) => !remote.deleted);
-  return live.find((remote) => sameContent(remote, sent)) ?? live[0] ?? candidates[0];
+  const edited = strangers.filter(
+    ({ title, updatedAt }) => title === sent.title && updatedAt >= sent.at,
+  );
+  return twin ?? edited.find((remote) => !remote.deleted) ?? edited[0];
 }
 
 /** The same reminder under the new id that a full iCloud resync gave it. */

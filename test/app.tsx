@@ -49,7 +49,9 @@ export const app = {
     if (Object.keys(data).length > 0) disk.seed(data);
     const [width, height] = SIZES[size];
     Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
-    render(<ExpoRoot context={getMockContext('./app')} location={path} />);
+    render(<ExpoRoot context={getMockContext('./app')} location={path} />, {
+      unstable_validateStringsRenderedWithinText: true,
+    });
     await wait();
     await wait();
   },

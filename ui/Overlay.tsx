@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
+import { GestureRoot } from './GestureRoot';
 import { themedStyles } from './theme/ThemeProvider';
 
 type Props = { label: string; onClose(): void; children: ReactNode };
@@ -17,15 +18,21 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <View
-        aria-hidden
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
-      {children}
+      {/* A Modal is its own window on Android, and needs its own root for gestures. */}
+      <GestureRoot style={styles.window}>
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
+        {children}
+      </GestureRoot>
     </Modal>
   );
 }
 
-const useStyles = themedStyles((colors) => ({ scrim: { backgroundColor: colors.scrim } }));
+const useStyles = themedStyles((colors) => ({
+  window: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+}));

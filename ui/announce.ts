@@ -1,5 +1,7 @@
 import { AccessibilityInfo, type HostInstance } from 'react-native';
 
+import { ENTRANCE_TIME } from './entrance';
+
 /** Has a screen reader say this. */
 export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
@@ -9,6 +11,10 @@ export function announce(text: string): void {
 export const announceAlert: (text: string) => void = announce;
 
 /** As a `ref`, moves a screen reader to the element when it appears. */
-export function moveFocusTo(element: HostInstance | null): void {
-  if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+export function moveFocusTo(element: HostInstance | null): () => void {
+  // A ref is set before its native view is mounted.
+  const timer = setTimeout(() => {
+    if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+  }, ENTRANCE_TIME);
+  return () => clearTimeout(timer);
 }

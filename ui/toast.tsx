@@ -27,6 +27,8 @@ export function Toasts(): ReactNode {
   return (
     <Toaster
       position="top-center"
+      // On iOS that overlay would keep VoiceOver inside the toast.
+      fullWindowOverlay={false}
       theme={useScheme()}
       visibleToasts={1}
       toastOptions={{

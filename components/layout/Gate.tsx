@@ -25,7 +25,6 @@ export function Gate(): ReactNode {
   return (
     <Shell withSidebar={open}>
       <RouteTheme value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>
-        {' '}
         <Routes
           screenLayout={({ children }) => <Coverable>{children}</Coverable>}
           screenListeners={{ focus: () => setLeavingProfile(false) }}

@@ -114,7 +114,6 @@ export function TaskPicker(props: Props): ReactNode {
         }
       />
       <QueryContext value={query}>
-        {' '}
         <List
           ref={list}
           // No keyExtractor: rows go by index, so that each search rewrites them in place.

@@ -9,6 +9,11 @@ const CLICK_AFTER_DRAG = 150;
 
 type Rectangle = { x: number; y: number; width: number; height: number };
 
+/** Not `measureInWindow`, which on Android leaves out the status bar that gestures count in. */
+function measure(view: View | null, onMeasured: (box: Rectangle) => void): void {
+  view?.measure((_x, _y, width, height, x, y) => onMeasured({ x, y, width, height }));
+}
+
 type Listeners = {
   onDragged(task: Task | null): void;
   onHover(slot: Slot | null): void;
@@ -44,7 +49,7 @@ export function createDragTracker(listeners: Listeners): DragTracker {
   function move(at: Point): void {
     // Measured afresh, since the slots may only appear once the drag has begun.
     for (const [slot, view] of slotViews) {
-      view.measureInWindow((x, y, width, height) => rectangles.set(slot, { x, y, width, height }));
+      measure(view, (box) => rectangles.set(slot, box));
     }
     onMove?.(at.absoluteX - origin.x, at.absoluteY - origin.y);
     listeners.onHover(slotAt(at));
@@ -59,8 +64,8 @@ export function createDragTracker(listeners: Listeners): DragTracker {
     start(task, at) {
       dragged = task;
       rectangles.clear();
-      area?.measureInWindow((x, y) => {
-        origin = { x, y };
+      measure(area, (box) => {
+        origin = box;
         if (dragged) move(at);
       });
       listeners.onDragged(task);

@@ -67,6 +67,20 @@ test('ruling 26: a create whose reply was lost makes no duplicate, and keeps lat
   ]);
 });
 
+test('a task made offline is not mistaken for an older namesake', async () => {
+  const planner = await SyncedPlanner.google().start();
+  planner.addRemote({ title: 'Call Mum', done: true });
+  await planner.create({ title: 'Call Mum', notes: 'About Sunday' });
+  planner.google.intercept = () => Promise.reject(new TypeError('Network request failed'));
+  await planner.sync();
+  planner.google.intercept = (_, answer) => answer();
+  await planner.sync();
+  expect(planner.account.live()).toMatchObject([
+    { done: true },
+    { done: false, notes: 'About Sunday' },
+  ]);
+});
+
 test('ruling 32: deleting what Google no longer has is a success', async () => {
   const planner = await SyncedPlanner.google().start('Task');
   await planner.remove('Task');

@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GestureRoot } from '../GestureRoot';
 import { AboveKeyboard } from '../keyboard';
 import { Overlay } from '../Overlay';
 import { RADIUS, SHEET_WIDTH } from '../theme/shapes';
@@ -20,32 +20,39 @@ export function SheetFrame({ label, swipeable, onClose, children }: SheetFramePr
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - SHEET_WIDTH) / 2);
+  const sheet = useRef<BottomSheet>(null);
+  useEffect(() => {
+    // The sheet does not follow its container when that shrinks to less than its content.
+    const shown = KeyboardEvents.addListener('keyboardDidShow', () =>
+      sheet.current?.snapToIndex(0),
+    );
+    return () => shown.remove();
+  }, []);
   return (
     <Overlay label={label} onClose={onClose}>
-      <GestureRoot style={styles.fill} pointerEvents="box-none">
-        <AboveKeyboard edgeToEdge>
-          <View style={styles.fill} pointerEvents="box-none">
-            <BottomSheet
-              // The default makes the whole sheet one element, and hides its controls from VoiceOver.
-              accessible={false}
-              enableContentPanningGesture={false}
-              enablePanDownToClose={swipeable}
-              onClose={onClose}
-              topInset={insets.top}
-              style={{ marginHorizontal }}
-              backgroundStyle={styles.background}
-              handleIndicatorStyle={styles.handle}
+      <AboveKeyboard edgeToEdge>
+        <View style={styles.fill} pointerEvents="box-none">
+          <BottomSheet
+            ref={sheet}
+            // The default makes the whole sheet one element, and hides its controls from VoiceOver.
+            accessible={false}
+            enableContentPanningGesture={false}
+            enablePanDownToClose={swipeable}
+            onClose={onClose}
+            topInset={insets.top}
+            style={{ marginHorizontal }}
+            backgroundStyle={styles.background}
+            handleIndicatorStyle={styles.handle}
+          >
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ paddingBottom: insets.bottom }}
             >
-              <BottomSheetScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingBottom: insets.bottom }}
-              >
-                {children}
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </View>
-        </AboveKeyboard>
-      </GestureRoot>
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </AboveKeyboard>
     </Overlay>
   );
 }
