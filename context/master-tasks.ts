@@ -4,11 +4,12 @@ import type { LocalDate } from '@/planner/day';
 import { focusIdsOf } from '@/planner/focus';
 import type { Task } from '@/planner/task';
 
-import { useFocus, useTasks } from './queries';
+import { useTasksToTick } from './lingering';
+import { useFocus } from './queries';
 
 /** The open tasks that are not in the day's Focus 4. */
 export function useMasterTasks(date: LocalDate): Task[] | undefined {
-  const tasks = useTasks();
+  const tasks = useTasksToTick();
   const cards = useFocus(date);
   return useMemo(() => {
     const focusIds = cards && focusIdsOf(cards);

@@ -78,6 +78,7 @@ test('tokens last for the tab: a reload keeps them, and a new tab asks again', a
   await expect(app.row('After the reload')).toBeVisible();
   await page.close();
   const next = await context.newPage();
-  await next.goto('/profile');
+  await next.goto('/');
+  await next.getByRole('button', { name: 'Google is not syncing' }).click();
   await expect(next.getByText('Sign in again')).toBeVisible();
 });

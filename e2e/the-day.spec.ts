@@ -1,4 +1,4 @@
-import { FOUR, LINES, SIX } from '@/test/seed';
+import { FOUR, LINES, SIX, TODAY } from '@/test/seed';
 
 import { expect, test } from './fixtures';
 import { storedBytes } from './stored-data';
@@ -50,6 +50,48 @@ test('a list under another screen draws only the rows that it showed', async ({ 
   await app.checkbox('Done: Order ink').click();
   await expect(app.row('Order ink')).toBeHidden();
   expect(await page.locator('[data-cell]').count()).toBeLessThan(60);
+});
+
+test('a double tap ticks no second task, and passes through no sheet @phone', async ({
+  app,
+  page,
+}) => {
+  await app.openFinishedDay({ tasks: MANY, path: '/tasks' });
+  async function doubleTap(locator, between) {
+    await locator.hover();
+    const { x, y } = await centreOf(locator);
+    // The page's timers stand still, so a slow machine cannot make two taps of it.
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+    await page.mouse.click(x, y);
+    await between();
+    await page.mouse.click(x, y);
+    await page.clock.resume();
+  }
+  await doubleTap(app.checkbox('Done: Order ink'), () => page.waitForTimeout(500));
+  await expect(app.text('“Order ink” is open again.')).toBeVisible();
+  await expect(app.checkbox('Done: Chore 0.')).not.toBeChecked();
+
+  await doubleTap(app.button('New task'), () => expect(app.field('Title')).toBeVisible());
+  await app.field('Title').fill('Just the one');
+  await doubleTap(app.button('Save'), () => expect(app.field('Title')).toBeHidden());
+  await expect(app.row('Just the one')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('after a tick by keyboard, the focus is on the next task', async ({ app }) => {
+  await app.openFinishedDay({ tasks: MANY, path: '/tasks' });
+  await app.checkbox('Done: Order ink').press('Space');
+  await expect(app.row('Order ink')).toBeHidden();
+  await expect(app.checkbox('Done: Chore 0.')).toBeFocused();
+});
+
+test('a title with no spaces pushes nothing off the screen @phone', async ({ app, page }) => {
+  const long = 'Donaudampfschifffahrt'.repeat(8);
+  const focus = [long, ...FOUR.slice(1)];
+  await app.openFinishedDay({ tasks: [long, ...SIX], days: [{ date: TODAY, focus }] });
+  await app.goTo('History');
+  await page.getByRole('button', { name: /Done$/ }).click();
+  await expect(app.text('Left open').first()).toBeInViewport({ ratio: 1 });
 });
 
 test('a pointer drag swaps a slot, and one that misses changes nothing', async ({ app, page }) => {

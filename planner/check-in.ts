@@ -1,6 +1,6 @@
 import { SLOTS, slotRefusal } from './focus';
 import { titlesFrom, titlesProblem } from './pasted-list';
-import { displayTitle, type Task } from './task';
+import { displayTitle, shortTitle, type Task } from './task';
 import { cleanLine, isBlank, lengthProblem, TEXT_LIMITS } from './text';
 
 export type Step = 1 | 2 | 3;
@@ -143,7 +143,7 @@ export function withoutPicks(draft: Draft, ids: readonly string[]): Draft {
 }
 
 export function droppedPicksNote(picks: readonly PickedTask[]): string {
-  const names = picks.map((pick) => `“${displayTitle(pick)}”`).join(' and ');
+  const names = picks.map((pick) => `“${shortTitle(pick)}”`).join(' and ');
   return picks.length === 1
     ? `${names} is no longer open, so its slot is free again.`
     : `${names} are no longer open, so their slots are free again.`;

@@ -1,4 +1,4 @@
-import { displayTitle, type Task } from './task';
+import { displayTitle, shortTitle, type Task } from './task';
 
 export type Slot = 1 | 2 | 3 | 4;
 export const SLOTS: readonly Slot[] = [1, 2, 3, 4];
@@ -16,7 +16,7 @@ export type FocusCard = {
 
 /** Why a task cannot enter a slot, by any route. Null when it can. */
 export function slotRefusal(task: Task, focusIds: readonly string[]): string | null {
-  const name = `“${displayTitle(task)}”`;
+  const name = `“${shortTitle(task)}”`;
   if (task.deleted) return `${name} was removed.`;
   if (task.done) return `${name} is already done.`;
   if (task.hidden) return `${name} is in a list that is switched off.`;

@@ -15,7 +15,7 @@ function format(locale: Locale, instant: number, options: Intl.DateTimeFormatOpt
 const DATE_STYLES = {
   long: { weekday: 'long', month: 'long', day: 'numeric' },
   short: { month: 'short', day: 'numeric' },
-  weekday: { weekday: 'short', day: 'numeric' },
+  weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;

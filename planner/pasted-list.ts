@@ -6,8 +6,9 @@ const MAX_CODE_UNITS = 1_000_000;
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // A dash or a star needs a space after it, so "-5 degrees" keeps its sign.
-const BULLET = /^(?:[•◦▪▫‣⁃●○■□☐☑☒✓✔・\uF0B7\uF0A7]\uFE0F?\s*|[-*+–—·](?:\s+|$))/u;
-const NUMBER = /^(?:\d{1,4}[.)](?:\s+|$)|\(\d{1,4}\)\s*|[0-9０-９]{1,4}[．、）]\s*)/u;
+const BULLET =
+  /^(?:[•◦▪▫‣⁃●○■□☐☑☒✓✔✅⬜・\uF0B7\uF0A7]\uFE0F?\s*|(?:[-*+–—·=_]{3,}$|(?:[-*+–—·]|#{1,6})(?:\s+|$)))/u;
+const NUMBER = /^(?:(?:\d{1,4}[.)]|[a-z]\))(?:\s+|$)|\(\d{1,4}\)\s*|[0-9０-９]{1,4}[．、）]\s*)/u;
 const CHECKBOX = /^\[[ xX]?\](?:\s+|$)/;
 
 function filledLines(text: string): string[] {

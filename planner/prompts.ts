@@ -66,7 +66,8 @@ export function greetingAt(minutesIntoDay: number): string {
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-const MAX_SUGGESTIONS = 6;
+// For each kind, so that a day of meetings does not crowd out the tasks.
+const MAX_SUGGESTIONS = { event: 10, task: 4 };
 
 export type Suggestion = { text: string; kind: 'event' | 'task' };
 
@@ -78,8 +79,9 @@ export function suggestionsFrom(
 ): Suggestion[] {
   const suggestions = new Map<string, Suggestion>();
   const offer = (titled: readonly { title: string }[], kind: Suggestion['kind']): void => {
+    const limit = suggestions.size + MAX_SUGGESTIONS[kind];
     for (const { title } of titled) {
-      if (suggestions.size === MAX_SUGGESTIONS) return;
+      if (suggestions.size === limit) return;
       const text = cleanLine(title);
       if (text && !suggestions.has(text)) suggestions.set(text, { text, kind });
     }

@@ -1,3 +1,5 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 import type { LocalDate } from './day';
 import { cleanLine, isBlank, lengthProblem, TEXT_LIMITS } from './text';
 
@@ -71,6 +73,14 @@ export function isOpen(task: Task): boolean {
 /** Remote titles may be blank or have line breaks, and are stored as they came. */
 export function displayTitle({ title }: { title: string }): string {
   return cleanLine(title) || 'Untitled';
+}
+
+const SHORT_TITLE = 60;
+
+/** For a message that names a task in passing. */
+export function shortTitle(task: { title: string }): string {
+  const characters = [...splitGraphemes(displayTitle(task))];
+  return characters.slice(0, SHORT_TITLE).join('') + (characters.length > SHORT_TITLE ? '…' : '');
 }
 
 export function titleProblem(title: string): string | null {

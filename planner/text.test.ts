@@ -55,6 +55,8 @@ test.each([
   '1. Buy milk\r2) Ring Mum',
   '\uFEFF- [ ] Buy milk\n* [x] Ring Mum\n-',
   '\uF0B7\tBuy milk\u2028☐ Ring Mum',
+  'a) Buy milk\n---\nb) Ring Mum',
+  '## Buy milk\n✅ Ring Mum',
   '(1) Buy milk\n２．Ring Mum',
 ])('ruling 17: %j is two tasks', (text) => {
   expect(titlesFrom(text)).toEqual(['Buy milk', 'Ring Mum']);

@@ -10,7 +10,8 @@ import { ensureBuilt } from './web-build.mjs';
  * then deletes the clone. A folder in the link's place lets it unpack where it meant to.
  */
 function replaceLinkToClone() {
-  const { npm_config_global_prefix: prefix = '', npm_package_name: name = '' } = process.env;
+  const prefix = process.env.npm_config_global_prefix ?? '';
+  const name = process.env.npm_package_name ?? '';
   const target = join(prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules', name);
   const linked = existsSync(target) && lstatSync(target).isSymbolicLink();
   if (!linked || realpathSync(target) !== realpathSync(ROOT) || !ROOT.includes('git-clone')) return;

@@ -1,27 +1,19 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { ENTRANCE_TIME, type SlideProps } from './entrance';
+import type { SlideProps } from './entrance';
+import { Shield } from './Shield';
 import { Slide } from './Slide';
 
-// In a browser, a click on the shield would otherwise take the focus from the new screen's field.
-const KEEP_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
+const FILL = { flex: 1 };
 
-/** A screen that replaces another under the finger. The second half of a double tap misses it. */
+/** A screen that replaces another under the finger. */
 export function Arrival({ from, children }: Omit<SlideProps, 'style'>): ReactNode {
-  const [shielded, setShielded] = useState(from !== null);
-  useEffect(() => {
-    const timer = setTimeout(setShielded, ENTRANCE_TIME, false);
-    return () => clearTimeout(timer);
-  }, []);
   return (
-    <View style={styles.fill}>
-      <Slide from={from} style={styles.fill}>
+    <>
+      <Slide from={from} style={FILL}>
         {children}
       </Slide>
-      {shielded && <View {...KEEP_FOCUS} collapsable={false} style={StyleSheet.absoluteFill} />}
-    </View>
+      {from && <Shield />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Tappable } from './Tappable';
@@ -17,14 +17,21 @@ type Props<Value> = {
 export function Choice<Value extends string>(props: Props<Value>): ReactNode {
   const { label, options, value, onChange } = props;
   const styles = useStyles();
+  const views = useRef<(View | null)[]>([]);
+  const moveTo = (index: number): void => {
+    views.current[index]?.focus();
+    onChange(options[index]?.value ?? value);
+  };
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const chosen = option.value === value;
         return (
           <Tappable
             key={option.value}
+            ref={(view) => void (views.current[index] = view)}
             role="radio"
+            onArrow={(direction) => moveTo((index + direction + options.length) % options.length)}
             checked={chosen}
             surface={chosen ? 'selected' : 'plain'}
             onPress={() => onChange(option.value)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { GestureRoot } from './GestureRoot';
+import { Shield } from './Shield';
 import { themedStyles } from './theme/ThemeProvider';
 
 type Props = { label: string; onClose(): void; children: ReactNode };
@@ -27,6 +28,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
         {children}
+        <Shield key={label} />
       </GestureRoot>
     </Modal>
   );

@@ -1,8 +1,9 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { Pressable, type PressableStateCallbackType, StyleSheet } from 'react-native';
 
-import { arrowOf } from './arrow-keys';
 import { pressedScale, type TappableProps, useSurfaces } from './surfaces';
+
+const ARROWS: Record<string, 1 | -1> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 
 export function Tappable(props: TappableProps): ReactNode {
   const { role = 'button', surface = 'plain', onPress, onLongPress, onArrow, ref } = props;
@@ -14,7 +15,8 @@ export function Tappable(props: TappableProps): ReactNode {
     // public/index.html gives this a springy transition, and removes it under Reduce Motion.
     dataSet: { springy: '' },
     onKeyDown(event: KeyboardEvent) {
-      const arrow = onArrow && arrowOf(event);
+      if (event.key === 'Escape') props.onEscape?.();
+      const arrow = onArrow && ARROWS[event.key];
       // react-native-web lets Space press buttons only.
       const space = event.key === ' ' && props.checked !== undefined && !props.disabled;
       if (arrow || space) event.preventDefault();

@@ -18,6 +18,9 @@ export const TYPE = StyleSheet.create({
   label: { ...typeface(FONTS.strong, 13, 18), textTransform: 'uppercase', letterSpacing: 0.8 },
 });
 
+// Without this, a browser lets one long word push its row off the screen.
+const { SHRINKABLE } = StyleSheet.create({ SHRINKABLE: { minWidth: 0 } });
+
 export type TextTone = 'text' | 'accent' | 'danger' | 'onPrimary';
 
 type Props = TextProps & {
@@ -35,7 +38,7 @@ export function Text({ kind = 'body', tone = 'text', level, style, ...rest }: Pr
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[TYPE[kind], tones[tone], style]}
+      style={[SHRINKABLE, TYPE[kind], tones[tone], style]}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { KeyboardEvent } from 'react';
 import type { TextInputProps, TextStyle } from 'react-native';
 
-import { arrowOf } from './arrow-keys';
 import type { FieldKeys } from './field-keys';
 
 // Safari ends a composition before its Return arrives, and only this key code gives it away.
@@ -13,7 +12,7 @@ export function fieldKeyProps({ onReturn, onArrowDown }: FieldKeys): TextInputPr
     onKeyPress(press) {
       const event = press as unknown as KeyboardEvent;
       if (event.nativeEvent.isComposing || event.keyCode === INPUT_METHOD_KEY) return;
-      const handler = event.key === 'Enter' ? onReturn : arrowOf(event) === 1 && onArrowDown;
+      const handler = event.key === 'Enter' ? onReturn : event.key === 'ArrowDown' && onArrowDown;
       if (!handler) return;
       event.preventDefault();
       if (!event.repeat) handler();

@@ -7,7 +7,7 @@ import { View, type ViewProps, type ViewStyle } from 'react-native';
  */
 function OrderedCell({ index, style, ...rest }: ViewProps & { index: number }): ReactNode {
   const order = { readingOrder: String(index) } as ViewStyle;
-  return <View {...rest} {...{ dataSet: { cell: '' } }} style={[style, order]} />;
+  return <View {...rest} {...{ dataSet: { cell: index } }} style={[style, order]} />;
 }
 
 export const LIST_PROPS = { CellRendererComponent: OrderedCell, dataSet: { list: '' } };

@@ -18,8 +18,9 @@ export type TappableProps = {
   wide?: boolean;
   onPress(): void;
   onLongPress?(): void;
-  /** Only the browser reports arrow keys. */
+  /** Only the browser reports these keys. */
   onArrow?(direction: 1 | -1): void;
+  onEscape?(): void;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
   children: ReactNode;

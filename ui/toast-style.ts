@@ -6,6 +6,11 @@ export type ToastAction = { label: string; onClick(): void };
 /** Properties that mean the same in CSS and in React Native. */
 type SharedStyle = Record<string, string | number>;
 
+/** `high` is just under a guided screen's bar, and leaves its button clear. Otherwise, the foot. */
+export type ToastsProps = { high: boolean };
+
+export const BAR_HEIGHT = 70;
+
 /** Long enough to reach an Undo. */
 export function toastDuration(action: ToastAction | undefined): number {
   return action ? 10_000 : 5000;

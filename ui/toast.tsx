@@ -1,10 +1,18 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
 import { announce } from './announce';
 import { TYPE } from './Text';
 import { useColors, useScheme } from './theme/ThemeProvider';
-import { type ToastAction, toastBox, toastButton, toastDuration } from './toast-style';
+import {
+  BAR_HEIGHT,
+  type ToastsProps,
+  type ToastAction,
+  toastBox,
+  toastButton,
+  toastDuration,
+} from './toast-style';
 
 /** One at a time: a new toast replaces the last. */
 export function showToast(text: string, action?: ToastAction): void {
@@ -22,11 +30,13 @@ export function showToast(text: string, action?: ToastAction): void {
   });
 }
 
-export function Toasts(): ReactNode {
+export function Toasts({ high }: ToastsProps): ReactNode {
   const colors = useColors();
+  const { top } = useSafeAreaInsets();
   return (
     <Toaster
-      position="top-center"
+      position={high ? 'top-center' : 'bottom-center'}
+      offset={high ? top + BAR_HEIGHT : undefined}
       // On iOS that overlay would keep VoiceOver inside the toast.
       fullWindowOverlay={false}
       theme={useScheme()}

@@ -3,18 +3,27 @@ import { toast, Toaster } from 'sonner';
 
 import { FONTS } from './theme/fonts';
 import { useColors, useScheme } from './theme/ThemeProvider';
-import { type ToastAction, toastBox, toastButton, toastDuration } from './toast-style';
+import {
+  BAR_HEIGHT,
+  type ToastsProps,
+  type ToastAction,
+  toastBox,
+  toastButton,
+  toastDuration,
+} from './toast-style';
 
 export function showToast(text: string, action?: ToastAction): void {
   toast.dismiss();
   toast(text, { duration: toastDuration(action), action });
 }
 
-export function Toasts(): ReactNode {
+export function Toasts({ high }: ToastsProps): ReactNode {
   const colors = useColors();
   return (
     <Toaster
-      position="top-center"
+      position={high ? 'top-center' : 'bottom-center'}
+      offset={{ top: BAR_HEIGHT, bottom: 36 }}
+      mobileOffset={{ top: BAR_HEIGHT, bottom: 36 }}
       theme={useScheme()}
       visibleToasts={1}
       toastOptions={{
@@ -23,6 +32,7 @@ export function Toasts(): ReactNode {
           color: colors.text,
           fontFamily: FONTS.body,
           fontSize: '1rem',
+          overflowWrap: 'anywhere',
           padding: '10px 10px 10px 18px',
         },
         actionButtonStyle: {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useTasks } from '@/context/queries';
-import { useSchedule } from '@/context/schedule';
+import { useTasksToTick } from '@/context/lingering';
+import { useSchedule, useShownCalendars } from '@/context/schedule';
 import type { LocalDate } from '@/planner/day';
+import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { useRoom } from '@/ui/room';
 import { Section } from '@/ui/Stack';
@@ -19,7 +20,8 @@ import { TaskListRow } from '../tasks/TaskListRow';
 /** One day's schedule, beside the tasks that are due on it. */
 export function DayView({ date }: { date: LocalDate }): ReactNode {
   const { allDay, timed, note } = useSchedule(date);
-  const due = useTasks()?.filter((task) => task.due === date);
+  const due = useTasksToTick()?.filter((task) => task.due === date);
+  const hasCalendar = useShownCalendars().length > 0;
   const { wide } = useRoom();
   const pullToSync = usePullToSync();
   const schedule = (
@@ -29,7 +31,15 @@ export function DayView({ date }: { date: LocalDate }): ReactNode {
         <EventBlock key={event.id} event={event} />
       ))}
       {timed.length > 0 && <HourGrid timed={timed} />}
-      <UpdatedNote />
+      {hasCalendar ? (
+        <UpdatedNote />
+      ) : (
+        <EmptyState
+          icon="calendar"
+          title="No calendar yet"
+          text="Link one in Profile, and its events show here beside your tasks."
+        />
+      )}
     </Section>
   );
   return (

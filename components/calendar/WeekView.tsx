@@ -40,7 +40,7 @@ function WeekDay({ date, column, onOpen }: DayProps): ReactNode {
         style={[styles.date, !column && styles.bandDate]}
       >
         <Text kind="heading" tone="accent">
-          {formatDate(locale, date, 'weekday', today)}
+          {formatDate(locale, date, 'weekday', today)} {Number(date.slice(8))}
         </Text>
         <View style={[styles.underline, date === today && styles.underlineToday]} />
       </Tappable>

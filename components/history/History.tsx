@@ -91,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
   row: {
     ...ROW,
     flexWrap: 'wrap',
+    alignContent: 'center',
     columnGap: 10,
     minHeight: 60,
     paddingHorizontal: 18,

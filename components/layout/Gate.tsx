@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 
 import { useDay } from '@/context/day';
@@ -10,6 +11,15 @@ import { Coverable } from './Coverable';
 import { DefaultTheme, Routes, RouteTheme } from './Routes';
 import { Shell } from './Shell';
 
+/** Details of one screen do not stay open over the next, or over the gate. */
+function SheetCloser(): null {
+  const { closeViews } = useSheets();
+  const path = usePathname();
+  const gate = useDay((state) => state.gate);
+  useLayoutEffect(closeViews, [closeViews, path, gate]);
+  return null;
+}
+
 /** A route that is guarded does not exist, and a link to it shows the first route that does. */
 export function Gate(): ReactNode {
   const open = useDay((state) => state.gate === 'open');
@@ -17,13 +27,9 @@ export function Gate(): ReactNode {
   // After "Delete all data" the address is still Profile's, and the app must begin at Welcome.
   const [leavingProfile, setLeavingProfile] = useState(useServices().wiped);
   const { page } = useColors();
-  const { closeViews } = useSheets();
-  useLayoutEffect(() => {
-    if (!open) closeViews();
-  }, [open, closeViews]);
-
   return (
     <Shell withSidebar={open}>
+      <SheetCloser />
       <RouteTheme value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>
         <Routes
           screenLayout={({ children }) => <Coverable>{children}</Coverable>}

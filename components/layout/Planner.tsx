@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Background } from '@/context/Background';
+import { useDay } from '@/context/day';
 import { useSetting } from '@/context/settings';
 import { GestureRoot } from '@/ui/GestureRoot';
 import { KeyboardRoot } from '@/ui/keyboard';
@@ -14,6 +15,7 @@ import { Gate } from './Gate';
 import { loadLaterScreens } from './later';
 
 function AfterFirstPaint(): ReactNode {
+  const gated = useDay((state) => state.gate !== 'open');
   const painted = usePainted();
   useEffect(() => {
     if (painted) loadLaterScreens();
@@ -22,7 +24,7 @@ function AfterFirstPaint(): ReactNode {
     painted && (
       <>
         <Background />
-        <Toasts />
+        <Toasts high={gated} />
       </>
     )
   );

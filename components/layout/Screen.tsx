@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDay } from '@/context/day';
 import { useSetting } from '@/context/settings';
+import { moveFocusTo } from '@/ui/announce';
 import { IconButton } from '@/ui/Button';
 import { useRoom } from '@/ui/room';
 import { useSheets } from '@/ui/sheet/SheetHost';
@@ -21,6 +22,8 @@ type Props = {
   action?: ReactNode;
   /** For a screen whose content is one readable column. */
   column?: boolean;
+  /** For a screen that opens by itself, and not from a link that keeps the focus. */
+  takesFocus?: boolean;
   children: ReactNode;
 };
 
@@ -31,7 +34,14 @@ function BackToGate(): ReactNode {
   );
 }
 
-export function Screen({ title, subtitle, action, column, children }: Props): ReactNode {
+export function Screen({
+  title,
+  subtitle,
+  action,
+  column,
+  takesFocus,
+  children,
+}: Props): ReactNode {
   const { wide, short } = useRoom();
   const sheets = useSheets();
   const behindGate = useDay((state) => state.gate !== 'open');
@@ -49,7 +59,12 @@ export function Screen({ title, subtitle, action, column, children }: Props): Re
           />
         )}
         <View style={styles.fill}>
-          <Text kind={roomy ? 'display' : short ? 'heading' : 'title'} tone="accent" level={1}>
+          <Text
+            ref={takesFocus ? moveFocusTo : undefined}
+            kind={roomy ? 'display' : short ? 'heading' : 'title'}
+            tone="accent"
+            level={1}
+          >
             {title}
           </Text>
           {subtitle && (
@@ -66,7 +81,7 @@ export function Screen({ title, subtitle, action, column, children }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, minWidth: 0 },
+  fill: { flex: 1 },
   header: { ...ROW, gap: 12, paddingHorizontal: GUTTER, paddingVertical: 12 },
   roomyHeader: { paddingTop: 24, paddingBottom: 16 },
 });

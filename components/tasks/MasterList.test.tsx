@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { app } from '@/test/app';
+import { app, wait } from '@/test/app';
 import { disk } from '@/test/disk';
 import { FINISHED_DAY, FOUR, SIX } from '@/test/seed';
 
@@ -30,6 +30,7 @@ test('rulings 20 and 21: a focus task has a badge, and neither it nor a done tas
   expect(app.button('Move to Focus 4')).toBeDisabled();
   await app.press('Close');
   await app.press(app.checkbox('Done: Order ink'));
+  await wait(1000);
   expect(app.text('Nothing is done yet')).toBeVisible();
 
   await app.goTo('Today');

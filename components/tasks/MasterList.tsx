@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useToday } from '@/context/day';
-import { useFocus, useLists, useTasks } from '@/context/queries';
+import { useTasksToTick } from '@/context/lingering';
+import { useFocus, useLists } from '@/context/queries';
 import { focusIdsOf } from '@/planner/focus';
 import { rowKey, rowsOf, sectionsByList } from '@/planner/task-rows';
 import { Button, IconButton } from '@/ui/Button';
@@ -30,7 +31,7 @@ const EMPTY = {
 };
 
 function TaskRows({ filter }: { filter: 'open' | 'done' }): ReactNode {
-  const tasks = useTasks(filter === 'done');
+  const tasks = useTasksToTick(filter === 'done');
   const lists = useLists();
   const focusIds = focusIdsOf(useFocus(useToday()) ?? []);
   const pullToSync = usePullToSync();

@@ -112,6 +112,7 @@ export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
             wide
             onPress={() => controls.toggle(task, picked)}
             onArrow={(direction) => controls.focusRow(index + direction, direction)}
+            onEscape={() => controls.focusRow(-1, -1)}
             // While searching, the outline shows what Return will pick.
             style={[styles.main, targeted && styles.target]}
           >

@@ -1,10 +1,12 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { attempt } from '@/context/failure';
+import { linger } from '@/context/lingering';
 import { useTaskActions } from '@/context/task-actions';
-import type { Task } from '@/planner/task';
+import { shortTitle, type Task } from '@/planner/task';
 import { CheckMark } from '@/ui/CheckMark';
+import { passFocusToNextRow } from '@/ui/row-focus';
 import { Tappable } from '@/ui/Tappable';
 import { showToast } from '@/ui/toast';
 
@@ -28,9 +30,11 @@ export const TaskListRow = memo(function TaskListRow(props: Props): ReactNode {
   const actions = useTaskActions();
   const openForm = useOpenTaskForm();
   const words = useTaskWords(task, inFocus && 'Focus 4');
+  const checkbox = useRef<View>(null);
   const [done, toggle] = useTick(task.id, task.done, async (nowDone) => {
+    linger({ ...task, done: nowDone }, () => passFocusToNextRow(checkbox.current));
     await actions.change(task.id, { done: nowDone });
-    showToast(nowDone ? 'Marked done.' : 'Open again.', {
+    showToast(`“${shortTitle(task)}” is ${nowDone ? 'done' : 'open again'}.`, {
       label: 'Undo',
       onClick: () => void attempt(() => actions.change(task.id, { done: !nowDone })),
     });
@@ -40,6 +44,7 @@ export const TaskListRow = memo(function TaskListRow(props: Props): ReactNode {
   return (
     <View style={styles.row}>
       <Tappable
+        ref={checkbox}
         role="checkbox"
         label={`Done: ${words.title}`}
         checked={done}

@@ -26,6 +26,7 @@ type Props = {
   /** The tasks on offer, or undefined while they load. */
   tasks: readonly Task[] | undefined;
   searchRef: RefObject<TextInput | null>;
+  autoFocus?: boolean;
   /** Both show only while there is no query. */
   header?: ReactNode;
   empty: ReactElement;
@@ -97,6 +98,7 @@ export function TaskPicker(props: Props): ReactNode {
     <View style={styles.picker}>
       <TextField
         ref={searchRef}
+        autoFocus={props.autoFocus}
         label="Search tasks"
         placeholder="Search tasks"
         verbatim

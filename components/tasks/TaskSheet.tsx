@@ -15,6 +15,7 @@ import { Sheet } from '@/ui/sheet/Sheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/toast';
 
 import { SlotChoice } from './SlotChoice';
 import { TaskFields } from './TaskFields';
@@ -37,7 +38,11 @@ function deletionText(task: Task): string {
 export function TaskSheet({ task }: { task: Task | undefined }): ReactNode {
   const { close } = useSheets();
   const actions = useTaskActions();
-  const { failure, submit } = useSubmission(close);
+  const { failure, submit } = useSubmission(() => {
+    close();
+    // Its row may be out of sight.
+    if (!task) showToast('Task added.');
+  });
   const [view, setView] = useState<keyof typeof TITLES>('form');
   const initial = formValuesOf(task);
   const { control, handleSubmit, getValues, formState } = useForm({

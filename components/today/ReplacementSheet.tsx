@@ -4,6 +4,7 @@ import { type TextInput, View } from 'react-native';
 import { useMasterTasks } from '@/context/master-tasks';
 import { useSubmission } from '@/context/submission';
 import { type SlotOfDay, useTaskActions } from '@/context/task-actions';
+import { hasKeysAtHand } from '@/device/keyboard';
 import { EmptyState } from '@/ui/EmptyState';
 import { Failure } from '@/ui/Notice';
 import { Sheet } from '@/ui/sheet/Sheet';
@@ -21,6 +22,7 @@ export function ReplacementSheet(target: SlotOfDay): ReactNode {
       <View style={{ height: 420 }}>
         <TaskPicker
           searchRef={search}
+          autoFocus={hasKeysAtHand()}
           tasks={useMasterTasks(target.date)}
           onPick={({ id }) => {
             submit(() => actions.change(id, {}, target));

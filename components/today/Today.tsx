@@ -17,6 +17,7 @@ import { DragLayer } from './DragLayer';
 import { FocusCards, SlotTray } from './FocusCards';
 import { LinesSheet } from './LinesSheet';
 import { SideList } from './SideList';
+import { SyncTrouble } from './SyncTrouble';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER, Screen } from '../layout/Screen';
 
@@ -49,6 +50,7 @@ export function Today(): ReactNode {
 
   const morning = cards && lines && (
     <Stack gap={24}>
+      <SyncTrouble />
       <FocusCards date={date} cards={cards} acceptDrops={split} />
       <DayLines
         lines={lines}
@@ -69,6 +71,7 @@ export function Today(): ReactNode {
     <Arrival from={justFinished ? 'below' : null}>
       <Screen
         title="Today"
+        takesFocus={justFinished}
         subtitle={formatDate(useLocale(), date, 'long', date)}
         action={<SyncButton />}
       >

@@ -36,5 +36,5 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: 18, padding: 22 },
   header: { ...ROW, gap: 12 },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
 });

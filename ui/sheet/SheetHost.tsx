@@ -1,5 +1,7 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
 
+import { Shield } from '../Shield';
+
 type Sheets = {
   /** A `holdsText` sheet outlives `closeViews`, so that nobody is cut off while typing. */
   open(sheet: ReactNode, options?: { holdsText: boolean }): void;
@@ -14,16 +16,17 @@ const OpenContext = createContext(false);
 
 /** Shows one sheet at a time, above every screen and apart from the one that opened it. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const [shown, setShown] = useState<Open>(null);
+  const [shown, setShown] = useState<Open | undefined>();
   const [sheets] = useState<Sheets>(() => ({
     open: (sheet, options) => setShown({ sheet, holdsText: options?.holdsText ?? false }),
     close: () => setShown(null),
-    closeViews: () => setShown((current) => (current?.holdsText ? current : null)),
+    closeViews: () => setShown((current) => (current?.holdsText === false ? null : current)),
   }));
   return (
     <SheetsContext value={sheets}>
-      <OpenContext value={shown !== null}>{children}</OpenContext>
-      {shown?.sheet}
+      <OpenContext value={Boolean(shown)}>{children}</OpenContext>
+      {/* Null, and not undefined, once a sheet has closed: what was under it must miss a double tap. */}
+      {shown === null ? <Shield /> : shown?.sheet}
     </SheetsContext>
   );
 }
