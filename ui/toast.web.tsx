@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { toast, Toaster } from 'sonner';
 
 import { FONTS } from './theme/fonts';
@@ -19,6 +19,8 @@ export function showToast(text: string, action?: ToastAction): void {
 
 export function Toasts({ high }: ToastsProps): ReactNode {
   const colors = useColors();
+  // sonner keeps its toasts outside React, and one must not outlive "Delete all data".
+  useEffect(() => () => void toast.dismiss(), []);
   return (
     <Toaster
       position={high ? 'top-center' : 'bottom-center'}
@@ -26,6 +28,8 @@ export function Toasts({ high }: ToastsProps): ReactNode {
       mobileOffset={{ top: BAR_HEIGHT, bottom: 36 }}
       theme={useScheme()}
       visibleToasts={1}
+      // Under a sheet, whose buttons it would cover.
+      style={{ zIndex: 1 }}
       toastOptions={{
         style: {
           ...toastBox(colors),
