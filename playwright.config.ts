@@ -6,7 +6,7 @@ import { defineConfig } from '@playwright/test';
 const PORT = 4218;
 
 export const TABLET = { viewport: { width: 1180, height: 820 } };
-export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 
 export const BROWSER = {
   baseURL: `http://localhost:${PORT}`,

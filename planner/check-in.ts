@@ -65,7 +65,7 @@ export function cleanLines(lines: Lines): Lines {
   };
 }
 
-export function hasWords(lines: Lines): boolean {
+function hasWords(lines: Lines): boolean {
   return LINE_FIELDS.some((field) => !isBlank(lines[field]));
 }
 

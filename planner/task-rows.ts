@@ -3,7 +3,7 @@ import { formatCount } from './format';
 import type { Task, TaskList } from './task';
 
 /** Only this many rows are drawn. Search, ranking, picks and sync cover every task. */
-export const ROW_CAP = 2000;
+const ROW_CAP = 2000;
 
 export type Section = { title: string; tasks: readonly Task[] };
 

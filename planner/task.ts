@@ -66,10 +66,6 @@ export function isListed(task: Task): boolean {
   return !task.deleted && !task.hidden;
 }
 
-export function isOpen(task: Task): boolean {
-  return isListed(task) && !task.done;
-}
-
 /** Remote titles may be blank or have line breaks, and are stored as they came. */
 export function displayTitle({ title }: { title: string }): string {
   return cleanLine(title) || 'Untitled';

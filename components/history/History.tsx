@@ -5,7 +5,6 @@ import { useLocale, useToday } from '@/context/day';
 import { useHistory } from '@/context/queries';
 import { formatDate } from '@/planner/format';
 import type { HistoryRow } from '@/planner/history';
-import { Icon } from '@/ui/Icon';
 import { List } from '@/ui/List';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { Tappable } from '@/ui/Tappable';
@@ -55,7 +54,6 @@ function DayRow({ row }: { row: HistoryRow }): ReactNode {
           style={[styles.row, !done && styles.unfinished]}
         >
           {words}
-          <Icon name="forward" size={18} />
         </Tappable>
       )}
     </View>
@@ -98,7 +96,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 8,
     borderRadius: RADIUS.card,
   },
-  skipped: { minHeight: 44, paddingRight: 46 },
+  skipped: { minHeight: 44 },
   unfinished: { borderWidth: 1, borderColor: colors.border },
   dates: { flexGrow: 1, maxWidth: '100%' },
   first: { padding: 24, textAlign: 'center' },
