@@ -141,6 +141,7 @@ test('a long press opens the form, Escape asks before losing text, and the date 
   await app.button('Save').click();
   await expect(app.checkbox('Water the palms, Local, Due tomorrow')).not.toBeChecked();
 
+  await expect(app.checkbox('Water the palms')).toBeFocused();
   await app.button('Edit Water the palms').press('Enter');
   await app.button('Clear due date').click();
   await app.button('Save').click();
