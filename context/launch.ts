@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { claimStorage, retryLaunch } from '@/device/storage-access';
+import { claimStorage, openStorage, retryLaunch } from '@/device/storage-access';
 import { loadFonts } from '@/ui/theme/load-fonts';
 
 import { causeOf } from './failure';
@@ -26,7 +26,7 @@ function beginLaunch(): StoreApi<Launch> {
   function launch(): void {
     state.setState({ phase: 'loading' }, true);
     claim
-      .then(() => startServices(launch))
+      .then(() => openStorage(() => startServices(launch)))
       .then(
         (services) => show({ phase: 'ready', services, serial: ++launches }),
         (error: unknown) =>

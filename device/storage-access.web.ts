@@ -1,4 +1,7 @@
 const LOCK = 'planner-storage';
+const SECOND_TRY = 'planner-second-try';
+// Chromium lets a closed page's busy worker run for two seconds more.
+const WORKER_GONE_MS = 2500;
 
 let claim: Promise<void> | undefined;
 
@@ -19,6 +22,22 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
       .catch(reject);
   });
   return claim;
+}
+
+/**
+ * The last page's worker can hold the files after its lock is free, so a launch that fails
+ * gets one quiet second try before it is reported.
+ */
+export async function openStorage<Opened>(open: () => Promise<Opened>): Promise<Opened> {
+  const isSecondTry = sessionStorage.getItem(SECOND_TRY) !== null;
+  sessionStorage.removeItem(SECOND_TRY);
+  try {
+    return await open();
+  } catch (error) {
+    if (isSecondTry) throw error;
+    sessionStorage.setItem(SECOND_TRY, 'yes');
+    return new Promise(() => setTimeout(retryLaunch, WORKER_GONE_MS));
+  }
 }
 
 /** SQLite's worker does not recover from a failed start. */

@@ -4,6 +4,7 @@ import { BROWSER } from '@/playwright.config';
 import { FOUR, LINES, SIX, TODAY } from '@/test/seed';
 
 import { expect, plannerOn, test } from './fixtures';
+import { runSql } from './stored-data';
 
 test('a real SIGKILL keeps the step, the words and the picks', async ({}, testInfo) => {
   async function launch() {
@@ -124,4 +125,31 @@ test('a second tab explains itself, harms nothing, and carries on when the first
   await page.close({ runBeforeUnload: true });
   await expect(other.field('Grateful 1')).toHaveValue('First tab');
   await expect(other.field('Grateful 2')).toHaveValue('Still the first');
+});
+
+test.describe('while an earlier worker still holds the files', () => {
+  let holder;
+
+  test.beforeEach(async ({ app, page, context }) => {
+    await app.open({ now: null });
+    await app.field('Grateful 1').fill('Rain on the roof');
+    await page.goto('/first-paint.js');
+    holder = await context.newPage();
+    const hold = () => runSql(holder, { 'planner.db': 'SELECT 1' }, { holdFiles: true });
+    await expect(hold).toPass({ timeout: 15_000 });
+    await page.goto('/');
+  });
+
+  test('the launch waits, and opens by itself with every word', async ({ app, page }) => {
+    await page.waitForFunction(() => sessionStorage.getItem('planner-second-try'));
+    await holder.close();
+    await expect(app.field('Grateful 1')).toHaveValue('Rain on the roof');
+  });
+
+  test('a second failure is reported, and Retry recovers', async ({ app }) => {
+    await expect(app.heading('Your planner could not be opened')).toBeVisible({ timeout: 30_000 });
+    await holder.close();
+    await app.button('Retry').click();
+    await expect(app.field('Grateful 1')).toHaveValue('Rain on the roof');
+  });
 });

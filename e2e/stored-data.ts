@@ -1,15 +1,20 @@
 import { readdirSync } from 'node:fs';
 
+import { expect } from '@playwright/test';
+
 import { insertSql, plannerSql, storedValues } from '@/test/seed';
 
 const SCRIPTS = '_expo/static/js/web';
 
-/** Runs SQL on the browser's own files through the app's SQLite worker, with the app closed. */
-export async function runSql(page, scripts) {
+/**
+ * Runs SQL on the browser's own files through the app's SQLite worker, with the app closed.
+ * With `holdFiles`, the worker keeps them until the page closes.
+ */
+export async function runSql(page, scripts, { holdFiles = false } = {}) {
   const worker = readdirSync(`dist/${SCRIPTS}`).find((name) => name.startsWith('worker-'));
   await page.goto('/first-paint.js');
   await page.evaluate(
-    async ([url, entries]) => {
+    async ([url, entries, hold]) => {
       const sqlite = new Worker(url);
       const ask = (type, data) =>
         new Promise((resolve, reject) => {
@@ -21,9 +26,10 @@ export async function runSql(page, scripts) {
         await ask('exec', { nativeDatabaseId: 0, source });
         await ask('close', { nativeDatabaseId: 0 });
       }
-      sqlite.terminate();
+      if (hold) window.sqlite = sqlite;
+      else sqlite.terminate();
     },
-    [`/${SCRIPTS}/${worker}`, Object.entries(scripts)],
+    [`/${SCRIPTS}/${worker}`, Object.entries(scripts), holdFiles],
   );
 }
 
@@ -40,10 +46,17 @@ export function storePlanner(page, data) {
 /** Every byte that this origin has stored, as text. */
 export async function storedBytes(page) {
   await page.goto('/first-paint.js');
-  return page.evaluate(async () => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    let text = JSON.stringify([{ ...localStorage }, { ...sessionStorage }]);
-    for await (const handle of folder.values()) text += await (await handle.getFile()).text();
-    return text;
-  });
+  let bytes;
+  // The app's worker outlives its page for a moment, and a file that changes cannot be read.
+  await expect(async () => {
+    bytes = await page.evaluate(async () => {
+      const folder = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('expo-sqlite');
+      let text = JSON.stringify([{ ...localStorage }, { ...sessionStorage }]);
+      for await (const handle of folder.values()) text += await (await handle.getFile()).text();
+      return text;
+    });
+  }).toPass({ timeout: 15_000 });
+  return bytes;
 }
