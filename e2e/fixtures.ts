@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { GoogleServer } from '@/test/google-server';
+import { startingWith } from '@/test/names';
 import { FINISHED_DAY, FOUR, LINES, MORNING } from '@/test/seed';
 
 import { storePlanner } from './stored-data';
@@ -10,7 +11,6 @@ export { expect };
 
 /** The app as a person drives it, by the names that a screen reader would say. */
 export function plannerOn(page) {
-  const startingWith = (text) => new RegExp(`^${text.replace(/[^\w\s]/g, '\\$&')}`);
   const app = {
     field: (name) => page.getByRole('textbox', { name, exact: true }),
     button: (name) => page.getByRole('button', { name, exact: true }),

@@ -1,7 +1,8 @@
 import { SLOTS, slotRefusal } from './focus';
+import { counted } from './format';
 import { titlesFrom, titlesProblem } from './pasted-list';
 import { displayTitle, shortTitle, type Task } from './task';
-import { cleanLine, isBlank, lengthProblem, TEXT_LIMITS } from './text';
+import { isBlank, lengthProblem, TEXT_LIMITS } from './text';
 
 export type Step = 1 | 2 | 3;
 
@@ -54,15 +55,6 @@ export type Outcome = { draft: Draft; news?: string; refusal?: string };
 
 export function pickedIds(draft: Pick<Draft, 'picks'>): string[] {
   return draft.picks.flatMap((pick) => (pick ? [pick.id] : []));
-}
-
-export function cleanLines(lines: Lines): Lines {
-  return {
-    grateful1: cleanLine(lines.grateful1),
-    grateful2: cleanLine(lines.grateful2),
-    grateful3: cleanLine(lines.grateful3),
-    excitement: cleanLine(lines.excitement),
-  };
 }
 
 function hasWords(lines: Lines): boolean {
@@ -122,7 +114,7 @@ export function whatIsMissing(draft: Draft, step: Step): string | null {
 
 export function tooFewTasksHint(openTasks: number): string | null {
   const needed = SLOTS.length - openTasks;
-  return needed > 0 ? `Add ${needed} more task${needed === 1 ? '' : 's'}, then pick four.` : null;
+  return needed > 0 ? `Add ${counted(needed, 'more task')}, then pick four.` : null;
 }
 
 export function firstUnfinishedStep(draft: Draft): Step | null {

@@ -35,6 +35,15 @@ export function formatDate(
   });
 }
 
+export function formatDateSpan(
+  locale: Locale,
+  first: LocalDate,
+  last: LocalDate,
+  today: LocalDate,
+): string {
+  return [first, last].map((date) => formatDate(locale, date, 'short', today)).join(' – ');
+}
+
 export function formatTime(locale: Locale, { now, zone }: Moment): string {
   return format(locale, now, {
     hour: 'numeric',

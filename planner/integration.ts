@@ -22,6 +22,10 @@ export const INTEGRATIONS: Record<IntegrationKind, Provides> = {
 
 export const SIGN_IN_AGAIN = 'Sign in again';
 
+export function askForScope(apiName: string): string {
+  return `${SIGN_IN_AGAIN}, and allow access to ${apiName}.`;
+}
+
 export function needsSignIn({ status, lastError }: Integration): boolean {
   return status === 'off' || (lastError?.startsWith(SIGN_IN_AGAIN) ?? false);
 }

@@ -1,4 +1,4 @@
-import { Refusal } from './refusal';
+import { Refusal, TASK_REMOVED } from './refusal';
 import {
   differingFields,
   LOCAL_LIST_ID,
@@ -68,7 +68,7 @@ export function newTask(
 }
 
 export function editTask(task: StoredTask, changes: Partial<TaskContent>, now: number): StoredTask {
-  if (task.deleted) throw new Refusal('This task has been removed.');
+  if (task.deleted) throw new Refusal(TASK_REMOVED);
   const edited = { ...task, ...changes };
   const fields = differingFields(task, edited);
   if (fields.length === 0) return task;

@@ -1,11 +1,10 @@
 import {
-  cleanLines,
   type Draft,
   LINE_FIELDS,
   type Lines,
   linesProblem,
-  type PickedTask,
   pickedIds,
+  type PickedTask,
 } from '@/planner/check-in';
 import type { LocalDate } from '@/planner/day';
 import { slotRefusal, SLOTS } from '@/planner/focus';
@@ -13,6 +12,7 @@ import type { HistoryEntry } from '@/planner/history';
 import type { EntryState } from '@/planner/new-day';
 import { titlesFrom } from '@/planner/pasted-list';
 import { Refusal } from '@/planner/refusal';
+import { cleanLine } from '@/planner/text';
 
 import type { Reader, Writer } from './database';
 import { parseDraft } from './drafts';
@@ -47,8 +47,7 @@ export function startEntry(writer: Writer, date: LocalDate): Promise<void> {
 }
 
 function lineValues(lines: Lines): string[] {
-  const clean = cleanLines(lines);
-  return LINE_FIELDS.map((field) => clean[field]);
+  return LINE_FIELDS.map((field) => cleanLine(lines[field]));
 }
 
 const SET_LINES = `SET (${LINE_FIELDS.join()}) = (?, ?, ?, ?)`;

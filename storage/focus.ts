@@ -1,6 +1,6 @@
 import { type LocalDate, localDate, type Moment } from '@/planner/day';
 import { type FocusCard, focusIdsOf, type Slot, slotRefusal } from '@/planner/focus';
-import { Refusal } from '@/planner/refusal';
+import { Refusal, TASK_REMOVED } from '@/planner/refusal';
 import type { Task } from '@/planner/task';
 import { editTask } from '@/planner/task-edits';
 
@@ -65,7 +65,7 @@ export async function replaceSlot(
 ): Promise<void> {
   const cards = await readLiveFocus(writer, date, moment);
   const [task] = await readTasks(writer, [taskId]);
-  if (!task) throw new Refusal('This task has been removed.');
+  if (!task) throw new Refusal(TASK_REMOVED);
   const refusal = slotRefusal(task, focusIdsOf(cards));
   if (refusal) throw new Refusal(refusal);
   await fillSlots(writer, date, [{ slot, task }]);

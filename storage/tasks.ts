@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { type LocalDate, localDate, type Moment } from '@/planner/day';
-import { Refusal } from '@/planner/refusal';
+import { Refusal, TASK_REMOVED } from '@/planner/refusal';
 import type { RemoteSource, Task } from '@/planner/task';
 import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/task-edits';
 
@@ -110,7 +110,7 @@ export async function changeTask(
   change: (task: StoredTask) => StoredTask,
 ): Promise<void> {
   const [before] = await readStoredTasks(writer, [id]);
-  if (!before) throw new Refusal('This task has been removed.');
+  if (!before) throw new Refusal(TASK_REMOVED);
   const after = change(before);
   if (after === before) return;
   await saveTasks(writer, [after]);

@@ -7,6 +7,7 @@ import { AppState, Dimensions, Platform } from 'react-native';
 import { device } from './device';
 import { disk } from './disk';
 import { GoogleServer } from './google-server';
+import { startingWith } from './names';
 import { FOUR, LINES, MORNING } from './seed';
 
 jest.mock('expo-linking', () => ({
@@ -15,8 +16,6 @@ jest.mock('expo-linking', () => ({
 }));
 
 const SIZES = { tablet: [1180, 820], phone: [390, 844] };
-
-const startingWith = (text) => new RegExp(`^${text.replace(/[^\w\s]/g, '\\$&')}`);
 
 let foregroundListeners = new Set();
 

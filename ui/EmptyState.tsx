@@ -5,9 +5,9 @@ import { Icon } from './Icon';
 import type { IconName } from './icon-paths';
 import { Text } from './Text';
 
-type Props = { icon: IconName; title: string; text: string; children?: ReactNode };
+type Props = { icon: IconName; title: string; text: string };
 
-export function EmptyState({ icon, title, text, children }: Props): ReactNode {
+export function EmptyState({ icon, title, text }: Props): ReactNode {
   return (
     <View style={styles.state}>
       <Icon name={icon} size={40} weight={1.3} />
@@ -17,7 +17,6 @@ export function EmptyState({ icon, title, text, children }: Props): ReactNode {
       <Text tone="accent" style={styles.text}>
         {text}
       </Text>
-      {children}
     </View>
   );
 }

@@ -2,8 +2,9 @@ import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { FONTS } from './theme/fonts';
+import { MAX_TEXT_SCALE } from './theme/shapes';
 import { themedStyles } from './theme/ThemeProvider';
-import { MAX_TEXT_SCALE, typeface } from './theme/type-size';
+import { typeface } from './theme/type-size';
 
 export const TYPE = StyleSheet.create({
   display: typeface(FONTS.heading, 35, 42),

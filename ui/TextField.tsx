@@ -4,9 +4,9 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { type FieldKeys, fieldKeyProps, GROWING } from './field-keys';
 import { Notice } from './Notice';
 import { Text, TYPE } from './Text';
-import { CENTERED, RADIUS } from './theme/shapes';
+import { CENTERED, MAX_TEXT_SCALE, RADIUS } from './theme/shapes';
 import { themedStyles, useColors, useScheme } from './theme/ThemeProvider';
-import { MAX_TEXT_SCALE, scaled } from './theme/type-size';
+import { scaled } from './theme/type-size';
 
 // No `maxLength`: it cuts emoji in half and breaks input-method composition.
 type InputProps = Pick<

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_TEXT_SCALE, useSystemTextScale } from './theme/type-size';
+import { MAX_TEXT_SCALE } from './theme/shapes';
+import { useSystemTextScale } from './theme/type-size';
 
 type Room = {
   /** Room for a sidebar, or for two columns. */

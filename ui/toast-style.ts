@@ -1,5 +1,5 @@
 import type { Colors } from './theme/palette';
-import { RADIUS } from './theme/shapes';
+import { RADIUS, TARGET } from './theme/shapes';
 
 export type ToastAction = { label: string; onClick(): void };
 
@@ -30,7 +30,7 @@ export function toastButton(colors: Colors): SharedStyle {
     backgroundColor: colors.primary,
     borderWidth: 0,
     borderRadius: RADIUS.pill,
-    minHeight: 44,
+    minHeight: TARGET,
     paddingLeft: 18,
     paddingRight: 18,
   };

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocale, useToday } from '@/context/day';
 import { addDays, type LocalDate, weekOf } from '@/planner/day';
-import { formatDate } from '@/planner/format';
+import { formatDate, formatDateSpan } from '@/planner/format';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Cluster } from '@/ui/Stack';
@@ -27,7 +27,7 @@ export function Calendar(): ReactNode {
   const subtitle =
     span === 'day'
       ? formatDate(locale, date, 'long', today)
-      : [week[0], week[6]].map((end = date) => formatDate(locale, end, 'short', today)).join(' – ');
+      : formatDateSpan(locale, week[0] ?? date, week[6] ?? date, today);
 
   const openDay = (day: LocalDate): void => {
     setDate(day);

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { useLocale, useToday } from '@/context/day';
 import { useHistory } from '@/context/queries';
-import { formatDate } from '@/planner/format';
+import { formatDate, formatDateSpan } from '@/planner/format';
 import type { HistoryRow } from '@/planner/history';
 import { List } from '@/ui/List';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { COLUMN, RADIUS, ROW } from '@/ui/theme/shapes';
+import { COLUMN, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { PastDaySheet } from './PastDaySheet';
@@ -25,7 +25,7 @@ function DayRow({ row }: { row: HistoryRow }): ReactNode {
   const today = useToday();
   const dates =
     row.kind === 'skipped' && row.until !== row.date
-      ? [row.date, row.until].map((date) => formatDate(locale, date, 'short', today)).join(' – ')
+      ? formatDateSpan(locale, row.date, row.until, today)
       : formatDate(locale, row.date, 'long', today);
   const done = row.kind === 'done';
   const status = done ? 'Done' : 'No check-in';
@@ -96,7 +96,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 8,
     borderRadius: RADIUS.card,
   },
-  skipped: { minHeight: 44 },
+  skipped: { minHeight: TARGET },
   unfinished: { borderWidth: 1, borderColor: colors.border },
   dates: { flexGrow: 1, maxWidth: '100%' },
   first: { padding: 24, textAlign: 'center' },

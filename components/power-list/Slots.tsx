@@ -10,7 +10,7 @@ import { CheckMark } from '@/ui/CheckMark';
 import { useRoom } from '@/ui/room';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { CENTERED, RADIUS, ROW } from '@/ui/theme/shapes';
+import { CENTERED, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 type Props = { compact?: boolean };
@@ -72,6 +72,6 @@ const useStyles = themedStyles((colors) => ({
   empty: { borderStyle: 'dashed', borderColor: colors.borderStrong },
   full: { ...ROW, gap: 12, minHeight: 64, paddingHorizontal: 16, borderRadius: RADIUS.card },
   compact: { ...CENTERED, flex: 1, minHeight: 52, paddingHorizontal: 6, borderRadius: RADIUS.chip },
-  short: { minHeight: 44 },
+  short: { minHeight: TARGET },
   title: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -9,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { Failure } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { FIT } from '@/ui/theme/shapes';
 
 export function GoogleSignIn(): ReactNode {
   const { linkGoogle } = useIntegrationActions();
@@ -60,7 +61,7 @@ export function GoogleSignIn(): ReactNode {
         text="Sign in with Google"
         surface="primary"
         disabled={busy}
-        style={{ alignSelf: 'flex-start' }}
+        style={FIT}
         onPress={signIn}
       />
     </>

@@ -12,6 +12,7 @@ import { Notice } from '@/ui/Notice';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { FIT } from '@/ui/theme/shapes';
 import { Toggle } from '@/ui/Toggle';
 
 import { UnlinkSheet } from './UnlinkSheet';
@@ -99,7 +100,7 @@ export function IntegrationCard({ integration, children }: Props): ReactNode {
       {status !== 'off' && (
         <Button
           text={kind === 'google' ? 'Sign out' : `Unlink ${name}`}
-          style={styles.unlink}
+          style={FIT}
           onPress={() => attempt(askToUnlink)}
         />
       )}
@@ -109,5 +110,4 @@ export function IntegrationCard({ integration, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   title: { justifyContent: 'space-between' },
-  unlink: { alignSelf: 'flex-start' },
 });

@@ -8,13 +8,13 @@ import { INTEGRATIONS, needsSignIn } from '@/planner/integration';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { FIT } from '@/ui/theme/shapes';
 
 import { GoogleSignIn } from './GoogleSignIn';
 import { IntegrationCard } from './IntegrationCard';
 import { PermissionHelp } from './PermissionHelp';
 
 const APPLE_KINDS = ['apple_tasks', 'apple_calendar'] as const;
-const FIT = { alignSelf: 'flex-start' } as const;
 
 export function Integrations(): ReactNode {
   const integrations = useIntegrations();

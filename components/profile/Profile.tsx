@@ -8,7 +8,7 @@ import { FormPage } from '@/ui/keyboard';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { COLUMN } from '@/ui/theme/shapes';
+import { COLUMN, FIT } from '@/ui/theme/shapes';
 
 import { Integrations } from './Integrations';
 import { ReminderSetting } from './ReminderSetting';
@@ -47,7 +47,7 @@ export function Profile(): ReactNode {
             text="Delete all data"
             icon="trash"
             surface="danger"
-            style={styles.wipe}
+            style={FIT}
             onPress={() => sheets.open(<WipeSheet />)}
           />
         </Section>
@@ -58,5 +58,4 @@ export function Profile(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { ...COLUMN, gap: 32, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 32 },
-  wipe: { alignSelf: 'flex-start' },
 });

@@ -5,10 +5,11 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { useDay } from '@/context/day';
 import { pickedIds } from '@/planner/check-in';
 import { SLOTS } from '@/planner/focus';
+import { titlesProblem } from '@/planner/pasted-list';
 import { isExactTitle, returnTarget } from '@/planner/search';
 import type { Task } from '@/planner/task';
 import type { TaskRow } from '@/planner/task-rows';
-import { cleanLine, lengthProblem, pasteRefusal, TEXT_LIMITS } from '@/planner/text';
+import { cleanLine, pasteRefusal, TEXT_LIMITS } from '@/planner/text';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { List } from '@/ui/List';
@@ -61,7 +62,7 @@ export function TaskPicker(props: Props): ReactNode {
   }
 
   function add(): void {
-    const problem = lengthProblem('The new task', query, TEXT_LIMITS.title);
+    const problem = titlesProblem([query]);
     if (problem) return setRefusal(problem);
     onAdd(query);
     search('');

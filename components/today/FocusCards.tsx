@@ -12,7 +12,7 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 import { Cluster, Section, Stack } from '@/ui/Stack';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { RADIUS, ROW } from '@/ui/theme/shapes';
+import { RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 
 import { DropTarget } from './DropTarget';
 import { ReplacementSheet } from './ReplacementSheet';
@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
   },
   edit: { marginRight: 6 },
   removed: { justifyContent: 'space-between', paddingRight: 10 },
-  compact: { minHeight: 44, paddingVertical: 0, paddingRight: 16 },
+  compact: { minHeight: TARGET, paddingVertical: 0, paddingRight: 16 },
   title: { flex: 1 },
 });

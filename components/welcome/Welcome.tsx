@@ -6,6 +6,7 @@ import { Arrival } from '@/ui/Arrival';
 import { Button } from '@/ui/Button';
 import type { EntranceSide } from '@/ui/entrance';
 import { useRoom } from '@/ui/room';
+import { FIT } from '@/ui/theme/shapes';
 
 import { PanelPoints, type Point } from './PanelPoints';
 import { FlowBar } from '../layout/FlowBar';
@@ -86,7 +87,7 @@ export function Welcome(): ReactNode {
             text="Link sources"
             icon="link"
             surface={last ? 'filled' : 'plain'}
-            style={{ alignSelf: 'flex-start' }}
+            style={FIT}
             onPress={() => router.push('/profile')}
           />
         </FlowPage>

@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 
 import { UNCACHED } from '@/device/uncached';
-import { SIGN_IN_AGAIN } from '@/planner/integration';
+import { askForScope } from '@/planner/integration';
 
 import { SyncError } from '../source';
 import { type GoogleApi, TIMEOUT, UNREACHABLE } from './endpoints';
@@ -47,7 +47,7 @@ function errorFor(api: GoogleApi, { status, json }: Reply): SyncError {
     return new SyncError('denied', `Enable the ${api.name} API in your Google Cloud project.`);
   }
   if (reasons.includes('insufficientPermissions')) {
-    return new SyncError('denied', `${SIGN_IN_AGAIN}, and allow access to ${api.name}.`);
+    return new SyncError('denied', askForScope(api.name));
   }
   if (status === 404 || status === 410)
     return new SyncError('not-found', 'Google no longer has it.');

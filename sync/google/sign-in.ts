@@ -4,6 +4,7 @@ import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 
 import { redirectUri } from '@/device/oauth-redirect';
+import { askForScope } from '@/planner/integration';
 import { Refusal } from '@/planner/refusal';
 
 import { CALENDAR_API, OAUTH, TASKS_API, TIMEOUT } from './endpoints';
@@ -68,7 +69,7 @@ export async function signIn({ clientId, clientSecret }: GoogleCredentials): Pro
   // A reply without scopes means that all were granted.
   const granted = tokens.scope?.split(' ');
   const withheld = APIS.find(({ scope }) => granted && !granted.includes(scope));
-  if (withheld) throw new Refusal(`Sign in again, and allow access to ${withheld.name}.`);
+  if (withheld) throw new Refusal(askForScope(withheld.name));
 
   const account = v.safeParse(ACCOUNT, tokens.idToken && jwtDecode(tokens.idToken));
   if (!account.success) throw new Refusal('Google did not say which account this is. Try again.');

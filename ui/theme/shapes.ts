@@ -10,4 +10,9 @@ export const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
 
 export const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 
+/** As wide as its content, in a column that would stretch it. */
+export const FIT = { alignSelf: 'flex-start' } as const;
+
+export const MAX_TEXT_SCALE = 2;
+
 export const SHEET_WIDTH = 500;

@@ -13,8 +13,6 @@ export function typeface(family: string, size: number, lineHeight: number): Text
 
 const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / REM;
 
-export const MAX_TEXT_SCALE = 2;
-
 export function scaled(size: number): number {
   return size * scale;
 }
