@@ -7,7 +7,8 @@ const LAYERS = {
   app: ['components', 'context', 'ui'],
   components: ['context', 'ui', 'planner', 'device'],
   ui: ['device'],
-  context: ['sync', 'storage', 'planner', 'device', 'ui'],
+  context: ['runtime', 'sync', 'storage', 'planner', 'device', 'ui'],
+  runtime: ['sync', 'storage', 'planner', 'device'],
   sync: ['storage', 'planner', 'device'],
   storage: ['planner', 'device'],
   device: [],
@@ -58,6 +59,10 @@ module.exports = defineConfig([
   {
     files: ['planner/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }] },
+  },
+  {
+    files: ['runtime/**', 'sync/**', 'storage/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: ['react', 'react-native', 'zustand'] }] },
   },
   { files: ['*.js', '**/*.mjs', 'plugins/**'], languageOptions: { globals: globals.node } },
   {

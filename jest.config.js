@@ -34,7 +34,7 @@ const ON_BOTH = 'components,device';
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    project('ios', `${ON_BOTH},context,planner,storage,sync,test,ui`),
+    project('ios', `${ON_BOTH},context,planner,runtime,storage,sync,test,ui`),
     project('android', ON_BOTH),
   ],
 };

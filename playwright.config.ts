@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 // Not the app's own port, so that tests can run beside a planner that is in use.
-const PORT = 4218;
+const PORT = Number(process.env.TEST_PORT ?? 4218);
 
 export const TABLET = { viewport: { width: 1180, height: 820 } };
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };

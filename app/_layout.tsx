@@ -1,1 +1,1 @@
-export { Root as default } from '@/components/layout/Root';
+export { Root as default } from '@/components/root/Root';

@@ -1,3 +1,3 @@
-import { laterScreen } from '@/components/layout/later';
+import { lazyScreen } from '@/components/root/lazy-screen';
 
-export default laterScreen('Calendar');
+export default lazyScreen('Calendar');

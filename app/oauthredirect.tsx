@@ -1,1 +1,1 @@
-export { OAuthRedirect as default } from '@/components/profile/OAuthRedirect';
+export { OAuthRedirect as default } from '@/components/sources/OAuthRedirect';

@@ -4,7 +4,6 @@ import { onForeground } from '@/device/foreground';
 import { watchNetwork } from '@/device/network';
 import { forgetUnusedTokens } from '@/sync/linking';
 
-import { useToday } from './day';
 import {
   useCalendars,
   useEvents,
@@ -16,7 +15,8 @@ import {
   useTasks,
 } from './queries';
 import { applyReminder } from './reminder';
-import { useServices } from './services';
+import { useRuntime } from './runtime';
+import { useToday } from './session';
 
 /** Reads ahead what step 3 and Today will need, and keeps it fresh. */
 function useReadAhead(): void {
@@ -33,14 +33,14 @@ function useReadAhead(): void {
 
 /** Work that no first screen waits for. Mount it once that screen has shown. */
 export function Background(): null {
-  const services = useServices();
+  const runtime = useRuntime();
   useReadAhead();
   useEffect(() => {
-    const { sync, database, settings } = services;
+    const { sync, database, settings } = runtime;
     const catchUp = (): void => {
       void sync.sync();
       // Android fixes the next alarm as an instant, which a change of zone leaves wrong.
-      if (settings.getState().reminderTime) applyReminder(services, false).catch(() => {});
+      if (settings.getState().reminderTime) applyReminder(runtime, false).catch(() => {});
     };
     // Both are tried again at the next launch, and the user can do nothing about either.
     forgetUnusedTokens(database).catch(() => {});
@@ -54,6 +54,6 @@ export function Background(): null {
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [services]);
+  }, [runtime]);
   return null;
 }

@@ -3,17 +3,17 @@ import { useEffect } from 'react';
 import { readInstant } from '@/device/clock';
 import { lightTap } from '@/device/haptics';
 import { keepStorage } from '@/device/storage-access';
-import { type CheckInAction, type PickedTask, pickedIds } from '@/planner/check-in';
-import { counted } from '@/planner/format';
-import { displayTitle, type Task } from '@/planner/task';
-import { deleteTask } from '@/planner/task-edits';
+import { type CheckInAction, type PickedTask, pickedIds } from '@/planner/check-in/check-in';
+import { displayTitle, type Task } from '@/planner/tasks/task';
+import { deleteTask } from '@/planner/tasks/task-edits';
+import { counted } from '@/planner/text/format';
 import { readStoredTasks, saveTasks } from '@/storage/tasks';
 import { announce } from '@/ui/announce';
-import { showToast } from '@/ui/toast';
+import { showToast } from '@/ui/Toast';
 
-import { useDay } from './day';
 import { attempt } from './failure';
-import { useServices } from './services';
+import { useRuntime } from './runtime';
+import { useSession } from './session';
 
 type CheckIn = {
   act(action: CheckInAction): void;
@@ -25,7 +25,7 @@ type CheckIn = {
 };
 
 export function useCheckIn(): CheckIn {
-  const { session, database } = useServices();
+  const { session, database } = useRuntime();
 
   async function undoAdding(tasks: readonly Task[]): Promise<void> {
     const ids = tasks.map(({ id }) => id);
@@ -78,8 +78,8 @@ export function useCheckIn(): CheckIn {
 
 /** Frees the slot of a pick that was deleted, completed or hidden with its list. */
 export function useOpenPicksOnly(openTasks: readonly Task[] | undefined): void {
-  const { session } = useServices();
-  const date = useDay((state) => state.date);
+  const { session } = useRuntime();
+  const date = useSession((state) => state.date);
   useEffect(() => {
     if (!openTasks) return;
     const isGone = (pick: PickedTask | null): pick is PickedTask =>

@@ -1,9 +1,6 @@
+import { causeOf } from '@/planner/cause';
 import { Refusal } from '@/planner/refusal';
-import { showToast } from '@/ui/toast';
-
-export function causeOf(error: unknown): string {
-  return (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, '');
-}
+import { showToast } from '@/ui/Toast';
 
 export function failureText(error: unknown): string {
   return error instanceof Refusal ? error.message : `That could not be saved (${causeOf(error)}).`;

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import type { IntegrationKind } from '@/planner/integration';
-import type { RemoteSource } from '@/planner/task';
+import type { IntegrationKind } from '@/planner/sources/integration';
+import type { RemoteSource } from '@/planner/tasks/task';
 import { enableCalendar } from '@/storage/calendar';
 import type { Writer } from '@/storage/database';
 import { enableList } from '@/storage/lists';
@@ -11,7 +11,7 @@ import type { AppleKind } from '@/sync/apple/source';
 import type { GoogleCredentials } from '@/sync/google/sign-in';
 import { linkApple, linkGoogle, unlink } from '@/sync/linking';
 
-import { useServices } from './services';
+import { useRuntime } from './runtime';
 
 export const HAS_APPLE = appleClient !== null;
 
@@ -25,7 +25,7 @@ type IntegrationActions = {
 };
 
 export function useIntegrationActions(): IntegrationActions {
-  const { database, sync } = useServices();
+  const { database, sync } = useRuntime();
   const thenSync = async (change: Promise<void>): Promise<void> => {
     await change;
     void sync.sync();
@@ -49,5 +49,5 @@ export function useIntegrationActions(): IntegrationActions {
 
 /** What an integration is doing now, or null when it is idle. */
 export function useSyncProgress(kind: IntegrationKind): string | null {
-  return useStore(useServices().sync.state, (state) => state[kind] ?? null);
+  return useStore(useRuntime().sync.state, (state) => state[kind] ?? null);
 }

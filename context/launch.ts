@@ -3,16 +3,15 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { claimStorage, openStorage, retryLaunch } from '@/device/storage-access';
+import { causeOf } from '@/planner/cause';
+import { type Runtime, startRuntime } from '@/runtime/runtime';
 import { loadFonts } from '@/ui/theme/load-fonts';
-
-import { causeOf } from './failure';
-import { type Services, startServices } from './services';
 
 export type Launch =
   | { phase: 'loading' | 'in-another-tab' }
   | { phase: 'failed'; cause: string; retry(): void }
-  // `serial` is a key for the screens, so that none of them outlives its services.
-  | { phase: 'ready'; services: Services; serial: number };
+  // `serial` is a key for the screens, so that none of them outlives its runtime.
+  | { phase: 'ready'; runtime: Runtime; serial: number };
 
 function beginLaunch(): StoreApi<Launch> {
   const state = createStore<Launch>(() => ({ phase: 'loading' }));
@@ -26,9 +25,9 @@ function beginLaunch(): StoreApi<Launch> {
   function launch(): void {
     state.setState({ phase: 'loading' }, true);
     claim
-      .then(() => openStorage(() => startServices(launch)))
+      .then(() => openStorage(() => startRuntime(launch)))
       .then(
-        (services) => show({ phase: 'ready', services, serial: ++launches }),
+        (runtime) => show({ phase: 'ready', runtime, serial: ++launches }),
         (error: unknown) =>
           show({ phase: 'failed', cause: causeOf(error), retry: () => retryLaunch(launch) }),
       );
@@ -54,8 +53,8 @@ function takeLaunch(): StoreApi<Launch> {
 export function useLaunch(): Launch {
   const [state] = useState(takeLaunch);
   const launch = useStore(state);
-  const services = launch.phase === 'ready' ? launch.services : null;
+  const runtime = launch.phase === 'ready' ? launch.runtime : null;
   // Android remounts the app, in the same process, when its font size or language changes.
-  useEffect(() => () => void services?.close(), [services]);
+  useEffect(() => () => void runtime?.close(), [runtime]);
   return launch;
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
-import { type Task, withChanges } from '@/planner/task';
+import { type Task, withChanges } from '@/planner/tasks/task';
 
 import { useTasks } from './queries';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import type { LocalDate } from '@/planner/day';
-import { focusIdsOf } from '@/planner/focus';
-import type { Task } from '@/planner/task';
+import { focusIdsOf } from '@/planner/check-in/focus';
+import type { LocalDate } from '@/planner/day/day';
+import type { Task } from '@/planner/tasks/task';
 
 import { useTasksToTick } from './lingering';
 import { useFocus } from './queries';

@@ -1,11 +1,11 @@
 import useSWR, { type SWRConfiguration } from 'swr';
 
-import type { CalendarEvent, CalendarSource } from '@/planner/calendar';
-import type { Lines } from '@/planner/check-in';
-import type { LocalDate } from '@/planner/day';
-import type { FocusCard } from '@/planner/focus';
-import { type HistoryRow, historyRows } from '@/planner/history';
-import type { Task } from '@/planner/task';
+import type { CalendarEvent, CalendarSource } from '@/planner/calendar/calendar';
+import type { Lines } from '@/planner/check-in/check-in';
+import type { FocusCard } from '@/planner/check-in/focus';
+import type { LocalDate } from '@/planner/day/day';
+import { type HistoryRow, historyRows } from '@/planner/day/history';
+import type { Task } from '@/planner/tasks/task';
 import { readCalendars, readEvents } from '@/storage/calendar';
 import type { Reader } from '@/storage/database';
 import { readEntries, readHistory } from '@/storage/entries';
@@ -14,9 +14,9 @@ import { type Integrations, readIntegrations } from '@/storage/integrations';
 import { readLists, type StoredList } from '@/storage/lists';
 import { readListedTasks } from '@/storage/tasks';
 
-import { useToday } from './day';
 import { type QueryKey, tasksKey } from './refresh';
-import { useServices } from './services';
+import { useRuntime } from './runtime';
+import { useToday } from './session';
 
 // Each hook gives undefined until its first read has finished.
 
@@ -25,7 +25,7 @@ function useQuery<Result>(
   query: (reader: Reader) => Promise<Result>,
   options?: SWRConfiguration<Result>,
 ): Result | undefined {
-  const { database } = useServices();
+  const { database } = useRuntime();
   return useSWR<Result>(key, () => database.read(query), options).data;
 }
 

@@ -1,6 +1,6 @@
 import type { Cache, ScopedMutator } from 'swr';
 
-import { isListed, type Task, withChanges } from '@/planner/task';
+import { isListed, type Task, withChanges } from '@/planner/tasks/task';
 import type { Change, Database, Topic } from '@/storage/database';
 import { readTasks } from '@/storage/tasks';
 

@@ -1,8 +1,13 @@
-import { type CalendarSource, type DaySchedule, isLoaded, scheduleOf } from '@/planner/calendar';
-import type { LocalDate } from '@/planner/day';
+import {
+  type CalendarSource,
+  type DaySchedule,
+  isLoaded,
+  scheduleOf,
+} from '@/planner/calendar/calendar';
+import type { LocalDate } from '@/planner/day/day';
 
-import { useZone } from './day';
 import { useCalendars, useEvents } from './queries';
+import { useZone } from './session';
 
 export function useShownCalendars(): CalendarSource[] {
   return useCalendars()?.filter((calendar) => calendar.enabled) ?? [];

@@ -3,18 +3,18 @@ import { useStore } from 'zustand';
 
 import { readIntegrations } from '@/storage/integrations';
 import { announce } from '@/ui/announce';
-import { showToast } from '@/ui/toast';
+import { showToast } from '@/ui/Toast';
 
 import { attempt } from './failure';
-import { useServices } from './services';
+import { useRuntime } from './runtime';
 
 export function useOnline(): boolean {
-  return useStore(useServices().sync.state, (state) => state.online);
+  return useStore(useRuntime().sync.state, (state) => state.online);
 }
 
 /** A sync that the user asked for, and that therefore says how it went. */
 export function useSyncNow(): { syncing: boolean; syncNow(): void } {
-  const { sync, database } = useServices();
+  const { sync, database } = useRuntime();
   const [syncing, setSyncing] = useState(false);
 
   async function syncAndReport(): Promise<void> {

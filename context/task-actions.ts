@@ -1,20 +1,26 @@
 import { randomUUID } from 'expo-crypto';
 
 import { readClock } from '@/device/clock';
-import type { Lines } from '@/planner/check-in';
-import type { LocalDate, Moment } from '@/planner/day';
-import type { Slot } from '@/planner/focus';
+import type { Lines } from '@/planner/check-in/check-in';
+import type { Slot } from '@/planner/check-in/focus';
+import type { LocalDate, Moment } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
-import { LOCAL_LIST_ID } from '@/planner/task';
-import { deleteTask, editTask, moveTask, newTask, type TargetList } from '@/planner/task-edits';
-import type { TaskChanges } from '@/planner/task-form';
+import { LOCAL_LIST_ID } from '@/planner/tasks/task';
+import {
+  deleteTask,
+  editTask,
+  moveTask,
+  newTask,
+  type TargetList,
+} from '@/planner/tasks/task-edits';
+import type { TaskChanges } from '@/planner/tasks/task-form';
 import type { Writer } from '@/storage/database';
 import { correctLines } from '@/storage/entries';
 import { replaceSlot, tickSlot } from '@/storage/focus';
 import { readLists } from '@/storage/lists';
 import { addLocalTasks, changeTask, saveTasks } from '@/storage/tasks';
 
-import { useServices } from './services';
+import { useRuntime } from './runtime';
 
 /** `date` is the day that the user sees. Once it has ended, its slots refuse any change. */
 export type SlotOfDay = { date: LocalDate; slot: Slot };
@@ -35,7 +41,7 @@ async function findList(writer: Writer, id: string): Promise<TargetList> {
 }
 
 export function useTaskActions(): TaskActions {
-  const { database, sync } = useServices();
+  const { database, sync } = useRuntime();
 
   async function edit(work: (writer: Writer, moment: Moment) => Promise<void>): Promise<void> {
     await database.write((writer) => work(writer, readClock()));

@@ -10,7 +10,7 @@ jest.mock('expo-notifications', () => ({
 
 const { reminder } = jest.requireActual('./reminder');
 
-test('ruling 35: each schedule is a daily trigger under the same id', async () => {
+test('each schedule is a daily trigger under the same id', async () => {
   await reminder.schedule('07:05');
   await reminder.schedule('21:30');
   const [[first], [second]] = Notifications.scheduleNotificationAsync.mock.calls;

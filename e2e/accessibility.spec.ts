@@ -1,4 +1,4 @@
-import { addDays } from '@/planner/day';
+import { addDays } from '@/planner/day/day';
 import { SAMPLE_LISTS, sampleDays, sampleEvents, sampleTasks } from '@/test/sample-life';
 import { TODAY } from '@/test/seed';
 

@@ -61,7 +61,7 @@ test('a reload in the same instant as a keystroke, and a rotation, lose nothing'
   await expect(app.field('Grateful 2')).toBeFocused();
 });
 
-test('ruling 4: midnight while typing takes every keystroke along', async ({ app, page }) => {
+test('midnight while typing takes every keystroke along', async ({ app, page }) => {
   await app.open({ now: `${TODAY}T23:58:00Z` });
   await expect(app.field('Grateful 1')).toBeFocused();
   await page.keyboard.type('Still ');
@@ -75,7 +75,7 @@ test('ruling 4: midnight while typing takes every keystroke along', async ({ app
   await expect(app.field('Grateful 1')).toHaveValue('Still awake at midnight');
 });
 
-test('rulings 1 and 3: midnight closes the gate, and Back in the browser does not open it', async ({
+test('midnight closes the gate, and Back in the browser does not open it', async ({
   app,
   page,
 }) => {
@@ -97,7 +97,7 @@ test('rulings 1 and 3: midnight closes the gate, and Back in the browser does no
   expect(await page.evaluate(() => window.leaked)).toBeFalsy();
 });
 
-test('ruling 3: an open form keeps the focus through midnight', async ({ app, page }) => {
+test('an open form keeps the focus through midnight', async ({ app, page }) => {
   await app.openFinishedDay({ now: `${TODAY}T23:58:00Z` });
   await app.button('New task').click();
   await page.keyboard.type('Late ');

@@ -83,7 +83,7 @@ test('arrows, Space and Tab follow the rows as shown, however far down', async (
   }
 });
 
-test('ruling 9: the Return that confirms a conversion does not advance', async ({ app, page }) => {
+test('the Return that confirms a conversion does not advance', async ({ app, page }) => {
   await app.open();
   await expect(app.field('Grateful 1')).toBeFocused();
   const input = await page.context().newCDPSession(page);
@@ -100,7 +100,7 @@ test('ruling 9: the Return that confirms a conversion does not advance', async (
   await expect(app.field('Grateful 2')).toBeFocused();
 });
 
-test('ruling 14: a double tap on Next moves one step @phone', async ({ app, page }) => {
+test('a double tap on Next moves one step @phone', async ({ app, page }) => {
   await app.open({ ...ON_STEP_3, draft: {} });
   const { x, y } = await app.button('Next').boundingBox();
   await page.clock.pauseAt(`${TODAY}T08:00Z`);
@@ -108,7 +108,7 @@ test('ruling 14: a double tap on Next moves one step @phone', async ({ app, page
   await expect(app.field('Daily excitement')).toBeFocused();
 });
 
-test('ruling 17: a real paste adds a list, Undo takes it back, and the field keeps the focus', async ({
+test('a real paste adds a list, Undo takes it back, and the field keeps the focus', async ({
   app,
   page,
   context,

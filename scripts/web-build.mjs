@@ -9,7 +9,7 @@ export const DIST = join(ROOT, 'dist');
 const STAMP = join(DIST, '.source-hash');
 
 const SOURCES =
-  'app assets components context device planner public scripts storage sync ui ' +
+  'app assets components context device planner public runtime scripts storage sync ui ' +
   'app.config.ts babel.config.js metro.config.js package-lock.json';
 
 /**

@@ -1,5 +1,5 @@
-import type { CalendarEvent, CalendarSource, EventDetails } from '@/planner/calendar';
-import type { RemoteSource } from '@/planner/task';
+import type { CalendarEvent, CalendarSource, EventDetails } from '@/planner/calendar/calendar';
+import type { RemoteSource } from '@/planner/tasks/task';
 
 import type { Reader, Writer } from './database';
 import { columns, EACH, flag } from './sql';

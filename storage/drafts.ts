@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { BLANK_DRAFT, type Draft } from '@/planner/check-in';
-import { SLOTS } from '@/planner/focus';
-import type { Drafts } from '@/planner/new-day';
+import { BLANK_DRAFT, type Draft } from '@/planner/check-in/check-in';
+import { SLOTS } from '@/planner/check-in/focus';
+import type { Drafts } from '@/planner/day/new-day';
 
 import type { KeyValues } from './key-values';
 

@@ -5,14 +5,14 @@ import {
   linesProblem,
   pickedIds,
   type PickedTask,
-} from '@/planner/check-in';
-import type { LocalDate } from '@/planner/day';
-import { slotRefusal, SLOTS } from '@/planner/focus';
-import type { HistoryEntry } from '@/planner/history';
-import type { EntryState } from '@/planner/new-day';
-import { titlesFrom } from '@/planner/pasted-list';
+} from '@/planner/check-in/check-in';
+import { slotRefusal, SLOTS } from '@/planner/check-in/focus';
+import type { LocalDate } from '@/planner/day/day';
+import type { HistoryEntry } from '@/planner/day/history';
+import type { EntryState } from '@/planner/day/new-day';
 import { Refusal } from '@/planner/refusal';
-import { cleanLine } from '@/planner/text';
+import { titlesFrom } from '@/planner/tasks/pasted-list';
+import { cleanLine } from '@/planner/text/text';
 
 import type { Reader, Writer } from './database';
 import { parseDraft } from './drafts';

@@ -1,8 +1,8 @@
-import { type LocalDate, localDate, type Moment } from '@/planner/day';
-import { type FocusCard, focusIdsOf, type Slot, slotRefusal } from '@/planner/focus';
+import { type FocusCard, focusIdsOf, type Slot, slotRefusal } from '@/planner/check-in/focus';
+import { type LocalDate, localDate, type Moment } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
-import type { Task } from '@/planner/task';
-import { editTask } from '@/planner/task-edits';
+import type { Task } from '@/planner/tasks/task';
+import { editTask } from '@/planner/tasks/task-edits';
 
 import type { Reader, Writer } from './database';
 import { columns, EACH, flag } from './sql';

@@ -1,5 +1,9 @@
-import { type Integration, type IntegrationKind, INTEGRATIONS } from '@/planner/integration';
-import { LOCAL_LIST_ID, type RemoteSource } from '@/planner/task';
+import {
+  type Integration,
+  type IntegrationKind,
+  INTEGRATIONS,
+} from '@/planner/sources/integration';
+import { LOCAL_LIST_ID, type RemoteSource } from '@/planner/tasks/task';
 
 import { saveCalendars } from './calendar';
 import type { Reader, Writer } from './database';

@@ -1,4 +1,4 @@
-import type { RemoteSource, TaskList } from '@/planner/task';
+import type { RemoteSource, TaskList } from '@/planner/tasks/task';
 
 import type { Reader, Writer } from './database';
 import { columns, flag } from './sql';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type LocalDate, localDate, type Moment } from '@/planner/day';
+import { type LocalDate, localDate, type Moment } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
-import type { RemoteSource, Task } from '@/planner/task';
-import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/task-edits';
+import type { RemoteSource, Task } from '@/planner/tasks/task';
+import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/tasks/task-edits';
 
 import type { Reader, Writer } from './database';
 import { columns, EACH, flag } from './sql';

@@ -1,4 +1,4 @@
-import { isTicked } from '@/planner/focus';
+import { isTicked } from '@/planner/check-in/focus';
 import { readEvents } from '@/storage/calendar';
 import { readFocus, tickSlot } from '@/storage/focus';
 import { readListedTasks } from '@/storage/tasks';
@@ -62,7 +62,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     ['local', -1, 'Ours'],
     ['neither', 0, 'Theirs'],
     ['remote', 1, 'Theirs'],
-  ])('ruling 24: when %s is newer', async (_, lead, winner) => {
+  ])('when %s is newer', async (_, lead, winner) => {
     const planner = await start('Task');
     await planner.edit('Task', { title: 'Ours' });
     planner.editRemote('Task', { title: 'Theirs', updatedAt: planner.now + lead });
@@ -73,7 +73,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     ]);
   });
 
-  test('ruling 24: only changed fields are sent, and a newer edit outranks a deletion', async () => {
+  test('only changed fields are sent, and a newer edit outranks a deletion', async () => {
     const planner = await start('Merged', 'Wanted');
     planner.editRemote('Merged', { notes: 'Theirs' });
     await planner.edit('Merged', { done: true });
@@ -91,7 +91,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     expect(planner.account.titled('Task').done).toBe(true);
   });
 
-  test('ruling 25: a failed listing deletes nothing', async () => {
+  test('a failed listing deletes nothing', async () => {
     const planner = await start('Task');
     planner.account.tasks.clear();
     onFirst(LISTINGS, failWith('unreachable'));
@@ -101,7 +101,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     expect(await planner.titles()).toEqual([]);
   });
 
-  test('ruling 26: an edit during a sync stays pending, and then goes out', async () => {
+  test('an edit during a sync stays pending, and then goes out', async () => {
     const planner = await start('Task');
     await planner.edit('Task', { notes: 'First' });
     onFirst(WRITES, () => planner.edit('Task', { notes: 'Second' }));
@@ -111,7 +111,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     expect(planner.account.titled('Task').notes).toBe('Second');
   });
 
-  test('ruling 26: syncs never overlap, and a rejected push blocks no other', async () => {
+  test('syncs never overlap, and a rejected push blocks no other', async () => {
     const planner = await start();
     await planner.create({ title: 'Refused' });
     await planner.create({ title: 'Accepted' });
@@ -131,7 +131,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     expect([...changed]).toEqual(['integrations']);
   });
 
-  test('ruling 31: a repeating task stays ticked today, and is completed once', async () => {
+  test('a repeating task stays ticked today, and is completed once', async () => {
     const planner = await start({ title: 'Stretch', due: TODAY, repeats: true });
     await planner.putInFocus('Stretch');
     const { id } = await planner.task('Stretch');
@@ -144,7 +144,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     expect(planner.account.titled('Stretch')).toMatchObject({ completions: 1, due: '2027-03-11' });
   });
 
-  test('ruling 6: a tick made elsewhere counts for the day it was made on, and no earlier one', async () => {
+  test('a tick made elsewhere counts for the day it was made on, and no earlier one', async () => {
     const planner = await start('Task');
     await planner.putInFocus('Task', '2027-03-09');
     await planner.putInFocus('Task');
@@ -178,7 +178,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     expect(open).toMatchObject([{ title: 'New', source: 'local' }]);
   });
 
-  test('ruling 34: a reply that arrives after an unlink is dropped', async () => {
+  test('a reply that arrives after an unlink is dropped', async () => {
     const planner = await start('Task');
     onFirst(LISTINGS, () => unlink(planner.database, planner.engine, kind, false));
     await planner.sync();
@@ -189,7 +189,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
   });
 });
 
-test('ruling 26: one source’s failure stops no other', async () => {
+test('one source’s failure stops no other', async () => {
   const planner = await plannerFor('google').start();
   disk.exec("UPDATE integrations SET status = 'linked'");
   planner.addRemote('Task');

@@ -1,6 +1,10 @@
-import type { Moment } from '@/planner/day';
-import { counted } from '@/planner/format';
-import { type Integration, type IntegrationKind, INTEGRATIONS } from '@/planner/integration';
+import type { Moment } from '@/planner/day/day';
+import {
+  type Integration,
+  type IntegrationKind,
+  INTEGRATIONS,
+} from '@/planner/sources/integration';
+import { counted } from '@/planner/text/format';
 import { forgetEvents } from '@/storage/calendar';
 import type { Database } from '@/storage/database';
 import { readIntegrations, updateIntegration } from '@/storage/integrations';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type CalendarSource, fetchWindow } from '@/planner/calendar';
-import { localDate } from '@/planner/day';
-import { rematch } from '@/planner/rematch';
-import { displayTitle, type RemoteSource } from '@/planner/task';
+import { type CalendarSource, fetchWindow } from '@/planner/calendar/calendar';
+import { localDate } from '@/planner/day/day';
+import { displayTitle, type RemoteSource } from '@/planner/tasks/task';
 import { readCalendars, replaceEvents, saveCalendars } from '@/storage/calendar';
 
+import { rematch } from './merge/rematch';
 import type { Run } from './run';
 import { type EventService, failedWith, type RemoteEvent } from './source';
 

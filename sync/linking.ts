@@ -1,5 +1,5 @@
-import type { IntegrationKind } from '@/planner/integration';
 import { Refusal } from '@/planner/refusal';
+import type { IntegrationKind } from '@/planner/sources/integration';
 import type { Database } from '@/storage/database';
 import { readIntegrations, unlinkIntegration, updateIntegration } from '@/storage/integrations';
 import { deleteTokens } from '@/storage/tokens';

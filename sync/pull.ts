@@ -1,15 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type RemoteTask, removedAtSource } from '@/planner/conflict';
-import { localDate } from '@/planner/day';
-import { counted } from '@/planner/format';
-import { planPull, type Pulled } from '@/planner/pull-plan';
-import { rematch } from '@/planner/rematch';
-import { displayTitle } from '@/planner/task';
-import type { StoredTask } from '@/planner/task-edits';
+import { localDate } from '@/planner/day/day';
+import { displayTitle } from '@/planner/tasks/task';
+import type { StoredTask } from '@/planner/tasks/task-edits';
+import { counted } from '@/planner/text/format';
 import { readLists, readListsInUse, saveLists, type StoredList } from '@/storage/lists';
 import { readStoredTasks, readTasksOfSource, saveTasks } from '@/storage/tasks';
 
+import { type RemoteTask, removedAtSource } from './merge/conflict';
+import { planPull, type Pulled } from './merge/pull-plan';
+import { rematch } from './merge/rematch';
 import { saveRemoteChanges, type TaskRun } from './run';
 import { failedWith } from './source';
 

@@ -1,15 +1,15 @@
+import { contentOf, displayTitle } from '@/planner/tasks/task';
+import type { StoredTask } from '@/planner/tasks/task-edits';
+import { readLists } from '@/storage/lists';
+import { readStoredTasks } from '@/storage/tasks';
+
 import {
   changesToSend,
   type RemoteTask,
   remoteWins,
   removedAtSource,
   settle,
-} from '@/planner/conflict';
-import { contentOf, displayTitle } from '@/planner/task';
-import type { StoredTask } from '@/planner/task-edits';
-import { readLists } from '@/storage/lists';
-import { readStoredTasks } from '@/storage/tasks';
-
+} from './merge/conflict';
 import { saveRemoteChanges, type TaskRun } from './run';
 import { failedWith, nullIfNotFound } from './source';
 

@@ -1,11 +1,11 @@
-import { reopenedAsRepeat } from '@/planner/conflict';
-import { localDate, type Moment } from '@/planner/day';
-import type { TaskChange } from '@/planner/pull-plan';
-import type { RemoteSource } from '@/planner/task';
+import { localDate, type Moment } from '@/planner/day/day';
+import type { RemoteSource } from '@/planner/tasks/task';
 import type { Database, Writer } from '@/storage/database';
 import { markRepeated } from '@/storage/focus';
 import { recordTicks, saveTasks, type Tick } from '@/storage/tasks';
 
+import { reopenedAsRepeat } from './merge/conflict';
+import type { TaskChange } from './merge/pull-plan';
 import type { TaskService } from './source';
 
 /** One sync of one integration. Its reads and writes fail once it has been stopped. */

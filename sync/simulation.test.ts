@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { contentOf } from '@/planner/task';
-import { deleteTask, editTask } from '@/planner/task-edits';
+import { contentOf } from '@/planner/tasks/task';
+import { deleteTask, editTask } from '@/planner/tasks/task-edits';
 import { disk } from '@/test/disk';
 import { eventKit } from '@/test/event-kit';
 import { googleError } from '@/test/google-server';

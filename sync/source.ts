@@ -1,7 +1,8 @@
-import type { DateRange, EventDetails } from '@/planner/calendar';
-import type { RemoteTask } from '@/planner/conflict';
-import type { IntegrationKind } from '@/planner/integration';
-import type { TaskContent } from '@/planner/task';
+import type { DateRange, EventDetails } from '@/planner/calendar/calendar';
+import type { IntegrationKind } from '@/planner/sources/integration';
+import type { TaskContent } from '@/planner/tasks/task';
+
+import type { RemoteTask } from './merge/conflict';
 
 export type RemoteList = { id: string; name: string };
 export type RemoteCalendar = RemoteList & { color: string };

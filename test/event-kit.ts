@@ -1,4 +1,4 @@
-import { addDays, localDate, startOfDay } from '@/planner/day';
+import { addDays, localDate, startOfDay } from '@/planner/day/day';
 
 import { device } from './device';
 import { RemoteAccount } from './remote-account';

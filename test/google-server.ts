@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { addDays } from '@/planner/day';
+import { addDays } from '@/planner/day/day';
 
 import { RemoteAccount } from './remote-account';
 

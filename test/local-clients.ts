@@ -1,4 +1,4 @@
-import { instantsOf } from '@/planner/calendar';
+import { instantsOf } from '@/planner/calendar/calendar';
 import { SyncError } from '@/sync/source';
 
 const notFound = () => new SyncError('not-found', 'Not found.');

@@ -1,4 +1,4 @@
-import { addDays } from '@/planner/day';
+import { addDays } from '@/planner/day/day';
 
 /** What Apple or Google holds for one person. Each stand-in is a different door to one of these. */
 export class RemoteAccount {

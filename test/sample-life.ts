@@ -1,4 +1,4 @@
-import { addDays } from '@/planner/day';
+import { addDays } from '@/planner/day/day';
 
 /** The same seed gives the same numbers, from 0 up to 1. */
 function seededRandom(seed) {

@@ -1,5 +1,5 @@
-import { BLANK_DRAFT } from '@/planner/check-in';
-import { addDays } from '@/planner/day';
+import { BLANK_DRAFT } from '@/planner/check-in/check-in';
+import { addDays } from '@/planner/day/day';
 import { MIGRATIONS } from '@/storage/migrations';
 
 function literal(value) {

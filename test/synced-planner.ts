@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteTask, editTask, newTask } from '@/planner/task-edits';
+import { deleteTask, editTask, newTask } from '@/planner/tasks/task-edits';
 import { openDatabase } from '@/storage/database';
 import { readIntegrations, updateIntegration } from '@/storage/integrations';
 import { readLists } from '@/storage/lists';

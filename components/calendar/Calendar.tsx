@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLocale, useToday } from '@/context/day';
-import { addDays, type LocalDate, weekOf } from '@/planner/day';
-import { formatDate, formatDateSpan } from '@/planner/format';
+import { useLocale, useToday } from '@/context/session';
+import { addDays, type LocalDate, weekOf } from '@/planner/day/day';
+import { formatDate, formatDateSpan } from '@/planner/text/format';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Cluster } from '@/ui/Stack';

@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTasksToTick } from '@/context/lingering';
 import { useSchedule, useShownCalendars } from '@/context/schedule';
-import type { LocalDate } from '@/planner/day';
+import type { LocalDate } from '@/planner/day/day';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
-import { useRoom } from '@/ui/room';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 import { EventBlock } from './EventBlock';
 import { HourGrid } from './HourGrid';
@@ -22,7 +22,7 @@ export function DayView({ date }: { date: LocalDate }): ReactNode {
   const { allDay, timed, note } = useSchedule(date);
   const due = useTasksToTick()?.filter((task) => task.due === date);
   const hasCalendar = useShownCalendars().length > 0;
-  const { wide } = useRoom();
+  const { wide } = useBreakpoints();
   const pullToSync = usePullToSync();
   const schedule = (
     <Section title="Schedule">

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import type { CalendarEvent } from '@/planner/calendar';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import type { CalendarEvent } from '@/planner/calendar/calendar';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { TARGET } from '@/ui/theme/shapes';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CalendarEvent } from '@/planner/calendar';
+import type { CalendarEvent } from '@/planner/calendar/calendar';
 import { Dot } from '@/ui/Dot';
 import { Icon } from '@/ui/Icon';
-import { Sheet } from '@/ui/sheet/Sheet';
+import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { CENTERED } from '@/ui/theme/shapes';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLocale } from '@/context/day';
-import { placeInLanes, type TimedEvent } from '@/planner/calendar';
-import { formatHour } from '@/planner/format';
-import { useRoom } from '@/ui/room';
+import { useLocale } from '@/context/session';
+import { placeInLanes, type TimedEvent } from '@/planner/calendar/calendar';
+import { formatHour } from '@/planner/text/format';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { EventBlock } from './EventBlock';
@@ -19,7 +19,7 @@ const LABEL_WIDTH = 72;
 export function HourGrid({ timed }: { timed: readonly TimedEvent[] }): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
-  const { textScale } = useRoom();
+  const { textScale } = useBreakpoints();
   const hourHeight = HOUR_HEIGHT * textScale;
   const placed = placeInLanes(timed, SHORTEST_MINUTES);
   const first = Math.floor(Math.min(...placed.map(({ from }) => from)) / 60);

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useSchedule } from '@/context/schedule';
-import { eventsOf } from '@/planner/calendar';
-import type { LocalDate } from '@/planner/day';
+import { eventsOf } from '@/planner/calendar/calendar';
+import type { LocalDate } from '@/planner/day/day';
 import { Dot } from '@/ui/Dot';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Stack } from '@/ui/Stack';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';

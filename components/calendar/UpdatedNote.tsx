@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useShownCalendars } from '@/context/schedule';
-import { updatedAt } from '@/planner/calendar';
+import { updatedAt } from '@/planner/calendar/calendar';
 import { Text } from '@/ui/Text';
 
 import { useEventWords } from './event-words';

@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useLocale, useToday } from '@/context/day';
 import { useTasks } from '@/context/queries';
 import { useSchedule } from '@/context/schedule';
-import { eventsOf } from '@/planner/calendar';
-import type { LocalDate } from '@/planner/day';
-import { formatCount, formatDate } from '@/planner/format';
-import { displayTitle } from '@/planner/task';
-import { useRoom } from '@/ui/room';
+import { useLocale, useToday } from '@/context/session';
+import { eventsOf } from '@/planner/calendar/calendar';
+import type { LocalDate } from '@/planner/day/day';
+import { displayTitle } from '@/planner/tasks/task';
+import { formatCount, formatDate } from '@/planner/text/format';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CENTERED, RADIUS, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { EventBlock } from './EventBlock';
 import { UpdatedNote } from './UpdatedNote';
+import { useOpenTaskForm } from '../forms/open-task-form';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
-import { useOpenTaskForm } from '../tasks/open-task-form';
 
 /** The rest are a tap away, in the day view. */
 const TASKS_SHOWN = 4;
@@ -83,7 +83,7 @@ type Props = { dates: readonly LocalDate[]; onOpen(date: LocalDate): void };
 /** Seven columns where they fit, and seven bands where they do not. */
 export function WeekView({ dates, onOpen }: Props): ReactNode {
   const styles = useStyles();
-  const columns = useRoom().ample;
+  const columns = useBreakpoints().ample;
   return (
     <ScrollView refreshControl={usePullToSync()} contentContainerStyle={styles.page}>
       <View style={columns && styles.columns}>

@@ -1,7 +1,7 @@
-import { useLocale, useToday, useZone } from '@/context/day';
-import type { EventTime } from '@/planner/calendar';
-import { localDate } from '@/planner/day';
-import { formatDate, formatTime } from '@/planner/format';
+import { useLocale, useToday, useZone } from '@/context/session';
+import type { EventTime } from '@/planner/calendar/calendar';
+import { localDate } from '@/planner/day/day';
+import { formatDate, formatTime } from '@/planner/text/format';
 
 type EventWords = {
   /** The times alone, for a place that already shows the date. */

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useLocale, useToday } from '@/context/day';
 import { useHistory } from '@/context/queries';
-import { formatDate, formatDateSpan } from '@/planner/format';
-import type { HistoryRow } from '@/planner/history';
+import { useLocale, useToday } from '@/context/session';
+import type { HistoryRow } from '@/planner/day/history';
+import { formatDate, formatDateSpan } from '@/planner/text/format';
 import { List } from '@/ui/List';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { COLUMN, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';

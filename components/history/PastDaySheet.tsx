@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFocus, useLines } from '@/context/queries';
-import type { LocalDate } from '@/planner/day';
-import { displayTitle } from '@/planner/task';
+import type { LocalDate } from '@/planner/day/day';
+import { displayTitle } from '@/planner/tasks/task';
 import { CheckMark } from '@/ui/CheckMark';
-import { Sheet } from '@/ui/sheet/Sheet';
+import { Sheet } from '@/ui/Sheet';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { ROW } from '@/ui/theme/shapes';

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/Button';
 import { Overlay } from '@/ui/Overlay';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Slide } from '@/ui/Slide';
 import { RADIUS } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/ui/Button';
 import { Progress } from '@/ui/Progress';
-import { useRoom } from '@/ui/room';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { ROW } from '@/ui/theme/shapes';
 import { scaled } from '@/ui/theme/type-size';
 
@@ -13,7 +13,7 @@ type Props = { step: number; onBack?(): void; action: ReactNode };
 
 /** The top of a guided screen of three steps. */
 export function FlowBar({ step, onBack, action }: Props): ReactNode {
-  const { short, wide } = useRoom();
+  const { short, wide } = useBreakpoints();
   return (
     <View style={[styles.bar, short ? styles.short : wide && styles.wide]}>
       <View style={styles.side}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FormPage } from '@/ui/keyboard';
-import { useRoom } from '@/ui/room';
+import { FormPage } from '@/ui/Keyboard';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
@@ -17,7 +17,7 @@ export function FlowPage({
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
-  const { wide, short } = useRoom();
+  const { wide, short } = useBreakpoints();
   return (
     <FormPage
       contentContainerStyle={[styles.page, wide && !short && styles.centered]}

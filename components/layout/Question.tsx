@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { moveFocusTo } from '@/ui/announce';
-import { useRoom } from '@/ui/room';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 type Props = {
   label?: string;
@@ -16,7 +16,7 @@ type Props = {
 
 /** The heading of a guided screen. */
 export function Question({ label, title, subtitle, compact, takesFocus }: Props): ReactNode {
-  const { short, narrow, textWidth } = useRoom();
+  const { short, narrow, textWidth } = useBreakpoints();
   const small = compact || short || textWidth < 340;
   return (
     <Stack gap={4}>

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDay } from '@/context/day';
+import { useSession } from '@/context/session';
 import { useSetting } from '@/context/settings';
 import { moveFocusTo } from '@/ui/announce';
 import { IconButton } from '@/ui/Button';
-import { useRoom } from '@/ui/room';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN, ROW } from '@/ui/theme/shapes';
 
 import { Drawer } from './Drawer';
@@ -42,9 +42,9 @@ export function Screen({
   takesFocus,
   children,
 }: Props): ReactNode {
-  const { wide, short } = useRoom();
+  const { wide, short } = useBreakpoints();
   const sheets = useSheets();
-  const behindGate = useDay((state) => state.gate !== 'open');
+  const behindGate = useSession((state) => state.gate !== 'open');
   const roomy = wide && !short;
   return (
     <View style={styles.fill}>

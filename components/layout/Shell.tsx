@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/context/sync-now';
 import { Notice } from '@/ui/Notice';
-import { useRoom } from '@/ui/room';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { RADIUS } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
@@ -17,7 +17,7 @@ type Props = { withSidebar: boolean; children: ReactNode };
 /** Keeps every screen clear of the system's bars, in an inset card where there is room. */
 export function Shell({ withSidebar, children }: Props): ReactNode {
   const styles = useStyles();
-  const { wide } = useRoom();
+  const { wide } = useBreakpoints();
   const online = useOnline();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const padding = {

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/ui/Icon';
-import type { IconName } from '@/ui/icon-paths';
-import { useRoom } from '@/ui/room';
+import type { IconName } from '@/ui/Icon/paths';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { RADIUS, ROW } from '@/ui/theme/shapes';
 
 const WIDTH = 220;
@@ -29,7 +29,7 @@ function go(from: string, to: string): void {
 
 export function Sidebar({ onLeave }: { onLeave?(): void }): ReactNode {
   const path = usePathname();
-  const width = WIDTH * Math.sqrt(useRoom().textScale);
+  const width = WIDTH * Math.sqrt(useBreakpoints().textScale);
   return (
     <View role="navigation" style={{ width }}>
       <ScrollView contentContainerStyle={styles.links}>

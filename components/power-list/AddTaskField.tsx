@@ -2,9 +2,9 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
-import { useDay } from '@/context/day';
-import { isList, listRefusal, titlesFrom, titlesProblem } from '@/planner/pasted-list';
-import { counterFor, isBlank, TEXT_LIMITS } from '@/planner/text';
+import { useSession } from '@/context/session';
+import { isList, listRefusal, titlesFrom, titlesProblem } from '@/planner/tasks/pasted-list';
+import { counterFor, isBlank, TEXT_LIMITS } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { TextField } from '@/ui/TextField';
@@ -12,7 +12,7 @@ import { TextField } from '@/ui/TextField';
 /** Takes one task after another, or a pasted list at once. */
 export function AddTaskField(): ReactNode {
   const { act, addTasks } = useCheckIn();
-  const value = useDay((state) => state.draft.newTask);
+  const value = useSession((state) => state.draft.newTask);
   const [refusal, setRefusal] = useState<string | null>(null);
   const field = useRef<TextInput>(null);
   const problem = titlesProblem(titlesFrom(value));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useDay } from '@/context/day';
+import { useSession } from '@/context/session';
 import { Icon } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { RADIUS, ROW } from '@/ui/theme/shapes';
@@ -10,7 +10,7 @@ import { themedStyles } from '@/ui/theme/ThemeProvider';
 /** Says that the date has changed, until the next step. */
 export function DayNote(): ReactNode {
   const styles = useStyles();
-  const note = useDay((state) => state.dayNote);
+  const note = useSession((state) => state.dayNote);
   return (
     note && (
       <View style={styles.note}>

@@ -2,15 +2,15 @@ import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
-import { useDay, useToday } from '@/context/day';
 import { useTasks } from '@/context/queries';
 import { useSchedule } from '@/context/schedule';
-import { eventsOf } from '@/planner/calendar';
-import { suggestionsFrom } from '@/planner/prompts';
-import { isBlank } from '@/planner/text';
+import { useSession, useToday } from '@/context/session';
+import { eventsOf } from '@/planner/calendar/calendar';
+import { suggestionsFrom } from '@/planner/check-in/prompts';
+import { isBlank } from '@/planner/text/text';
 import { Chip } from '@/ui/Button';
-import { focusAtEnd } from '@/ui/caret';
 import { Cluster } from '@/ui/Stack';
+import { focusAtEnd } from '@/ui/TextField/caret';
 
 import { DayNote } from './DayNote';
 import { LineInput } from './LineInput';
@@ -23,7 +23,7 @@ function Suggestions({ onChoose }: { onChoose(text: string): void }): ReactNode 
   const today = useToday();
   const suggestions = suggestionsFrom(eventsOf(useSchedule(today)), useTasks() ?? [], today);
   // A chip never replaces the user's own words.
-  const filled = useDay((state) => !isBlank(state.draft.excitement));
+  const filled = useSession((state) => !isBlank(state.draft.excitement));
   return (
     suggestions.length > 0 && (
       <Cluster>

@@ -2,13 +2,13 @@ import { type ReactNode, useRef } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 
 import { useCheckIn, useOpenPicksOnly } from '@/context/check-in';
-import { useToday } from '@/context/day';
 import { useTasks } from '@/context/queries';
 import { useShownCalendars } from '@/context/schedule';
-import { tooFewTasksHint } from '@/planner/check-in';
+import { useToday } from '@/context/session';
+import { tooFewTasksHint } from '@/planner/check-in/check-in';
 import { EmptyState } from '@/ui/EmptyState';
-import { useRoom } from '@/ui/room';
 import { Section } from '@/ui/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
@@ -20,13 +20,13 @@ import { StepFooter } from './StepFooter';
 import { Timeline } from '../calendar/Timeline';
 import { Question } from '../layout/Question';
 import { GUTTER } from '../layout/Screen';
-import { TaskPicker } from '../tasks/TaskPicker';
+import { TaskPicker } from '../picker/TaskPicker';
 
 /** `typing` starts in the search field. Without it, no keyboard rises over the list. */
 export function FocusStep({ typing }: { typing: boolean }): ReactNode {
   const styles = useStyles();
   const { act, pick, addTasks, finish } = useCheckIn();
-  const { wide, short } = useRoom();
+  const { wide, short } = useBreakpoints();
   const tasks = useTasks();
   const today = useToday();
   const hasCalendar = useShownCalendars().length > 0;

@@ -2,13 +2,13 @@ import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
-import { useDay, useLocale, useToday } from '@/context/day';
-import { GRATEFUL_FIELDS, lineProblem } from '@/planner/check-in';
-import { wallClock } from '@/planner/day';
-import { formatDate } from '@/planner/format';
-import { greetingAt } from '@/planner/prompts';
-import { focusAtEnd } from '@/ui/caret';
+import { useSession, useLocale, useToday } from '@/context/session';
+import { GRATEFUL_FIELDS, lineProblem } from '@/planner/check-in/check-in';
+import { greetingAt } from '@/planner/check-in/prompts';
+import { wallClock } from '@/planner/day/day';
+import { formatDate } from '@/planner/text/format';
 import { Stack } from '@/ui/Stack';
+import { focusAtEnd } from '@/ui/TextField/caret';
 
 import { DayNote } from './DayNote';
 import { LineInput } from './LineInput';
@@ -19,7 +19,7 @@ import { Question } from '../layout/Question';
 
 function Greeting(): ReactNode {
   const today = useToday();
-  const moment = useDay((state) => state.moment);
+  const moment = useSession((state) => state.moment);
   return (
     <Question
       label={formatDate(useLocale(), today, 'long', today)}
@@ -32,7 +32,7 @@ function Greeting(): ReactNode {
 export function GratefulStep(): ReactNode {
   const { act } = useCheckIn();
   const fields = useRef<(TextInput | null)[]>([]);
-  const unfinished = useDay(({ draft }) =>
+  const unfinished = useSession(({ draft }) =>
     GRATEFUL_FIELDS.findIndex((field) => lineProblem(field, draft[field])),
   );
   // With all three filled, -1 is the last field, where Return goes on.

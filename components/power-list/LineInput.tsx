@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
 
 import { useCheckIn } from '@/context/check-in';
-import { useDay, useToday } from '@/context/day';
-import { LINE_RULES, type LineField } from '@/planner/check-in';
-import { promptsFor } from '@/planner/prompts';
-import { isBlank } from '@/planner/text';
+import { useSession, useToday } from '@/context/session';
+import { LINE_RULES, type LineField } from '@/planner/check-in/check-in';
+import { promptsFor } from '@/planner/check-in/prompts';
+import { isBlank } from '@/planner/text/text';
 import { CheckMark } from '@/ui/CheckMark';
-import { useRoom } from '@/ui/room';
 import type { TextFieldProps } from '@/ui/TextField';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 
-import { LimitedField } from '../tasks/LimitedField';
+import { LimitedField } from '../forms/LimitedField';
 
 type Props = Pick<TextFieldProps, 'ref' | 'onReturn'> & { field: LineField; number?: number };
 
 /** One of the morning's four lines, saved as it is typed. */
 export function LineInput({ field, number, ...rest }: Props): ReactNode {
   const { act } = useCheckIn();
-  const value = useDay((state) => state.draft[field]);
+  const value = useSession((state) => state.draft[field]);
   const prompts = promptsFor(useToday());
-  const { narrow } = useRoom();
+  const { narrow } = useBreakpoints();
   return (
     <LimitedField
       {...rest}

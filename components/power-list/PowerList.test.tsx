@@ -58,7 +58,7 @@ test('acceptance 4: exactly four', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(`Slot 2: ${SIX[4]}`);
 });
 
-test('ruling 1: only Profile is within reach, and it leads back to the same step', async () => {
+test('only Profile is within reach, and it leads back to the same step', async () => {
   await app.open({ draft: { step: 2 } });
   for (const path of ['/today', '/tasks', '/calendar', '/history', '/welcome', '/nowhere']) {
     await app.killAndReopen({ path });
@@ -71,7 +71,7 @@ test('ruling 1: only Profile is within reach, and it leads back to the same step
   expect(app.field('Daily excitement')).toHaveDisplayValue(LINES.excitement);
 });
 
-test('ruling 2: Welcome is over on leaving it for the Power List, and not for Profile', async () => {
+test('Welcome is over on leaving it for the Power List, and not for Profile', async () => {
   await app.open();
   await app.press('Next');
   await app.press('Link sources');
@@ -83,7 +83,7 @@ test('ruling 2: Welcome is over on leaving it for the Power List, and not for Pr
   expect(app.field('Grateful 1')).toBeVisible();
 });
 
-test('ruling 3: midnight closes the gate, and an open form can be saved but moves nothing', async () => {
+test('midnight closes the gate, and an open form can be saved but moves nothing', async () => {
   jest.setSystemTime(Date.parse(`${TODAY}T23:59:30Z`));
   await app.open(FINISHED_DAY);
   await app.press(app.row('Order ink'));
@@ -98,7 +98,7 @@ test('ruling 3: midnight closes the gate, and an open form can be saved but move
   ]);
 });
 
-test('ruling 5: the gate follows the zone that the system reports, both ways', async () => {
+test('the gate follows the zone that the system reports, both ways', async () => {
   jest.setSystemTime(Date.parse(`${TODAY}T20:00Z`));
   await app.open(FINISHED_DAY);
   device.zone = 'Asia/Tokyo';
@@ -110,7 +110,7 @@ test('ruling 5: the gate follows the zone that the system reports, both ways', a
   expect(app.heading('Today')).toBeVisible();
 });
 
-test('ruling 7: long text stays with a counter, and only a huge paste is refused', async () => {
+test('long text stays with a counter, and only a huge paste is refused', async () => {
   await app.open({ draft: {} });
   await app.type('Grateful 1', '👩‍👩‍👧'.repeat(200));
   expect(app.text('200 / 200')).toBeVisible();
@@ -123,7 +123,7 @@ test('ruling 7: long text stays with a counter, and only a huge paste is refused
   expect(app.field('Grateful 1')).toHaveDisplayValue('a'.repeat(203));
 });
 
-test('rulings 9 and 10: text is cleaned on save, and can be corrected after Finish', async () => {
+test('text is cleaned on save, and can be corrected after Finish', async () => {
   await app.open({ tasks: SIX, draft: { grateful1: '  tea \n and toast ' } });
   expect(app.field('Grateful 1').props.value).toBe('  tea \n and toast ');
   await app.enter('Grateful 3');
@@ -141,7 +141,7 @@ test('rulings 9 and 10: text is cleaned on save, and can be corrected after Fini
   ]);
 });
 
-test('ruling 11: Back and a kill keep the step, the words, the picks and a half-typed task', async () => {
+test('Back and a kill keep the step, the words, the picks and a half-typed task', async () => {
   await app.open({ tasks: SIX });
   await app.writeLines();
   await app.pick([SIX[5], SIX[0]]);
@@ -154,7 +154,7 @@ test('ruling 11: Back and a kill keep the step, the words, the picks and a half-
   expect(app.field('Add task')).toHaveDisplayValue('Buy st');
 });
 
-test('ruling 13: a failed write keeps the input, says so and offers Retry', async () => {
+test('a failed write keeps the input, says so and offers Retry', async () => {
   await app.open({ tasks: SIX });
   disk.beforeWrite = () => {
     throw new Error('The disk is full');
@@ -173,7 +173,7 @@ test('ruling 13: a failed write keeps the input, says so and offers Retry', asyn
   expect(app.row('Free some space')).toBeVisible();
 });
 
-test('ruling 13: data from a newer version gives a message, and is left alone', async () => {
+test('data from a newer version gives a message, and is left alone', async () => {
   disk.seed(FINISHED_DAY);
   disk.exec('PRAGMA user_version = 99');
   await app.open();
@@ -184,7 +184,7 @@ test('ruling 13: data from a newer version gives a message, and is left alone', 
   expect(app.checkbox(FOUR[0])).toBeVisible();
 });
 
-test('ruling 14: a double tap on Add or Finish acts once', async () => {
+test('a double tap on Add or Finish acts once', async () => {
   await app.open(ON_STEP_3);
   const doubleTap = async (name) => {
     const button = app.button(name);
@@ -200,7 +200,7 @@ test('ruling 14: a double tap on Add or Finish acts once', async () => {
   expect(app.heading('Today')).toBeVisible();
 });
 
-test('ruling 16: a pick that is done, or hidden with its list, is dropped by name', async () => {
+test('a pick that is done, or hidden with its list, is dropped by name', async () => {
   const tasks = [...SIX, { title: 'From work', listId: 'Work' }];
   await app.open({ ...ON_STEP_3, tasks, lists: [{ id: 'Work', source: 'google' }] });
   await app.pick(['From work', FOUR[0]]);
@@ -216,7 +216,7 @@ test('ruling 16: a pick that is done, or hidden with its list, is dropped by nam
   expect(app.button('Slot 1: empty')).toBeDisabled();
 });
 
-test('ruling 17: a pasted list becomes tasks on top, with Undo', async () => {
+test('a pasted list becomes tasks on top, with Undo', async () => {
   await app.open(ON_STEP_3);
   await app.type('Add task', '- Buy milk\r\n\r\n2. Ring Mum\n');
   const titles = () => screen.getAllByRole('checkbox').map((row) => row.props.accessibilityLabel);
@@ -229,7 +229,7 @@ test('ruling 17: a pasted list becomes tasks on top, with Undo', async () => {
   expect(titles()).toHaveLength(SIX.length);
 });
 
-test('ruling 18: the cap limits the rows, and search still finds every task', async () => {
+test('the cap limits the rows, and search still finds every task', async () => {
   const tasks = [...Array.from({ length: 2100 }, (_, index) => `Chore ${index}`), 'The last one'];
   await app.open({ ...ON_STEP_3, tasks });
   expect(app.text('Showing 2,000 of 2,101')).toBeVisible();

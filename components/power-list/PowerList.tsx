@@ -2,15 +2,15 @@ import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useCheckIn } from '@/context/check-in';
-import { useDay } from '@/context/day';
+import { useSession } from '@/context/session';
 import { onBackButton } from '@/device/back-button';
 import { hasKeysAtHand } from '@/device/keyboard';
-import type { Step } from '@/planner/check-in';
-import { Arrival } from '@/ui/Arrival';
+import type { Step } from '@/planner/check-in/check-in';
 import { Button, IconButton } from '@/ui/Button';
-import type { EntranceSide } from '@/ui/entrance';
-import { AboveKeyboard, useKeyboardShown } from '@/ui/keyboard';
-import { useRoom } from '@/ui/room';
+import { AboveKeyboard, useKeyboardShown } from '@/ui/Keyboard';
+import { Arrival } from '@/ui/Slide/Arrival';
+import type { EntranceSide } from '@/ui/Slide/entrance';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 import { ExcitementStep } from './ExcitementStep';
 import { FocusStep } from './FocusStep';
@@ -31,7 +31,7 @@ function useEntrance(step: Step): EntranceSide | null {
 }
 
 function Undecided(): ReactNode {
-  const failure = useDay((state) => state.failure);
+  const failure = useSession((state) => state.failure);
   return (
     failure && (
       <Interruption title="Nothing is lost" text={failure.text}>
@@ -43,12 +43,12 @@ function Undecided(): ReactNode {
 
 export function PowerList(): ReactNode {
   const { act } = useCheckIn();
-  const step = useDay((state) => state.draft.step);
-  const decided = useDay((state) => state.gate === 'closed');
+  const step = useSession((state) => state.draft.step);
+  const decided = useSession((state) => state.gate === 'closed');
   const from = useEntrance(step);
   const [cameByReturn, setCameByReturn] = useState(false);
   const onTop = useIsFocused();
-  const { short } = useRoom();
+  const { short } = useBreakpoints();
   // A phone on its side has room for the keyboard and the field, but not for the bar as well.
   const barless = useKeyboardShown() && short;
 

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
-import { useDay } from '@/context/day';
 import { useTasks } from '@/context/queries';
-import { type Slot, SLOTS } from '@/planner/focus';
-import { displayTitle } from '@/planner/task';
+import { useSession } from '@/context/session';
+import { type Slot, SLOTS } from '@/planner/check-in/focus';
+import { displayTitle } from '@/planner/tasks/task';
 import { CheckMark } from '@/ui/CheckMark';
-import { useRoom } from '@/ui/room';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CENTERED, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
@@ -18,8 +18,8 @@ type Props = { compact?: boolean };
 function SlotButton({ slot, compact }: Props & { slot: Slot }): ReactNode {
   const styles = useStyles();
   const { act } = useCheckIn();
-  const { short, tight } = useRoom();
-  const pick = useDay((state) => state.draft.picks[slot - 1]);
+  const { short, tight } = useBreakpoints();
+  const pick = useSession((state) => state.draft.picks[slot - 1]);
   const tasks = useTasks();
   // A sync may have renamed the task since it was picked.
   const title = pick && displayTitle(tasks?.find(({ id }) => id === pick.id) ?? pick);

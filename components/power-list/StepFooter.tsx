@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDay } from '@/context/day';
-import { type Step, whatIsMissing } from '@/planner/check-in';
+import { useSession } from '@/context/session';
+import { type Step, whatIsMissing } from '@/planner/check-in/check-in';
 import { Button } from '@/ui/Button';
 import { Failure, Notice } from '@/ui/Notice';
-import { useRoom } from '@/ui/room';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { ROW } from '@/ui/theme/shapes';
 
 type Props = {
@@ -20,10 +20,10 @@ type Props = {
 
 /** The step's one button, and why it is disabled if it is. */
 export function StepFooter({ step, onPress, hint, children }: Props): ReactNode {
-  const missing = useDay((state) => whatIsMissing(state.draft, step));
-  const message = useDay((state) => state.message);
-  const failure = useDay((state) => state.failure);
-  const { short, narrow } = useRoom();
+  const missing = useSession((state) => whatIsMissing(state.draft, step));
+  const message = useSession((state) => state.message);
+  const failure = useSession((state) => state.failure);
+  const { short, narrow } = useBreakpoints();
   const sideways = short && !narrow;
 
   const note = (

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useCoveredBySheet } from '@/ui/sheet/SheetHost';
+import { useCoveredBySheet } from '@/ui/Sheet/SheetHost';
 
 /** Places the focus when a step comes to the front: at first, after Profile, and after a sheet. */
 export function useStepFocus(placeFocus: () => void): void {

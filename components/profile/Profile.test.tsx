@@ -24,7 +24,7 @@ test('acceptance 10: Dark applies at once to screens, icons and the status bar',
   expect(app.heading('Today')).toHaveStyle({ color: PALETTES.dark.accent });
 });
 
-test('acceptance 11, ruling 34: Delete all data leaves nothing here, and everything at Google', async () => {
+test('acceptance 11: Delete all data leaves nothing here, and everything at Google', async () => {
   const google = connectGoogle();
   google.account.addTask(google.account.addList('Work'), { title: 'From Google' });
   await app.open(IN_PROFILE);
@@ -47,7 +47,7 @@ test('acceptance 11, ruling 34: Delete all data leaves nothing here, and everyth
   expect(app.text('Your master list is empty')).toBeVisible();
 });
 
-test('ruling 35: one reminder, at the chosen wall-clock time', async () => {
+test('one reminder, at the chosen wall-clock time', async () => {
   await app.open(IN_PROFILE);
   await app.press(reminderSwitch());
   expect(reminder.time).toBe('07:30');
@@ -58,7 +58,7 @@ test('ruling 35: one reminder, at the chosen wall-clock time', async () => {
   expect(reminder.time).toBeNull();
 });
 
-test('ruling 35: without permission the reminder shows as off, with a way to the settings', async () => {
+test('without permission the reminder shows as off, with a way to the settings', async () => {
   await app.open({ ...IN_PROFILE, settings: { reminderTime: '07:00' } });
   expect(reminderSwitch()).toBeChecked();
   reminder.allowed = false;

@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native';
 import { useChangeSettings, useSetting } from '@/context/settings';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
-import { FormPage } from '@/ui/keyboard';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import { FormPage } from '@/ui/Keyboard';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { COLUMN, FIT } from '@/ui/theme/shapes';
 
-import { Integrations } from './Integrations';
 import { ReminderSetting } from './ReminderSetting';
 import { WipeSheet } from './WipeSheet';
 import { GUTTER, Screen } from '../layout/Screen';
+import { Integrations } from '../sources/Integrations';
 
 const THEMES = [
   { value: 'system', text: 'System' },

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { useLocale } from '@/context/day';
 import { attempt } from '@/context/failure';
 import { CAN_REMIND, useSetReminder } from '@/context/reminder';
+import { useLocale } from '@/context/session';
 import { useSetting } from '@/context/settings';
-import { formatTime } from '@/planner/format';
+import { formatTime } from '@/planner/text/format';
 import { Card } from '@/ui/Card';
 import { PickerField } from '@/ui/PickerField';
 import { Cluster } from '@/ui/Stack';

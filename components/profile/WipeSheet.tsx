@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { useServices } from '@/context/services';
+import { useRuntime } from '@/context/runtime';
 import { useSubmission } from '@/context/submission';
 import { Failure } from '@/ui/Notice';
-import { Sheet } from '@/ui/sheet/Sheet';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import { Sheet } from '@/ui/Sheet';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 
 import { Confirm } from '../layout/Confirm';
 
 export function WipeSheet(): ReactNode {
-  const { wipe } = useServices();
+  const { wipe } = useRuntime();
   const { close } = useSheets();
   const { failure, submit } = useSubmission();
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { capNote } from '@/planner/task-rows';
+import { capNote } from '@/planner/tasks/task-rows';
 import { Text } from '@/ui/Text';
 
 export function CapNote({ total }: { total: number }): ReactNode {

@@ -18,7 +18,7 @@ test.each(['tablet', 'phone'])('acceptance 5: Move to Focus 4, on a %s', async (
   expect(app.row(FOUR[1])).toBeVisible();
 });
 
-test('rulings 20 and 21: a focus task has a badge, and neither it nor a done task can be moved', async () => {
+test('a focus task has a badge, and neither it nor a done task can be moved', async () => {
   await app.open(ON_THE_LIST);
   await app.press(`${FOUR[0]}, Local, Focus 4`);
   expect(app.button('Move to Focus 4')).toBeDisabled();
@@ -64,7 +64,7 @@ test('an empty or overlong title gets a message, and the form keeps its text', a
   expect(app.button('Book the ferry, Local')).toBeVisible();
 });
 
-test('rulings 30 and 32: a synced task keeps its odd title, and deleting it names its source', async () => {
+test('a synced task keeps its odd title, and deleting it names its source', async () => {
   const long = `Long ${'x'.repeat(700)}`;
   const remote = [long, ''].map((title, index) => ({ id: `g${index}`, title, listId: 'Work' }));
   await app.open({
@@ -84,7 +84,7 @@ test('rulings 30 and 32: a synced task keeps its odd title, and deleting it name
   expect(app.text('“Untitled” will be deleted here and in Google Tasks.')).toBeOnTheScreen();
 });
 
-test('ruling 32: a local task can change lists, and keeps its id and slot', async () => {
+test('a local task can change lists, and keeps its id and slot', async () => {
   await app.open({ ...ON_THE_LIST, lists: [{ id: 'Work', source: 'google' }] });
   await app.press(app.row(FOUR[0]));
   await app.press(screen.getByRole('radio', { name: 'Work · Google Tasks' }));

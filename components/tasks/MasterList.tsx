@@ -1,22 +1,22 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday } from '@/context/day';
 import { useTasksToTick } from '@/context/lingering';
 import { useFocus, useLists } from '@/context/queries';
-import { focusIdsOf } from '@/planner/focus';
-import { rowKey, rowsOf, sectionsByList } from '@/planner/task-rows';
+import { useToday } from '@/context/session';
+import { focusIdsOf } from '@/planner/check-in/focus';
+import { rowKey, rowsOf, sectionsByList } from '@/planner/tasks/task-rows';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
-import { useRoom } from '@/ui/room';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN } from '@/ui/theme/shapes';
 
 import { CapNote } from './CapNote';
-import { useOpenTaskForm } from './open-task-form';
 import { TaskListRow } from './TaskListRow';
 import { RowHeading } from './TaskText';
+import { useOpenTaskForm } from '../forms/open-task-form';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER, Screen } from '../layout/Screen';
 
@@ -58,7 +58,7 @@ export function MasterList(): ReactNode {
   const [filter, setFilter] = useState<'open' | 'done'>('open');
   const openForm = useOpenTaskForm();
   const add = { icon: 'plus', surface: 'primary', onPress: () => openForm() } as const;
-  const { wide } = useRoom();
+  const { wide } = useBreakpoints();
   return (
     <Screen
       title="Master list"

@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { attempt } from '@/context/failure';
 import { linger } from '@/context/lingering';
 import { useTaskActions } from '@/context/task-actions';
-import { shortTitle, type Task } from '@/planner/task';
+import { shortTitle, type Task } from '@/planner/tasks/task';
 import { CheckMark } from '@/ui/CheckMark';
-import { passFocusToNextRow } from '@/ui/row-focus';
+import { passFocusToNextRow } from '@/ui/List/row-focus';
 import { Tappable } from '@/ui/Tappable';
-import { showToast } from '@/ui/toast';
+import { showToast } from '@/ui/Toast';
 
-import { useOpenTaskForm } from './open-task-form';
 import { useRowStyles } from './row-styles';
 import { TaskText, useTaskWords } from './TaskText';
 import { useTick } from './tick';
+import { useOpenTaskForm } from '../forms/open-task-form';
 
 type Props = {
   task: Task;

@@ -1,10 +1,10 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
-import { useLocale, useToday } from '@/context/day';
-import { formatDue } from '@/planner/format';
-import { markMatches } from '@/planner/search';
-import { displayTitle, SOURCE_NAMES, type Task } from '@/planner/task';
+import { useLocale, useToday } from '@/context/session';
+import { markMatches } from '@/planner/search/search';
+import { displayTitle, SOURCE_NAMES, type Task } from '@/planner/tasks/task';
+import { formatDue } from '@/planner/text/format';
 import { Text } from '@/ui/Text';
 
 import { useRowStyles } from './row-styles';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GRATEFUL_FIELDS, type Lines } from '@/planner/check-in';
+import { GRATEFUL_FIELDS, type Lines } from '@/planner/check-in/check-in';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import type { IconName } from '@/ui/icon-paths';
+import type { IconName } from '@/ui/Icon/paths';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { attempt } from '@/context/failure';
 import { useTaskActions } from '@/context/task-actions';
 import { lightTap } from '@/device/haptics';
-import type { LocalDate } from '@/planner/day';
-import type { Slot } from '@/planner/focus';
-import { displayTitle, type Task } from '@/planner/task';
+import type { Slot } from '@/planner/check-in/focus';
+import type { LocalDate } from '@/planner/day/day';
+import { displayTitle, type Task } from '@/planner/tasks/task';
 import { announce } from '@/ui/announce';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 

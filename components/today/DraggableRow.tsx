@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
-import type { Task } from '@/planner/task';
+import type { Task } from '@/planner/tasks/task';
 import { Icon } from '@/ui/Icon';
 
 import { useDrag } from './drag';

@@ -1,7 +1,7 @@
 import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
-import type { Slot } from '@/planner/focus';
+import type { Slot } from '@/planner/check-in/focus';
 import { RADIUS, ROW } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 

@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTaskActions } from '@/context/task-actions';
-import type { LocalDate } from '@/planner/day';
-import { cardTitle, type FocusCard, isFocusComplete, isTicked } from '@/planner/focus';
+import { cardTitle, type FocusCard, isFocusComplete, isTicked } from '@/planner/check-in/focus';
+import type { LocalDate } from '@/planner/day/day';
 import { Button, IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { Notice } from '@/ui/Notice';
-import { useRoom } from '@/ui/room';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Cluster, Section, Stack } from '@/ui/Stack';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 
 import { DropTarget } from './DropTarget';
-import { ReplacementSheet } from './ReplacementSheet';
-import { useOpenTaskForm } from '../tasks/open-task-form';
+import { useOpenTaskForm } from '../forms/open-task-form';
+import { SwapSheet } from '../picker/SwapSheet';
 import { TaskText, useTaskWords } from '../tasks/TaskText';
 import { useTick } from '../tasks/tick';
 
@@ -27,7 +27,7 @@ function TaskCard({ date, card }: CardProps): ReactNode {
   const actions = useTaskActions();
   const openForm = useOpenTaskForm();
   const words = useTaskWords(task);
-  const { ample } = useRoom();
+  const { ample } = useBreakpoints();
   const [done, toggle] = useTick(task.id, isTicked(card), (nowDone) =>
     actions.tickCard(date, task.id, nowDone),
   );
@@ -62,7 +62,7 @@ function RemovedCard({ date, card }: CardProps): ReactNode {
       <Text tone="accent">{cardTitle(card)}</Text>
       <Button
         text="Pick replacement"
-        onPress={() => sheets.open(<ReplacementSheet date={date} slot={card.slot} />)}
+        onPress={() => sheets.open(<SwapSheet date={date} slot={card.slot} />)}
       />
     </Cluster>
   );

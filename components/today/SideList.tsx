@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMasterTasks } from '@/context/master-tasks';
 import { useLists } from '@/context/queries';
-import type { LocalDate } from '@/planner/day';
-import { rowKey, rowsOf, sectionsByList } from '@/planner/task-rows';
+import type { LocalDate } from '@/planner/day/day';
+import { rowKey, rowsOf, sectionsByList } from '@/planner/tasks/task-rows';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
-import { usePainted } from '@/ui/painted';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { usePainted } from '@/ui/timing/painted';
 
 import { DraggableRow } from './DraggableRow';
 import { Timeline } from '../calendar/Timeline';
+import { useOpenTaskForm } from '../forms/open-task-form';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
 import { CapNote } from '../tasks/CapNote';
-import { useOpenTaskForm } from '../tasks/open-task-form';
 import { RowHeading } from '../tasks/TaskText';
 
 /** The day's events, then the master list. `above` scrolls with them in a narrow window. */

@@ -6,7 +6,7 @@ import { FINISHED_DAY, FOUR, TODAY } from '@/test/seed';
 
 const ALL_DONE = /All four are done/;
 
-test('ruling 22: the quiet note needs four existing, done tasks', async () => {
+test('the quiet note needs four existing, done tasks', async () => {
   await app.open(FINISHED_DAY);
   await app.pick(FOUR.slice(0, 3));
   expect(app.text(ALL_DONE)).toBeNull();
@@ -46,7 +46,7 @@ test('a tick that cannot be saved goes back, and Retry saves it', async () => {
   expect(app.checkbox(FOUR[0])).toBeChecked();
 });
 
-test('rulings 6, 22 and 23: History shows each day as it ended', async () => {
+test('History shows each day as it ended', async () => {
   const unfinished = { grateful1: 'Half a thought', grateful2: '', grateful3: '', excitement: '' };
   await app.open({
     ...FINISHED_DAY,
@@ -78,7 +78,7 @@ test('rulings 6, 22 and 23: History shows each day as it ended', async () => {
   expect(app.text('Half a thought')).toBeOnTheScreen();
 });
 
-test('ruling 29: the timeline and the calendar show an event across midnight on both days', async () => {
+test('the timeline and the calendar show an event across midnight on both days', async () => {
   const night = { title: 'Night train', start: `${TODAY}T22:00Z`, end: '2027-03-11T06:00Z' };
   await app.open({ ...FINISHED_DAY, events: [{ ...night, location: 'Platform 9' }] });
   await app.press(app.row('Night train'));

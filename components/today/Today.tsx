@@ -1,25 +1,25 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useDay, useLocale, useToday } from '@/context/day';
 import { useFocus, useIntegrations, useLines } from '@/context/queries';
+import { useSession, useLocale, useToday } from '@/context/session';
 import { useSyncNow } from '@/context/sync-now';
-import { formatDate } from '@/planner/format';
-import { Arrival } from '@/ui/Arrival';
+import { formatDate } from '@/planner/text/format';
 import { IconButton } from '@/ui/Button';
-import { useRoom } from '@/ui/room';
-import { useSheets } from '@/ui/sheet/SheetHost';
+import { useSheets } from '@/ui/Sheet/SheetHost';
+import { Arrival } from '@/ui/Slide/Arrival';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 import { DayLines } from './DayLines';
 import { DragLayer } from './DragLayer';
 import { FocusCards, SlotTray } from './FocusCards';
-import { LinesSheet } from './LinesSheet';
 import { SideList } from './SideList';
-import { SyncTrouble } from './SyncTrouble';
+import { LinesSheet } from '../forms/LinesSheet';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER, Screen } from '../layout/Screen';
+import { SyncNotice } from '../sources/SyncNotice';
 
 function SyncButton(): ReactNode {
   const { syncing, syncNow } = useSyncNow();
@@ -42,15 +42,15 @@ export function Today(): ReactNode {
   const date = useToday();
   const cards = useFocus(date);
   const lines = useLines(date);
-  const justFinished = useDay((state) => state.justFinished);
+  const justFinished = useSession((state) => state.justFinished);
   const sheets = useSheets();
   const pullToSync = usePullToSync();
-  const { wide, textWidth } = useRoom();
+  const { wide, textWidth } = useBreakpoints();
   const split = wide && textWidth >= 700;
 
   const morning = cards && lines && (
     <Stack gap={24}>
-      <SyncTrouble />
+      <SyncNotice />
       <FocusCards date={date} cards={cards} acceptDrops={split} />
       <DayLines
         lines={lines}

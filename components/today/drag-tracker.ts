@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 
-import type { Slot } from '@/planner/focus';
-import type { Task } from '@/planner/task';
+import type { Slot } from '@/planner/check-in/focus';
+import type { Task } from '@/planner/tasks/task';
 
 import type { Drag, Point } from './drag';
 

@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 import type { View } from 'react-native';
 
-import type { Slot } from '@/planner/focus';
-import type { Task } from '@/planner/task';
+import type { Slot } from '@/planner/check-in/focus';
+import type { Task } from '@/planner/tasks/task';
 
 export type Point = { absoluteX: number; absoluteY: number };
 

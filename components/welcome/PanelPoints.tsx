@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import type { IconName } from '@/ui/icon-paths';
-import { useRoom } from '@/ui/room';
+import type { IconName } from '@/ui/Icon/paths';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { CENTERED, RADIUS, ROW } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
@@ -13,7 +13,7 @@ export type Point = { icon: IconName; text: string };
 
 export function PanelPoints({ points }: { points: readonly Point[] }): ReactNode {
   const styles = useStyles();
-  const { wide } = useRoom();
+  const { wide } = useBreakpoints();
   return (
     <Card>
       {points.map(({ icon, text }) => (

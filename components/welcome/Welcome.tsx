@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useChangeSettings } from '@/context/settings';
-import { Arrival } from '@/ui/Arrival';
 import { Button } from '@/ui/Button';
-import type { EntranceSide } from '@/ui/entrance';
-import { useRoom } from '@/ui/room';
+import { Arrival } from '@/ui/Slide/Arrival';
+import type { EntranceSide } from '@/ui/Slide/entrance';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FIT } from '@/ui/theme/shapes';
 
 import { PanelPoints, type Point } from './PanelPoints';
@@ -50,7 +50,7 @@ export function Welcome(): ReactNode {
     index: 0,
     from: null,
   });
-  const { short } = useRoom();
+  const { short } = useBreakpoints();
   const changeSettings = useChangeSettings();
   const begin = (): void => changeSettings({ onboarded: true });
   const { title, subtitle, points } = PANELS[index] ?? PANELS[0];

@@ -3,11 +3,11 @@ import * as Calendar from 'expo-calendar';
 import { ExpoCalendarReminder } from 'expo-calendar/next';
 
 import { readClock } from '@/device/clock';
-import { instantsOf } from '@/planner/calendar';
-import type { RemoteTask } from '@/planner/conflict';
-import { localDate, startOfDay } from '@/planner/day';
-import type { TaskContent } from '@/planner/task';
+import { instantsOf } from '@/planner/calendar/calendar';
+import { localDate, startOfDay } from '@/planner/day/day';
+import type { TaskContent } from '@/planner/tasks/task';
 
+import type { RemoteTask } from '../merge/conflict';
 import { DEFAULT_CALENDAR_COLOR, type RemoteEvent, SyncError, UNTITLED_EVENT } from '../source';
 import { type AppleClient, NO_PERMISSION } from './source';
 

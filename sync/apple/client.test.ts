@@ -20,7 +20,7 @@ test('a tick erases neither title, notes, location nor the due time', async () =
 });
 
 test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
-  'ruling 29: a due date is set and cleared in %s',
+  'a due date is set and cleared in %s',
   async (zone) => {
     device.zone = zone;
     const planner = await SyncedPlanner.apple().start(FULL);
@@ -34,7 +34,7 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
   },
 );
 
-test('ruling 25: neither an empty answer nor a refused permission deletes anything', async () => {
+test('neither an empty answer nor a refused permission deletes anything', async () => {
   const planner = await SyncedPlanner.apple().start('Task');
   eventKit.fetchFails = true;
   await planner.sync();
@@ -68,7 +68,7 @@ test('after an iCloud resync, tasks keep their ids and their unsent changes', as
   expect((await planner.task('Untouched')).id).toBe(id);
 });
 
-test('ruling 31: a completion whose answer was lost is not sent again', async () => {
+test('a completion whose answer was lost is not sent again', async () => {
   const planner = await SyncedPlanner.apple().start({
     title: 'Stretch',
     due: TODAY,

@@ -1,7 +1,7 @@
-import type { DateRange } from '@/planner/calendar';
-import type { RemoteTask } from '@/planner/conflict';
-import type { TaskContent } from '@/planner/task';
+import type { DateRange } from '@/planner/calendar/calendar';
+import type { TaskContent } from '@/planner/tasks/task';
 
+import type { RemoteTask } from '../merge/conflict';
 import {
   nullIfNotFound,
   type RemoteCalendar,

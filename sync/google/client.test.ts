@@ -22,7 +22,7 @@ test('follows every page, and takes one request for each hundred tasks plus two'
 });
 
 test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
-  'ruling 29: dates keep their day in %s',
+  'dates keep their day in %s',
   async (zone) => {
     device.zone = zone;
     const planner = await SyncedPlanner.google().start({
@@ -42,7 +42,7 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
   },
 );
 
-test('ruling 30: long and blank titles are stored whole, and never written back', async () => {
+test('long and blank titles are stored whole, and never written back', async () => {
   const titles = ['', ` ${'x'.repeat(1000)}\n`];
   const planner = await SyncedPlanner.google().start(...titles);
   for (const title of titles) await planner.edit(title, { done: true });
@@ -50,7 +50,7 @@ test('ruling 30: long and blank titles are stored whole, and never written back'
   expect([await planner.titles(), titlesOf(planner.account.live())]).toEqual([titles, titles]);
 });
 
-test('ruling 26: a create whose reply was lost makes no duplicate, and keeps later edits', async () => {
+test('a create whose reply was lost makes no duplicate, and keeps later edits', async () => {
   const planner = await SyncedPlanner.google().start({ title: 'Buy milk', deleted: true });
   await planner.create({ title: 'Buy milk' });
   answerWith(
@@ -81,7 +81,7 @@ test('a task made offline is not mistaken for an older namesake', async () => {
   ]);
 });
 
-test('ruling 32: deleting what Google no longer has is a success', async () => {
+test('deleting what Google no longer has is a success', async () => {
   const planner = await SyncedPlanner.google().start('Task');
   await planner.remove('Task');
   planner.account.tasks.clear();
@@ -90,7 +90,7 @@ test('ruling 32: deleting what Google no longer has is a success', async () => {
   expect(await planner.status()).toMatchObject({ status: 'linked', lastError: null });
 });
 
-test('ruling 28: an expired token is refreshed once, silently, and the refresh token is kept', async () => {
+test('an expired token is refreshed once, silently, and the refresh token is kept', async () => {
   const planner = await SyncedPlanner.google().start();
   for (const title of ['One', 'Two']) {
     planner.google.accessTokens.clear();
@@ -124,7 +124,7 @@ test.each([
   expect((await planner.task('Task')).pendingSync).toBe('update');
 });
 
-test('ruling 28: a refresh that cannot get through is no sign-out', async () => {
+test('a refresh that cannot get through is no sign-out', async () => {
   const planner = await SyncedPlanner.google().start();
   planner.google.accessTokens.clear();
   answerWith(

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import { instantsOf } from '@/planner/calendar';
-import type { RemoteTask } from '@/planner/conflict';
-import { utcMidnight } from '@/planner/day';
-import type { TaskContent } from '@/planner/task';
+import { instantsOf } from '@/planner/calendar/calendar';
+import { utcMidnight } from '@/planner/day/day';
+import type { TaskContent } from '@/planner/tasks/task';
 
+import type { RemoteTask } from '../merge/conflict';
 import {
   type EventService,
   type Listing,

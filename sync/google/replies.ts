@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import type { EventTime } from '@/planner/calendar';
-import type { RemoteTask } from '@/planner/conflict';
-import { addDays } from '@/planner/day';
+import type { EventTime } from '@/planner/calendar/calendar';
+import { addDays } from '@/planner/day/day';
 
+import type { RemoteTask } from '../merge/conflict';
 import {
   DEFAULT_CALENDAR_COLOR,
   type RemoteCalendar,

@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 
 import { UNCACHED } from '@/device/uncached';
-import { askForScope } from '@/planner/integration';
+import { askForScope } from '@/planner/sources/integration';
 
 import { SyncError } from '../source';
 import { type GoogleApi, TIMEOUT, UNREACHABLE } from './endpoints';

@@ -4,8 +4,8 @@ import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 
 import { redirectUri } from '@/device/oauth-redirect';
-import { askForScope } from '@/planner/integration';
 import { Refusal } from '@/planner/refusal';
+import { askForScope } from '@/planner/sources/integration';
 
 import { CALENDAR_API, OAUTH, TASKS_API, TIMEOUT } from './endpoints';
 

@@ -1,7 +1,7 @@
 import { refreshAsync, TokenError } from 'expo-auth-session';
 import pTimeout from 'p-timeout';
 
-import { SIGN_IN_AGAIN } from '@/planner/integration';
+import { SIGN_IN_AGAIN } from '@/planner/sources/integration';
 import { deleteTokens, readToken, writeToken } from '@/storage/tokens';
 
 import { SyncError } from '../source';

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { attempt } from '@/context/failure';
+import { HAS_APPLE, useIntegrationActions } from '@/context/integrations';
+import { useIntegrations } from '@/context/queries';
+import { useSyncNow } from '@/context/sync-now';
+import { INTEGRATIONS, needsSignIn } from '@/planner/sources/integration';
+import { Button } from '@/ui/Button';
+import { Section } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { FIT } from '@/ui/theme/shapes';
+
+import { GoogleSignIn } from './GoogleSignIn';
+import { IntegrationCard } from './IntegrationCard';
+import { PermissionHelp } from '../profile/PermissionHelp';
+
+const APPLE_KINDS = ['apple_tasks', 'apple_calendar'] as const;
+
+export function Integrations(): ReactNode {
+  const integrations = useIntegrations();
+  const { linkApple } = useIntegrationActions();
+  const { syncNow } = useSyncNow();
+  if (!integrations) return null;
+  return (
+    <Section title="Integrations">
+      {HAS_APPLE &&
+        APPLE_KINDS.map((kind) => (
+          <IntegrationCard key={kind} integration={integrations[kind]}>
+            {integrations[kind].status === 'off' && (
+              <Button
+                text={`Link ${INTEGRATIONS[kind].name}`}
+                surface="primary"
+                style={FIT}
+                onPress={() => attempt(() => linkApple(kind))}
+              />
+            )}
+            {integrations[kind].status === 'needs_permission' && (
+              <PermissionHelp text="Allow full access in Settings, then come back." />
+            )}
+          </IntegrationCard>
+        ))}
+      <IntegrationCard integration={integrations.google}>
+        {needsSignIn(integrations.google) && <GoogleSignIn />}
+      </IntegrationCard>
+      {!HAS_APPLE && (
+        <Text kind="caption" tone="accent">
+          Apple Reminders and Apple Calendar need the app on an iPad or iPhone.
+        </Text>
+      )}
+      <Button text="Sync now" icon="sync" style={FIT} onPress={syncNow} />
+    </Section>
+  );
+}

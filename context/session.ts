@@ -1,0 +1,24 @@
+import { useStore } from 'zustand';
+
+import type { LocalDate } from '@/planner/day/day';
+import type { Locale } from '@/planner/text/format';
+import type { SessionState } from '@/runtime/check-in/session';
+
+import { useRuntime } from './runtime';
+
+/** Draws again only when the chosen part changes, so that a keystroke touches one field. */
+export function useSession<Part>(choose: (state: SessionState) => Part): Part {
+  return useStore(useRuntime().session.state, choose);
+}
+
+export function useToday(): LocalDate {
+  return useSession((state) => state.date);
+}
+
+export function useZone(): string {
+  return useSession((state) => state.moment.zone);
+}
+
+export function useLocale(): Locale {
+  return useRuntime().locale;
+}

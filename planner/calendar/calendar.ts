@@ -1,0 +1,99 @@
+import { addDays, type LocalDate, MINUTES_IN_DAY, startOfDay, wallClock } from '../day/day';
+import type { RemoteSource } from '../tasks/task';
+
+export type DateRange = { first: LocalDate; last: LocalDate };
+
+export type CalendarSource = {
+  id: string;
+  source: RemoteSource;
+  externalId: string;
+  name: string;
+  color: string;
+  enabled: boolean;
+  /** The dates that the cached events cover, and when they were fetched. */
+  fetched: (DateRange & { at: number }) | null;
+};
+
+/** All-day events are dates, not instants, so they keep their days in every zone. */
+export type EventTime =
+  { allDay: false; start: number; end: number } | ({ allDay: true } & DateRange);
+
+export type EventDetails = { title: string; location: string | null; time: EventTime };
+
+export type CalendarEvent = EventDetails & { id: string; calendarName: string; color: string };
+
+/** A timed event's part of one day, in minutes on the wall clock. */
+export type TimedEvent = { event: CalendarEvent; from: number; to: number };
+
+export type DaySchedule = { allDay: CalendarEvent[]; timed: TimedEvent[] };
+
+export function fetchWindow(today: LocalDate): DateRange {
+  return { first: addDays(today, -7), last: addDays(today, 35) };
+}
+
+export function instantsOf({ first, last }: DateRange, zone: string): { from: number; to: number } {
+  return { from: startOfDay(first, zone), to: startOfDay(addDays(last, 1), zone) };
+}
+
+function covers({ first, last }: DateRange, date: LocalDate): boolean {
+  return first <= date && date <= last;
+}
+
+export function isLoaded(calendars: readonly CalendarSource[], date: LocalDate): boolean {
+  return calendars.some(({ fetched }) => fetched !== null && covers(fetched, date));
+}
+
+/** When the stalest calendar was fetched. */
+export function updatedAt(calendars: readonly CalendarSource[]): number | null {
+  const times = calendars.flatMap(({ fetched }) => (fetched ? [fetched.at] : []));
+  return times.length > 0 ? Math.min(...times) : null;
+}
+
+/** An event across midnight belongs to both days. One that ends at midnight does not. */
+export function scheduleOf(
+  events: readonly CalendarEvent[],
+  date: LocalDate,
+  zone: string,
+): DaySchedule {
+  const day = instantsOf({ first: date, last: date }, zone);
+  const minutesAt = (now: number): number => wallClock({ now, zone }).minutes;
+  const schedule: DaySchedule = { allDay: [], timed: [] };
+  for (const event of events) {
+    const { time } = event;
+    if (time.allDay) {
+      if (covers(time, date)) schedule.allDay.push(event);
+    } else if (time.start < day.to && (time.end > day.from || time.start >= day.from)) {
+      const from = time.start < day.from ? 0 : minutesAt(time.start);
+      const to = time.end >= day.to ? MINUTES_IN_DAY : minutesAt(time.end);
+      schedule.timed.push({ event, from, to: Math.max(from, to) });
+    }
+  }
+  schedule.timed.sort((a, b) => a.from - b.from || b.to - a.to);
+  return schedule;
+}
+
+export function eventsOf(schedule: DaySchedule): CalendarEvent[] {
+  return [...schedule.allDay, ...schedule.timed.map(({ event }) => event)];
+}
+
+export type PlacedEvent = TimedEvent & { lane: number; lanes: number };
+
+/** Puts overlapping events side by side. Each is drawn at least `shortest` minutes long. */
+export function placeInLanes(timed: readonly TimedEvent[], shortest: number): PlacedEvent[] {
+  const clusters: { events: Omit<PlacedEvent, 'lanes'>[]; laneEnds: number[] }[] = [];
+  for (const { event, from, to: end } of timed) {
+    const to = Math.max(end, from + shortest);
+    let cluster = clusters.at(-1);
+    if (!cluster || cluster.laneEnds.every((laneEnd) => laneEnd <= from)) {
+      cluster = { events: [], laneEnds: [] };
+      clusters.push(cluster);
+    }
+    const free = cluster.laneEnds.findIndex((laneEnd) => laneEnd <= from);
+    const lane = free < 0 ? cluster.laneEnds.length : free;
+    cluster.laneEnds[lane] = to;
+    cluster.events.push({ event, from, to, lane });
+  }
+  return clusters.flatMap(({ events, laneEnds }) =>
+    events.map((event) => ({ ...event, lanes: laneEnds.length })),
+  );
+}

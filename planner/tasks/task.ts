@@ -1,0 +1,99 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+import type { LocalDate } from '../day/day';
+import { cleanLine, isBlank, lengthProblem, TEXT_LIMITS } from '../text/text';
+
+export type RemoteSource = 'apple' | 'google';
+export type Source = 'local' | RemoteSource;
+
+export const SOURCE_NAMES: Record<Source, string> = {
+  local: 'Local',
+  apple: 'Apple Reminders',
+  google: 'Google Tasks',
+};
+
+export const LOCAL_LIST_ID = 'local';
+
+export type TaskList = {
+  id: string;
+  source: Source;
+  externalId: string | null;
+  name: string;
+  enabled: boolean;
+};
+
+/** A list's name with its source, since Apple and Google may both have one called "Work". */
+export function listLabel({ name, source }: TaskList): string {
+  return source === 'local' ? name : `${name} · ${SOURCE_NAMES[source]}`;
+}
+
+/** The fields that a user edits and that a source stores. */
+export type TaskContent = {
+  title: string;
+  notes: string | null;
+  due: LocalDate | null;
+  done: boolean;
+};
+
+export type TaskField = keyof TaskContent;
+
+/** A task as screens see it. `hidden` means that its list is switched off. */
+export type Task = TaskContent & {
+  id: string;
+  source: Source;
+  listId: string;
+  deleted: boolean;
+  hidden: boolean;
+  /** Higher is newer, and nearer the top. */
+  position: number;
+};
+
+const TASK_FIELDS: readonly TaskField[] = ['title', 'notes', 'due', 'done'];
+
+export function differingFields(a: TaskContent, b: TaskContent): TaskField[] {
+  return TASK_FIELDS.filter((field) => a[field] !== b[field]);
+}
+
+export function fieldsOf(task: TaskContent, fields: readonly TaskField[]): Partial<TaskContent> {
+  return Object.fromEntries(fields.map((field) => [field, task[field]]));
+}
+
+export function contentOf({ title, notes, due, done }: TaskContent): TaskContent {
+  return { title, notes, due, done };
+}
+
+export function isListed(task: Task): boolean {
+  return !task.deleted && !task.hidden;
+}
+
+/** Remote titles may be blank or have line breaks, and are stored as they came. */
+export function displayTitle({ title }: { title: string }): string {
+  return cleanLine(title) || 'Untitled';
+}
+
+const SHORT_TITLE = 60;
+
+/** For a message that names a task in passing. */
+export function shortTitle(task: { title: string }): string {
+  const characters = [...splitGraphemes(displayTitle(task))];
+  return characters.slice(0, SHORT_TITLE).join('') + (characters.length > SHORT_TITLE ? '…' : '');
+}
+
+export function titleProblem(title: string): string | null {
+  return isBlank(title)
+    ? 'Give the task a title.'
+    : lengthProblem('The title', title, TEXT_LIMITS.title);
+}
+
+/** A list sorted newest first, after `changed` tasks entered it, left it or changed in it. */
+export function withChanges(
+  tasks: readonly Task[],
+  changed: readonly Task[],
+  belongs: (task: Task) => boolean,
+): Task[] {
+  const changedIds = new Set(changed.map((task) => task.id));
+  return tasks
+    .filter((task) => !changedIds.has(task.id))
+    .concat(changed.filter(belongs))
+    .sort((a, b) => b.position - a.position);
+}

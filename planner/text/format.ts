@@ -1,0 +1,72 @@
+import { daysBetween, type LocalDate, MINUTE, type Moment, utcMidnight } from '../day/day';
+
+export type Locale = { tag: string; uses24Hours: boolean | null; firstWeekday: number };
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+// Building a format costs far more than using one.
+function format(locale: Locale, instant: number, options: Intl.DateTimeFormatOptions): string {
+  const key = locale.tag + JSON.stringify(options);
+  const cached = formats.get(key) ?? new Intl.DateTimeFormat(locale.tag, options);
+  formats.set(key, cached);
+  return cached.format(instant);
+}
+
+const DATE_STYLES = {
+  long: { weekday: 'long', month: 'long', day: 'numeric' },
+  short: { month: 'short', day: 'numeric' },
+  weekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** The year shows only when it is not the current one. */
+export function formatDate(
+  locale: Locale,
+  date: LocalDate,
+  style: DateStyle,
+  today: LocalDate,
+): string {
+  const withYear = style !== 'weekday' && date.slice(0, 4) !== today.slice(0, 4);
+  return format(locale, utcMidnight(date).getTime(), {
+    ...DATE_STYLES[style],
+    ...(withYear && { year: 'numeric' }),
+    timeZone: 'UTC',
+  });
+}
+
+export function formatDateSpan(
+  locale: Locale,
+  first: LocalDate,
+  last: LocalDate,
+  today: LocalDate,
+): string {
+  return [first, last].map((date) => formatDate(locale, date, 'short', today)).join(' – ');
+}
+
+export function formatTime(locale: Locale, { now, zone }: Moment): string {
+  return format(locale, now, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: zone,
+    ...(locale.uses24Hours !== null && { hourCycle: locale.uses24Hours ? 'h23' : 'h12' }),
+  });
+}
+
+export function formatHour(locale: Locale, hour: number): string {
+  return formatTime(locale, { now: hour * 60 * MINUTE, zone: 'UTC' });
+}
+
+export function formatDue(locale: Locale, due: LocalDate, today: LocalDate): string {
+  const nearby = ['Was due yesterday', 'Due today', 'Due tomorrow'][daysBetween(today, due) + 1];
+  return nearby ?? `${due < today ? 'Was due' : 'Due'} ${formatDate(locale, due, 'short', today)}`;
+}
+
+/** Counts sit inside English sentences, so they are grouped the English way. */
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-US');
+}
+
+export function counted(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from '../Icon';
+import type { IconName } from '../Icon/paths';
+import { Tappable } from '../Tappable';
+import type { Surface, TappableProps } from '../Tappable/surfaces';
+import { Text, type TextTone } from '../Text';
+import { CENTERED, RADIUS, TARGET } from '../theme/shapes';
+import { themedStyles } from '../theme/ThemeProvider';
+
+type Common = Pick<TappableProps, 'onPress' | 'disabled' | 'surface' | 'style' | 'ref'>;
+
+type Props = Common & {
+  text: string;
+  label?: string;
+  icon?: IconName;
+  /** `flow` is the one large button of a guided screen, with its icon last. */
+  size?: 'regular' | 'flow' | 'flowShort';
+};
+
+const TONES: Partial<Record<Surface, TextTone>> = { primary: 'onPrimary', danger: 'danger' };
+
+export function Button({ text, icon, size = 'regular', style, ...rest }: Props): ReactNode {
+  const styles = useStyles();
+  const surface = rest.disabled || !rest.surface ? 'filled' : rest.surface;
+  const tone = TONES[surface] ?? 'accent';
+  const flow = size !== 'regular';
+  return (
+    <Tappable
+      {...rest}
+      surface={rest.disabled && !flow ? 'plain' : surface}
+      style={[styles.pill, styles[size], rest.disabled && !flow && styles.dormant, style]}
+    >
+      {icon && !flow && <Icon name={icon} size={20} tone={tone} />}
+      <Text
+        kind={flow ? 'action' : rest.disabled ? 'body' : 'strong'}
+        tone={tone}
+        style={styles.text}
+      >
+        {text}
+      </Text>
+      {icon && flow && <Icon name={icon} tone={tone} weight={2.4} />}
+    </Tappable>
+  );
+}
+
+type IconButtonProps = Common & { icon: IconName; label: string };
+
+export function IconButton({ icon, style, ...rest }: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable {...rest} style={[styles.round, style]}>
+      <Icon name={icon} tone={rest.surface === 'primary' ? 'onPrimary' : 'accent'} />
+    </Tappable>
+  );
+}
+
+type ChipProps = Common & { text: string; icon: IconName };
+
+export function Chip({ text, icon, ...rest }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable {...rest} surface={rest.disabled ? 'plain' : 'filled'} style={styles.chip}>
+      <Icon name={icon} size={18} />
+      <Text tone="accent" numberOfLines={1} style={styles.text}>
+        {text}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pill: { ...CENTERED, flexDirection: 'row', gap: 8, borderRadius: RADIUS.pill, maxWidth: '100%' },
+  regular: { minHeight: TARGET, paddingHorizontal: 18, paddingVertical: 6 },
+  flow: { minHeight: 70, paddingHorizontal: 24 },
+  flowShort: { minHeight: 50, paddingHorizontal: 20 },
+  dormant: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
+  text: { flexShrink: 1, textAlign: 'center' },
+  round: { ...CENTERED, width: 45, height: 45, borderRadius: RADIUS.pill },
+  chip: {
+    ...CENTERED,
+    flexDirection: 'row',
+    gap: 8,
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.chip,
+  },
+}));

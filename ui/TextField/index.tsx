@@ -1,0 +1,120 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { type FieldKeys, fieldKeyProps, GROWING } from './field-keys';
+import { Notice } from '../Notice';
+import { Text, TYPE } from '../Text';
+import { CENTERED, MAX_TEXT_SCALE, RADIUS } from '../theme/shapes';
+import { themedStyles, useColors, useScheme } from '../theme/ThemeProvider';
+import { scaled } from '../theme/type-size';
+
+// No `maxLength`: it cuts emoji in half and breaks input-method composition.
+type InputProps = Pick<
+  TextInputProps,
+  'placeholder' | 'autoFocus' | 'enterKeyHint' | 'secureTextEntry' | 'multiline'
+>;
+
+export type TextFieldProps = InputProps &
+  FieldKeys & {
+    label: string;
+    value: string;
+    onChangeText(text: string): void;
+    showLabel?: boolean;
+    large?: boolean;
+    /** For ids and queries, which the keyboard must not correct. */
+    verbatim?: boolean;
+    before?: ReactNode;
+    after?: ReactNode;
+    problem?: string | null;
+    /** Marks the field when its problem is spelled out elsewhere. */
+    invalid?: boolean;
+    counter?: string | null;
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, showLabel, large, verbatim, before, after, problem, counter, ...rest } = props;
+  const { onReturn, onArrowDown, invalid: marked, ...input } = rest;
+  const invalid = marked || Boolean(problem);
+  const styles = useStyles();
+  const colors = useColors();
+  const scheme = useScheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {showLabel && (
+        <Text kind="label" tone="accent" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+        {before && <View style={[styles.before, large && styles.beforeLarge]}>{before}</View>}
+        <TextInput
+          {...input}
+          {...fieldKeyProps({ onReturn, onArrowDown })}
+          {...(verbatim && { autoCapitalize: 'none', autoCorrect: false })}
+          aria-label={label}
+          aria-invalid={invalid}
+          autoComplete="off"
+          disableFullscreenUI
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          placeholderTextColor={colors.accent}
+          selectionColor={colors.borderStrong}
+          cursorColor={colors.text}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[large ? TYPE.lead : TYPE.body, styles.input, large && styles.inputLarge]}
+        />
+        {after}
+      </View>
+      {Boolean(problem ?? counter) && (
+        <View style={styles.under}>
+          <View style={styles.problem}>{problem && <Notice tone="danger" text={problem} />}</View>
+          {counter && (
+            <Text kind="caption" tone={invalid ? 'danger' : 'accent'}>
+              {counter}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    backgroundColor: colors.fill,
+    borderRadius: RADIUS.field,
+    borderWidth: 2,
+    borderColor: colors.fill,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+  before: {
+    ...CENTERED,
+    height: scaled(24),
+    marginTop: 11,
+    minWidth: 34,
+    paddingLeft: 12,
+    marginRight: -4,
+  },
+  beforeLarge: { height: scaled(28), marginTop: 15, paddingLeft: 14 },
+  input: {
+    ...GROWING,
+    flex: 1,
+    minWidth: 0,
+    maxHeight: 320,
+    paddingHorizontal: 14,
+    // iOS ignores paddingVertical at the top of a multiline field.
+    paddingTop: 11,
+    paddingBottom: 11,
+    color: colors.text,
+  },
+  inputLarge: { paddingTop: 15, paddingBottom: 15 },
+  under: { flexDirection: 'row', gap: 12, paddingHorizontal: 4 },
+  problem: { flex: 1 },
+}));

@@ -1,0 +1,20 @@
+import { AccessibilityInfo, type HostInstance } from 'react-native';
+
+import { ENTRANCE_TIME } from '../Slide/entrance';
+
+/** Has a screen reader say this. */
+export function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+/** For text that is on screen with the role `alert`, which only a browser reads out by itself. */
+export const announceAlert: (text: string) => void = announce;
+
+/** As a `ref`, moves a screen reader to the element when it appears. */
+export function moveFocusTo(element: HostInstance | null): () => void {
+  // A ref is set before its native view is mounted.
+  const timer = setTimeout(() => {
+    if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+  }, ENTRANCE_TIME);
+  return () => clearTimeout(timer);
+}
