@@ -1,15 +1,13 @@
 import { useEffect } from 'react';
 
-import { readInstant } from '@/device/clock';
 import { lightTap } from '@/device/haptics';
 import { keepStorage } from '@/device/storage-access';
 import { type CheckInAction, type PickedTask, pickedIds } from '@/planner/check-in/check-in';
 import { displayTitle, type Task } from '@/planner/tasks/task';
-import { deleteTask } from '@/planner/tasks/task-edits';
 import { counted } from '@/planner/text/format';
-import { readStoredTasks, saveTasks } from '@/storage/tasks';
+import { remove } from '@/runtime/commands/tasks';
 import { announce } from '@/ui/announce';
-import { showToast } from '@/ui/Toast';
+import { toastOnThisScreen } from '@/ui/Toast';
 
 import { attempt } from './failure';
 import { useRuntime } from './runtime';
@@ -25,24 +23,12 @@ type CheckIn = {
 };
 
 export function useCheckIn(): CheckIn {
-  const { session, database } = useRuntime();
-
-  async function undoAdding(tasks: readonly Task[]): Promise<void> {
-    const ids = tasks.map(({ id }) => id);
-    await database.write(async (writer) => {
-      const stored = await readStoredTasks(writer, ids);
-      await saveTasks(
-        writer,
-        stored.map((task) => deleteTask(task, readInstant())),
-      );
-    });
-    session.forgetAdded(ids);
-  }
+  const { session, commands } = useRuntime();
 
   function act(action: CheckInAction): void {
     const before = session.state.getState().message;
     const { news, refusal } = session.dispatch(action);
-    if (news && action.kind === 'pick') lightTap();
+    if (news && (action.kind === 'pick' || action.kind === 'pickAll')) lightTap();
     // A new refusal is read out as it appears, but the same one again changes nothing on screen.
     const spoken = news ?? (refusal === before ? refusal : null);
     if (spoken) announce(spoken);
@@ -57,10 +43,16 @@ export function useCheckIn(): CheckIn {
     },
 
     async addTasks(text) {
+      const toast = toastOnThisScreen();
       const added = await session.addTasks(text);
       if (added.length > 1) {
-        const undo = { label: 'Undo', onClick: () => void attempt(() => undoAdding(added)) };
-        showToast(`Added ${counted(added.length, 'task')}.`, undo);
+        const ids = added.map(({ id }) => id);
+        const undo = (): Promise<void> =>
+          commands.run(remove(ids)).then(() => session.forgetAdded(ids));
+        toast(`Added ${counted(added.length, 'task')}.`, {
+          label: 'Undo',
+          onPress: () => attempt(undo),
+        });
       } else if (added[0]) {
         announce(`Added ${displayTitle(added[0])}`);
       }
@@ -83,7 +75,7 @@ export function useOpenPicksOnly(openTasks: readonly Task[] | undefined): void {
   useEffect(() => {
     if (!openTasks) return;
     const isGone = (pick: PickedTask | null): pick is PickedTask =>
-      pick !== null && !openTasks.some(({ id }) => id === pick.id);
+      pick !== null && !openTasks.some(({ id, done }) => id === pick.id && !done);
     session.dropPicks(session.state.getState().draft.picks.filter(isGone));
   }, [session, openTasks, date]);
 }

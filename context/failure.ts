@@ -12,7 +12,7 @@ export async function attempt(action: () => Promise<unknown>): Promise<boolean> 
     await action();
     return true;
   } catch (error) {
-    const retry = { label: 'Retry', onClick: () => void attempt(action) };
+    const retry = { label: 'Retry', onPress: () => void attempt(action) };
     showToast(failureText(error), error instanceof Refusal ? undefined : retry);
     return false;
   }

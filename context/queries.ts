@@ -1,82 +1,96 @@
-import useSWR, { type SWRConfiguration } from 'swr';
+import { useEffect } from 'react';
 
 import type { CalendarEvent, CalendarSource } from '@/planner/calendar/calendar';
 import type { Lines } from '@/planner/check-in/check-in';
 import type { FocusCard } from '@/planner/check-in/focus';
-import type { LocalDate } from '@/planner/day/day';
-import { type HistoryRow, historyRows } from '@/planner/day/history';
+import type { PlannerDay } from '@/planner/day/day';
 import type { Task } from '@/planner/tasks/task';
 import { readCalendars, readEvents } from '@/storage/calendar';
-import type { Reader } from '@/storage/database';
-import { readEntries, readHistory } from '@/storage/entries';
+import { readEntries } from '@/storage/entries';
 import { readFocus, readLeftUnfinished } from '@/storage/focus';
 import { type Integrations, readIntegrations } from '@/storage/integrations';
 import { readLists, type StoredList } from '@/storage/lists';
-import { readListedTasks } from '@/storage/tasks';
 
-import { type QueryKey, tasksKey } from './refresh';
-import { useRuntime } from './runtime';
+import { useQuery, useQueryCache } from './query';
+import { type Query, tasksQuery } from './query-cache';
 import { useToday } from './session';
 
-// Each hook gives undefined until its first read has finished.
+const LISTS: Query<StoredList[]> = { key: 'lists', topics: ['lists'], read: readLists };
 
-function useQuery<Result>(
-  key: QueryKey | string,
-  query: (reader: Reader) => Promise<Result>,
-  options?: SWRConfiguration<Result>,
-): Result | undefined {
-  const { database } = useRuntime();
-  return useSWR<Result>(key, () => database.read(query), options).data;
+const CALENDARS: Query<CalendarSource[]> = {
+  key: 'calendars',
+  topics: ['calendar'],
+  read: readCalendars,
+};
+
+const EVENTS: Query<CalendarEvent[]> = { key: 'events', topics: ['calendar'], read: readEvents };
+
+const INTEGRATIONS: Query<Integrations> = {
+  key: 'integrations',
+  topics: ['integrations'],
+  read: readIntegrations,
+};
+
+const leftUnfinished = (today: PlannerDay): Query<string[]> => ({
+  key: `left before ${today}`,
+  topics: ['days'],
+  read: (reader) => readLeftUnfinished(reader, today),
+});
+
+const focus = (date: PlannerDay): Query<FocusCard[]> => ({
+  key: `focus ${date}`,
+  topics: ['days', 'tasks', 'lists'],
+  read: (reader) => readFocus(reader, date),
+});
+
+const lines = (date: PlannerDay): Query<Lines | null> => ({
+  key: `lines ${date}`,
+  topics: ['days'],
+  read: async (reader) => (await readEntries(reader, [date]))[0]?.draft ?? null,
+});
+
+/** Keeps what step 3 and Today need ready, so that neither waits for storage when it opens. */
+export function useReadAhead(): void {
+  const queries = useQueryCache();
+  const today = useToday();
+  useEffect(() => {
+    const ofToday = [leftUnfinished(today), focus(today), lines(today)];
+    queries.keepFresh([LISTS, CALENDARS, EVENTS, INTEGRATIONS, ...ofToday, tasksQuery(false)]);
+  }, [queries, today]);
 }
 
-/** `Background` keeps these mounted, so they are never stale when a screen asks for them. */
-const KEPT_FRESH = { revalidateIfStale: false };
+// SWR's own comparison would hash every task.
+const BY_IDENTITY = { compare: Object.is };
 
+/** The open or the done tasks. One that was ticked a moment ago is still among those it left. */
 export function useTasks(done = false): Task[] | undefined {
-  return useQuery(tasksKey(done), (reader) => readListedTasks(reader, done), {
-    revalidateIfStale: done,
-    // SWR's own comparison would hash every task.
-    compare: Object.is,
-  });
+  return useQuery<Task[]>(tasksQuery(done), BY_IDENTITY);
 }
 
 export function useLists(): StoredList[] | undefined {
-  return useQuery([['lists'], 'lists'], readLists, KEPT_FRESH);
+  return useQuery(LISTS);
 }
 
 export function useLeftUnfinished(): string[] | undefined {
-  const today = useToday();
-  return useQuery([['days'], 'left', today], (reader) => readLeftUnfinished(reader, today));
+  return useQuery(leftUnfinished(useToday()));
 }
 
-export function useFocus(date: LocalDate): FocusCard[] | undefined {
-  return useQuery([['days', 'tasks', 'lists'], 'focus', date], (reader) => readFocus(reader, date));
+export function useFocus(date: PlannerDay): FocusCard[] | undefined {
+  return useQuery(focus(date));
 }
 
-export function useLines(date: LocalDate): Lines | undefined {
-  return useQuery([['days'], 'lines', date], (reader) => readEntries(reader, [date]))?.[0]?.draft;
-}
-
-export function useHistory(limit: number): { rows: HistoryRow[]; hasMore: boolean } | undefined {
-  const today = useToday();
-  return useQuery(
-    [['days'], 'history', today, limit],
-    async (reader) => {
-      const { entries, oldest, hasMore } = await readHistory(reader, today, limit);
-      return { rows: historyRows(entries, today, oldest), hasMore };
-    },
-    { keepPreviousData: true },
-  );
+export function useLines(date: PlannerDay): Lines | undefined {
+  return useQuery(lines(date)) ?? undefined;
 }
 
 export function useCalendars(): CalendarSource[] | undefined {
-  return useQuery([['calendar'], 'calendars'], readCalendars, KEPT_FRESH);
+  return useQuery(CALENDARS);
 }
 
 export function useEvents(): CalendarEvent[] | undefined {
-  return useQuery([['calendar'], 'events'], readEvents, KEPT_FRESH);
+  return useQuery(EVENTS);
 }
 
 export function useIntegrations(): Integrations | undefined {
-  return useQuery([['integrations'], 'integrations'], readIntegrations, KEPT_FRESH);
+  return useQuery(INTEGRATIONS);
 }

@@ -4,7 +4,7 @@ import {
   isLoaded,
   scheduleOf,
 } from '@/planner/calendar/calendar';
-import type { LocalDate } from '@/planner/day/day';
+import type { CalendarDate } from '@/planner/day/day';
 
 import { useCalendars, useEvents } from './queries';
 import { useZone } from './session';
@@ -14,7 +14,7 @@ export function useShownCalendars(): CalendarSource[] {
 }
 
 /** `note` says why a day shows no events, where there is a calendar to have had some. */
-export function useSchedule(date: LocalDate): DaySchedule & { note: string | null } {
+export function useSchedule(date: CalendarDate): DaySchedule & { note: string | null } {
   const calendars = useShownCalendars();
   const events = useEvents();
   const zone = useZone();

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { LocalDate } from '@/planner/day/day';
+import { type CalendarDate, calendarDate, type PlannerDay } from '@/planner/day/day';
 import type { Locale } from '@/planner/text/format';
 import type { SessionState } from '@/runtime/check-in/session';
 
@@ -11,7 +11,7 @@ export function useSession<Part>(choose: (state: SessionState) => Part): Part {
   return useStore(useRuntime().session.state, choose);
 }
 
-export function useToday(): LocalDate {
+export function useToday(): PlannerDay {
   return useSession((state) => state.date);
 }
 
@@ -20,5 +20,10 @@ export function useZone(): string {
 }
 
 export function useLocale(): Locale {
-  return useRuntime().locale;
+  return useStore(useRuntime().locale);
+}
+
+/** The date that events and due dates go by. Late at night it is ahead of the planner's day. */
+export function useCalendarDate(): CalendarDate {
+  return useSession((state) => calendarDate(state.moment));
 }

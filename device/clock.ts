@@ -1,5 +1,4 @@
-import { getCalendars, useCalendars } from 'expo-localization';
-import { useEffect } from 'react';
+import { getCalendars } from 'expo-localization';
 
 import { onForeground } from './foreground';
 
@@ -14,21 +13,18 @@ export function readClock(): { now: number; zone: string } {
   return { now: readInstant(), zone: getCalendars()[0].timeZone ?? 'UTC' };
 }
 
-/** Calls `onTick` as each minute begins, on return to the app and on a change of zone. */
-export function useClockWatch(onTick: () => void): void {
-  const zone = useCalendars()[0].timeZone;
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const tick = (): void => {
-      clearTimeout(timer);
-      timer = setTimeout(tick, MINUTE - (readInstant() % MINUTE));
-      onTick();
-    };
-    tick();
-    const stopWatching = onForeground(tick);
-    return () => {
-      clearTimeout(timer);
-      stopWatching();
-    };
-  }, [onTick, zone]);
+/** Calls `onTick` now, as each minute begins and on return to the app, until the returned call. */
+export function watchClock(onTick: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const tick = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE - (readInstant() % MINUTE));
+    onTick();
+  };
+  tick();
+  const stopWatching = onForeground(tick);
+  return () => {
+    clearTimeout(timer);
+    stopWatching();
+  };
 }

@@ -1,10 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
-import { GoogleServer } from '@/test/google-server';
 import { startingWith } from '@/test/names';
 import { FINISHED_DAY, FOUR, LINES, MORNING } from '@/test/seed';
 
+import { routeGoogle } from './google';
 import { storePlanner } from './stored-data';
 
 export { expect };
@@ -79,31 +79,6 @@ export function plannerOn(page) {
     },
   };
   return app;
-}
-
-/** Answers for Google inside the browser, so that no request leaves it. */
-export async function routeGoogle(context) {
-  const google = Object.assign(new GoogleServer(), { reachable: true });
-  await context.route('https://accounts.google.com/**', (route) => {
-    const target = JSON.stringify(google.consent(route.request().url()));
-    return route.fulfill({
-      contentType: 'text/html',
-      body: `<script>location.replace(${target})</script>`,
-    });
-  });
-  await context.route('https://*.googleapis.com/**', async (route) => {
-    if (!google.reachable) return route.abort('internetdisconnected');
-    const request = route.request();
-    const { status, text } = await google.handle({
-      method: request.method(),
-      url: request.url(),
-      authorization: request.headers().authorization,
-      body: request.postData() ?? undefined,
-    });
-    const headers = { 'access-control-allow-origin': '*' };
-    return route.fulfill({ status, headers, contentType: 'application/json', body: text });
-  });
-  return google;
 }
 
 export const test = base.extend({

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readClock, readInstant } from '@/device/clock';
+import { readClock, watchClock } from '@/device/clock';
+import { onForeground } from '@/device/foreground';
 import { readLocale } from '@/device/locale';
+import type { DayMoment } from '@/planner/day/day';
 import type { Locale } from '@/planner/text/format';
-import type { Settings } from '@/storage/settings';
 import {
   closeStoredData,
   markForWipe,
@@ -12,41 +13,73 @@ import {
 } from '@/storage/stored-data';
 
 import { type CheckInSession, createSession } from './check-in/session';
+import { type CommandRunner, createCommandRunner } from './commands/runner';
+import { watchReminder } from './reminder';
+import { createSettings, type LiveSettings } from './settings';
 import { createSyncTriggers, type SyncTriggers } from './sync-triggers';
 
-/** What lives from one launch to the next, or to "Delete all data". */
+/** The running planner. It lives from one launch to the next, or to "Delete all data". */
 export type Runtime = StoredData & {
+  clock(): DayMoment;
   session: CheckInSession;
-  settings: StoreApi<Settings>;
+  commands: CommandRunner;
+  settings: LiveSettings;
   sync: SyncTriggers;
-  locale: Locale;
+  locale: StoreApi<Locale>;
   /** This launch began by deleting everything. */
   wiped: boolean;
+  /** Starts what no first screen should wait for. A second call does nothing. */
+  startBackgroundWork(): void;
   /** Deletes everything, and launches again. */
   wipe(): Promise<void>;
   close(): Promise<void>;
 };
 
 export async function startRuntime(relaunch: () => void): Promise<Runtime> {
-  const { settings, drafts, ...store } = await openStoredData();
-  const session = createSession(store, drafts, { moment: readClock, now: readInstant });
+  const { settings: storedSettings, drafts, ...stored } = await openStoredData();
+  const settings = createSettings(stored.values, storedSettings);
+  const clock = (): DayMoment => ({
+    ...readClock(),
+    dayStartHour: settings.getState().dayStartHour,
+  });
+  const session = createSession(stored, drafts, { moment: clock, now: () => clock().now });
   await session.refresh();
-  const sync = createSyncTriggers(store.database);
+  const sync = createSyncTriggers(stored.database, clock);
+  const locale = createStore(readLocale);
+
+  let watchers: (() => void)[] | undefined;
   let closing: Promise<void> | undefined;
-  const close = (): Promise<void> => {
-    sync.stop();
-    return (closing ??= closeStoredData(store));
-  };
-  return {
-    ...store,
+
+  const runtime: Runtime = {
+    ...stored,
+    clock,
     session,
-    settings: createStore(() => settings),
+    commands: createCommandRunner(stored.database, clock, sync.afterEdit),
+    settings,
     sync,
-    locale: readLocale(),
-    async wipe() {
-      await markForWipe(store);
-      await close().finally(relaunch);
+    locale,
+    startBackgroundWork() {
+      watchers ??= [
+        watchClock(session.refresh),
+        settings.subscribe(
+          (now, before) => now.dayStartHour !== before.dayStartHour && session.refresh(),
+        ),
+        // Android does not restart the app when its language changes.
+        onForeground(() => locale.setState(readLocale(), true)),
+        sync.watch(session.state),
+        watchReminder(runtime),
+      ];
     },
-    close,
+    async wipe() {
+      await markForWipe(stored);
+      await runtime.close().finally(relaunch);
+    },
+    close() {
+      watchers?.forEach((stop) => stop());
+      watchers = [];
+      sync.stop();
+      return (closing ??= closeStoredData(stored));
+    },
   };
+  return runtime;
 }

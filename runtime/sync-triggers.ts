@@ -1,10 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readClock } from '@/device/clock';
+import { onForeground } from '@/device/foreground';
+import { watchNetwork } from '@/device/network';
+import type { DayMoment, PlannerDay } from '@/planner/day/day';
 import type { IntegrationKind } from '@/planner/sources/integration';
 import type { Database } from '@/storage/database';
 import { connect } from '@/sync/connect';
 import { createSyncEngine, type SyncEngine } from '@/sync/engine';
+import { forgetUnusedTokens } from '@/sync/linking';
 
 const DELAY_AFTER_EDIT = 30_000;
 
@@ -15,9 +18,11 @@ export type SyncTriggers = SyncEngine & {
   state: StoreApi<SyncState>;
   /** Syncs 30 s from now. More edits join that sync, and do not put it off. */
   afterEdit(): void;
+  /** Syncs now, and whenever there is a reason to, until the returned call. */
+  watch(session: StoreApi<{ date: PlannerDay }>): () => void;
 };
 
-export function createSyncTriggers(database: Database): SyncTriggers {
+export function createSyncTriggers(database: Database, clock: () => DayMoment): SyncTriggers {
   const state = createStore<SyncState>(() => ({ online: true }));
   // Made on first use, so that none of its code loads before the gate shows.
   let engine: SyncEngine | undefined;
@@ -32,7 +37,7 @@ export function createSyncTriggers(database: Database): SyncTriggers {
     engine ??= createSyncEngine({
       database,
       connect,
-      clock: readClock,
+      clock,
       onProgress: (kind, text) => state.setState({ [kind]: text }),
     });
     return engine.sync();
@@ -43,6 +48,21 @@ export function createSyncTriggers(database: Database): SyncTriggers {
     sync,
     afterEdit() {
       timer ??= setTimeout(sync, DELAY_AFTER_EDIT);
+    },
+    watch(session) {
+      // It is tried again at the next launch, and the user can do nothing about it.
+      forgetUnusedTokens(database).catch(() => {});
+      void sync();
+      const stops = [
+        onForeground(sync),
+        session.subscribe((now, before) => now.date !== before.date && sync()),
+        watchNetwork((online) => {
+          const reconnected = online && !state.getState().online;
+          state.setState({ online });
+          if (reconnected) void sync();
+        }),
+      ];
+      return () => stops.forEach((stop) => stop());
     },
     stop(kind) {
       if (kind === undefined) cancelTimer();

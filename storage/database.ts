@@ -23,6 +23,8 @@ export type Writer = Reader & {
 
 export type Database = {
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
+  /** Takes a turn in the queue, for work elsewhere that a wipe or an unlink must not overtake. */
+  exclusively<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** One transaction. It resolves once the listeners have caught up with it. */
   write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
   onChange(listener: (change: Change) => Promise<unknown> | void): () => void;
@@ -63,8 +65,11 @@ export async function openDatabase(): Promise<Database> {
     },
   };
 
+  const read: Database['read'] = (work) => inTurn(() => work(reader));
+
   return {
-    read: (work) => inTurn(() => work(reader)),
+    read,
+    exclusively: read,
 
     async write<Result>(work: (writer: Writer) => Promise<Result>) {
       const change: Change = { topics: new Set(), taskIds: [] };

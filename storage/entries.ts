@@ -6,9 +6,8 @@ import {
   pickedIds,
   type PickedTask,
 } from '@/planner/check-in/check-in';
-import { slotRefusal, SLOTS } from '@/planner/check-in/focus';
-import type { LocalDate } from '@/planner/day/day';
-import type { HistoryEntry } from '@/planner/day/history';
+import { newCard, slotRefusal, SLOTS } from '@/planner/check-in/focus';
+import type { PlannerDay } from '@/planner/day/day';
 import type { EntryState } from '@/planner/day/new-day';
 import { Refusal } from '@/planner/refusal';
 import { titlesFrom } from '@/planner/tasks/pasted-list';
@@ -16,17 +15,17 @@ import { cleanLine } from '@/planner/text/text';
 
 import type { Reader, Writer } from './database';
 import { parseDraft } from './drafts';
-import { fillSlots } from './focus';
+import { saveFocus } from './focus';
 import { columns, EACH, flag } from './sql';
 import { addLocalTasks, readTasks } from './tasks';
 
-const COMPLETE = flag('complete', "status = 'complete'");
+export const COMPLETE = flag('complete', "status = 'complete'");
 
 export async function readEntries(
   reader: Reader,
-  dates: readonly LocalDate[],
+  dates: readonly PlannerDay[],
 ): Promise<EntryState[]> {
-  type Row = { date: LocalDate; complete: boolean; lines: Lines; progress: object | null };
+  type Row = { date: PlannerDay; complete: boolean; lines: Lines; progress: object | null };
   const rows = await reader.items<Row>(
     `SELECT json_object('date', date, ${COMPLETE}, 'progress', json(progress),
        'lines', json_object(${columns('e', LINE_FIELDS.join(' '))})) AS item
@@ -40,7 +39,7 @@ export async function readEntries(
   }));
 }
 
-export function startEntry(writer: Writer, date: LocalDate): Promise<void> {
+export function startEntry(writer: Writer, date: PlannerDay): Promise<void> {
   return writer.run('days', 'INSERT INTO day_entries (date) VALUES (?) ON CONFLICT DO NOTHING', [
     date,
   ]);
@@ -53,7 +52,11 @@ function lineValues(lines: Lines): string[] {
 const SET_LINES = `SET (${LINE_FIELDS.join()}) = (?, ?, ?, ?)`;
 
 /** Keeps a check-in that its day ended on, so that History can show its words. */
-export async function keepUnfinished(writer: Writer, date: LocalDate, draft: Draft): Promise<void> {
+export async function keepUnfinished(
+  writer: Writer,
+  date: PlannerDay,
+  draft: Draft,
+): Promise<void> {
   const { step, picks, newTask, editedAt } = draft;
   await startEntry(writer, date);
   await writer.run(
@@ -66,14 +69,14 @@ export async function keepUnfinished(writer: Writer, date: LocalDate, draft: Dra
 /** Completes the entry, or changes nothing and returns the picks that are no longer open. */
 export async function completeEntry(
   writer: Writer,
-  date: LocalDate,
+  date: PlannerDay,
   draft: Draft,
   now: number,
 ): Promise<PickedTask[]> {
   const tasks = await readTasks(writer, pickedIds(draft));
   const chosen = SLOTS.flatMap((slot) => {
     const task = tasks.find(({ id }) => id === draft.picks[slot - 1]?.id);
-    return task && !slotRefusal(task, []) ? [{ slot, task }] : [];
+    return task && !slotRefusal(task, []) ? [newCard(slot, task)] : [];
   });
   const stale = draft.picks.filter(
     (pick): pick is PickedTask => pick !== null && !chosen.some(({ task }) => task.id === pick.id),
@@ -83,7 +86,7 @@ export async function completeEntry(
   // A task that was typed but not yet added would otherwise go with the draft.
   await addLocalTasks(writer, titlesFrom(draft.newTask), now);
   await startEntry(writer, date);
-  await fillSlots(writer, date, chosen);
+  await saveFocus(writer, date, chosen);
   await writer.run(
     'days',
     `UPDATE day_entries ${SET_LINES}, status = 'complete', progress = NULL, completedAt = ?
@@ -93,31 +96,11 @@ export async function completeEntry(
   return [];
 }
 
-export async function correctLines(writer: Writer, date: LocalDate, lines: Lines): Promise<void> {
+export async function correctLines(writer: Writer, date: PlannerDay, lines: Lines): Promise<void> {
   const problem = linesProblem(lines, LINE_FIELDS);
   if (problem) throw new Refusal(problem);
   await writer.run('days', `UPDATE day_entries ${SET_LINES} WHERE date = ?`, [
     ...lineValues(lines),
     date,
   ]);
-}
-
-/** The newest `limit` entries up to today, and the date that they reach back to. */
-export async function readHistory(
-  reader: Reader,
-  today: LocalDate,
-  limit: number,
-): Promise<{ entries: HistoryEntry[]; oldest: LocalDate; hasMore: boolean }> {
-  const entries = await reader.items<HistoryEntry>(
-    `SELECT json_object('date', date, ${COMPLETE}) AS item FROM day_entries
-     WHERE date <= ? AND ${LINE_FIELDS.join(' || ')} <> '' ORDER BY date DESC LIMIT ?`,
-    [today, limit],
-  );
-  const hasMore = entries.length === limit;
-  const [oldest = today] = hasMore
-    ? [entries.at(-1)?.date]
-    : await reader.items<LocalDate>(
-        'SELECT json_quote(date) AS item FROM day_entries ORDER BY date LIMIT 1',
-      );
-  return { entries, oldest, hasMore };
 }

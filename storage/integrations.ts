@@ -51,7 +51,7 @@ async function releaseTasks(writer: Writer, source: RemoteSource, keep: boolean)
   await writer.run(
     'tasks',
     `UPDATE tasks SET source = 'local', listId = ?, externalId = NULL, remoteCreatedAt = NULL,
-       remoteUpdatedAt = NULL, pendingSync = 'none', changedFields = '[]', sent = NULL
+       remoteUpdatedAt = NULL, pendingSync = 'none', changedFields = '[]', unconfirmed = NULL
      WHERE source = ?`,
     [LOCAL_LIST_ID, source],
   );

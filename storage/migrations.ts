@@ -125,6 +125,28 @@ export const MIGRATIONS: readonly string[] = [
 
   INSERT INTO integrations (kind) VALUES ('apple_tasks'), ('apple_calendar'), ('google');
   `,
+  `
+  ALTER TABLE tasks RENAME COLUMN sent TO unconfirmed;
+  -- Where a kept copy came from, so that it can rejoin its original.
+  ALTER TABLE tasks ADD COLUMN origin TEXT CHECK (json_type(origin) = 'object');
+  -- The source's id for a subtask's parent.
+  ALTER TABLE tasks ADD COLUMN parentExternalId TEXT;
+
+  -- The task was deleted before its day ended.
+  ALTER TABLE focus_snapshots ADD COLUMN removed INTEGER NOT NULL DEFAULT 0 CHECK (removed IN (0, 1));
+  UPDATE focus_snapshots SET removed = 1 FROM tasks t
+  WHERE t.id = taskId AND t.deleted
+    AND date(t.localUpdatedAt / 1000, 'unixepoch', 'localtime') = focus_snapshots.date;
+
+  -- Tasks that were finished in a slot, and then made room for another.
+  CREATE TABLE swapped_out (
+    date TEXT NOT NULL REFERENCES day_entries (date),
+    taskId TEXT NOT NULL,
+    titleAtSelection TEXT NOT NULL,
+    repeated INTEGER NOT NULL DEFAULT 0 CHECK (repeated IN (0, 1)),
+    UNIQUE (date, taskId)
+  ) STRICT;
+  `,
 ];
 
 /** All steps run in one transaction, so one that fails leaves the data as it was. */

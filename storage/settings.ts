@@ -8,6 +8,9 @@ const FIELDS = v.object({
   theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
   reminderTime: v.fallback(v.nullable(v.pipe(v.string(), v.isoTime())), null),
   onboarded: v.fallback(v.boolean(), false),
+  dayStartHour: v.fallback(v.picklist([0, 1, 2, 3, 4]), 0),
+  showPastGratitude: v.fallback(v.boolean(), true),
+  lastBackupAt: v.fallback(v.nullable(v.number()), null),
   googleClientId: v.fallback(v.string(), ''),
 });
 

@@ -1,27 +1,38 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type LocalDate, localDate, type Moment } from '@/planner/day/day';
+import { plannerDay, type DayMoment } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
 import type { RemoteSource, Task } from '@/planner/tasks/task';
 import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/tasks/task-edits';
 
 import type { Reader, Writer } from './database';
+import { followTasks } from './day-record';
 import { columns, EACH, flag } from './sql';
 
 /** A `Task` from `tasks t` joined to `task_lists l`. */
-export const TASK = `json_object(${columns('t', 'id title notes due source listId position')},
+export const TASK = `json_object(${columns('t', 'id title notes due doneAt source listId position')},
+  'listName', l.name,
+  'parent', json((SELECT json_object(${columns('p', 'id title')}) FROM tasks p
+    WHERE p.source = t.source AND p.externalId = t.parentExternalId AND NOT p.deleted)),
   ${flag('done', 't.done')}, ${flag('deleted', 't.deleted')}, ${flag('hidden', 'NOT l.enabled')})`;
 
 const TASKS = `SELECT ${TASK} AS item FROM tasks t JOIN task_lists l ON l.id = t.listId`;
 
 const PLAIN_COLUMNS =
   'id title notes due doneAt source externalId listId remoteCreatedAt remoteUpdatedAt ' +
-  'localUpdatedAt pendingSync';
-const STORED_COLUMNS = [...PLAIN_COLUMNS.split(' '), 'done', 'deleted', 'changedFields', 'sent'];
+  'localUpdatedAt pendingSync parentExternalId';
+const STORED_COLUMNS = [
+  ...PLAIN_COLUMNS.split(' '),
+  'done',
+  'deleted',
+  'changedFields',
+  'unconfirmed',
+  'origin',
+];
 
 const STORED_TASKS = `SELECT json_object(${columns('t', PLAIN_COLUMNS)},
   ${flag('done', 'done')}, ${flag('deleted', 'deleted')},
-  'changedFields', json(changedFields), 'sent', json(sent)) AS item FROM tasks t`;
+  'changedFields', json(changedFields), 'unconfirmed', json(unconfirmed), 'origin', json(origin)) AS item FROM tasks t`;
 
 /** Every open task, or every done one, of the lists that are switched on. Newest first. */
 export function readListedTasks(reader: Reader, done: boolean): Promise<Task[]> {
@@ -82,40 +93,27 @@ export async function addLocalTasks(
   );
 }
 
-/** A task has been done, or open, from the date `since`. */
-export type Tick = { id: string; done: boolean; since: LocalDate };
-
-/** Carries ticks into the slots that hold their tasks. Days before `since` stay as they ended. */
-export async function recordTicks(
+/** Applies one of the user's edits to these tasks as they are stored now. Returns them as they were. */
+export async function changeTasks(
   writer: Writer,
-  ticks: readonly Tick[],
-  today: LocalDate,
-): Promise<void> {
-  if (ticks.length === 0) return;
-  await writer.run(
-    'days',
-    `UPDATE focus_snapshots SET doneAtEndOfDay = tick.value ->> 'done'
-     FROM json_each(?1) tick
-     WHERE taskId = tick.value ->> 'id' AND NOT repeated
-       AND date BETWEEN min(tick.value ->> 'since', ?2) AND ?2`,
-    [JSON.stringify(ticks), today],
-  );
+  ids: readonly string[],
+  moment: DayMoment,
+  change: (task: StoredTask) => StoredTask,
+): Promise<StoredTask[]> {
+  const before = await readStoredTasks(writer, ids);
+  const after = before.map(change).filter((task, index) => task !== before[index]);
+  await saveTasks(writer, after);
+  await followTasks(writer, plannerDay(moment));
+  return before;
 }
 
-/** Applies one of the user's edits to the task as it is stored now. */
 export async function changeTask(
   writer: Writer,
   id: string,
-  moment: Moment,
+  moment: DayMoment,
   change: (task: StoredTask) => StoredTask,
-): Promise<void> {
-  const [before] = await readStoredTasks(writer, [id]);
+): Promise<StoredTask> {
+  const [before] = await changeTasks(writer, [id], moment, change);
   if (!before) throw new Refusal(TASK_REMOVED);
-  const after = change(before);
-  if (after === before) return;
-  await saveTasks(writer, [after]);
-  const today = localDate(moment);
-  if (after.done !== before.done) {
-    await recordTicks(writer, [{ id, done: after.done, since: today }], today);
-  }
+  return before;
 }

@@ -1,6 +1,7 @@
 import { isTicked } from '@/planner/check-in/focus';
 import { readEvents } from '@/storage/calendar';
-import { readFocus, tickSlot } from '@/storage/focus';
+import { tickCard } from '@/runtime/commands/day';
+import { readFocus } from '@/storage/focus';
 import { readListedTasks } from '@/storage/tasks';
 import { disk } from '@/test/disk';
 import { fakeAppleClient, localGoogleClient } from '@/test/local-clients';
@@ -136,7 +137,9 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     await planner.putInFocus('Stretch');
     const { id } = await planner.task('Stretch');
     for (const done of [true, false, true]) {
-      await planner.database.write((writer) => tickSlot(writer, TODAY, id, done, planner.clock()));
+      await planner.database.write((writer) =>
+        tickCard(TODAY, id, done).run(writer, planner.clock()),
+      );
       await planner.sync();
       const [card] = await planner.database.read((reader) => readFocus(reader, TODAY));
       expect(isTicked(card)).toBe(done);

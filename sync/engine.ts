@@ -1,4 +1,4 @@
-import type { Moment } from '@/planner/day/day';
+import type { DayMoment } from '@/planner/day/day';
 import {
   type Integration,
   type IntegrationKind,
@@ -26,7 +26,7 @@ export type SyncEngine = {
 type Parts = {
   database: Database;
   connect: Connect;
-  clock(): Moment;
+  clock(): DayMoment;
   /** `text` is null once the integration is idle. */
   onProgress(kind: IntegrationKind, text: string | null): void;
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { type CalendarSource, fetchWindow } from '@/planner/calendar/calendar';
-import { localDate } from '@/planner/day/day';
+import { calendarDate } from '@/planner/day/day';
 import { displayTitle, type RemoteSource } from '@/planner/tasks/task';
 import { readCalendars, replaceEvents, saveCalendars } from '@/storage/calendar';
 
@@ -17,7 +17,7 @@ export async function refreshEvents(
 ): Promise<void> {
   run.showProgress('Reading calendars');
   const moment = run.clock();
-  const dates = fetchWindow(localDate(moment));
+  const dates = fetchWindow(calendarDate(moment));
   const listed = await service.listCalendars();
   const stored = (await run.read(readCalendars)).filter((calendar) => calendar.source === source);
 

@@ -57,7 +57,7 @@ export async function unlink(
 
 /** Also run at launch, because the iOS keychain outlives an uninstall. */
 export function forgetUnusedTokens(database: Database): Promise<void> {
-  return database.read(async (reader) => {
+  return database.exclusively(async (reader) => {
     if ((await readIntegrations(reader)).google.status === 'off') await deleteTokens();
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { localDate } from '@/planner/day/day';
+import { plannerDay } from '@/planner/day/day';
 import { displayTitle } from '@/planner/tasks/task';
 import type { StoredTask } from '@/planner/tasks/task-edits';
 import { counted } from '@/planner/text/format';
@@ -34,7 +34,7 @@ async function fetchLists(run: TaskRun): Promise<StoredList[]> {
 }
 
 async function fetchTasks(run: TaskRun, lists: readonly StoredList[]): Promise<Pulled> {
-  const today = localDate(run.clock());
+  const today = plannerDay(run.clock());
   const inUse = await run.read((reader) => readListsInUse(reader, run.source, today));
   const read = new Map<string, string>();
   let tasks: RemoteTask[] = [];

@@ -38,7 +38,7 @@ async function pushCreate(run: TaskRun, id: string, listId: string): Promise<voi
   const task = await amend(run, id, (current) =>
     current.deleted
       ? current
-      : { ...current, sent: { ...contentOf(current), at: run.clock().now } },
+      : { ...current, unconfirmed: { ...contentOf(current), at: run.clock().now } },
   );
   if (!task || task.deleted) return;
   try {
@@ -46,7 +46,7 @@ async function pushCreate(run: TaskRun, id: string, listId: string): Promise<voi
   } catch (error) {
     if (failedWith(error, 'rejected')) {
       await amend(run, id, (current) =>
-        current.deleted ? removedAtSource(current) : { ...current, sent: null },
+        current.deleted ? removedAtSource(current) : { ...current, unconfirmed: null },
       );
     }
     throw error;
@@ -62,12 +62,12 @@ async function pushChange(run: TaskRun, task: StoredTask, remote: RemoteTask): P
   }
   const changes = changesToSend(task, remote);
   if (Object.keys(changes).length === 0) return settleWith(run, task, remote);
-  const sent = { ...contentOf(remote), ...changes, at: run.clock().now };
+  const unconfirmed = { ...contentOf(remote), ...changes, at: run.clock().now };
   // Only what is going out stays marked, so that a tick which was held back is not sent later.
   const heldBack = task.changedFields.filter((field) => !(field in changes));
   await amend(run, task.id, (current) => ({
     ...current,
-    sent,
+    unconfirmed,
     remoteUpdatedAt: remote.updatedAt,
     changedFields: current.changedFields.filter(
       (field) => !heldBack.includes(field) || current[field] !== task[field],
@@ -78,7 +78,7 @@ async function pushChange(run: TaskRun, task: StoredTask, remote: RemoteTask): P
 
 async function pushTask(run: TaskRun, task: StoredTask, listId: string): Promise<void> {
   if (task.externalId === null) {
-    if (task.sent === null) await pushCreate(run, task.id, listId);
+    if (task.unconfirmed === null) await pushCreate(run, task.id, listId);
     return;
   }
   const remote = await run.service.getTask(listId, task.externalId);

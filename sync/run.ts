@@ -1,8 +1,8 @@
-import { localDate, type Moment } from '@/planner/day/day';
+import { plannerDay, type DayMoment } from '@/planner/day/day';
 import type { RemoteSource } from '@/planner/tasks/task';
 import type { Database, Writer } from '@/storage/database';
-import { markRepeated } from '@/storage/focus';
-import { recordTicks, saveTasks, type Tick } from '@/storage/tasks';
+import { followTasks, markRepeated, recordTicks, type Tick } from '@/storage/day-record';
+import { saveTasks } from '@/storage/tasks';
 
 import { reopenedAsRepeat } from './merge/conflict';
 import type { TaskChange } from './merge/pull-plan';
@@ -10,7 +10,7 @@ import type { TaskService } from './source';
 
 /** One sync of one integration. Its reads and writes fail once it has been stopped. */
 export type Run = Pick<Database, 'read' | 'write'> & {
-  clock(): Moment;
+  clock(): DayMoment;
   showProgress(text: string): void;
   /** Notes a problem with a single item, which stops nothing else. */
   report(problem: string): void;
@@ -22,9 +22,9 @@ export type TaskRun = Run & { source: RemoteSource; service: TaskService };
 export async function saveRemoteChanges(
   writer: Writer,
   changes: readonly TaskChange[],
-  moment: Moment,
+  moment: DayMoment,
 ): Promise<void> {
-  const today = localDate(moment);
+  const today = plannerDay(moment);
   const ticks: Tick[] = [];
   const repeated: string[] = [];
   for (const { before, after, remote } of changes) {
@@ -32,7 +32,7 @@ export async function saveRemoteChanges(
     if (remote && reopenedAsRepeat(before, remote)) {
       repeated.push(after.id);
     } else {
-      const since = localDate({ now: after.doneAt ?? moment.now, zone: moment.zone });
+      const since = plannerDay({ ...moment, now: after.doneAt ?? moment.now });
       ticks.push({ id: after.id, done: after.done, since });
     }
   }
@@ -42,4 +42,5 @@ export async function saveRemoteChanges(
   );
   await recordTicks(writer, ticks, today);
   await markRepeated(writer, repeated, today);
+  await followTasks(writer, today);
 }

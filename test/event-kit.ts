@@ -1,4 +1,4 @@
-import { addDays, localDate, startOfDay } from '@/planner/day/day';
+import { addDays, calendarDate, startOfDay } from '@/planner/day/day';
 
 import { device } from './device';
 import { RemoteAccount } from './remote-account';
@@ -63,7 +63,7 @@ function written({ title, notes, location, dueDate, completed, timeZone }) {
     location,
     ...(completed !== undefined && { done: completed }),
     ...(FULL_ISO.test(dueDate) && {
-      due: localDate({ now: Date.parse(dueDate), zone: device.zone }),
+      due: calendarDate({ now: Date.parse(dueDate), zone: device.zone }),
       dueTime: 0,
     }),
   };

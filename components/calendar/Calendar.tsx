@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLocale, useToday } from '@/context/session';
-import { addDays, type LocalDate, weekOf } from '@/planner/day/day';
+import { useLocale, useCalendarDate } from '@/context/session';
+import { addDays, type CalendarDate, weekOf } from '@/planner/day/day';
 import { formatDate, formatDateSpan } from '@/planner/text/format';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -19,7 +19,7 @@ const SPANS = [
 
 export function Calendar(): ReactNode {
   const locale = useLocale();
-  const today = useToday();
+  const today = useCalendarDate();
   const [date, setDate] = useState(today);
   const [span, setSpan] = useState<'day' | 'week'>('day');
   const week = weekOf(date, locale.firstWeekday);
@@ -29,7 +29,7 @@ export function Calendar(): ReactNode {
       ? formatDate(locale, date, 'long', today)
       : formatDateSpan(locale, week[0] ?? date, week[6] ?? date, today);
 
-  const openDay = (day: LocalDate): void => {
+  const openDay = (day: CalendarDate): void => {
     setDate(day);
     setSpan('day');
   };

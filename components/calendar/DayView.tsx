@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useTasksToTick } from '@/context/lingering';
+import { useTasks } from '@/context/queries';
 import { useSchedule, useShownCalendars } from '@/context/schedule';
-import type { LocalDate } from '@/planner/day/day';
+import type { CalendarDate } from '@/planner/day/day';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { Section } from '@/ui/Stack';
@@ -18,9 +18,9 @@ import { GUTTER } from '../layout/Screen';
 import { TaskListRow } from '../tasks/TaskListRow';
 
 /** One day's schedule, beside the tasks that are due on it. */
-export function DayView({ date }: { date: LocalDate }): ReactNode {
+export function DayView({ date }: { date: CalendarDate }): ReactNode {
   const { allDay, timed, note } = useSchedule(date);
-  const due = useTasksToTick()?.filter((task) => task.due === date);
+  const due = useTasks()?.filter((task) => task.due === date);
   const hasCalendar = useShownCalendars().length > 0;
   const { wide } = useBreakpoints();
   const pullToSync = usePullToSync();

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useSchedule } from '@/context/schedule';
+import { useCalendarDate } from '@/context/session';
 import { eventsOf } from '@/planner/calendar/calendar';
-import type { LocalDate } from '@/planner/day/day';
 import { Dot } from '@/ui/Dot';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Stack } from '@/ui/Stack';
@@ -16,11 +16,11 @@ import { useEventWords } from './event-words';
 import { EventSheet } from './EventSheet';
 import { UpdatedNote } from './UpdatedNote';
 
-/** A day's events in order, along a line. */
-export function Timeline({ date }: { date: LocalDate }): ReactNode {
+/** Today's events in order, along a line. */
+export function Timeline(): ReactNode {
   const styles = useStyles();
   const sheets = useSheets();
-  const schedule = useSchedule(date);
+  const schedule = useSchedule(useCalendarDate());
   const events = eventsOf(schedule);
   const { brief } = useEventWords();
   return (

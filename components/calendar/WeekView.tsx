@@ -3,9 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 import { useTasks } from '@/context/queries';
 import { useSchedule } from '@/context/schedule';
-import { useLocale, useToday } from '@/context/session';
+import { useLocale, useCalendarDate } from '@/context/session';
 import { eventsOf } from '@/planner/calendar/calendar';
-import type { LocalDate } from '@/planner/day/day';
+import type { CalendarDate } from '@/planner/day/day';
 import { displayTitle } from '@/planner/tasks/task';
 import { formatCount, formatDate } from '@/planner/text/format';
 import { Tappable } from '@/ui/Tappable';
@@ -23,12 +23,12 @@ import { GUTTER } from '../layout/Screen';
 /** The rest are a tap away, in the day view. */
 const TASKS_SHOWN = 4;
 
-type DayProps = { date: LocalDate; column: boolean; onOpen(date: LocalDate): void };
+type DayProps = { date: CalendarDate; column: boolean; onOpen(date: CalendarDate): void };
 
 function WeekDay({ date, column, onOpen }: DayProps): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
-  const today = useToday();
+  const today = useCalendarDate();
   const openForm = useOpenTaskForm();
   const schedule = useSchedule(date);
   const due = useTasks()?.filter((task) => task.due === date) ?? [];
@@ -78,7 +78,7 @@ function WeekDay({ date, column, onOpen }: DayProps): ReactNode {
   );
 }
 
-type Props = { dates: readonly LocalDate[]; onOpen(date: LocalDate): void };
+type Props = { dates: readonly CalendarDate[]; onOpen(date: CalendarDate): void };
 
 /** Seven columns where they fit, and seven bands where they do not. */
 export function WeekView({ dates, onOpen }: Props): ReactNode {

@@ -1,6 +1,6 @@
-import { useLocale, useToday, useZone } from '@/context/session';
+import { useLocale, useCalendarDate, useZone } from '@/context/session';
 import type { EventTime } from '@/planner/calendar/calendar';
-import { localDate } from '@/planner/day/day';
+import { calendarDate } from '@/planner/day/day';
 import { formatDate, formatTime } from '@/planner/text/format';
 
 type EventWords = {
@@ -13,9 +13,9 @@ type EventWords = {
 
 export function useEventWords(): EventWords {
   const locale = useLocale();
-  const today = useToday();
+  const today = useCalendarDate();
   const zone = useZone();
-  const dateAt = (now: number): string => localDate({ now, zone });
+  const dateAt = (now: number): string => calendarDate({ now, zone });
   const clock = (now: number): string => formatTime(locale, { now, zone });
   const day = (date: string): string => formatDate(locale, date, 'long', today);
   const brief = (time: EventTime): string =>

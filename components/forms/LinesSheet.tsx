@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { dayCommands, useCommands } from '@/context/commands';
 import { useSubmission } from '@/context/submission';
-import { useTaskActions } from '@/context/task-actions';
 import {
   LINE_FIELDS,
   LINE_RULES,
@@ -10,7 +10,7 @@ import {
   type Lines,
   linesProblem,
 } from '@/planner/check-in/check-in';
-import type { LocalDate } from '@/planner/day/day';
+import type { PlannerDay } from '@/planner/day/day';
 import { Button } from '@/ui/Button';
 import { Failure } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
@@ -20,15 +20,16 @@ import { LimitedField } from './LimitedField';
 import { ConfirmDiscard } from '../layout/Confirm';
 
 /** Corrects the morning's lines, under the check-in's own rules. */
-export function LinesSheet({ date, lines }: { date: LocalDate; lines: Lines }): ReactNode {
+export function LinesSheet({ date, lines }: { date: PlannerDay; lines: Lines }): ReactNode {
   const { close } = useSheets();
-  const actions = useTaskActions();
+  const commands = useCommands();
   const { failure, submit } = useSubmission(close);
   const [leaving, setLeaving] = useState(false);
   const { control, setValue, getValues, formState } = useForm({ defaultValues: lines });
   const values = { ...lines, ...useWatch({ control }) };
   const blocked = linesProblem(values, LINE_FIELDS) !== null;
-  const save = (): void => void (blocked || submit(() => actions.correctLines(date, getValues())));
+  const save = (): void =>
+    void (blocked || submit(() => commands.submit(dayCommands.correct(date, getValues()))));
 
   return (
     <Sheet

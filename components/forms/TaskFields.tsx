@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import { useLists } from '@/context/queries';
-import { useLocale, useToday } from '@/context/session';
+import { useLocale, useCalendarDate } from '@/context/session';
 import { listLabel, type Task, titleProblem } from '@/planner/tasks/task';
 import type { TaskFormValues } from '@/planner/tasks/task-form';
 import { formatDate } from '@/planner/text/format';
@@ -20,7 +20,7 @@ type Props = { task: Task | undefined; control: Control<TaskFormValues> };
 function DueField({ control }: Pick<Props, 'control'>): ReactNode {
   const { value, onChange } = useController({ control, name: 'due' }).field;
   const locale = useLocale();
-  const today = useToday();
+  const today = useCalendarDate();
   return (
     <Section title="Due">
       <Cluster>

@@ -1,10 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import {
+  dayCommands,
+  type SlotOfDay,
+  taskCommands,
+  together,
+  useCommands,
+} from '@/context/commands';
 import { useFocus } from '@/context/queries';
 import { useToday } from '@/context/session';
 import { useSubmission } from '@/context/submission';
-import { type SlotOfDay, useTaskActions } from '@/context/task-actions';
 import { focusIdsOf, slotRefusal } from '@/planner/check-in/focus';
 import { displayTitle, SOURCE_NAMES, type Task } from '@/planner/tasks/task';
 import { changesFrom, formValuesOf } from '@/planner/tasks/task-form';
@@ -15,7 +21,6 @@ import { Sheet } from '@/ui/Sheet';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { showToast } from '@/ui/Toast';
 
 import { SlotChoice } from './SlotChoice';
 import { TaskFields } from './TaskFields';
@@ -37,12 +42,8 @@ function deletionText(task: Task): string {
 
 export function TaskSheet({ task }: { task: Task | undefined }): ReactNode {
   const { close } = useSheets();
-  const actions = useTaskActions();
-  const { failure, submit } = useSubmission(() => {
-    close();
-    // Its row may be out of sight.
-    if (!task) showToast('Task added.');
-  });
+  const commands = useCommands();
+  const { failure, submit } = useSubmission(close);
   const [view, setView] = useState<keyof typeof TITLES>('form');
   const initial = formValuesOf(task);
   const { control, handleSubmit, getValues, formState } = useForm({
@@ -64,7 +65,9 @@ export function TaskSheet({ task }: { task: Task | undefined }): ReactNode {
   const store = (moveTo?: SlotOfDay): void =>
     submit(() => {
       const changes = changesFrom(initial, getValues());
-      return task ? actions.change(task.id, changes, moveTo) : actions.create(changes);
+      if (!task) return commands.submit(taskCommands.create(changes));
+      const edit = taskCommands.edit(task.id, changes);
+      return commands.submit(moveTo ? together(edit, dayCommands.swap(moveTo, task.id)) : edit);
     });
   const save = handleSubmit(() => store());
   const showForm = (): void => setView('form');
@@ -117,7 +120,7 @@ export function TaskSheet({ task }: { task: Task | undefined }): ReactNode {
         <Confirm
           text={deletionText(task)}
           action="Delete task"
-          onConfirm={() => submit(() => actions.remove(task.id))}
+          onConfirm={() => submit(() => commands.submit(taskCommands.remove([task.id])))}
           onCancel={showForm}
         />
       )}

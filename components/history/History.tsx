@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useHistory } from '@/context/queries';
+import { useHistory } from '@/context/history';
 import { useLocale, useToday } from '@/context/session';
 import type { HistoryRow } from '@/planner/day/history';
 import { formatDate, formatDateSpan } from '@/planner/text/format';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFocus, useLines } from '@/context/queries';
-import type { LocalDate } from '@/planner/day/day';
+import type { PlannerDay } from '@/planner/day/day';
 import { displayTitle } from '@/planner/tasks/task';
 import { CheckMark } from '@/ui/CheckMark';
 import { Sheet } from '@/ui/Sheet';
@@ -13,7 +13,7 @@ import { ROW } from '@/ui/theme/shapes';
 import { DayLines } from '../today/DayLines';
 
 /** A day as it ended. Nothing here can be changed. */
-export function PastDaySheet({ date, title }: { date: LocalDate; title: string }): ReactNode {
+export function PastDaySheet({ date, title }: { date: PlannerDay; title: string }): ReactNode {
   const lines = useLines(date);
   const cards = useFocus(date);
   if (!lines || !cards) return null;

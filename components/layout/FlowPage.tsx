@@ -7,6 +7,7 @@ import { COLUMN } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { GUTTER } from './Screen';
+import { ScreenToasts } from './ScreenToasts';
 
 /** One question in the middle of the screen, and its button at the foot. */
 export function FlowPage({
@@ -23,6 +24,7 @@ export function FlowPage({
       contentContainerStyle={[styles.page, wide && !short && styles.centered]}
       footer={
         <View style={[styles.footer, short ? styles.shortFooter : wide && styles.wideFooter]}>
+          <ScreenToasts />
           {footer}
         </View>
       }

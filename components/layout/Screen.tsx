@@ -12,6 +12,7 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN, ROW } from '@/ui/theme/shapes';
 
 import { Drawer } from './Drawer';
+import { ScreenToasts } from './ScreenToasts';
 
 /** The space between a screen's content and its edge. */
 export const GUTTER = 20;
@@ -75,7 +76,8 @@ export function Screen({
         </View>
         {action}
       </View>
-      {children}
+      <View style={styles.fill}>{children}</View>
+      <ScreenToasts />
     </View>
   );
 }

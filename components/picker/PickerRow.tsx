@@ -1,9 +1,8 @@
 import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { attempt } from '@/context/failure';
+import { taskCommands, useCommands } from '@/context/commands';
 import { useSession } from '@/context/session';
-import { useTaskActions } from '@/context/task-actions';
 import { lightTap } from '@/device/haptics';
 import type { Task } from '@/planner/tasks/task';
 import type { TaskRow } from '@/planner/tasks/task-rows';
@@ -38,7 +37,7 @@ function AlreadyDone({
   doneHere,
 }: TaskRow & { title: string; doneHere: Set<string> }): ReactNode {
   const styles = useRowStyles();
-  const actions = useTaskActions();
+  const { perform } = useCommands();
   const { ample, tight } = useBreakpoints();
   const [busy, setBusy] = useState(false);
   const closedElsewhere = gone && !doneHere.has(task.id);
@@ -48,7 +47,7 @@ function AlreadyDone({
     setBusy(true);
     doneHere.add(task.id);
     lightTap();
-    if (await attempt(() => actions.change(task.id, { done: !gone }))) {
+    if (await perform(taskCommands.edit(task.id, { done: !gone }))) {
       announce(gone ? `${title} is open again` : `${title} is done`);
     }
     setBusy(false);

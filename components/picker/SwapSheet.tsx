@@ -1,9 +1,9 @@
 import { type ReactNode, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
+import { dayCommands, type SlotOfDay, useCommands } from '@/context/commands';
 import { useMasterTasks } from '@/context/master-tasks';
 import { useSubmission } from '@/context/submission';
-import { type SlotOfDay, useTaskActions } from '@/context/task-actions';
 import { hasKeysAtHand } from '@/device/keyboard';
 import { EmptyState } from '@/ui/EmptyState';
 import { Failure } from '@/ui/Notice';
@@ -13,7 +13,7 @@ import { useSheets } from '@/ui/Sheet/SheetHost';
 import { TaskPicker } from './TaskPicker';
 
 export function SwapSheet(target: SlotOfDay): ReactNode {
-  const actions = useTaskActions();
+  const commands = useCommands();
   const { failure, submit } = useSubmission(useSheets().close);
   const search = useRef<TextInput>(null);
   return (
@@ -25,10 +25,10 @@ export function SwapSheet(target: SlotOfDay): ReactNode {
           autoFocus={hasKeysAtHand()}
           tasks={useMasterTasks(target.date)}
           onPick={({ id }) => {
-            submit(() => actions.change(id, {}, target));
+            submit(() => commands.submit(dayCommands.swap(target, id)));
             return false;
           }}
-          onAdd={(title) => submit(() => actions.createInSlot(title, target))}
+          onAdd={(title) => submit(() => commands.submit(dayCommands.createInSlot(target, title)))}
           empty={
             <EmptyState icon="list" title="No other open tasks" text="Type a new one above." />
           }

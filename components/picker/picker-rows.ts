@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useLeftUnfinished, useLists } from '@/context/queries';
-import { useSession, useToday } from '@/context/session';
+import { useSession, useCalendarDate } from '@/context/session';
 import { prepareSearch, searchTasks } from '@/planner/search/search';
 import type { Task } from '@/planner/tasks/task';
 import {
@@ -26,7 +26,7 @@ export function usePickerRows(
   tasks: readonly Task[] | undefined,
   query: string,
 ): PickerRows | null {
-  const today = useToday();
+  const today = useCalendarDate();
   const lists = useLists();
   const left = useLeftUnfinished();
   const justAdded = useSession((state) => state.justAdded);

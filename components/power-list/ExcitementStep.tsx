@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { useCheckIn } from '@/context/check-in';
 import { useTasks } from '@/context/queries';
 import { useSchedule } from '@/context/schedule';
-import { useSession, useToday } from '@/context/session';
+import { useSession, useCalendarDate } from '@/context/session';
 import { eventsOf } from '@/planner/calendar/calendar';
 import { suggestionsFrom } from '@/planner/check-in/prompts';
 import { isBlank } from '@/planner/text/text';
@@ -20,7 +20,7 @@ import { FlowPage } from '../layout/FlowPage';
 import { Question } from '../layout/Question';
 
 function Suggestions({ onChoose }: { onChoose(text: string): void }): ReactNode {
-  const today = useToday();
+  const today = useCalendarDate();
   const suggestions = suggestionsFrom(eventsOf(useSchedule(today)), useTasks() ?? [], today);
   // A chip never replaces the user's own words.
   const filled = useSession((state) => !isBlank(state.draft.excitement));

@@ -4,7 +4,6 @@ import { ScrollView, type TextInput, View } from 'react-native';
 import { useCheckIn, useOpenPicksOnly } from '@/context/check-in';
 import { useTasks } from '@/context/queries';
 import { useShownCalendars } from '@/context/schedule';
-import { useToday } from '@/context/session';
 import { tooFewTasksHint } from '@/planner/check-in/check-in';
 import { EmptyState } from '@/ui/EmptyState';
 import { Section } from '@/ui/Stack';
@@ -20,6 +19,7 @@ import { StepFooter } from './StepFooter';
 import { Timeline } from '../calendar/Timeline';
 import { Question } from '../layout/Question';
 import { GUTTER } from '../layout/Screen';
+import { ScreenToasts } from '../layout/ScreenToasts';
 import { TaskPicker } from '../picker/TaskPicker';
 
 /** `typing` starts in the search field. Without it, no keyboard rises over the list. */
@@ -28,7 +28,6 @@ export function FocusStep({ typing }: { typing: boolean }): ReactNode {
   const { act, pick, addTasks, finish } = useCheckIn();
   const { wide, short } = useBreakpoints();
   const tasks = useTasks();
-  const today = useToday();
   const hasCalendar = useShownCalendars().length > 0;
   const search = useRef<TextInput>(null);
   useOpenPicksOnly(tasks);
@@ -70,6 +69,7 @@ export function FocusStep({ typing }: { typing: boolean }): ReactNode {
             />
           }
         />
+        <ScreenToasts />
       </View>
       <View style={twoColumns ? styles.side : [styles.foot, short && styles.shortFoot]}>
         {twoColumns && (
@@ -82,7 +82,7 @@ export function FocusStep({ typing }: { typing: boolean }): ReactNode {
             </Section>
             {hasCalendar && (
               <Section title="Schedule">
-                <Timeline date={today} />
+                <Timeline />
               </Section>
             )}
           </ScrollView>

@@ -8,9 +8,10 @@ import { hasKeysAtHand } from '@/device/keyboard';
 import type { Step } from '@/planner/check-in/check-in';
 import { Button, IconButton } from '@/ui/Button';
 import { AboveKeyboard, useKeyboardShown } from '@/ui/Keyboard';
-import { Arrival } from '@/ui/Slide/Arrival';
+import { Slide } from '@/ui/Slide';
 import type { EntranceSide } from '@/ui/Slide/entrance';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { FILL } from '@/ui/theme/shapes';
 
 import { ExcitementStep } from './ExcitementStep';
 import { FocusStep } from './FocusStep';
@@ -77,7 +78,7 @@ export function PowerList(): ReactNode {
           }
         />
       )}
-      <Arrival key={step} from={from}>
+      <Slide key={step} from={from} style={FILL}>
         {step === 1 && <GratefulStep />}
         {step === 2 && <ExcitementStep onLeave={setCameByReturn} />}
         {step === 3 && (
@@ -85,7 +86,7 @@ export function PowerList(): ReactNode {
             <FocusStep typing={cameByReturn || hasKeysAtHand()} />
           </AboveKeyboard>
         )}
-      </Arrival>
+      </Slide>
     </>
   );
 }

@@ -10,6 +10,7 @@ import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { COLUMN, FIT } from '@/ui/theme/shapes';
 
+import { DaySettings } from './DaySettings';
 import { ReminderSetting } from './ReminderSetting';
 import { WipeSheet } from './WipeSheet';
 import { GUTTER, Screen } from '../layout/Screen';
@@ -36,6 +37,7 @@ export function Profile(): ReactNode {
           />
         </Section>
         <Integrations />
+        <DaySettings />
         <Section title="Morning reminder">
           <ReminderSetting />
         </Section>

@@ -6,9 +6,11 @@ import { INTEGRATIONS } from '@/planner/sources/integration';
 import { Button } from '@/ui/Button';
 
 /** A source that has stopped syncing must not look healthy from here. */
-export function SyncNotice(): ReactNode {
+export function SyncNotice({ of }: { of: 'tasks' | 'calendars' | 'anything' }): ReactNode {
   return Object.values(useIntegrations() ?? {})
-    .filter(({ status }) => status === 'error')
+    .filter(
+      ({ kind, status }) => status === 'error' && (of === 'anything' || INTEGRATIONS[kind][of]),
+    )
     .map(({ kind }) => (
       <Button
         key={kind}

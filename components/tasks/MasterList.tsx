@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTasksToTick } from '@/context/lingering';
-import { useFocus, useLists } from '@/context/queries';
+import { useTasks, useFocus, useLists } from '@/context/queries';
 import { useToday } from '@/context/session';
 import { focusIdsOf } from '@/planner/check-in/focus';
 import { rowKey, rowsOf, sectionsByList } from '@/planner/tasks/task-rows';
@@ -31,7 +30,7 @@ const EMPTY = {
 };
 
 function TaskRows({ filter }: { filter: 'open' | 'done' }): ReactNode {
-  const tasks = useTasksToTick(filter === 'done');
+  const tasks = useTasks(filter === 'done');
   const lists = useLists();
   const focusIds = focusIdsOf(useFocus(useToday()) ?? []);
   const pullToSync = usePullToSync();

@@ -1,18 +1,14 @@
 import { memo, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
-import { attempt } from '@/context/failure';
-import { linger } from '@/context/lingering';
-import { useTaskActions } from '@/context/task-actions';
-import { shortTitle, type Task } from '@/planner/tasks/task';
+import { taskCommands, useBeforeLeaving, useCommands, useShownDone } from '@/context/commands';
+import type { Task } from '@/planner/tasks/task';
 import { CheckMark } from '@/ui/CheckMark';
 import { passFocusToNextRow } from '@/ui/List/row-focus';
 import { Tappable } from '@/ui/Tappable';
-import { showToast } from '@/ui/Toast';
 
 import { useRowStyles } from './row-styles';
 import { TaskText, useTaskWords } from './TaskText';
-import { useTick } from './tick';
 import { useOpenTaskForm } from '../forms/open-task-form';
 
 type Props = {
@@ -27,18 +23,13 @@ type Props = {
 export const TaskListRow = memo(function TaskListRow(props: Props): ReactNode {
   const { task, inFocus, wasDragged, after } = props;
   const styles = useRowStyles();
-  const actions = useTaskActions();
+  const { perform } = useCommands();
   const openForm = useOpenTaskForm();
   const words = useTaskWords(task, inFocus && 'Focus 4');
   const checkbox = useRef<View>(null);
-  const [done, toggle] = useTick(task.id, task.done, async (nowDone) => {
-    linger({ ...task, done: nowDone }, () => passFocusToNextRow(checkbox.current));
-    await actions.change(task.id, { done: nowDone });
-    showToast(`“${shortTitle(task)}” is ${nowDone ? 'done' : 'open again'}.`, {
-      label: 'Undo',
-      onClick: () => void attempt(() => actions.change(task.id, { done: !nowDone })),
-    });
-  });
+  const done = useShownDone(task.id, task.done);
+  const toggle = (): void => void perform(taskCommands.tick(task.id, !done));
+  useBeforeLeaving(task.id, () => passFocusToNextRow(checkbox.current));
   const unlessDragged = (action: () => void) => (): void => void (wasDragged?.() || action());
   const open = unlessDragged(() => openForm(task));
   return (

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
-import { useLocale, useToday } from '@/context/session';
+import { useLocale, useCalendarDate } from '@/context/session';
 import { markMatches } from '@/planner/search/search';
 import { displayTitle, SOURCE_NAMES, type Task } from '@/planner/tasks/task';
 import { formatDue } from '@/planner/text/format';
@@ -14,7 +14,7 @@ export type TaskWords = { title: string; source: string; details: string; label:
 /** What a row says of its task, to the eye and to a screen reader. */
 export function useTaskWords(task: Task, ...extras: (string | false | undefined)[]): TaskWords {
   const locale = useLocale();
-  const today = useToday();
+  const today = useCalendarDate();
   const title = displayTitle(task);
   const source = SOURCE_NAMES[task.source];
   const due = task.due !== null && !task.done && formatDue(locale, task.due, today);

@@ -1,13 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { attempt } from '@/context/failure';
-import { useTaskActions } from '@/context/task-actions';
+import { dayCommands, useCommands } from '@/context/commands';
 import { lightTap } from '@/device/haptics';
 import type { Slot } from '@/planner/check-in/focus';
-import type { LocalDate } from '@/planner/day/day';
+import type { PlannerDay } from '@/planner/day/day';
 import { displayTitle, type Task } from '@/planner/tasks/task';
-import { announce } from '@/ui/announce';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { DragContext, HoveredSlotContext } from './drag';
@@ -15,7 +13,7 @@ import { createDragTracker } from './drag-tracker';
 import { Ghost } from './Ghost';
 
 type Props = {
-  date: LocalDate;
+  date: PlannerDay;
   /** Shown during a drag, where the cards themselves may have scrolled away. */
   tray: ReactNode;
   children: ReactNode;
@@ -24,18 +22,16 @@ type Props = {
 /** Lets a task be dragged from the list onto a slot. */
 export function DragLayer({ date, tray, children }: Props): ReactNode {
   const styles = useStyles();
-  const actions = useTaskActions();
+  const { perform } = useCommands();
   const [dragged, setDragged] = useState<Task | null>(null);
   const [hovered, setHovered] = useState<Slot | null>(null);
   const [drag] = useState(() =>
     createDragTracker({
       onDragged: setDragged,
       onHover: setHovered,
-      async onDrop(task, slot) {
+      onDrop(task, slot) {
         lightTap();
-        if (await attempt(() => actions.change(task.id, {}, { date, slot }))) {
-          announce(`Slot ${slot}: ${displayTitle(task)}`);
-        }
+        void perform(dayCommands.swap({ date, slot }, task.id));
       },
     }),
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTaskActions } from '@/context/task-actions';
+import { dayCommands, useCommands, useShownDone } from '@/context/commands';
 import { cardTitle, type FocusCard, isFocusComplete, isTicked } from '@/planner/check-in/focus';
-import type { LocalDate } from '@/planner/day/day';
+import type { PlannerDay } from '@/planner/day/day';
 import { Button, IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { Notice } from '@/ui/Notice';
@@ -18,19 +18,16 @@ import { DropTarget } from './DropTarget';
 import { useOpenTaskForm } from '../forms/open-task-form';
 import { SwapSheet } from '../picker/SwapSheet';
 import { TaskText, useTaskWords } from '../tasks/TaskText';
-import { useTick } from '../tasks/tick';
 
-type CardProps = { date: LocalDate; card: FocusCard };
+type CardProps = { date: PlannerDay; card: FocusCard };
 
 function TaskCard({ date, card }: CardProps): ReactNode {
   const { task } = card;
-  const actions = useTaskActions();
+  const { perform } = useCommands();
   const openForm = useOpenTaskForm();
   const words = useTaskWords(task);
   const { ample } = useBreakpoints();
-  const [done, toggle] = useTick(task.id, isTicked(card), (nowDone) =>
-    actions.tickCard(date, task.id, nowDone),
-  );
+  const done = useShownDone(task.id, isTicked(card));
   return (
     <>
       <Tappable
@@ -38,7 +35,7 @@ function TaskCard({ date, card }: CardProps): ReactNode {
         label={words.label}
         checked={done}
         wide
-        onPress={toggle}
+        onPress={() => perform(dayCommands.tickCard(date, task.id, !done))}
         onLongPress={() => openForm(task)}
         style={styles.main}
       >
@@ -68,7 +65,7 @@ function RemovedCard({ date, card }: CardProps): ReactNode {
   );
 }
 
-type Props = { date: LocalDate; cards: readonly FocusCard[]; acceptDrops: boolean };
+type Props = { date: PlannerDay; cards: readonly FocusCard[]; acceptDrops: boolean };
 
 export function FocusCards({ date, cards, acceptDrops }: Props): ReactNode {
   return (

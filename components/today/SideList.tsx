@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMasterTasks } from '@/context/master-tasks';
 import { useLists } from '@/context/queries';
-import type { LocalDate } from '@/planner/day/day';
+import type { PlannerDay } from '@/planner/day/day';
 import { rowKey, rowsOf, sectionsByList } from '@/planner/tasks/task-rows';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
@@ -20,7 +20,7 @@ import { CapNote } from '../tasks/CapNote';
 import { RowHeading } from '../tasks/TaskText';
 
 /** The day's events, then the master list. `above` scrolls with them in a narrow window. */
-export function SideList({ date, above }: { date: LocalDate; above?: ReactNode }): ReactNode {
+export function SideList({ date, above }: { date: PlannerDay; above?: ReactNode }): ReactNode {
   const tasks = useMasterTasks(date);
   const lists = useLists() ?? [];
   const openForm = useOpenTaskForm();
@@ -42,7 +42,7 @@ export function SideList({ date, above }: { date: LocalDate; above?: ReactNode }
         <View style={styles.header}>
           {above}
           <Section title="Schedule">
-            <Timeline date={date} />
+            <Timeline />
           </Section>
           <Section
             title="Master list"

@@ -7,10 +7,11 @@ import { useSyncNow } from '@/context/sync-now';
 import { formatDate } from '@/planner/text/format';
 import { IconButton } from '@/ui/Button';
 import { useSheets } from '@/ui/Sheet/SheetHost';
-import { Arrival } from '@/ui/Slide/Arrival';
+import { Slide } from '@/ui/Slide';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { FILL } from '@/ui/theme/shapes';
 
 import { DayLines } from './DayLines';
 import { DragLayer } from './DragLayer';
@@ -50,7 +51,7 @@ export function Today(): ReactNode {
 
   const morning = cards && lines && (
     <Stack gap={24}>
-      <SyncNotice />
+      <SyncNotice of="anything" />
       <FocusCards date={date} cards={cards} acceptDrops={split} />
       <DayLines
         lines={lines}
@@ -68,7 +69,7 @@ export function Today(): ReactNode {
   );
 
   return (
-    <Arrival from={justFinished ? 'below' : null}>
+    <Slide from={justFinished ? 'below' : null} style={FILL}>
       <Screen
         title="Today"
         takesFocus={justFinished}
@@ -94,7 +95,7 @@ export function Today(): ReactNode {
           </DragLayer>
         )}
       </Screen>
-    </Arrival>
+    </Slide>
   );
 }
 

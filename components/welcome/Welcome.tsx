@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 
 import { useChangeSettings } from '@/context/settings';
 import { Button } from '@/ui/Button';
-import { Arrival } from '@/ui/Slide/Arrival';
+import { Slide } from '@/ui/Slide';
 import type { EntranceSide } from '@/ui/Slide/entrance';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { FIT } from '@/ui/theme/shapes';
+import { FILL, FIT } from '@/ui/theme/shapes';
 
 import { PanelPoints, type Point } from './PanelPoints';
 import { FlowBar } from '../layout/FlowBar';
@@ -69,7 +69,7 @@ export function Welcome(): ReactNode {
           />
         }
       />
-      <Arrival key={index} from={from}>
+      <Slide key={index} from={from} style={FILL}>
         <FlowPage
           footer={
             <Button
@@ -91,7 +91,7 @@ export function Welcome(): ReactNode {
             onPress={() => router.push('/profile')}
           />
         </FlowPage>
-      </Arrival>
+      </Slide>
     </>
   );
 }

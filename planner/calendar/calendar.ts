@@ -1,7 +1,7 @@
-import { addDays, type LocalDate, MINUTES_IN_DAY, startOfDay, wallClock } from '../day/day';
+import { addDays, type CalendarDate, MINUTES_IN_DAY, startOfDay, wallClock } from '../day/day';
 import type { RemoteSource } from '../tasks/task';
 
-export type DateRange = { first: LocalDate; last: LocalDate };
+export type DateRange = { first: CalendarDate; last: CalendarDate };
 
 export type CalendarSource = {
   id: string;
@@ -27,7 +27,7 @@ export type TimedEvent = { event: CalendarEvent; from: number; to: number };
 
 export type DaySchedule = { allDay: CalendarEvent[]; timed: TimedEvent[] };
 
-export function fetchWindow(today: LocalDate): DateRange {
+export function fetchWindow(today: CalendarDate): DateRange {
   return { first: addDays(today, -7), last: addDays(today, 35) };
 }
 
@@ -35,11 +35,11 @@ export function instantsOf({ first, last }: DateRange, zone: string): { from: nu
   return { from: startOfDay(first, zone), to: startOfDay(addDays(last, 1), zone) };
 }
 
-function covers({ first, last }: DateRange, date: LocalDate): boolean {
+function covers({ first, last }: DateRange, date: CalendarDate): boolean {
   return first <= date && date <= last;
 }
 
-export function isLoaded(calendars: readonly CalendarSource[], date: LocalDate): boolean {
+export function isLoaded(calendars: readonly CalendarSource[], date: CalendarDate): boolean {
   return calendars.some(({ fetched }) => fetched !== null && covers(fetched, date));
 }
 
@@ -52,7 +52,7 @@ export function updatedAt(calendars: readonly CalendarSource[]): number | null {
 /** An event across midnight belongs to both days. One that ends at midnight does not. */
 export function scheduleOf(
   events: readonly CalendarEvent[],
-  date: LocalDate,
+  date: CalendarDate,
   zone: string,
 ): DaySchedule {
   const day = instantsOf({ first: date, last: date }, zone);

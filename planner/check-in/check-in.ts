@@ -1,4 +1,4 @@
-import { SLOTS, slotRefusal } from './focus';
+import { reordered, type Slot, SLOTS, slotRefusal } from './focus';
 import { titlesFrom, titlesProblem } from '../tasks/pasted-list';
 import { displayTitle, shortTitle, type Task } from '../tasks/task';
 import { counted } from '../text/format';
@@ -46,7 +46,10 @@ export const BLANK_DRAFT: Draft = {
 export type CheckInAction =
   | { kind: 'type'; field: LineField | 'newTask'; text: string }
   | { kind: 'pick'; task: Task }
+  // Fills the free slots in order, passing over tasks that cannot enter one.
+  | { kind: 'pickAll'; tasks: readonly Task[] }
   | { kind: 'unpick'; id: string }
+  | { kind: 'reorder'; from: Slot; to: Slot }
   // `from` makes a second tap on the same button do nothing.
   | { kind: 'next' | 'back'; from: Step };
 
@@ -152,6 +155,18 @@ function pick(draft: Draft, task: Task): Outcome {
   return { draft: { ...draft, picks }, news: `Slot ${free + 1}: ${displayTitle(task)}` };
 }
 
+function pickAll(draft: Draft, tasks: readonly Task[]): Outcome {
+  let all: Outcome = { draft };
+  for (const task of tasks) {
+    const one = pick(all.draft, task);
+    if (one.news)
+      all = { draft: one.draft, news: all.news ? `${all.news}. ${one.news}` : one.news };
+    else if (!all.news) all = one;
+    if (!all.draft.picks.includes(null)) break;
+  }
+  return all;
+}
+
 function unpick(draft: Draft, id: string): Outcome {
   const index = draft.picks.findIndex((taken) => taken?.id === id);
   if (index < 0) return { draft };
@@ -168,6 +183,13 @@ export function applyAction(draft: Draft, action: CheckInAction): Outcome {
       return { draft: { ...draft, [action.field]: action.text } };
     case 'pick':
       return pick(draft, action.task);
+    case 'pickAll':
+      return pickAll(draft, action.tasks);
+    case 'reorder':
+      return {
+        draft: { ...draft, picks: reordered(draft.picks, action.from, action.to) },
+        news: `Moved to slot ${action.to}`,
+      };
     case 'unpick':
       return unpick(draft, action.id);
     case 'back':

@@ -12,7 +12,21 @@ export type FocusCard = {
   doneAtEndOfDay: boolean;
   /** The task was ticked, and its source has since reopened it for its next date. */
   repeated: boolean;
+  /** The task was deleted before its day ended. */
+  removed: boolean;
 };
+
+export function newCard(slot: Slot, task: Task): FocusCard {
+  const titleAtSelection = task.title;
+  return { slot, task, titleAtSelection, doneAtEndOfDay: false, repeated: false, removed: false };
+}
+
+/** What stood in slot `from` now stands in `to`, and those between have moved up or down. */
+export function reordered<Item>(inSlots: readonly Item[], from: Slot, to: Slot): Item[] {
+  const items = [...inSlots];
+  items.splice(to - 1, 0, ...items.splice(from - 1, 1));
+  return items;
+}
 
 /** Why a task cannot enter a slot, by any route. Null when it can. */
 export function slotRefusal(task: Task, focusIds: readonly string[]): string | null {

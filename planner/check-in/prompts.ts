@@ -1,5 +1,5 @@
 import type { Lines } from './check-in';
-import { DAY, type LocalDate, utcMidnight } from '../day/day';
+import { DAY, type IsoDate, utcMidnight } from '../day/day';
 import type { Task } from '../tasks/task';
 import { cleanLine } from '../text/text';
 
@@ -47,7 +47,7 @@ const AHEAD = [
 ];
 
 /** The day's placeholders. They are only ever shown, never saved. */
-export function promptsFor(date: LocalDate): Lines {
+export function promptsFor(date: IsoDate): Lines {
   const dayNumber = Math.abs(utcMidnight(date).getTime() / DAY);
   const turn = (prompts: string[]): string =>
     (prompts[dayNumber % prompts.length] ?? '').replace(/\w$/, '$&…');
@@ -75,7 +75,7 @@ export type Suggestion = { text: string; kind: 'event' | 'task' };
 export function suggestionsFrom(
   events: readonly { title: string }[],
   tasks: readonly Task[],
-  today: LocalDate,
+  today: IsoDate,
 ): Suggestion[] {
   const suggestions = new Map<string, Suggestion>();
   const offer = (titled: readonly { title: string }[], kind: Suggestion['kind']): void => {

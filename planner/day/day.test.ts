@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addDays, daysBetween, localDate, startOfDay, wallClock, weekOf } from './day';
+import { addDays, daysBetween, calendarDate, startOfDay, wallClock, weekOf } from './day';
 import { greetingAt, promptsFor } from '../check-in/prompts';
 import { formatDate, formatDue, formatTime } from '../text/format';
 
@@ -19,7 +19,7 @@ test('a day starts at its first instant, also where midnight is skipped or repea
     for (let day = 0; day < 366; day++) {
       const date = addDays('2027-01-01', day);
       const now = startOfDay(date, zone);
-      expect([localDate({ now: now - 1, zone }), localDate({ now, zone })]).toEqual([
+      expect([calendarDate({ now: now - 1, zone }), calendarDate({ now, zone })]).toEqual([
         addDays(date, -1),
         date,
       ]);

@@ -3,11 +3,20 @@ import utc from 'dayjs/plugin/utc';
 
 dayjs.extend(utc);
 
-/** A calendar date as YYYY-MM-DD. It belongs to no zone, and sorts as text. */
-export type LocalDate = string;
+/** YYYY-MM-DD. It belongs to no zone, and sorts as text. */
+export type IsoDate = string;
+
+/** The date of an event or a deadline. It turns at midnight. */
+export type CalendarDate = IsoDate & { readonly turns?: 'at midnight' };
+
+/** The date of a check-in. It turns at the hour that the user chose. */
+export type PlannerDay = IsoDate & { readonly turns?: 'when the day starts' };
 
 /** An instant in epoch milliseconds, and the IANA zone that the device was in. */
 export type Moment = { now: number; zone: string };
+
+/** A moment, with the hour at which the user's day starts. */
+export type DayMoment = Moment & { dayStartHour: number };
 
 export const MINUTE = 60_000;
 export const MINUTES_IN_DAY = 24 * 60;
@@ -16,7 +25,7 @@ export const DAY = MINUTES_IN_DAY * MINUTE;
 const wallClocks = new Map<string, Intl.DateTimeFormat>();
 
 /** Hermes keeps the launch zone in `Date`, so wall time comes from Intl with a named zone. */
-export function wallClock({ now, zone }: Moment): { date: LocalDate; minutes: number } {
+export function wallClock({ now, zone }: Moment): { date: IsoDate; minutes: number } {
   const format =
     wallClocks.get(zone) ??
     new Intl.DateTimeFormat('en-US', {
@@ -34,40 +43,45 @@ export function wallClock({ now, zone }: Moment): { date: LocalDate; minutes: nu
   return { date: `${year}-${month}-${day}`, minutes: (Number(hour) % 24) * 60 + Number(minute) };
 }
 
-export function localDate(moment: Moment): LocalDate {
+export function calendarDate(moment: Moment): CalendarDate {
   return wallClock(moment).date;
 }
 
+export function plannerDay(moment: DayMoment): PlannerDay {
+  const { date, minutes } = wallClock(moment);
+  return minutes < moment.dayStartHour * 60 ? addDays(date, -1) : date;
+}
+
 /** The date as midnight UTC, for libraries that want an instant but must not shift the day. */
-export function utcMidnight(date: LocalDate): Date {
+export function utcMidnight(date: IsoDate): Date {
   return new Date(`${date}T00:00:00.000Z`);
 }
 
-export function utcDate(instant: Date): LocalDate {
+export function utcDate(instant: Date): IsoDate {
   return instant.toISOString().slice(0, 10);
 }
 
-export function addDays(date: LocalDate, days: number): LocalDate {
+export function addDays(date: IsoDate, days: number): IsoDate {
   return utcDate(dayjs.utc(date).add(days, 'day').toDate());
 }
 
-export function daysBetween(from: LocalDate, to: LocalDate): number {
+export function daysBetween(from: IsoDate, to: IsoDate): number {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');
 }
 
 /** The seven dates around `date`. `firstWeekday` runs from 0, Sunday, to 6. */
-export function weekOf(date: LocalDate, firstWeekday: number): LocalDate[] {
+export function weekOf(date: IsoDate, firstWeekday: number): IsoDate[] {
   const daysIn = (dayjs.utc(date).day() - firstWeekday + 7) % 7;
   return Array.from({ length: 7 }, (_, index) => addDays(date, index - daysIn));
 }
 
 /** The first instant of a date, also where daylight saving skips or repeats midnight. */
-export function startOfDay(date: LocalDate, zone: string): number {
+export function startOfDay(date: IsoDate, zone: string): number {
   const midnight = utcMidnight(date).getTime();
   const underOffsetAt = (now: number): number => {
     const wall = wallClock({ now, zone });
     return midnight - (utcMidnight(wall.date).getTime() + wall.minutes * MINUTE - now);
   };
   const candidates = [underOffsetAt(midnight - DAY), underOffsetAt(midnight + DAY)];
-  return Math.min(...candidates.filter((now) => localDate({ now, zone }) >= date));
+  return Math.min(...candidates.filter((now) => calendarDate({ now, zone }) >= date));
 }

@@ -1,17 +1,17 @@
-import { addDays, type LocalDate } from './day';
+import { addDays, type PlannerDay } from './day';
 
 /** An entry that is complete, or that holds words from an unfinished check-in. */
-export type HistoryEntry = { date: LocalDate; complete: boolean };
+export type HistoryEntry = { date: PlannerDay; complete: boolean };
 
 export type HistoryRow =
-  | { kind: 'done' | 'unfinished'; date: LocalDate }
-  | { kind: 'skipped'; date: LocalDate; until: LocalDate };
+  | { kind: 'done' | 'unfinished'; date: PlannerDay }
+  | { kind: 'skipped'; date: PlannerDay; until: PlannerDay };
 
 /** Newest first, from today back to `oldest`. A run of dates with nothing in them is one row. */
 export function historyRows(
   entries: readonly HistoryEntry[],
-  today: LocalDate,
-  oldest: LocalDate,
+  today: PlannerDay,
+  oldest: PlannerDay,
 ): HistoryRow[] {
   const rows: HistoryRow[] = [];
   let until = today;

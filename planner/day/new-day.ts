@@ -1,10 +1,10 @@
-import { addDays, type LocalDate, MINUTE } from './day';
+import { addDays, type PlannerDay, MINUTE } from './day';
 import { BLANK_DRAFT, type Draft, hasContent, resume } from '../check-in/check-in';
 
-export type Drafts = Record<LocalDate, Draft>;
+export type Drafts = Record<PlannerDay, Draft>;
 
 /** A date's entry as the gate needs it. `draft` is what was left there unfinished. */
-export type EntryState = { date: LocalDate; complete: boolean; draft: Draft };
+export type EntryState = { date: PlannerDay; complete: boolean; draft: Draft };
 
 /** Someone who edited a draft this recently is still in the middle of it. */
 const FRESH_FOR = 30 * MINUTE;
@@ -16,10 +16,10 @@ const FRESH_FOR = 30 * MINUTE;
 export function draftsForDate(
   stored: Drafts,
   entries: readonly EntryState[],
-  today: LocalDate,
+  today: PlannerDay,
   now: number,
 ): { drafts: Drafts; carried: boolean } {
-  const entryOf = (date: LocalDate): EntryState | undefined =>
+  const entryOf = (date: PlannerDay): EntryState | undefined =>
     entries.find((entry) => entry.date === date);
   // A complete entry outranks a draft that a kill left behind.
   const unfinished = Object.entries(stored).filter(([date]) => !entryOf(date)?.complete);
@@ -39,7 +39,7 @@ export function draftsForDate(
 }
 
 /** What the gate says when the date has changed under it. */
-export function newDayNote(from: LocalDate, to: LocalDate, carried: boolean): string | null {
+export function newDayNote(from: PlannerDay, to: PlannerDay, carried: boolean): string | null {
   if (carried) return 'A new day has started. What you wrote came with you.';
   if (from === to) return null;
   return addDays(from, 1) === to

@@ -1,4 +1,5 @@
 import { Refusal, TASK_REMOVED } from '../refusal';
+import type { Origin } from './origin';
 import {
   differingFields,
   LOCAL_LIST_ID,
@@ -21,7 +22,9 @@ export type StoredTask = TaskContent & {
   pendingSync: 'none' | 'create' | 'update' | 'delete';
   changedFields: TaskField[];
   /** What the source holds if the last push arrived. Set until a reply settles that. */
-  sent: (TaskContent & { at: number }) | null;
+  unconfirmed: (TaskContent & { at: number }) | null;
+  origin: Origin | null;
+  parentExternalId: string | null;
   deleted: boolean;
 };
 
@@ -44,7 +47,9 @@ export function placedIn(list: TargetList): Placement {
     remoteUpdatedAt: null,
     pendingSync: list.source === 'local' ? 'none' : 'create',
     changedFields: [],
-    sent: null,
+    unconfirmed: null,
+    origin: null,
+    parentExternalId: null,
   };
 }
 
@@ -60,7 +65,7 @@ export function newTask(
     due: null,
     done: false,
     ...content,
-    doneAt: null,
+    doneAt: content.done ? now : null,
     localUpdatedAt: now,
     deleted: false,
     ...placedIn(list),
@@ -91,11 +96,19 @@ export function moveTask(task: StoredTask, list: TargetList): StoredTask {
 
 export function deleteTask(task: StoredTask, now: number): StoredTask {
   if (task.deleted) return task;
-  const mayExistRemotely = task.externalId !== null || task.sent !== null;
+  const mayExistRemotely = task.externalId !== null || task.unconfirmed !== null;
   return {
     ...task,
     deleted: true,
     localUpdatedAt: now,
     pendingSync: mayExistRemotely ? 'delete' : 'none',
   };
+}
+
+/** Undoes a deletion. If the source has already been told, the task goes there again as new. */
+export function restoreTask(task: StoredTask, before: StoredTask, now: number): StoredTask {
+  if (!task.deleted) return task;
+  const untold = task.pendingSync === 'delete' && task.externalId === before.externalId;
+  if (untold || before.source === 'local') return before;
+  return { ...before, ...placedIn({ id: task.listId, source: task.source }), localUpdatedAt: now };
 }

@@ -1,11 +1,11 @@
-import { LOCAL_LIST_ID, type Task, type TaskContent } from './task';
-import type { LocalDate } from '../day/day';
-import { cleanLine, trim } from '../text/text';
+import { LOCAL_LIST_ID, type Task, type TaskContent, titleProblem } from './task';
+import type { CalendarDate } from '../day/day';
+import { cleanLine, lengthProblem, TEXT_LIMITS, trim } from '../text/text';
 
 export type TaskFormValues = {
   title: string;
   notes: string;
-  due: LocalDate | null;
+  due: CalendarDate | null;
   listId: string;
 };
 
@@ -29,4 +29,12 @@ export function changesFrom(before: TaskFormValues, after: TaskFormValues): Task
     ...(after.due !== before.due && { due: after.due }),
     ...(after.listId !== before.listId && { listId: after.listId }),
   };
+}
+
+/** Text from a source may break our limits, and is only held to them once it is edited. */
+export function changesProblem({ title, notes }: TaskChanges): string | null {
+  return (
+    (title === undefined ? null : titleProblem(title)) ??
+    lengthProblem('The note', notes ?? '', TEXT_LIMITS.notes)
+  );
 }

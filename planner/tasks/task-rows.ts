@@ -1,5 +1,5 @@
 import type { Task, TaskList } from './task';
-import type { LocalDate } from '../day/day';
+import type { CalendarDate } from '../day/day';
 import { formatCount } from '../text/format';
 
 /** Only this many rows are drawn. Search, ranking, picks and sync cover every task. */
@@ -37,7 +37,7 @@ export function sectionsByList(tasks: readonly Task[], lists: readonly TaskList[
 }
 
 export type Ranking = {
-  today: LocalDate;
+  today: CalendarDate;
   justAdded: ReadonlySet<string>;
   leftUnfinished: ReadonlySet<string>;
 };

@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { LocalDate } from '../day/day';
+import type { CalendarDate } from '../day/day';
 import { cleanLine, isBlank, lengthProblem, TEXT_LIMITS } from '../text/text';
 
 export type RemoteSource = 'apple' | 'google';
@@ -31,7 +31,7 @@ export function listLabel({ name, source }: TaskList): string {
 export type TaskContent = {
   title: string;
   notes: string | null;
-  due: LocalDate | null;
+  due: CalendarDate | null;
   done: boolean;
 };
 
@@ -42,13 +42,17 @@ export type Task = TaskContent & {
   id: string;
   source: Source;
   listId: string;
+  listName: string;
+  /** Set on a subtask. */
+  parent: { id: string; title: string } | null;
+  doneAt: number | null;
   deleted: boolean;
   hidden: boolean;
   /** Higher is newer, and nearer the top. */
   position: number;
 };
 
-const TASK_FIELDS: readonly TaskField[] = ['title', 'notes', 'due', 'done'];
+export const TASK_FIELDS: readonly TaskField[] = ['title', 'notes', 'due', 'done'];
 
 export function differingFields(a: TaskContent, b: TaskContent): TaskField[] {
   return TASK_FIELDS.filter((field) => a[field] !== b[field]);

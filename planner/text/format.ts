@@ -1,4 +1,4 @@
-import { daysBetween, type LocalDate, MINUTE, type Moment, utcMidnight } from '../day/day';
+import { daysBetween, type IsoDate, MINUTE, type Moment, utcMidnight } from '../day/day';
 
 export type Locale = { tag: string; uses24Hours: boolean | null; firstWeekday: number };
 
@@ -23,9 +23,9 @@ export type DateStyle = keyof typeof DATE_STYLES;
 /** The year shows only when it is not the current one. */
 export function formatDate(
   locale: Locale,
-  date: LocalDate,
+  date: IsoDate,
   style: DateStyle,
-  today: LocalDate,
+  today: IsoDate,
 ): string {
   const withYear = style !== 'weekday' && date.slice(0, 4) !== today.slice(0, 4);
   return format(locale, utcMidnight(date).getTime(), {
@@ -37,9 +37,9 @@ export function formatDate(
 
 export function formatDateSpan(
   locale: Locale,
-  first: LocalDate,
-  last: LocalDate,
-  today: LocalDate,
+  first: IsoDate,
+  last: IsoDate,
+  today: IsoDate,
 ): string {
   return [first, last].map((date) => formatDate(locale, date, 'short', today)).join(' – ');
 }
@@ -57,7 +57,7 @@ export function formatHour(locale: Locale, hour: number): string {
   return formatTime(locale, { now: hour * 60 * MINUTE, zone: 'UTC' });
 }
 
-export function formatDue(locale: Locale, due: LocalDate, today: LocalDate): string {
+export function formatDue(locale: Locale, due: IsoDate, today: IsoDate): string {
   const nearby = ['Was due yesterday', 'Due today', 'Due tomorrow'][daysBetween(today, due) + 1];
   return nearby ?? `${due < today ? 'Was due' : 'Due'} ${formatDate(locale, due, 'short', today)}`;
 }

@@ -1,5 +1,5 @@
 import { BLANK_DRAFT, type Draft } from '@/planner/check-in/check-in';
-import type { LocalDate } from '@/planner/day/day';
+import type { PlannerDay } from '@/planner/day/day';
 import type { Drafts } from '@/planner/day/new-day';
 import { exceedsPasteLimit } from '@/planner/text/text';
 import { saveDrafts } from '@/storage/drafts';
@@ -8,11 +8,11 @@ import type { KeyValues } from '@/storage/key-values';
 export type DraftKeeper = {
   all(): Drafts;
   replace(drafts: Drafts): void;
-  put(date: LocalDate, draft: Draft): void;
-  remove(date: LocalDate): void;
+  put(date: PlannerDay, draft: Draft): void;
+  remove(date: PlannerDay): void;
   /** Keeps text in the stored draft after it has left "Add task", until the returned call. */
   holdWhileAdding(text: string): () => void;
-  save(today: LocalDate): Promise<void>;
+  save(today: PlannerDay): Promise<void>;
 };
 
 /** The drafts in memory, and what of them goes to storage. */

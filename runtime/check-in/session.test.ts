@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { LINE_FIELDS } from '@/planner/check-in/check-in';
-import { localDate, MINUTE } from '@/planner/day/day';
+import { plannerDay, MINUTE } from '@/planner/day/day';
 import { deleteTask, editTask } from '@/planner/tasks/task-edits';
 import { openStoredData } from '@/storage/stored-data';
 import { changeTask } from '@/storage/tasks';
@@ -157,7 +157,7 @@ class Morning {
 
   checkGate() {
     const { gate, date } = this.state;
-    if (gate === 'open') expect(date).toBe(localDate(this.moment));
+    if (gate === 'open') expect(date).toBe(plannerDay(this.moment));
   }
 
   async checkAtRest() {
@@ -185,7 +185,7 @@ class Morning {
     // Today opens with a complete entry, and only then.
     const complete = entries.filter(([, status]) => status === 'complete');
     expect(this.state.gate === 'open').toBe(
-      complete.some(([date]) => date === localDate(this.moment)),
+      complete.some(([date]) => date === plannerDay(this.moment)),
     );
 
     // A complete entry had four distinct open tasks, and never changes.

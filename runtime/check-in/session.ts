@@ -14,7 +14,7 @@ import {
   whatIsMissing,
   withoutPicks,
 } from '@/planner/check-in/check-in';
-import { type LocalDate, localDate, type Moment } from '@/planner/day/day';
+import { type PlannerDay, plannerDay, type DayMoment } from '@/planner/day/day';
 import { type Drafts, draftsForDate, newDayNote } from '@/planner/day/new-day';
 import { titlesFrom, titlesProblem } from '@/planner/tasks/pasted-list';
 import type { Task } from '@/planner/tasks/task';
@@ -26,8 +26,8 @@ import { createDraftKeeper } from './draft-keeper';
 
 export type SessionState = {
   /** The clock as of the last minute. */
-  moment: Moment;
-  date: LocalDate;
+  moment: DayMoment;
+  date: PlannerDay;
   /** `deciding` lasts from a change of date until the new date's entry has been read. */
   gate: 'open' | 'closed' | 'deciding';
   draft: Draft;
@@ -55,7 +55,7 @@ export type CheckInSession = {
   finish(): Promise<void>;
 };
 
-export type Clock = { moment(): Moment; now(): number };
+export type Clock = { moment(): DayMoment; now(): number };
 
 export function createSession(store: StoredData, stored: Drafts, clock: Clock): CheckInSession {
   const { database } = store;
@@ -65,7 +65,7 @@ export function createSession(store: StoredData, stored: Drafts, clock: Clock): 
   const launch = clock.moment();
   const state = createStore<SessionState>(() => ({
     moment: launch,
-    date: localDate(launch),
+    date: plannerDay(launch),
     gate: 'deciding',
     draft: BLANK_DRAFT,
     dayNote: null,
@@ -121,15 +121,15 @@ export function createSession(store: StoredData, stored: Drafts, clock: Clock): 
   }
 
   /** For a date whose entry is complete. That date may have ended while storage was answering. */
-  function gateAfter(date: LocalDate): SessionState['gate'] {
-    if (localDate(clock.moment()) === date) return 'open';
+  function gateAfter(date: PlannerDay): SessionState['gate'] {
+    if (plannerDay(clock.moment()) === date) return 'open';
     void refresh();
     return 'deciding';
   }
 
   async function enterCurrentDate(): Promise<void> {
     const moment = clock.moment();
-    const date = localDate(moment);
+    const date = plannerDay(moment);
     if (get().gate !== 'deciding' && date === get().date) return;
     const dates = [date, get().date, ...Object.keys(drafts.all())];
     const entries = await database.read((reader) => readEntries(reader, dates));
@@ -155,7 +155,7 @@ export function createSession(store: StoredData, stored: Drafts, clock: Clock): 
   function refresh(): Promise<void> {
     const moment = clock.moment();
     // Yesterday's screens must not show for even one frame while the new entry is read.
-    const ended = get().gate === 'open' && localDate(moment) !== get().date;
+    const ended = get().gate === 'open' && plannerDay(moment) !== get().date;
     set({ moment, ...(ended && { gate: 'deciding' }) });
     return inTurn(() => guarded('Today could not be opened', refresh, enterCurrentDate));
   }

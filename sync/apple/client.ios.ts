@@ -4,7 +4,7 @@ import { ExpoCalendarReminder } from 'expo-calendar/next';
 
 import { readClock } from '@/device/clock';
 import { instantsOf } from '@/planner/calendar/calendar';
-import { localDate, startOfDay } from '@/planner/day/day';
+import { calendarDate, startOfDay } from '@/planner/day/day';
 import type { TaskContent } from '@/planner/tasks/task';
 
 import type { RemoteTask } from '../merge/conflict';
@@ -39,7 +39,7 @@ function toTask(reminder: Calendar.Reminder, zone: string): RemoteTask {
     listId: reminder.calendarId ?? '',
     title: reminder.title ?? '',
     notes: reminder.notes || null,
-    due: due === null ? null : localDate({ now: due, zone }),
+    due: due === null ? null : calendarDate({ now: due, zone }),
     done: reminder.completed ?? false,
     doneAt: instant(reminder.completionDate),
     createdAt,
@@ -60,8 +60,8 @@ function toEvent(event: Calendar.Event, zone: string): RemoteEvent {
     time: event.allDay
       ? {
           allDay: true,
-          first: localDate({ now: start, zone }),
-          last: localDate({ now: Math.max(start, end - 1), zone }),
+          first: calendarDate({ now: start, zone }),
+          last: calendarDate({ now: Math.max(start, end - 1), zone }),
         }
       : { allDay: false, start, end },
   };

@@ -12,10 +12,10 @@ export type RemoteTask = TaskContent & {
   deleted: boolean;
 };
 
-const SETTLED: Pick<StoredTask, 'pendingSync' | 'changedFields' | 'sent'> = {
+const SETTLED: Pick<StoredTask, 'pendingSync' | 'changedFields' | 'unconfirmed'> = {
   pendingSync: 'none',
   changedFields: [],
-  sent: null,
+  unconfirmed: null,
 };
 
 export function sameContent(a: TaskContent, b: TaskContent): boolean {
@@ -46,7 +46,7 @@ export function removedAtSource(task: StoredTask): StoredTask {
  */
 export function remoteWins(task: StoredTask, remote: RemoteTask): boolean {
   const seen = remote.updatedAt === task.remoteUpdatedAt;
-  const ownPush = task.sent !== null && sameContent(task.sent, remote);
+  const ownPush = task.unconfirmed !== null && sameContent(task.unconfirmed, remote);
   return !seen && !ownPush && remote.updatedAt >= task.localUpdatedAt;
 }
 
@@ -62,7 +62,7 @@ export function reopenedAsRepeat(task: TaskContent, remote: RemoteTask): boolean
 /** A repeating task has moved on to its next date, so ticking it again would skip that one. */
 function alreadyCompleted(task: StoredTask, remote: RemoteTask): boolean {
   if (remote.updatedAt === task.remoteUpdatedAt || !task.done || remote.done) return false;
-  if (task.sent?.done) return isDueLater(remote, task.sent);
+  if (task.unconfirmed?.done) return isDueLater(remote, task.unconfirmed);
   return remote.repeats && !task.changedFields.includes('due') && isDueLater(remote, task);
 }
 

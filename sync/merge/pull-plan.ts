@@ -31,15 +31,18 @@ export type PullPlan = {
 
 /** The task that a create made, if it arrived and only its reply was lost. */
 function findCreated(
-  sent: NonNullable<StoredTask['sent']>,
+  unconfirmed: NonNullable<StoredTask['unconfirmed']>,
   strangers: readonly RemoteTask[],
 ): RemoteTask | undefined {
   // The clocks may differ, but only a task that is just what was sent gets the benefit of that.
   const twin = strangers.find(
-    (remote) => !remote.deleted && sameContent(remote, sent) && remote.updatedAt >= sent.at - DAY,
+    (remote) =>
+      !remote.deleted &&
+      sameContent(remote, unconfirmed) &&
+      remote.updatedAt >= unconfirmed.at - DAY,
   );
   const edited = strangers.filter(
-    ({ title, updatedAt }) => title === sent.title && updatedAt >= sent.at,
+    ({ title, updatedAt }) => title === unconfirmed.title && updatedAt >= unconfirmed.at,
   );
   return twin ?? edited.find((remote) => !remote.deleted) ?? edited[0];
 }
@@ -56,13 +59,13 @@ function merge(task: StoredTask, remote: RemoteTask, listId: string): StoredTask
       ? task
       : removedAtSource({ ...task, externalId: remote.id });
   }
-  if (task.externalId === null && task.sent) {
+  if (task.externalId === null && task.unconfirmed) {
     return {
       ...task,
       externalId: remote.id,
       remoteCreatedAt: remote.createdAt,
       pendingSync: task.deleted ? 'delete' : 'update',
-      changedFields: differingFields(task, task.sent),
+      changedFields: differingFields(task, task.unconfirmed),
     };
   }
   const inPlace = task.externalId === remote.id && task.listId === listId;
@@ -134,12 +137,13 @@ export function planPull(
 
   // A listing that misses known tasks may have missed a lost create too, so that waits a sync.
   const doubtful = new Set(plan.absent.map(({ listId }) => listId));
-  const neverArrived = ({ sent, listId }: StoredTask): boolean =>
-    sent !== null && !doubtful.has(listId) && !pulled.unreadable.includes(sent.title);
+  const neverArrived = ({ unconfirmed, listId }: StoredTask): boolean =>
+    unconfirmed !== null && !doubtful.has(listId) && !pulled.unreadable.includes(unconfirmed.title);
 
   for (const task of unlisted.filter(({ externalId }) => externalId === null)) {
     const inList = (remote: RemoteTask): boolean => listIdOf(remote) === task.listId;
-    const created = task.sent && findCreated(task.sent, [...strangers.values()].filter(inList));
+    const created =
+      task.unconfirmed && findCreated(task.unconfirmed, [...strangers.values()].filter(inList));
     if (created) {
       claim(task, created);
     } else if (task.deleted) {
@@ -148,7 +152,7 @@ export function planPull(
       plan.stranded.push(task);
       change(task, { ...task, ...placedIn(LOCAL_LIST) });
     } else if (neverArrived(task)) {
-      change(task, { ...task, sent: null });
+      change(task, { ...task, unconfirmed: null });
     }
   }
 

@@ -14,7 +14,7 @@ type Props<Value> = {
 };
 
 /** A few radios as pills. */
-export function Choice<Value extends string>(props: Props<Value>): ReactNode {
+export function Choice<Value extends string | number>(props: Props<Value>): ReactNode {
   const { label, options, value, onChange } = props;
   const styles = useStyles();
   const views = useRef<(View | null)[]>([]);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { GestureRoot } from '../GestureRoot';
-import { TapGuard } from '../TapGuard';
+import { guardSpot } from '../TapGuard';
 import { themedStyles } from '../theme/ThemeProvider';
 
 type Props = { label: string; onClose(): void; children: ReactNode };
@@ -24,11 +24,13 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={({ nativeEvent }) => {
+            guardSpot(nativeEvent);
+            onClose();
+          }}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
         {children}
-        <TapGuard key={label} />
       </GestureRoot>
     </Modal>
   );

@@ -1,7 +1,5 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
 
-import { TapGuard } from '../TapGuard';
-
 type Sheets = {
   /** A `holdsText` sheet outlives `closeViews`, so that nobody is cut off while typing. */
   open(sheet: ReactNode, options?: { holdsText: boolean }): void;
@@ -16,7 +14,7 @@ const OpenContext = createContext(false);
 
 /** Shows one sheet at a time, above every screen and apart from the one that opened it. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const [shown, setShown] = useState<Open | undefined>();
+  const [shown, setShown] = useState<Open>(null);
   const [sheets] = useState<Sheets>(() => ({
     open: (sheet, options) => setShown({ sheet, holdsText: options?.holdsText ?? false }),
     close: () => setShown(null),
@@ -25,8 +23,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <SheetsContext value={sheets}>
       <OpenContext value={Boolean(shown)}>{children}</OpenContext>
-      {/* Null, and not undefined, once a sheet has closed: what was under it must miss a double tap. */}
-      {shown === null ? <TapGuard /> : shown?.sheet}
+      {shown?.sheet}
     </SheetsContext>
   );
 }

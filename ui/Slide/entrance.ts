@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** Also about as long as the gap within a double tap. */
 export const ENTRANCE_TIME = 320;
 
 export type EntranceSide = 'right' | 'left' | 'below';

@@ -1,17 +1,31 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { ENTRANCE_TIME } from '../Slide/entrance';
+import { DOUBLE_TAP, type Spot } from './double-tap';
 
-// In a browser, a click on the shield would otherwise take the focus from the new field.
-const KEEP_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
+let guarded: Spot | null = null;
+let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** Covers its parent for a moment, so that the second half of a double tap hits nothing new. */
-export function TapGuard(): ReactNode {
-  const [up, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(setUp, ENTRANCE_TIME, false);
-    return () => clearTimeout(timer);
-  }, []);
-  return up && <View {...KEEP_FOCUS} collapsable={false} style={StyleSheet.absoluteFill} />;
+/** Called with each tap that acts. Whatever is at that spot next misses a second one. */
+export function guardSpot({ pageX, pageY }: Spot): void {
+  guarded = { pageX, pageY };
+  clearTimeout(timer);
+  timer = setTimeout(() => (guarded = null), DOUBLE_TAP.milliseconds);
 }
+
+function isSecondTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
+  return (
+    guarded !== null && Math.hypot(pageX - guarded.pageX, pageY - guarded.pageY) <= DOUBLE_TAP.reach
+  );
+}
+
+/** Takes second taps before any control can, those in a modal included. Scrolling still starts. */
+export function TapGuard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View onStartShouldSetResponderCapture={isSecondTap} style={styles.fill}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

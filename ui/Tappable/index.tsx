@@ -3,6 +3,7 @@ import { Animated, Pressable, useAnimatedValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { pressedScale, type TappableProps, useSurfaces } from './surfaces';
+import { guardSpot } from '../TapGuard';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -29,7 +30,11 @@ export function Tappable(props: TappableProps): ReactNode {
       aria-checked={props.checked}
       aria-selected={props.current}
       disabled={props.disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        // A screen reader's or a keyboard's press has no place.
+        if (event?.nativeEvent?.pageX !== undefined) guardSpot(event.nativeEvent);
+        onPress();
+      }}
       onLongPress={onLongPress && (() => onLongPress())}
       onPressIn={() => press(true)}
       onPressOut={() => press(false)}

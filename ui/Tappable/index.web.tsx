@@ -2,6 +2,7 @@ import type { KeyboardEvent, ReactNode } from 'react';
 import { Pressable, type PressableStateCallbackType, StyleSheet } from 'react-native';
 
 import { pressedScale, type TappableProps, useSurfaces } from './surfaces';
+import { guardSpot } from '../TapGuard';
 
 const ARROWS: Record<string, 1 | -1> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 
@@ -35,6 +36,7 @@ export function Tappable(props: TappableProps): ReactNode {
       disabled={props.disabled}
       onPress={(event) => {
         event.preventDefault();
+        if ((event.nativeEvent as unknown as MouseEvent).detail > 0) guardSpot(event.nativeEvent);
         onPress();
       }}
       onLongPress={onLongPress && (() => onLongPress())}

@@ -16,3 +16,5 @@ export const FIT = { alignSelf: 'flex-start' } as const;
 export const MAX_TEXT_SCALE = 2;
 
 export const SHEET_WIDTH = 500;
+
+export const FILL = { flex: 1 } as const;

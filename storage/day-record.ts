@@ -1,0 +1,58 @@
+// How tasks leave their mark on the days whose slots held them.
+import type { PlannerDay } from '@/planner/day/day';
+
+import type { Writer } from './database';
+import { EACH } from './sql';
+
+/** Makes the live day's record say what its tasks say. It then stands still once the day ends. */
+export async function followTasks(writer: Writer, today: PlannerDay): Promise<void> {
+  const state = '(iif(repeated, doneAtEndOfDay, t.done), t.deleted)';
+  await writer.run(
+    'days',
+    `UPDATE focus_snapshots SET (doneAtEndOfDay, removed) = ${state} FROM tasks t
+     WHERE date = ? AND t.id = taskId AND (doneAtEndOfDay, removed) <> ${state}`,
+    [today],
+  );
+  await writer.run(
+    'days',
+    `DELETE FROM swapped_out WHERE date = ? AND NOT repeated
+       AND EXISTS (SELECT 1 FROM tasks WHERE id = taskId AND NOT done)`,
+    [today],
+  );
+}
+
+/** A task has been done, or open, from the day `since`. */
+export type Tick = { id: string; done: boolean; since: PlannerDay };
+
+/** Carries a source's ticks into the slots. Days before `since` stay as they ended. */
+export async function recordTicks(
+  writer: Writer,
+  ticks: readonly Tick[],
+  today: PlannerDay,
+): Promise<void> {
+  if (ticks.length === 0) return;
+  await writer.run(
+    'days',
+    `UPDATE focus_snapshots SET doneAtEndOfDay = tick.value ->> 'done'
+     FROM json_each(?1) tick
+     WHERE taskId = tick.value ->> 'id' AND NOT repeated
+       AND date BETWEEN min(tick.value ->> 'since', ?2) AND ?2`,
+    [JSON.stringify(ticks), today],
+  );
+}
+
+/** Keeps today's tick on repeating tasks that their source has reopened. */
+export async function markRepeated(
+  writer: Writer,
+  taskIds: readonly string[],
+  today: PlannerDay,
+): Promise<void> {
+  if (taskIds.length === 0) return;
+  for (const table of ['focus_snapshots', 'swapped_out']) {
+    await writer.run(
+      'days',
+      `UPDATE ${table} SET repeated = 1 WHERE date = ? AND taskId IN ${EACH}`,
+      [today, JSON.stringify(taskIds)],
+    );
+  }
+}
