@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { device } from './device';
 import { disk } from './disk';
 import { eventKit } from './event-kit';
+import { files } from './files';
 import { reminder } from './recording-reminder';
 
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./disk').nativeSqlite);
@@ -16,6 +17,9 @@ jest.mock('expo-web-browser', () => require('./device').webBrowser);
 jest.mock('expo-application', () => ({ applicationId: 'app.mindfuldailyplanner' }));
 jest.mock('expo-calendar', () => require('./event-kit').expoCalendar);
 jest.mock('expo-calendar/next', () => require('./event-kit').expoCalendarNext);
+jest.mock('expo-file-system', () => require('./files').fileSystem);
+jest.mock('expo-sharing', () => require('./files').sharing);
+jest.mock('expo-document-picker', () => require('./files').documentPicker);
 jest.mock('@/device/reminder', () => require('./recording-reminder'));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -55,7 +59,7 @@ const { warn } = console;
 console.warn = (message, ...rest) => KNOWN_WARNINGS.test(message) || warn(message, ...rest);
 
 beforeEach(() => {
-  for (const part of [disk, device, eventKit, reminder]) part.reset();
+  for (const part of [disk, device, eventKit, files, reminder]) part.reset();
   global.fetch = () => Promise.reject(new Error('No test may reach a real host.'));
 });
 
