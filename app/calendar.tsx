@@ -1,3 +1,3 @@
-import { lazyScreen } from '@/components/root/lazy-screen';
+import { lazyComponent } from '@/components/root/lazy-screen';
 
-export default lazyScreen('Calendar');
+export default lazyComponent((screens) => screens.Calendar);

@@ -1,3 +1,3 @@
-import { lazyScreen } from '@/components/root/lazy-screen';
+import { lazyComponent } from '@/components/root/lazy-screen';
 
-export default lazyScreen('MasterList');
+export default lazyComponent((screens) => screens.MasterList);

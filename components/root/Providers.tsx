@@ -15,7 +15,7 @@ import { preloadScreens } from './lazy-screen';
 function AfterFirstPaint(): null {
   const painted = usePainted();
   useEffect(() => {
-    if (painted) preloadScreens();
+    if (painted) void preloadScreens();
   }, [painted]);
   return null;
 }

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, useEffect } from 'react';
+import { type ComponentType, createElement, type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
 
 import { retryLaunch } from '@/device/storage-access';
@@ -11,18 +11,28 @@ type Screens = typeof import('./screens-behind-gate');
 const useScreens = create<Screens | 'loading' | 'failed'>(() => 'loading');
 
 /** These screens are half of the browser build, and the check-in should not wait for them. */
-export function preloadScreens(): void {
-  import('./screens-behind-gate').then(
-    (screens) => useScreens.setState(screens, true),
-    () => useScreens.setState('failed', true),
+export function preloadScreens(): Promise<Screens | undefined> {
+  return import('./screens-behind-gate').then(
+    (screens) => (useScreens.setState(screens, true), screens),
+    () => void useScreens.setState('failed', true),
   );
 }
 
-/** Not `React.lazy`, whose Suspense holds back a screen for 300 ms once it has had to wait. */
-export function lazyScreen(name: keyof Screens): ComponentType {
-  return function LazyScreen(): ReactNode {
+type LazyComponent<Props> = ComponentType<Props> & {
+  /** Fetches the component's code and runs it, so that its first drawing waits for neither. */
+  preload(): Promise<unknown>;
+};
+
+/**
+ * An export of `screens-behind-gate.ts`, as in `lazyComponent((screens) => screens.Today)`.
+ * Not `React.lazy`, whose Suspense holds back a screen for 300 ms once it has had to wait.
+ */
+export function lazyComponent<Props extends object>(
+  choose: (screens: Screens) => ComponentType<Props>,
+): LazyComponent<Props> {
+  function Lazy(props: Props): ReactNode {
     const screens = useScreens();
-    useEffect(preloadScreens, []);
+    useEffect(() => void preloadScreens(), []);
     if (screens === 'loading') return null;
     if (screens === 'failed') {
       return (
@@ -34,7 +44,9 @@ export function lazyScreen(name: keyof Screens): ComponentType {
         </Interruption>
       );
     }
-    const Screen = screens[name];
-    return <Screen />;
-  };
+    return createElement(choose(screens), props);
+  }
+  const preload = (): Promise<unknown> =>
+    preloadScreens().then((screens) => screens && choose(screens));
+  return Object.assign(Lazy, { preload });
 }
