@@ -1,3 +1,4 @@
+import type { SpareWords } from '@/planner/check-in/adopted-drafts';
 import {
   type Draft,
   LINE_FIELDS,
@@ -11,13 +12,14 @@ import type { PlannerDay } from '@/planner/day/day';
 import type { EntryState } from '@/planner/day/new-day';
 import { Refusal } from '@/planner/refusal';
 import { titlesFrom } from '@/planner/tasks/pasted-list';
+import { LOCAL_LIST, newTask } from '@/planner/tasks/task-edits';
 import { cleanLine } from '@/planner/text/text';
 
 import type { Reader, Writer } from './database';
 import { parseDraft } from './drafts';
 import { saveFocus } from './focus';
 import { columns, EACH, flag } from './sql';
-import { addLocalTasks, readTasks } from './tasks';
+import { addLocalTasks, readTasks, saveTasks } from './tasks';
 
 export const COMPLETE = flag('complete', "status = 'complete'");
 
@@ -64,6 +66,18 @@ export async function keepUnfinished(
     `UPDATE day_entries ${SET_LINES}, progress = ? WHERE date = ? AND status = 'draft'`,
     [...lineValues(draft), JSON.stringify({ step, picks, newTask, editedAt }), date],
   );
+}
+
+/** Keeps the words in a task's notes. Their id makes a second restore add nothing. */
+export async function keepSpareWords(
+  writer: Writer,
+  { date, editedAt, text }: SpareWords,
+  now: number,
+): Promise<void> {
+  const id = `unfinished-${date}-${editedAt}`;
+  if ((await readTasks(writer, [id])).length > 0) return;
+  const content = { title: `Words from an unfinished check-in, ${date}`, notes: text };
+  await saveTasks(writer, [newTask(id, content, LOCAL_LIST, now)]);
 }
 
 /** Completes the entry, or changes nothing and returns the picks that are no longer open. */

@@ -60,7 +60,7 @@ export function pickedIds(draft: Pick<Draft, 'picks'>): string[] {
   return draft.picks.flatMap((pick) => (pick ? [pick.id] : []));
 }
 
-function hasWords(lines: Lines): boolean {
+export function hasWords(lines: Lines): boolean {
   return LINE_FIELDS.some((field) => !isBlank(lines[field]));
 }
 

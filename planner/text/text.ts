@@ -32,6 +32,11 @@ export function cleanLine(text: string): string {
   return text.split(BREAKS).map(trim).filter(Boolean).join(' ');
 }
 
+/** The texts that have something in them, each on a line of its own. */
+export function joinLines(texts: readonly string[]): string {
+  return texts.filter((text) => !isBlank(text)).join('\n');
+}
+
 function countCharacters(text: string): number {
   return countGraphemes(cleanLine(text));
 }

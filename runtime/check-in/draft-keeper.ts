@@ -12,6 +12,7 @@ export type DraftKeeper = {
   remove(date: PlannerDay): void;
   /** Keeps text in the stored draft after it has left "Add task", until the returned call. */
   holdWhileAdding(text: string): () => void;
+  asStored(today: PlannerDay): Drafts;
   save(today: PlannerDay): Promise<void>;
 };
 
@@ -19,7 +20,7 @@ export type DraftKeeper = {
 export function createDraftKeeper(values: KeyValues, stored: Drafts): DraftKeeper {
   let drafts = stored;
   const adding = new Set<{ text: string }>();
-  return {
+  const keeper: DraftKeeper = {
     all: () => drafts,
     replace(next) {
       drafts = next;
@@ -35,14 +36,16 @@ export function createDraftKeeper(values: KeyValues, stored: Drafts): DraftKeepe
       adding.add(held);
       return () => adding.delete(held);
     },
-    save(today) {
-      if (!(today in drafts)) return saveDrafts(values, drafts);
+    save: (today) => saveDrafts(values, keeper.asStored(today)),
+    asStored(today) {
+      if (!(today in drafts)) return drafts;
       const live = drafts[today] ?? BLANK_DRAFT;
       // A huge list is still on the clipboard, and would outgrow Android's AsyncStorage.
       const newTask = [...[...adding].map(({ text }) => text), live.newTask]
         .filter((text) => text && !exceedsPasteLimit(text))
         .join('\n');
-      return saveDrafts(values, { ...drafts, [today]: { ...live, newTask } });
+      return { ...drafts, [today]: { ...live, newTask } };
     },
   };
+  return keeper;
 }

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { causeOf } from '@/planner/cause';
+import { adoptDrafts } from '@/planner/check-in/adopted-drafts';
 import {
   applyAction,
   BLANK_DRAFT,
@@ -18,7 +19,13 @@ import { type PlannerDay, plannerDay, type DayMoment } from '@/planner/day/day';
 import { type Drafts, draftsForDate, newDayNote } from '@/planner/day/new-day';
 import { titlesFrom, titlesProblem } from '@/planner/tasks/pasted-list';
 import type { Task } from '@/planner/tasks/task';
-import { completeEntry, keepUnfinished, readEntries, startEntry } from '@/storage/entries';
+import {
+  completeEntry,
+  keepSpareWords,
+  keepUnfinished,
+  readEntries,
+  startEntry,
+} from '@/storage/entries';
 import type { StoredData } from '@/storage/stored-data';
 import { addLocalTasks } from '@/storage/tasks';
 
@@ -53,6 +60,10 @@ export type CheckInSession = {
   /** Takes these out of "Just added". */
   forgetAdded(ids: readonly string[]): void;
   finish(): Promise<void>;
+  /** Every draft by date, as it would be stored now. */
+  drafts(): Drafts;
+  /** After a restore: reads the live entry again, and takes in the backup's drafts. It may reject. */
+  adopt(drafts: Drafts): Promise<void>;
 };
 
 export type Clock = { moment(): DayMoment; now(): number };
@@ -127,10 +138,10 @@ export function createSession(store: StoredData, stored: Drafts, clock: Clock): 
     return 'deciding';
   }
 
-  async function enterCurrentDate(): Promise<void> {
+  async function enterCurrentDate(again = false): Promise<void> {
     const moment = clock.moment();
     const date = plannerDay(moment);
-    if (get().gate !== 'deciding' && date === get().date) return;
+    if (!again && get().gate !== 'deciding' && date === get().date) return;
     const dates = [date, get().date, ...Object.keys(drafts.all())];
     const entries = await database.read((reader) => readEntries(reader, dates));
     // From here to `set` nothing awaits, so no keystroke can fall between the two dates.
@@ -239,8 +250,24 @@ export function createSession(store: StoredData, stored: Drafts, clock: Clock): 
     return inTurn(() => guarded('The check-in could not be saved', finish, completeToday));
   }
 
+  async function adopt(restored: Drafts): Promise<void> {
+    const dates = Object.keys({ ...drafts.all(), ...restored });
+    const entries = await database.write(async (writer) => {
+      const found = await readEntries(writer, dates);
+      for (const words of adoptDrafts(drafts.all(), restored, found).spare) {
+        await keepSpareWords(writer, words, clock.now());
+      }
+      return found;
+    });
+    drafts.replace(adoptDrafts(drafts.all(), restored, entries).drafts);
+    await enterCurrentDate(true);
+    await drafts.save(get().date);
+  }
+
   return {
     state,
+    drafts: () => drafts.asStored(get().date),
+    adopt: (restored) => inTurn(adopt, restored),
     refresh,
     dispatch,
     dropPicks,
