@@ -4,13 +4,28 @@ import {
   isLoaded,
   scheduleOf,
 } from '@/planner/calendar/calendar';
-import type { CalendarDate } from '@/planner/day/day';
+import { type CalendarDate, wallClock } from '@/planner/day/day';
 
 import { useCalendars, useEvents } from './queries';
-import { useZone } from './session';
+import { useSession, useZone } from './session';
 
 export function useShownCalendars(): CalendarSource[] {
   return useCalendars()?.filter((calendar) => calendar.enabled) ?? [];
+}
+
+/** Why no calendar shows. Null while one does, and until that is known. */
+export function useNoCalendar(): 'none-linked' | 'all-off' | null {
+  const calendars = useCalendars();
+  if (!calendars || calendars.some(({ enabled }) => enabled)) return null;
+  return calendars.length === 0 ? 'none-linked' : 'all-off';
+}
+
+/** Minutes on the wall clock, or null on any other date than the present one. */
+export function useMinutesInto(date: CalendarDate): number | null {
+  return useSession(({ moment }) => {
+    const wall = wallClock(moment);
+    return wall.date === date ? wall.minutes : null;
+  });
 }
 
 /** `note` says why a day shows no events, where there is a calendar to have had some. */

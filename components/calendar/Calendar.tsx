@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale, useCalendarDate } from '@/context/session';
 import { addDays, type CalendarDate, weekOf } from '@/planner/day/day';
@@ -11,6 +11,7 @@ import { Cluster } from '@/ui/Stack';
 import { DayView } from './DayView';
 import { WeekView } from './WeekView';
 import { GUTTER, Screen } from '../layout/Screen';
+import { SyncNotice } from '../sources/SyncNotice';
 
 const SPANS = [
   { value: 'day', text: 'Day' },
@@ -20,7 +21,9 @@ const SPANS = [
 export function Calendar(): ReactNode {
   const locale = useLocale();
   const today = useCalendarDate();
-  const [date, setDate] = useState(today);
+  // Null follows the date, for a screen that is left open overnight.
+  const [chosen, setDate] = useState<CalendarDate | null>(null);
+  const date = chosen ?? today;
   const [span, setSpan] = useState<'day' | 'week'>('day');
   const week = weekOf(date, locale.firstWeekday);
   const step = span === 'day' ? 1 : 7;
@@ -44,7 +47,7 @@ export function Calendar(): ReactNode {
             label={`Previous ${span}`}
             onPress={() => setDate(addDays(date, -step))}
           />
-          <Button text="Today" surface="plain" onPress={() => setDate(today)} />
+          <Button text="Today" surface="plain" onPress={() => setDate(null)} />
           <IconButton
             icon="forward"
             label={`Next ${span}`}
@@ -52,11 +55,19 @@ export function Calendar(): ReactNode {
           />
         </Cluster>
       </Cluster>
-      {span === 'day' ? <DayView date={date} /> : <WeekView dates={week} onOpen={openDay} />}
+      <View style={styles.notice}>
+        <SyncNotice of="anything" />
+      </View>
+      {span === 'day' ? (
+        <DayView key={date} date={date} />
+      ) : (
+        <WeekView dates={week} onOpen={openDay} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { justifyContent: 'space-between', paddingHorizontal: GUTTER, paddingBottom: 4 },
+  notice: { paddingHorizontal: GUTTER },
 });

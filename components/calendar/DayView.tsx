@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTasks } from '@/context/queries';
-import { useSchedule, useShownCalendars } from '@/context/schedule';
+import { useNoCalendar, useSchedule } from '@/context/schedule';
 import type { CalendarDate } from '@/planner/day/day';
+import type { Task } from '@/planner/tasks/task';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { Section } from '@/ui/Stack';
@@ -12,49 +14,56 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 import { EventBlock } from './EventBlock';
 import { HourGrid } from './HourGrid';
-import { UpdatedNote } from './UpdatedNote';
+import { NO_CALENDAR, UpdatedNote } from './UpdatedNote';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
 import { TaskListRow } from '../tasks/TaskListRow';
+
+/** How much of what came before now stays in view when the day opens. */
+const LEAD_IN = 140;
 
 /** One day's schedule, beside the tasks that are due on it. */
 export function DayView({ date }: { date: CalendarDate }): ReactNode {
   const { allDay, timed, note } = useSchedule(date);
   const due = useTasks()?.filter((task) => task.due === date);
-  const hasCalendar = useShownCalendars().length > 0;
+  const missing = useNoCalendar();
   const { wide } = useBreakpoints();
   const pullToSync = usePullToSync();
+  const column = useRef<ScrollView>(null);
+  const list = useRef<FlashListRef<Task>>(null);
+  const top = useRef<View>(null);
+
+  const scrollTo = (mark: View): void => {
+    if (!top.current) return;
+    mark.measureLayout(top.current, (_, y) => {
+      const offset = Math.max(0, y - LEAD_IN);
+      if (wide) column.current?.scrollTo({ y: offset, animated: false });
+      else list.current?.scrollToOffset({ offset, animated: false });
+    });
+  };
+
   const schedule = (
     <Section title="Schedule">
       {note && <Text tone="accent">{note}</Text>}
       {allDay.map((event) => (
-        <EventBlock key={event.id} event={event} />
+        <EventBlock key={event.id} event={event} date={date} />
       ))}
-      {timed.length > 0 && <HourGrid timed={timed} />}
-      {hasCalendar ? (
-        <UpdatedNote />
-      ) : (
-        <EmptyState
-          icon="calendar"
-          title="No calendar yet"
-          text="Link one in Profile, and its events show here beside your tasks."
-        />
-      )}
+      {timed.length > 0 && <HourGrid timed={timed} date={date} onNowPlaced={scrollTo} />}
+      {missing ? <EmptyState icon="calendar" {...NO_CALENDAR[missing]} /> : <UpdatedNote />}
     </Section>
   );
   return (
     <View style={styles.columns}>
       {wide && (
-        <ScrollView
-          refreshControl={pullToSync}
-          style={styles.schedule}
-          contentContainerStyle={styles.part}
-        >
-          {schedule}
+        <ScrollView ref={column} refreshControl={pullToSync} style={styles.schedule}>
+          <View ref={top} style={styles.part}>
+            {schedule}
+          </View>
         </ScrollView>
       )}
       <View style={styles.tasks}>
         <List
+          ref={list}
           data={due}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
@@ -64,7 +73,7 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
           )}
           refreshControl={wide ? undefined : pullToSync}
           ListHeaderComponent={
-            <View style={styles.part}>
+            <View ref={wide ? undefined : top} style={styles.part}>
               {!wide && schedule}
               <Section title="Tasks due">
                 {due?.length === 0 && <Text tone="accent">Nothing is due.</Text>}

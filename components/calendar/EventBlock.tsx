@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { CalendarEvent } from '@/planner/calendar/calendar';
+import type { CalendarDate } from '@/planner/day/day';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -10,12 +11,20 @@ import { TARGET } from '@/ui/theme/shapes';
 import { useEventWords } from './event-words';
 import { EventSheet } from './EventSheet';
 
-type Props = { event: CalendarEvent; lines?: number; style?: StyleProp<ViewStyle> };
+type Props = {
+  event: CalendarEvent;
+  date: CalendarDate;
+  lines?: number;
+  /** There is room for one time only. */
+  slim?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** An event in its calendar's colour. A tap shows its details. */
-export function EventBlock({ event, lines = 2, style }: Props): ReactNode {
+export function EventBlock({ event, date, lines = 2, slim, style }: Props): ReactNode {
   const sheets = useSheets();
-  const time = useEventWords().brief(event.time);
+  const { brief, briefest } = useEventWords();
+  const time = brief(event.time, date);
   return (
     <Tappable
       label={`${event.title}, ${time}`}
@@ -27,8 +36,8 @@ export function EventBlock({ event, lines = 2, style }: Props): ReactNode {
       <Text kind="captionStrong" numberOfLines={lines}>
         {event.title}
       </Text>
-      <Text kind="caption" tone="accent" numberOfLines={lines}>
-        {time}
+      <Text kind="caption" tone="accent" numberOfLines={1}>
+        {slim ? briefest(event.time, date) : time}
       </Text>
     </Tappable>
   );

@@ -1,20 +1,32 @@
 import type { ReactNode } from 'react';
 
-import { useShownCalendars } from '@/context/schedule';
+import { useNoCalendar, useShownCalendars } from '@/context/schedule';
 import { updatedAt } from '@/planner/calendar/calendar';
 import { Text } from '@/ui/Text';
 
 import { useEventWords } from './event-words';
 
+export const NO_CALENDAR = {
+  'none-linked': {
+    title: 'No calendar yet',
+    text: 'Link a calendar in Profile to see your events here.',
+  },
+  'all-off': {
+    title: 'Every calendar is switched off',
+    text: 'Switch a calendar on in Profile to see your events here.',
+  },
+};
+
 /** How old the cached events are, or how to get some. */
 export function UpdatedNote(): ReactNode {
-  const calendars = useShownCalendars();
+  const missing = useNoCalendar();
   const { stamp } = useEventWords();
-  const at = updatedAt(calendars);
-  if (at === null && calendars.length > 0) return null;
+  const at = updatedAt(useShownCalendars());
+  const text = missing ? NO_CALENDAR[missing].text : at !== null && `Updated ${stamp(at)}`;
+  if (!text) return null;
   return (
     <Text kind="caption" tone="accent">
-      {at === null ? 'Link a calendar in Profile to see your events here.' : `Updated ${stamp(at)}`}
+      {text}
     </Text>
   );
 }

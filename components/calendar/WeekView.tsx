@@ -30,6 +30,7 @@ function WeekDay({ date, column, onOpen }: DayProps): ReactNode {
   const locale = useLocale();
   const today = useCalendarDate();
   const openForm = useOpenTaskForm();
+  const { narrow } = useBreakpoints();
   const schedule = useSchedule(date);
   const due = useTasks()?.filter((task) => task.due === date) ?? [];
   return (
@@ -40,7 +41,7 @@ function WeekDay({ date, column, onOpen }: DayProps): ReactNode {
         style={[styles.date, !column && styles.bandDate]}
       >
         <Text kind="heading" tone="accent">
-          {formatDate(locale, date, 'weekday', today)} {Number(date.slice(8))}
+          {formatDate(locale, date, 'weekday', today)} {formatDate(locale, date, 'day', today)}
         </Text>
         <View style={[styles.underline, date === today && styles.underlineToday]} />
       </Tappable>
@@ -51,7 +52,7 @@ function WeekDay({ date, column, onOpen }: DayProps): ReactNode {
           </Text>
         )}
         {eventsOf(schedule).map((event) => (
-          <EventBlock key={event.id} event={event} />
+          <EventBlock key={event.id} event={event} date={date} slim={column || narrow} />
         ))}
         {due.slice(0, TASKS_SHOWN).map((task) => (
           <Tappable

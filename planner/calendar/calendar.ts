@@ -39,6 +39,10 @@ function covers({ first, last }: DateRange, date: CalendarDate): boolean {
   return first <= date && date <= last;
 }
 
+function fills(time: { start: number; end: number }, day: { from: number; to: number }): boolean {
+  return time.start <= day.from && time.end >= day.to;
+}
+
 export function isLoaded(calendars: readonly CalendarSource[], date: CalendarDate): boolean {
   return calendars.some(({ fetched }) => fetched !== null && covers(fetched, date));
 }
@@ -49,7 +53,10 @@ export function updatedAt(calendars: readonly CalendarSource[]): number | null {
   return times.length > 0 ? Math.min(...times) : null;
 }
 
-/** An event across midnight belongs to both days. One that ends at midnight does not. */
+/**
+ * An event across midnight belongs to both days. One that ends at midnight does not. On a day that
+ * it fills, it is an all-day event.
+ */
 export function scheduleOf(
   events: readonly CalendarEvent[],
   date: CalendarDate,
@@ -62,6 +69,8 @@ export function scheduleOf(
     const { time } = event;
     if (time.allDay) {
       if (covers(time, date)) schedule.allDay.push(event);
+    } else if (fills(time, day)) {
+      schedule.allDay.push(event);
     } else if (time.start < day.to && (time.end > day.from || time.start >= day.from)) {
       const from = time.start < day.from ? 0 : minutesAt(time.start);
       const to = time.end >= day.to ? MINUTES_IN_DAY : minutesAt(time.end);
@@ -74,6 +83,25 @@ export function scheduleOf(
 
 export function eventsOf(schedule: DaySchedule): CalendarEvent[] {
   return [...schedule.allDay, ...schedule.timed.map(({ event }) => event)];
+}
+
+/** When an event starts and ends on a date. Null is on another day, and both null is all day. */
+export function timesOn(
+  time: EventTime,
+  date: CalendarDate,
+  zone: string,
+): { start: number | null; end: number | null } {
+  const day = instantsOf({ first: date, last: date }, zone);
+  if (time.allDay || fills(time, day)) return { start: null, end: null };
+  return {
+    start: time.start < day.from ? null : time.start,
+    end: time.end > day.to ? null : time.end,
+  };
+}
+
+/** The first event that starts after `minutes` on the wall clock. */
+export function nextEvent({ timed }: DaySchedule, minutes: number): CalendarEvent | undefined {
+  return timed.find(({ from }) => from > minutes)?.event;
 }
 
 export type PlacedEvent = TimedEvent & { lane: number; lanes: number };

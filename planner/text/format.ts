@@ -16,23 +16,28 @@ const DATE_STYLES = {
   long: { weekday: 'long', month: 'long', day: 'numeric' },
   short: { month: 'short', day: 'numeric' },
   weekday: { weekday: 'short' },
+  day: { day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-/** The year shows only when it is not the current one. */
+function formatDay(locale: Locale, date: IsoDate, options: Intl.DateTimeFormatOptions): string {
+  return format(locale, utcMidnight(date).getTime(), { ...options, timeZone: 'UTC' });
+}
+
+const YEAR = { year: 'numeric' } as const;
+
+/** A month comes with its year only when that is not the current one, in the locale's calendar. */
 export function formatDate(
   locale: Locale,
   date: IsoDate,
   style: DateStyle,
   today: IsoDate,
 ): string {
-  const withYear = style !== 'weekday' && date.slice(0, 4) !== today.slice(0, 4);
-  return format(locale, utcMidnight(date).getTime(), {
-    ...DATE_STYLES[style],
-    ...(withYear && { year: 'numeric' }),
-    timeZone: 'UTC',
-  });
+  const options = DATE_STYLES[style];
+  const withYear =
+    'month' in options && formatDay(locale, date, YEAR) !== formatDay(locale, today, YEAR);
+  return formatDay(locale, date, { ...options, ...(withYear && YEAR) });
 }
 
 export function formatDateSpan(

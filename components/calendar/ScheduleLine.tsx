@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useMinutesInto, useSchedule } from '@/context/schedule';
+import { useCalendarDate, useLocale, useToday } from '@/context/session';
+import { eventsOf, nextEvent } from '@/planner/calendar/calendar';
+import { counted, formatDate } from '@/planner/text/format';
+import { Icon } from '@/ui/Icon';
+import { Sheet } from '@/ui/Sheet';
+import { useSheets } from '@/ui/Sheet/SheetHost';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { FILL, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
+
+import { useEventWords } from './event-words';
+import { Timeline } from './Timeline';
+
+/** Today's schedule in one line, which opens the timeline. Nothing, with no calendar. */
+export function ScheduleLine(): ReactNode {
+  const sheets = useSheets();
+  const locale = useLocale();
+  const date = useCalendarDate();
+  const lateAtNight = useToday() !== date;
+  const schedule = useSchedule(date);
+  const next = nextEvent(schedule, useMinutesInto(date) ?? 0);
+  const { briefest } = useEventWords();
+  const { length } = eventsOf(schedule);
+  if (length === 0 && !schedule.note) return null;
+
+  const summary = [
+    lateAtNight && formatDate(locale, date, 'short', date),
+    schedule.note ?? counted(length, 'event'),
+    next && `next ${briefest(next.time, date)} ${next.title}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const open = (): void =>
+    sheets.open(
+      <Sheet title="Schedule">
+        <Timeline />
+      </Sheet>,
+    );
+  return (
+    <Tappable label={`Schedule: ${summary}`} wide onPress={open} style={styles.line}>
+      <Icon name="calendar" size={20} />
+      <Text kind="caption" tone="accent" numberOfLines={1} style={FILL}>
+        {summary}
+      </Text>
+      <Icon name="forward" size={16} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...ROW, gap: 8, height: TARGET, paddingHorizontal: 8, borderRadius: RADIUS.chip },
+});
