@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { type CalendarDate, calendarDate, type PlannerDay } from '@/planner/day/day';
+import { type CalendarDate, calendarDate, type Moment, type PlannerDay } from '@/planner/day/day';
 import type { Locale } from '@/planner/text/format';
 import type { SessionState } from '@/runtime/check-in/session';
 
@@ -23,7 +23,16 @@ export function useLocale(): Locale {
   return useStore(useRuntime().locale);
 }
 
+const dates = new WeakMap<Moment, CalendarDate>();
+
+// Every row asks at every keystroke, and the moment only changes once a minute.
+function dateAt(moment: Moment): CalendarDate {
+  const date = dates.get(moment) ?? calendarDate(moment);
+  dates.set(moment, date);
+  return date;
+}
+
 /** The date that events and due dates go by. Late at night it is ahead of the planner's day. */
 export function useCalendarDate(): CalendarDate {
-  return useSession((state) => calendarDate(state.moment));
+  return useSession((state) => dateAt(state.moment));
 }

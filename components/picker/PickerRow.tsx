@@ -1,126 +1,139 @@
-import { memo, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { taskCommands, useCommands } from '@/context/commands';
 import { useSession } from '@/context/session';
-import { lightTap } from '@/device/haptics';
 import type { Task } from '@/planner/tasks/task';
-import type { TaskRow } from '@/planner/tasks/task-rows';
-import { announce } from '@/ui/announce';
-import { CheckMark } from '@/ui/CheckMark';
+import type { Section } from '@/planner/tasks/task-rows';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
-import { Text } from '@/ui/Text';
-import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { CENTERED, TARGET } from '@/ui/theme/shapes';
+import { scaled } from '@/ui/theme/type-size';
 
+import { PickMark } from './PickMark';
+import { SectionHeading } from './SectionHeading';
 import { useRowStyles } from '../tasks/row-styles';
-import { RowHeading, TaskText, useTaskWords } from '../tasks/TaskText';
+import { TaskText, useTaskWords } from '../tasks/TaskText';
 
 export type PickerControls = {
+  /** The slot that a task has in a finished day, or 0. */
+  slotOf(task: Task): number;
+  titleLines: number;
   toggle(task: Task, picked: boolean): void;
+  pickAll?(tasks: readonly Task[]): void;
+  openOptions?(task: Task): void;
+  showAllOverdue(): void;
   focusRow(index: number, direction: 1 | -1): void;
   registerRow(index: number, view: View | null): void;
-  /** The tasks marked "Already done" here, whose rows offer Undo. */
-  doneHere: Set<string>;
 };
 
-type Props = TaskRow & {
+type Props = {
+  task: Task;
+  kind: Section['kind'];
+  /** The section that this row opens. */
+  opens: Section | undefined;
+  gone: boolean | undefined;
   index: number;
+  /** Return would pick this row. */
   targeted: boolean;
   controls: PickerControls;
 };
 
-function AlreadyDone({
-  task,
-  gone,
-  title,
-  doneHere,
-}: TaskRow & { title: string; doneHere: Set<string> }): ReactNode {
+type PickProps = Pick<Props, 'task' | 'index' | 'targeted' | 'controls'> & {
+  label: string;
+  children: ReactNode;
+};
+
+/** Apart from the row's text, so that a pick draws nothing else again. */
+function Pickable({ task, index, targeted, controls, label, children }: PickProps): ReactNode {
   const styles = useRowStyles();
-  const { perform } = useCommands();
-  const { ample, tight } = useBreakpoints();
-  const [busy, setBusy] = useState(false);
-  const closedElsewhere = gone && !doneHere.has(task.id);
-
-  async function mark(): Promise<void> {
-    if (busy) return;
-    setBusy(true);
-    doneHere.add(task.id);
-    lightTap();
-    if (await perform(taskCommands.edit(task.id, { done: !gone }))) {
-      announce(gone ? `${title} is open again` : `${title} is done`);
-    }
-    setBusy(false);
-  }
-
+  const drafted = useSession(
+    ({ draft }) => draft.picks.findIndex((pick) => pick?.id === task.id) + 1,
+  );
+  const slot = drafted || controls.slotOf(task);
+  const picked = slot > 0;
+  const { openOptions } = controls;
   return (
     <Tappable
-      label={`${gone ? 'Undo' : 'Already done'}: ${title}`}
-      onPress={mark}
-      disabled={closedElsewhere}
-      style={styles.action}
+      ref={(view) => controls.registerRow(index, view)}
+      role="checkbox"
+      label={picked ? `${label}, slot ${slot}` : label}
+      checked={picked}
+      surface={picked ? 'selected' : 'plain'}
+      wide
+      onPress={() => controls.toggle(task, picked)}
+      onLongPress={openOptions && (() => openOptions(task))}
+      onArrow={(direction) => controls.focusRow(index + direction, direction)}
+      onEscape={() => controls.focusRow(-1, -1)}
+      style={[styles.main, targeted && styles.target]}
     >
-      {tight ? (
-        !closedElsewhere && <Icon name={gone ? 'undo' : 'checkCircle'} size={30} />
-      ) : (
-        <>
-          {/* Always there, so that the row's width, and with it its height, never changes. */}
-          <Text kind="caption" tone="accent" style={[styles.actionText, gone && styles.unseen]}>
-            {ample ? 'Already done' : 'Already\ndone'}
-          </Text>
-          {gone && !closedElsewhere && (
-            <Text kind="captionStrong" tone="accent" style={styles.over}>
-              Undo
-            </Text>
-          )}
-        </>
-      )}
+      <PickMark slot={slot} />
+      {children}
     </Tappable>
   );
 }
 
+const OPTIONS_ICON = <Icon name="more" weight={2.6} />;
+
 export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
-  const { task, heading, gone, index, targeted, controls } = props;
-  const styles = useRowStyles();
-  const slot = useSession(({ draft }) => draft.picks.findIndex((pick) => pick?.id === task.id) + 1);
+  const { task, kind, opens, gone, index, targeted, controls } = props;
+  const rowStyles = useRowStyles();
   const words = useTaskWords(task);
-  const picked = slot > 0;
+  const closed = gone || task.done;
+  const { openOptions } = controls;
+  const text = (
+    <TaskText
+      words={words}
+      struck={closed}
+      lines={controls.titleLines}
+      underList={kind === 'list'}
+      underDueToday={kind === 'dueToday'}
+    />
+  );
   return (
     <>
-      <RowHeading text={heading} />
-      <View style={styles.row}>
-        {gone ? (
+      {opens && <SectionHeading section={opens} controls={controls} />}
+      <View style={rowStyles.row}>
+        {closed ? (
           <View
             accessible
             role="note"
-            aria-label={`No longer open: ${words.title}`}
-            style={styles.main}
+            aria-label={`${gone ? 'No longer open' : 'Done'}: ${words.title}`}
+            style={rowStyles.main}
           >
-            <View style={styles.goneMark}>
-              <Icon name={controls.doneHere.has(task.id) ? 'check' : 'close'} size={18} />
+            <View style={styles.mark}>
+              <Icon name={gone ? 'close' : 'checkCircle'} size={scaled(20)} />
             </View>
-            <TaskText words={words} struck />
+            {text}
           </View>
         ) : (
-          <Tappable
-            ref={(view) => controls.registerRow(index, view)}
-            role="checkbox"
-            label={picked ? `${words.label}, slot ${slot}` : words.label}
-            checked={picked}
-            surface={picked ? 'selected' : 'plain'}
-            wide
-            onPress={() => controls.toggle(task, picked)}
-            onArrow={(direction) => controls.focusRow(index + direction, direction)}
-            onEscape={() => controls.focusRow(-1, -1)}
-            // While searching, the outline shows what Return will pick.
-            style={[styles.main, targeted && styles.target]}
+          <Pickable
+            task={task}
+            index={index}
+            targeted={targeted}
+            controls={controls}
+            label={words.label}
           >
-            <CheckMark checked={picked} number={slot} />
-            <TaskText words={words} />
-          </Tappable>
+            {text}
+          </Pickable>
         )}
-        <AlreadyDone task={task} gone={gone} title={words.title} doneHere={controls.doneHere} />
+        {openOptions &&
+          (gone ? (
+            <View style={styles.gap} />
+          ) : (
+            <Tappable
+              label={`Options: ${words.title}`}
+              onPress={() => openOptions(task)}
+              style={rowStyles.side}
+            >
+              {OPTIONS_ICON}
+            </Tappable>
+          ))}
       </View>
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  mark: { ...CENTERED, width: scaled(26) },
+  gap: { width: TARGET },
 });

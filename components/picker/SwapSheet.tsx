@@ -5,7 +5,6 @@ import { dayCommands, type SlotOfDay, useCommands } from '@/context/commands';
 import { useMasterTasks } from '@/context/master-tasks';
 import { useSubmission } from '@/context/submission';
 import { hasKeysAtHand } from '@/device/keyboard';
-import { EmptyState } from '@/ui/EmptyState';
 import { Failure } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { useSheets } from '@/ui/Sheet/SheetHost';
@@ -29,9 +28,6 @@ export function SwapSheet(target: SlotOfDay): ReactNode {
             return false;
           }}
           onAdd={(title) => submit(() => commands.submit(dayCommands.createInSlot(target, title)))}
-          empty={
-            <EmptyState icon="list" title="No other open tasks" text="Type a new one above." />
-          }
         />
       </View>
     </Sheet>

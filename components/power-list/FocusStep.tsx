@@ -61,7 +61,7 @@ export function FocusStep({ typing }: { typing: boolean }): ReactNode {
               <AddTaskField />
             </>
           }
-          empty={
+          footer={
             <EmptyState
               icon="list"
               title="Your master list is empty"

@@ -21,9 +21,14 @@ const ALIKE: Record<string, string> = {
 };
 const UNLIKE = new RegExp(`[${Object.keys(ALIKE).join('')}]`, 'g');
 
+/** Plain text folds one letter to one letter. */
+export function isPlain(text: string): boolean {
+  return PLAIN.test(text);
+}
+
 /** Text with case, accents and character width removed, for comparing. */
 export function fold(text: string): string {
-  if (PLAIN.test(text)) return text.toLowerCase();
+  if (isPlain(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { task, titlesOf } from '@/test/tasks';
 
-import { markMatches, returnTarget, searchTasks } from './search';
+import { markMatches, noteSnippet } from './marks';
+import { returnTarget, searchTasks } from './search';
 
 const found = (titles, query) =>
   titlesOf(
@@ -90,4 +91,31 @@ test('marking never loses or changes a character', () => {
     ).toBe(title + query);
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test('search covers lists, parents and notes, in that rank below titles', () => {
+  const tasks = [
+    task('Noted', { notes: 'For the garden' }),
+    task('Listed', { listName: 'Gärden' }),
+    task('Child', { parent: { id: 'p', title: 'Garden party' } }),
+    task('Rake the garden'),
+    task('Gardn shears'),
+  ];
+  expect(titlesOf(searchTasks(tasks, 'garden'))).toEqual([
+    'Rake the garden',
+    'Listed',
+    'Child',
+    'Noted',
+    'Gardn shears',
+  ]);
+  expect(titlesOf(searchTasks(tasks, 'party child'))).toEqual(['Child']);
+});
+
+test.each([
+  ['Open 9–5\nThe reference is in the blue folder', 'BLUE', '…rence is in the blue folder'],
+  ['Café on the corner', 'cafe', 'Café on the corner'],
+  [`${'あ'.repeat(40)}東京${'い'.repeat(3)}`, '東京', `…${'あ'.repeat(16)}東京いいい`],
+  ['Call before noon', 'call', null],
+])('the note %j shows its part that matched %j', (notes, query, snippet) => {
+  expect(noteSnippet(task('Call the bank', { notes }), query)).toBe(snippet);
 });

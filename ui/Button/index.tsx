@@ -55,13 +55,18 @@ export function IconButton({ icon, style, ...rest }: IconButtonProps): ReactNode
   );
 }
 
-type ChipProps = Common & { text: string; icon: IconName };
+type ChipProps = Common &
+  Pick<TappableProps, 'label' | 'role' | 'checked'> & { text: string; icon?: IconName };
 
-export function Chip({ text, icon, ...rest }: ChipProps): ReactNode {
+export function Chip({ text, icon, style, ...rest }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable {...rest} surface={rest.disabled ? 'plain' : 'filled'} style={styles.chip}>
-      <Icon name={icon} size={18} />
+    <Tappable
+      {...rest}
+      surface={rest.disabled ? 'plain' : (rest.surface ?? 'filled')}
+      style={[styles.chip, style]}
+    >
+      {icon && <Icon name={icon} size={18} />}
       <Text tone="accent" numberOfLines={1} style={styles.text}>
         {text}
       </Text>

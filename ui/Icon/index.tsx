@@ -5,10 +5,10 @@ import { ICON_PATHS, type IconName } from './paths';
 import type { ColorRole } from '../theme/palette';
 import { useColors } from '../theme/ThemeProvider';
 
-type Props = { name: IconName; size?: number; tone?: ColorRole; weight?: number };
+export type IconProps = { name: IconName; size?: number; tone?: ColorRole; weight?: number };
 
 /** Always decoration: the control around it carries the name. */
-export function Icon({ name, size = 22, tone = 'accent', weight = 1.8 }: Props): ReactNode {
+export function Icon({ name, size = 22, tone = 'accent', weight = 1.8 }: IconProps): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
       <Path

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Animated, Pressable, useAnimatedValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { pressedScale, type TappableProps, useSurfaces } from './surfaces';
+import { PRESSED_SCALE, type TappableProps, usePressedSurfaces, useSurfaces } from './surfaces';
 import { guardSpot } from '../TapGuard';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -11,6 +11,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 export function Tappable(props: TappableProps): ReactNode {
   const { role = 'button', surface = 'plain', onPress, onLongPress, ref } = props;
   const surfaces = useSurfaces();
+  const pressedSurfaces = usePressedSurfaces();
   const stillness = useReducedMotion();
   const scale = useAnimatedValue(1);
   const [pressed, setPressed] = useState(false);
@@ -18,7 +19,7 @@ export function Tappable(props: TappableProps): ReactNode {
   const press = (down: boolean): void => {
     setPressed(down);
     if (stillness) return;
-    const toValue = down ? pressedScale(props.wide) : 1;
+    const toValue = down ? PRESSED_SCALE[props.wide ? 'wide' : 'normal'] : 1;
     Animated.spring(scale, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
   };
 
@@ -41,7 +42,7 @@ export function Tappable(props: TappableProps): ReactNode {
       style={[
         props.style,
         surfaces[surface],
-        pressed && surfaces[`${surface}Pressed`],
+        pressed && pressedSurfaces[surface],
         { transform: [{ scale }] },
       ]}
     >

@@ -1,57 +1,70 @@
-import type { KeyboardEvent, ReactNode } from 'react';
-import { Pressable, type PressableStateCallbackType, StyleSheet } from 'react-native';
+import type { KeyboardEvent, MouseEvent, PointerEvent, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { pressedScale, type TappableProps, useSurfaces } from './surfaces';
+import { awaitLongPress } from './long-press';
+import { POINTER_STYLES } from './pointer-styles';
+import { type TappableProps, useSurfaces } from './surfaces';
 import { guardSpot } from '../TapGuard';
+import { useScheme } from '../theme/ThemeProvider';
 
 const ARROWS: Record<string, 1 | -1> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 
+document.head.append(
+  Object.assign(document.createElement('style'), { textContent: POINTER_STYLES }),
+);
+
+/** Not a `Pressable`, which draws again for each hover, focus, press and release. */
 export function Tappable(props: TappableProps): ReactNode {
-  const { role = 'button', surface = 'plain', onPress, onLongPress, onArrow, ref } = props;
+  const {
+    role = 'button',
+    surface = 'plain',
+    disabled,
+    onPress,
+    onLongPress,
+    onArrow,
+    ref,
+  } = props;
   const surfaces = useSurfaces();
+  const scheme = useScheme();
 
   const browserProps = {
     href: props.href,
     'aria-current': props.current ? 'page' : undefined,
-    // public/index.html gives this a springy transition, and removes it under Reduce Motion.
-    dataSet: { springy: '' },
+    dataSet: { surface: `${scheme} ${surface}`, press: props.wide ? 'wide' : 'normal' },
+    onClick(event: MouseEvent) {
+      event.preventDefault();
+      if (disabled) return;
+      // A key's or a screen reader's click has no place.
+      if (event.detail > 0) guardSpot(event);
+      onPress();
+    },
+    onPointerDown:
+      onLongPress &&
+      ((event: PointerEvent) => event.button === 0 && awaitLongPress(event, onLongPress)),
     onKeyDown(event: KeyboardEvent) {
       if (event.key === 'Escape') props.onEscape?.();
       const arrow = onArrow && ARROWS[event.key];
-      // react-native-web lets Space press buttons only.
-      const space = event.key === ' ' && props.checked !== undefined && !props.disabled;
-      if (arrow || space) event.preventDefault();
+      const presses = event.key === 'Enter' || event.key === ' ';
+      // A button or a link makes its own click, and a held key must not make more.
+      const ownPress = presses && props.checked !== undefined && !disabled;
+      if (arrow || ownPress || (presses && event.repeat)) event.preventDefault();
       if (arrow) onArrow(arrow);
-      else if (space && !event.repeat) onPress();
+      else if (ownPress && !event.repeat) onPress();
     },
-  };
+  } as object;
 
   return (
-    <Pressable
+    <View
       {...browserProps}
       ref={ref}
       role={role}
       aria-label={props.label}
       aria-checked={props.checked}
-      disabled={props.disabled}
-      onPress={(event) => {
-        event.preventDefault();
-        if ((event.nativeEvent as unknown as MouseEvent).detail > 0) guardSpot(event.nativeEvent);
-        onPress();
-      }}
-      onLongPress={onLongPress && (() => onLongPress())}
-      style={({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => [
-        styles.base,
-        props.style,
-        surfaces[surface],
-        hovered && surfaces[`${surface}Hover`],
-        pressed && surfaces[`${surface}Pressed`],
-        pressed && { transform: [{ scale: pressedScale(props.wide) }] },
-      ]}
+      aria-disabled={disabled}
+      tabIndex={disabled ? -1 : 0}
+      style={[props.style, surfaces[surface]]}
     >
       {props.children}
-    </Pressable>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({ base: { userSelect: 'none' } });

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import type { Role, StyleProp, View, ViewStyle } from 'react-native';
 
+import type { Colors } from '../theme/palette';
 import { themedStyles } from '../theme/ThemeProvider';
 
 export type Surface = 'plain' | 'filled' | 'selected' | 'primary' | 'danger';
@@ -26,24 +27,46 @@ export type TappableProps = {
   children: ReactNode;
 };
 
-export function pressedScale(wide: boolean | undefined): number {
-  return wide ? 0.985 : 0.95;
+export const PRESSED_SCALE = { normal: 0.95, wide: 0.985 };
+
+type Look = Pick<ViewStyle, 'backgroundColor' | 'borderColor' | 'borderWidth'>;
+
+/** How each surface looks at rest, and what changes under a pointer and under a press. */
+export function surfaceLooks(
+  colors: Colors,
+): Record<Surface, Record<'rest' | 'hover' | 'pressed', Look>> {
+  const fills = (
+    rest: string,
+    hover: string,
+    pressed: string,
+  ): Record<'rest' | 'hover' | 'pressed', Look> => ({
+    rest: { backgroundColor: rest },
+    hover: { backgroundColor: hover },
+    pressed: { backgroundColor: pressed },
+  });
+  return {
+    plain: { ...fills('', colors.fill, colors.fillHover), rest: {} },
+    filled: fills(colors.fill, colors.fillHover, colors.fillPressed),
+    selected: fills(colors.fillHover, colors.fillHover, colors.fillPressed),
+    primary: fills(colors.primary, colors.primaryHover, colors.primaryHover),
+    danger: {
+      rest: {
+        backgroundColor: colors.dangerFill,
+        borderColor: colors.dangerBorder,
+        borderWidth: 1,
+      },
+      hover: { borderColor: colors.danger },
+      pressed: { borderColor: colors.danger },
+    },
+  };
 }
 
-export const useSurfaces = themedStyles((colors) => ({
-  plain: {},
-  plainHover: { backgroundColor: colors.fill },
-  plainPressed: { backgroundColor: colors.fillHover },
-  filled: { backgroundColor: colors.fill },
-  filledHover: { backgroundColor: colors.fillHover },
-  filledPressed: { backgroundColor: colors.fillPressed },
-  selected: { backgroundColor: colors.fillHover },
-  selectedHover: { backgroundColor: colors.fillHover },
-  selectedPressed: { backgroundColor: colors.fillPressed },
-  primary: { backgroundColor: colors.primary },
-  primaryHover: { backgroundColor: colors.primaryHover },
-  primaryPressed: { backgroundColor: colors.primaryHover },
-  danger: { backgroundColor: colors.dangerFill, borderColor: colors.dangerBorder, borderWidth: 1 },
-  dangerHover: { borderColor: colors.danger },
-  dangerPressed: { borderColor: colors.danger },
-}));
+function surfaceStyles(state: 'rest' | 'pressed'): () => Record<Surface, Look> {
+  return themedStyles((colors) => {
+    const looks = Object.entries(surfaceLooks(colors)).map(([name, look]) => [name, look[state]]);
+    return Object.fromEntries(looks) as Record<Surface, Look>;
+  });
+}
+
+export const useSurfaces = surfaceStyles('rest');
+export const usePressedSurfaces = surfaceStyles('pressed');
