@@ -11,6 +11,8 @@ type Submission = {
   failure: { text: string; onRetry?(): void } | null;
   /** A second call while the first is under way does nothing. */
   submit(action: Action): void;
+  /** Forgets the failure, when the form has moved on from what failed. */
+  dismiss(): void;
 };
 
 /** Runs a form's action, and keeps its failure for the form to show. */
@@ -36,5 +38,5 @@ export function useSubmission(onDone?: () => void): Submission {
     text: failureText(failed.error),
     onRetry: failed.error instanceof Refusal ? undefined : () => submit(failed.action),
   };
-  return { busy, failure, submit };
+  return { busy, failure, submit, dismiss: () => setFailed(null) };
 }

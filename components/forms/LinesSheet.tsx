@@ -2,7 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { dayCommands, useCommands } from '@/context/commands';
+import { useLocale, useToday } from '@/context/session';
 import { useSubmission } from '@/context/submission';
+import { type LinesForm, newLinesForm, useKeptForm } from '@/context/unsaved-forms';
 import {
   LINE_FIELDS,
   LINE_RULES,
@@ -11,34 +13,48 @@ import {
   linesProblem,
 } from '@/planner/check-in/check-in';
 import type { PlannerDay } from '@/planner/day/day';
+import { formatDate } from '@/planner/text/format';
 import { Button } from '@/ui/Button';
-import { Failure } from '@/ui/Notice';
+import { Failure, Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
-import { useSheets } from '@/ui/Sheet/SheetHost';
 
 import { LimitedField } from './LimitedField';
 import { ConfirmDiscard } from '../layout/Confirm';
+import { DayLines } from '../today/DayLines';
 
-/** Corrects the morning's lines, under the check-in's own rules. */
-export function LinesSheet({ date, lines }: { date: PlannerDay; lines: Lines }): ReactNode {
-  const { close } = useSheets();
+/** Corrects the morning's lines, under the check-in's own rules, for as long as their day lasts. */
+export function LinesFormSheet({ form }: { form: LinesForm }): ReactNode {
   const commands = useCommands();
-  const { failure, submit } = useSubmission(close);
+  const locale = useLocale();
+  const today = useToday();
   const [leaving, setLeaving] = useState(false);
-  const { control, setValue, getValues, formState } = useForm({ defaultValues: lines });
-  const values = { ...lines, ...useWatch({ control }) };
+  const { control, setValue, getValues } = useForm({ defaultValues: form.values });
+  const values = { ...form.values, ...useWatch({ control }) };
+  const { edited, warning, finish } = useKeptForm({ ...form, values });
+  const { failure, submit } = useSubmission(finish);
   const blocked = linesProblem(values, LINE_FIELDS) !== null;
   const save = (): void =>
-    void (blocked || submit(() => commands.submit(dayCommands.correct(date, getValues()))));
+    void (blocked || submit(() => commands.submit(dayCommands.correct(form.date, getValues()))));
 
+  const ended = today !== form.date;
+  const title = ended ? formatDate(locale, form.date, 'long', today) : 'Your lines';
   return (
     <Sheet
-      title={leaving ? 'Discard changes?' : 'Your lines'}
-      onClose={formState.isDirty ? () => setLeaving(!leaving) : undefined}
+      title={leaving ? 'Discard changes?' : title}
+      holdsText={edited}
+      onClose={edited ? () => setLeaving(!leaving) : undefined}
     >
-      {failure && <Failure {...failure} />}
       {leaving ? (
-        <ConfirmDiscard onConfirm={close} onCancel={() => setLeaving(false)} />
+        <ConfirmDiscard
+          cancel={ended ? 'Keep reading' : undefined}
+          onConfirm={finish}
+          onCancel={() => setLeaving(false)}
+        />
+      ) : ended ? (
+        <>
+          <Notice text="This day has ended, so these changes cannot be saved. Copy any words that you want to keep." />
+          <DayLines lines={values} />
+        </>
       ) : (
         <>
           {LINE_FIELDS.map((field) => (
@@ -50,13 +66,23 @@ export function LinesSheet({ date, lines }: { date: PlannerDay; lines: Lines }):
               enterKeyHint="done"
               value={values[field]}
               problem={lineProblem(field, values[field])}
-              onChangeText={(text) => setValue(field, text, { shouldDirty: true })}
+              onChangeText={(text) => setValue(field, text)}
               onReturn={save}
             />
           ))}
+          {failure ? (
+            <Failure text={failure.text} onRetry={failure.onRetry && save} />
+          ) : (
+            warning && <Failure text={warning} />
+          )}
           <Button text="Save" surface="primary" disabled={blocked} onPress={save} />
         </>
       )}
     </Sheet>
   );
+}
+
+export function LinesSheet({ date, lines }: { date: PlannerDay; lines: Lines }): ReactNode {
+  const [form] = useState(() => newLinesForm(date, lines));
+  return <LinesFormSheet form={form} />;
 }

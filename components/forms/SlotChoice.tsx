@@ -14,7 +14,11 @@ type Props = { cards: readonly FocusCard[]; onChoose(slot: Slot): void };
 export function SlotChoice({ cards, onChoose }: Props): ReactNode {
   return (
     <Stack gap={8}>
-      <Text ref={moveFocusTo}>The task that it replaces goes back to the master list.</Text>
+      <Text ref={moveFocusTo}>
+        {cards.some(isTicked)
+          ? 'An open task goes back to the master list. A finished one stays in today’s record.'
+          : 'The task that it replaces goes back to the master list.'}
+      </Text>
       {cards.map((card) => (
         <Tappable
           key={card.slot}
@@ -24,7 +28,7 @@ export function SlotChoice({ cards, onChoose }: Props): ReactNode {
           onPress={() => onChoose(card.slot)}
           style={styles.slot}
         >
-          <CheckMark checked={false} number={card.slot} />
+          <CheckMark checked={isTicked(card)} number={card.slot} />
           <Text numberOfLines={2} style={[styles.title, isTicked(card) && styles.done]}>
             {cardTitle(card)}
           </Text>

@@ -1,24 +1,49 @@
 import type { ReactNode } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, useController, type UseControllerReturn } from 'react-hook-form';
 
 import { useLists } from '@/context/queries';
 import { useLocale, useCalendarDate } from '@/context/session';
-import { listLabel, type Task, titleProblem } from '@/planner/tasks/task';
-import type { TaskFormValues } from '@/planner/tasks/task-form';
+import { listLabel, type Task } from '@/planner/tasks/task';
+import {
+  changesFrom,
+  type CheckedField,
+  fieldProblem,
+  type TaskFormValues,
+} from '@/planner/tasks/task-form';
 import { formatDate } from '@/planner/text/format';
-import { lengthProblem, TEXT_LIMITS } from '@/planner/text/text';
+import { TEXT_LIMITS } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
+import { Notice } from '@/ui/Notice';
 import { PickerField } from '@/ui/PickerField';
 import { Cluster, Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { LimitedField } from './LimitedField';
 
-type Props = { task: Task | undefined; control: Control<TaskFormValues> };
+type Props = {
+  task: Task | undefined;
+  /** What the task held when the form opened. */
+  before: TaskFormValues | null;
+  control: Control<TaskFormValues>;
+};
 
-function DueField({ control }: Pick<Props, 'control'>): ReactNode {
-  const { value, onChange } = useController({ control, name: 'due' }).field;
+function useCheckedField<Name extends CheckedField>(
+  name: Name,
+  { before, control }: Props,
+): UseControllerReturn<TaskFormValues, Name> {
+  return useController({
+    control,
+    name,
+    rules: { validate: (_, values) => fieldProblem(name, changesFrom(before, values)) ?? true },
+  });
+}
+
+function DueField(props: Props): ReactNode {
+  const { field, fieldState, formState } = useCheckedField('due', props);
+  const { value, onChange } = field;
+  // Every date is unfinished while it is being typed.
+  const problem = formState.isSubmitted && fieldState.error?.message;
   const locale = useLocale();
   const today = useCalendarDate();
   return (
@@ -29,8 +54,9 @@ function DueField({ control }: Pick<Props, 'control'>): ReactNode {
             label="Due date"
             mode="date"
             value={value}
-            text={formatDate(locale, value, 'long', today)}
+            text={value && formatDate(locale, value, 'long', today)}
             onChange={onChange}
+            onIncomplete={() => onChange('')}
           />
         )}
         <Button
@@ -40,6 +66,7 @@ function DueField({ control }: Pick<Props, 'control'>): ReactNode {
           onPress={() => onChange(value === null ? today : null)}
         />
       </Cluster>
+      {problem && <Notice tone="danger" text={problem} />}
     </Section>
   );
 }
@@ -52,7 +79,7 @@ function ListField({ task, control }: Props): ReactNode {
     .map((list) => ({ value: list.id, text: listLabel(list) }));
   return (
     <Section title="List">
-      {options.length > 1 ? (
+      {options.some((option) => option.value !== value) ? (
         <Choice label="List" options={options} value={value} onChange={onChange} />
       ) : (
         <Text>{options[0]?.text}</Text>
@@ -61,27 +88,15 @@ function ListField({ task, control }: Props): ReactNode {
   );
 }
 
-export function TaskFields({ task, control, onSubmit }: Props & { onSubmit(): void }): ReactNode {
-  // Text from a source may break our limits, and is only held to them once it is edited.
-  const title = useController({
-    control,
-    name: 'title',
-    rules: { validate: (text) => text === task?.title || (titleProblem(text) ?? true) },
-  });
-  const notes = useController({
-    control,
-    name: 'notes',
-    rules: {
-      validate: (text) =>
-        text === task?.notes || (lengthProblem('The note', text, TEXT_LIMITS.notes) ?? true),
-    },
-  });
+export function TaskFields({ onSubmit, ...props }: Props & { onSubmit(): void }): ReactNode {
+  const title = useCheckedField('title', props);
+  const notes = useCheckedField('notes', props);
   return (
     <>
       <LimitedField
         label="Title"
         showLabel
-        autoFocus={!task}
+        autoFocus={!props.task}
         enterKeyHint="done"
         limit={TEXT_LIMITS.title}
         value={title.field.value}
@@ -97,8 +112,8 @@ export function TaskFields({ task, control, onSubmit }: Props & { onSubmit(): vo
         problem={notes.fieldState.error?.message}
         onChangeText={notes.field.onChange}
       />
-      <DueField control={control} />
-      <ListField task={task} control={control} />
+      <DueField {...props} />
+      <ListField {...props} />
     </>
   );
 }

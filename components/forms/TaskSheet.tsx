@@ -9,96 +9,123 @@ import {
   useCommands,
 } from '@/context/commands';
 import { useFocus } from '@/context/queries';
-import { useToday } from '@/context/session';
+import { useSession, useToday } from '@/context/session';
 import { useSubmission } from '@/context/submission';
+import { type TaskForm, useKeptForm } from '@/context/unsaved-forms';
 import { focusIdsOf, slotRefusal } from '@/planner/check-in/focus';
-import { displayTitle, SOURCE_NAMES, type Task } from '@/planner/tasks/task';
-import { changesFrom, formValuesOf } from '@/planner/tasks/task-form';
+import { Refusal, TASK_REMOVED } from '@/planner/refusal';
+import type { Task } from '@/planner/tasks/task';
+import { changesFrom, type TaskFormValues } from '@/planner/tasks/task-form';
 import { isBlank } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
-import { Failure } from '@/ui/Notice';
+import { Failure, Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
-import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { DELETE_TITLE, DeleteQuestion } from './DeleteQuestion';
 import { SlotChoice } from './SlotChoice';
 import { TaskFields } from './TaskFields';
-import { Confirm, ConfirmDiscard } from '../layout/Confirm';
+import { ConfirmDiscard } from '../layout/Confirm';
 
 const TITLES = {
   form: 'Edit task',
   slots: 'Which slot?',
-  delete: 'Delete this task?',
+  delete: DELETE_TITLE,
   discard: 'Discard changes?',
 };
 
-function deletionText(task: Task): string {
-  const name = `“${displayTitle(task)}”`;
-  return task.source === 'local'
-    ? `${name} will be deleted.`
-    : `${name} will be deleted here and in ${SOURCE_NAMES[task.source]}.`;
-}
+type Page = keyof typeof TITLES;
 
-export function TaskSheet({ task }: { task: Task | undefined }): ReactNode {
-  const { close } = useSheets();
+const GROW = { flexGrow: 1 };
+
+/** Without a task, the form makes a new one: also from the words of one that has been deleted. */
+export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task }): ReactNode {
   const commands = useCommands();
-  const { failure, submit } = useSubmission(close);
-  const [view, setView] = useState<keyof typeof TITLES>('form');
-  const initial = formValuesOf(task);
-  const { control, handleSubmit, getValues, formState } = useForm({
-    defaultValues: initial,
+  const [task, setTask] = useState(opened);
+  const orphaned = !task && form.taskId !== null;
+  const before = task ? form.initial : null;
+
+  const { control, handleSubmit, getValues, formState } = useForm<TaskFormValues>({
+    defaultValues: form.values,
     mode: 'onChange',
   });
+  const values = { ...form.values, ...useWatch({ control }) };
+  const { edited, warning, finish } = useKeptForm({ ...form, values });
+  const { failure, submit, dismiss } = useSubmission(finish);
   // An empty title leaves Save enabled, so that pressing it can say what is wrong.
-  const untitled = isBlank(useWatch({ control, name: 'title' }));
-  const overLimit = Boolean(formState.errors.notes ?? (!untitled && formState.errors.title));
+  const overLimit = Boolean(
+    formState.errors.notes ?? (!isBlank(values.title) && formState.errors.title),
+  );
 
-  const today = useToday();
-  const [openedOn] = useState(today);
-  const cards = useFocus(openedOn) ?? [];
-  const cannotMove =
-    today === openedOn
-      ? task && slotRefusal(task, focusIdsOf(cards))
-      : 'A new day has started. You can still save this task.';
+  const dayEnded = useToday() !== form.date;
+  const hasSlots = useSession((state) => state.gate === 'open') && !dayEnded;
+  const cards = useFocus(form.date) ?? [];
+  const cannotMove = hasSlots && task && slotRefusal(task, focusIdsOf(cards));
+
+  const [chosenPage, setPage] = useState<Page>('form');
+  const page = chosenPage === 'slots' && !(hasSlots && task) ? 'form' : chosenPage;
+  const show = (next: Page) => (): void => {
+    dismiss();
+    setPage(next);
+  };
 
   const store = (moveTo?: SlotOfDay): void =>
-    submit(() => {
-      const changes = changesFrom(initial, getValues());
-      if (!task) return commands.submit(taskCommands.create(changes));
+    submit(async () => {
+      const changes = changesFrom(before, getValues());
+      if (!task) return commands.submit(taskCommands.create(changes, form.id));
       const edit = taskCommands.edit(task.id, changes);
-      return commands.submit(moveTo ? together(edit, dayCommands.swap(moveTo, task.id)) : edit);
+      try {
+        await commands.submit(moveTo ? together(edit, dayCommands.swap(moveTo, task.id)) : edit);
+      } catch (error) {
+        if (error instanceof Refusal && error.message === TASK_REMOVED) setTask(undefined);
+        throw error;
+      }
     });
-  const save = handleSubmit(() => store());
-  const showForm = (): void => setView('form');
-  const { isDirty } = formState;
-  const leave = view === 'form' ? () => setView('discard') : showForm;
+  const save = (): void => void handleSubmit(() => store())();
 
   return (
     <Sheet
-      title={view === 'form' && !task ? 'New task' : TITLES[view]}
-      onClose={isDirty ? leave : undefined}
+      title={page === 'form' && form.taskId === null ? 'New task' : TITLES[page]}
+      holdsText={edited}
+      onClose={edited ? show(page === 'form' ? 'discard' : 'form') : undefined}
     >
-      {failure && <Failure {...failure} />}
-      {view === 'form' && (
+      {page === 'form' && (
         <>
-          <TaskFields task={task} control={control} onSubmit={save} />
+          <TaskFields task={task} before={before} control={control} onSubmit={save} />
           <Stack>
-            <Button text="Save" surface="primary" disabled={overLimit} onPress={() => save()} />
+            {orphaned && (
+              <Notice text="This task has been deleted, but your words are still here." />
+            )}
+            {failure && failure.text !== TASK_REMOVED ? (
+              <Failure text={failure.text} onRetry={failure.onRetry && save} />
+            ) : (
+              warning && <Failure text={warning} />
+            )}
+            {dayEnded && <Notice text="A new day has started. You can still save this task." />}
+            <Button
+              text={orphaned ? 'Save as a new task' : 'Save'}
+              surface="primary"
+              disabled={overLimit}
+              onPress={save}
+            />
             {task && (
               <Cluster>
-                <Button
-                  text="Move to Focus 4"
-                  icon="target"
-                  disabled={Boolean(cannotMove)}
-                  onPress={handleSubmit(() => setView('slots'))}
-                  style={{ flexGrow: 1 }}
-                />
+                {hasSlots && (
+                  <Button
+                    text="Move to Focus 4"
+                    icon="target"
+                    disabled={Boolean(cannotMove)}
+                    onPress={() => void handleSubmit(show('slots'))()}
+                    style={GROW}
+                  />
+                )}
                 <Button
                   text="Delete"
                   icon="trash"
                   surface="danger"
-                  onPress={() => setView('delete')}
+                  onPress={show('delete')}
+                  style={GROW}
                 />
               </Cluster>
             )}
@@ -110,21 +137,17 @@ export function TaskSheet({ task }: { task: Task | undefined }): ReactNode {
           </Stack>
         </>
       )}
-      {view === 'slots' && (
+      {page === 'slots' && (
         <>
-          <SlotChoice cards={cards} onChoose={(slot) => store({ date: openedOn, slot })} />
-          <Button text="Cancel" surface="plain" onPress={showForm} />
+          {failure && <Failure {...failure} />}
+          <SlotChoice cards={cards} onChoose={(slot) => store({ date: form.date, slot })} />
+          <Button text="Cancel" surface="plain" onPress={show('form')} />
         </>
       )}
-      {view === 'delete' && task && (
-        <Confirm
-          text={deletionText(task)}
-          action="Delete task"
-          onConfirm={() => submit(() => commands.submit(taskCommands.remove([task.id])))}
-          onCancel={showForm}
-        />
+      {page === 'delete' && task && (
+        <DeleteQuestion task={task} onDeleted={finish} onCancel={show('form')} />
       )}
-      {view === 'discard' && <ConfirmDiscard onConfirm={close} onCancel={showForm} />}
+      {page === 'discard' && <ConfirmDiscard onConfirm={finish} onCancel={show('form')} />}
     </Sheet>
   );
 }

@@ -1,3 +1,5 @@
+import { useRuntime } from '@/context/runtime';
+import { newTaskForm } from '@/context/unsaved-forms';
 import type { Task } from '@/planner/tasks/task';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 
@@ -6,5 +8,7 @@ import { TaskSheet } from './TaskSheet';
 /** Opens the form for a task, or for a new one. */
 export function useOpenTaskForm(): (task?: Task) => void {
   const sheets = useSheets();
-  return (task) => sheets.open(<TaskSheet task={task} />, { holdsText: true });
+  const { session } = useRuntime();
+  return (task) =>
+    sheets.open(<TaskSheet form={newTaskForm(session.state.getState().date, task)} task={task} />);
 }

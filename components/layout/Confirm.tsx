@@ -30,13 +30,10 @@ export function Confirm({ text, action, cancel, onConfirm, onCancel, children }:
   );
 }
 
-export function ConfirmDiscard(props: Pick<Props, 'onConfirm' | 'onCancel'>): ReactNode {
+type DiscardProps = Pick<Props, 'cancel' | 'onConfirm' | 'onCancel'>;
+
+export function ConfirmDiscard({ cancel = 'Keep editing', ...props }: DiscardProps): ReactNode {
   return (
-    <Confirm
-      {...props}
-      text="Your changes have not been saved."
-      action="Discard"
-      cancel="Keep editing"
-    />
+    <Confirm {...props} text="Your changes have not been saved." action="Discard" cancel={cancel} />
   );
 }

@@ -5,12 +5,17 @@ import { cleanLine, lengthProblem, TEXT_LIMITS, trim } from '../text/text';
 export type TaskFormValues = {
   title: string;
   notes: string;
+  /** Empty while a date is half typed, or is not in the calendar. */
   due: CalendarDate | null;
   listId: string;
 };
 
 /** Only what the user changed, so that a sync which landed meanwhile is not undone. */
 export type TaskChanges = Partial<TaskContent> & { listId?: string };
+
+export type CheckedField = 'title' | 'notes' | 'due';
+
+const FIRST_YEAR = 1900;
 
 export function formValuesOf(task: Task | undefined): TaskFormValues {
   return {
@@ -21,20 +26,46 @@ export function formValuesOf(task: Task | undefined): TaskFormValues {
   };
 }
 
-/** Text that was not edited is left out, and so is never cleaned or written back to its source. */
-export function changesFrom(before: TaskFormValues, after: TaskFormValues): TaskChanges {
+/**
+ * Text that was not edited is left out, and so is never cleaned or written back to its source.
+ * A new task has no `before`.
+ */
+export function changesFrom(before: TaskFormValues | null, after: TaskFormValues): TaskChanges {
   return {
-    ...(after.title !== before.title && { title: cleanLine(after.title) }),
-    ...(after.notes !== before.notes && { notes: trim(after.notes) || null }),
-    ...(after.due !== before.due && { due: after.due }),
-    ...(after.listId !== before.listId && { listId: after.listId }),
+    ...(after.title !== before?.title && { title: cleanLine(after.title) }),
+    ...(after.notes !== before?.notes && { notes: trim(after.notes) || null }),
+    ...(after.due !== before?.due && { due: after.due }),
+    ...(after.listId !== before?.listId && { listId: after.listId }),
   };
 }
 
-/** Text from a source may break our limits, and is only held to them once it is edited. */
-export function changesProblem({ title, notes }: TaskChanges): string | null {
+/** A browser reads the year "27" as 0027. It is asked about, since "20" may be half of "2027". */
+function dueProblem(due: CalendarDate): string | null {
+  if (due === '') return 'That date is unfinished, or not in the calendar. Correct it or clear it.';
+  const year = Number(due.slice(0, 4));
+  if (year >= FIRST_YEAR) return null;
+  return year < 100
+    ? `Do you mean ${2000 + year}? Type all four digits of the year.`
+    : `The year ${year} is too early. Type all four digits, from ${FIRST_YEAR} on.`;
+}
+
+/** What a source sent may break our limits, and is only held to them once it is edited. */
+export function fieldProblem(
+  field: CheckedField,
+  { title, notes, due }: TaskChanges,
+): string | null {
+  switch (field) {
+    case 'title':
+      return title === undefined ? null : titleProblem(title);
+    case 'notes':
+      return lengthProblem('The note', notes ?? '', TEXT_LIMITS.notes);
+    case 'due':
+      return typeof due === 'string' ? dueProblem(due) : null;
+  }
+}
+
+export function changesProblem(changes: TaskChanges): string | null {
   return (
-    (title === undefined ? null : titleProblem(title)) ??
-    lengthProblem('The note', notes ?? '', TEXT_LIMITS.notes)
+    fieldProblem('title', changes) ?? fieldProblem('notes', changes) ?? fieldProblem('due', changes)
   );
 }

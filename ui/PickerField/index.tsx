@@ -16,6 +16,8 @@ export type PickerFieldProps = {
   /** The value in the user's locale. */
   text: string;
   onChange(value: string): void;
+  /** In a browser, what has been typed is only half a value, or an impossible one. */
+  onIncomplete?(): void;
 };
 
 /** The picker works in UTC, so that no zone, stale or not, can shift the value. */

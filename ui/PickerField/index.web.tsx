@@ -6,7 +6,13 @@ import { RADIUS, TARGET } from '../theme/shapes';
 import { useColors } from '../theme/ThemeProvider';
 
 /** datetimepicker draws nothing in a browser, which has its own. */
-export function PickerField({ label, mode, value, onChange }: PickerFieldProps): ReactNode {
+export function PickerField({
+  label,
+  mode,
+  value,
+  onChange,
+  onIncomplete,
+}: PickerFieldProps): ReactNode {
   const colors = useColors();
   return (
     <input
@@ -16,7 +22,7 @@ export function PickerField({ label, mode, value, onChange }: PickerFieldProps):
       max={mode === 'date' ? '9999-12-31' : undefined}
       // Uncontrolled, since a half-typed date reads as empty and must not be rewritten.
       defaultValue={value}
-      onChange={({ target }) => target.value && onChange(target.value)}
+      onChange={({ target }) => (target.value ? onChange(target.value) : onIncomplete?.())}
       style={{
         boxSizing: 'border-box',
         minHeight: TARGET,

@@ -11,12 +11,21 @@ import { themedStyles } from '../theme/ThemeProvider';
 
 export type SheetFrameProps = {
   label: string;
+  tall: boolean;
   swipeable: boolean;
   onClose(): void;
   children: ReactNode;
 };
 
-export function SheetFrame({ label, swipeable, onClose, children }: SheetFrameProps): ReactNode {
+const TALL = { snapPoints: ['94%'], enableDynamicSizing: false };
+
+export function SheetFrame({
+  label,
+  tall,
+  swipeable,
+  onClose,
+  children,
+}: SheetFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - SHEET_WIDTH) / 2);
@@ -34,6 +43,7 @@ export function SheetFrame({ label, swipeable, onClose, children }: SheetFramePr
         <View style={styles.fill} pointerEvents="box-none">
           <BottomSheet
             ref={sheet}
+            {...(tall && TALL)}
             // The default makes the whole sheet one element, and hides its controls from VoiceOver.
             accessible={false}
             enableContentPanningGesture={false}
@@ -44,12 +54,16 @@ export function SheetFrame({ label, swipeable, onClose, children }: SheetFramePr
             backgroundStyle={styles.background}
             handleIndicatorStyle={styles.handle}
           >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom }}
-            >
-              {children}
-            </BottomSheetScrollView>
+            {tall ? (
+              <View style={[styles.fill, { paddingBottom: insets.bottom }]}>{children}</View>
+            ) : (
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: insets.bottom }}
+              >
+                {children}
+              </BottomSheetScrollView>
+            )}
           </BottomSheet>
         </View>
       </AboveKeyboard>

@@ -9,13 +9,16 @@ import { RADIUS, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
 
 /** In a browser, bottom-sheet neither closes on Escape nor keeps the focus inside. */
-export function SheetFrame({ label, onClose, children }: SheetFrameProps): ReactNode {
+export function SheetFrame({ label, tall, onClose, children }: SheetFrameProps): ReactNode {
   const styles = useStyles();
   const { wide } = useBreakpoints();
   return (
     <Overlay label={label} onClose={onClose}>
-      <Slide from="below" style={[styles.sheet, wide ? styles.floating : styles.docked]}>
-        <ScrollView>{children}</ScrollView>
+      <Slide
+        from="below"
+        style={[styles.sheet, wide ? styles.floating : styles.docked, tall && styles.tall]}
+      >
+        {tall ? children : <ScrollView>{children}</ScrollView>}
       </Slide>
     </Overlay>
   );
@@ -34,6 +37,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
+  tall: { height: 760 },
   floating: { marginBottom: 'auto' },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 }));

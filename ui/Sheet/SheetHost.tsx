@@ -1,37 +1,62 @@
-import { createContext, type ReactNode, useContext, useState } from 'react';
+import {
+  createContext,
+  Fragment,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react';
 
 type Sheets = {
-  /** A `holdsText` sheet outlives `closeViews`, so that nobody is cut off while typing. */
   open(sheet: ReactNode, options?: { holdsText: boolean }): void;
   close(): void;
+  /** Closes the sheet unless it holds text, so that nobody is cut off while typing. */
   closeViews(): void;
+  /** Marks the sheet as holding text, until the returned call. */
+  hold(): () => void;
 };
-
-type Open = { sheet: ReactNode; holdsText: boolean } | null;
 
 const SheetsContext = createContext<Sheets | null>(null);
 const OpenContext = createContext(false);
 
 /** Shows one sheet at a time, above every screen and apart from the one that opened it. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const [shown, setShown] = useState<Open>(null);
-  const [sheets] = useState<Sheets>(() => ({
-    open: (sheet, options) => setShown({ sheet, holdsText: options?.holdsText ?? false }),
-    close: () => setShown(null),
-    closeViews: () => setShown((current) => (current?.holdsText === false ? null : current)),
-  }));
+  const [shown, setShown] = useState<ReactNode>(null);
+  const [sheets] = useState(() => createSheets(setShown));
   return (
     <SheetsContext value={sheets}>
       <OpenContext value={Boolean(shown)}>{children}</OpenContext>
-      {shown?.sheet}
+      {shown}
     </SheetsContext>
   );
+}
+
+function createSheets(show: (sheet: ReactNode) => void): Sheets {
+  let serial = 0;
+  let holds = 0;
+  return {
+    // The key keeps a sheet from inheriting the state of the one that it replaces.
+    open: (sheet) => show(<Fragment key={++serial}>{sheet}</Fragment>),
+    close: () => show(null),
+    closeViews() {
+      if (holds === 0) show(null);
+    },
+    hold() {
+      holds++;
+      return () => void holds--;
+    },
+  };
 }
 
 export function useSheets(): Sheets {
   const sheets = useContext(SheetsContext);
   if (!sheets) throw new Error('useSheets needs a SheetHost above it.');
   return sheets;
+}
+
+export function useHold(holdsText: boolean): void {
+  const { hold } = useSheets();
+  useLayoutEffect(() => (holdsText ? hold() : undefined), [hold, holdsText]);
 }
 
 /** Whether a sheet is over the screen, which must then leave the focus alone. */

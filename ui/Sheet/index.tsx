@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { SheetFrame } from './SheetFrame';
-import { useSheets } from './SheetHost';
+import { useHold, useSheets } from './SheetHost';
 import { useBreakpoints } from '../theme/breakpoints';
 import { ROW } from '../theme/shapes';
 
@@ -12,15 +12,26 @@ type Props = {
   title: string;
   /** Takes the place of closing, for a sheet that has to ask first. */
   onClose?(): void;
+  /** Keeps the sheet open when the screen or the day changes. */
+  holdsText?: boolean;
+  /** Fills the height above the keyboard, for a child with `flex: 1` that scrolls by itself. */
+  tall?: boolean;
   children: ReactNode;
 };
 
-export function Sheet({ title, onClose, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  holdsText = false,
+  tall = false,
+  children,
+}: Props): ReactNode {
   const { close } = useSheets();
+  useHold(holdsText);
   const { tight } = useBreakpoints();
   return (
-    <SheetFrame label={title} swipeable={!onClose} onClose={onClose ?? close}>
-      <View style={styles.content}>
+    <SheetFrame label={title} tall={tall} swipeable={!onClose} onClose={onClose ?? close}>
+      <View style={[styles.content, tall && styles.tall]}>
         <View style={styles.header}>
           <Text kind={tight ? 'heading' : 'title'} tone="accent" level={2} style={styles.title}>
             {title}
@@ -35,6 +46,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: 18, padding: 22 },
+  tall: { flex: 1, paddingBottom: 0 },
   header: { ...ROW, gap: 12 },
   title: { flex: 1 },
 });
