@@ -10,6 +10,7 @@ import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { COLUMN, FIT } from '@/ui/theme/shapes';
 
+import { Backups } from './Backups';
 import { DaySettings } from './DaySettings';
 import { ReminderSetting } from './ReminderSetting';
 import { WipeSheet } from './WipeSheet';
@@ -41,6 +42,7 @@ export function Profile(): ReactNode {
         <Section title="Morning reminder">
           <ReminderSetting />
         </Section>
+        <Backups />
         <Section title="Your data">
           <Text tone="accent">
             Everything stays on this device and in the accounts that you link. Nothing is collected.

@@ -16,7 +16,7 @@ export function WipeSheet(): ReactNode {
     <Sheet title="Start again from nothing?">
       {failure && <Failure {...failure} />}
       <Confirm
-        text="Your check-ins, tasks, settings and sign-ins will be erased from this device, with any changes not yet synced. Nothing is deleted at Apple or Google. This cannot be undone."
+        text="Your check-ins, tasks, settings and sign-ins will be erased from this device, with any changes not yet synced. Nothing is deleted at Apple or Google, and backups that you saved stay where they are. This cannot be undone."
         action="Delete everything"
         onConfirm={() => submit(wipe)}
         onCancel={close}

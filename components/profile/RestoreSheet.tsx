@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import type { FoundBackup } from '@/context/backups';
+import { useSubmission } from '@/context/submission';
+import { restoredText, restoreNotes } from '@/planner/backup/summary';
+import { moveFocusTo } from '@/ui/announce';
+import { Button } from '@/ui/Button';
+import { Failure } from '@/ui/Notice';
+import { Sheet } from '@/ui/Sheet';
+import { useSheets } from '@/ui/Sheet/SheetHost';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/Toast';
+
+import { useSavedAt } from './saved-at';
+import { Working } from './Working';
+
+/** It cannot be closed during the restore, so that no word is typed between its two halves. */
+export function RestoreSheet({ savedAt, summary, restore }: FoundBackup): ReactNode {
+  const { close } = useSheets();
+  const when = useSavedAt()(savedAt);
+  const { busy, failure, submit } = useSubmission(close);
+  return (
+    <Sheet title="Restore this backup?" onClose={busy ? () => {} : undefined}>
+      {failure && <Failure {...failure} />}
+      <Stack>
+        <Text ref={moveFocusTo} kind="strong">{`Saved ${when}.`}</Text>
+        {restoreNotes(summary).map((note) => (
+          <Text key={note}>{note}</Text>
+        ))}
+      </Stack>
+      {busy && <Working text="Restoring…" />}
+      <Stack>
+        <Button
+          text="Restore"
+          surface="primary"
+          disabled={busy}
+          onPress={() => submit(async () => showToast(restoredText(await restore())))}
+        />
+        <Button text="Cancel" disabled={busy} onPress={close} />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { pickFile } from '@/device/file-picker';
+import type { RestoreSummary } from '@/planner/backup/summary';
+import { previewRestore, restoreBackup } from '@/runtime/backup/restore';
+import { prepareBackup, prepareJournal } from '@/runtime/backup/save';
+import { readBackupFile } from '@/storage/backup/file';
+
+import { failureText } from './failure';
+import { useRuntime } from './runtime';
+
+/** A backup that has been read and checked, and that waits for the user's word. */
+export type FoundBackup = {
+  savedAt: number;
+  summary: RestoreSummary;
+  restore(): Promise<RestoreSummary>;
+};
+
+type Backups = {
+  /** What is under way, in words. */
+  working: string | null;
+  failure: string | null;
+  save(): void;
+  exportJournal(): void;
+  choose(onFound: (found: FoundBackup) => void): void;
+};
+
+export function useBackups(): Backups {
+  const runtime = useRuntime();
+  const [working, setWorking] = useState<string | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  // Never around the system's picker or share sheet: some never answer when they are cancelled.
+  function showing<Result>(words: string, work: Promise<Result>): Promise<Result> {
+    setWorking(words);
+    return work.finally(() => setWorking(null));
+  }
+
+  function start(action: () => Promise<unknown>): void {
+    if (working) return;
+    setFailure(null);
+    action().catch((error: unknown) => setFailure(failureText(error)));
+  }
+
+  return {
+    working,
+    failure,
+    save: () => start(async () => (await showing('Making the backup…', prepareBackup(runtime)))()),
+    exportJournal: () =>
+      start(async () => (await showing('Writing the journal…', prepareJournal(runtime)))()),
+    choose: (onFound) =>
+      start(() =>
+        pickFile((file) =>
+          showing(
+            'Reading the backup…',
+            readBackupFile(file).then(async (backup) =>
+              onFound({
+                savedAt: backup.savedAt,
+                summary: await previewRestore(runtime, backup),
+                restore: () => restoreBackup(runtime, backup),
+              }),
+            ),
+          ),
+        ),
+      ),
+  };
+}

@@ -1,0 +1,69 @@
+import { readFileSync } from 'node:fs';
+
+import { FOUR, LINES, MORNING, SIX, TODAY } from '@/test/seed';
+
+import { expect, plannerOn, test } from './fixtures';
+
+async function download(page, name) {
+  const arriving = page.waitForEvent('download');
+  await plannerOn(page).button(name).click();
+  const file = await arriving;
+  return { name: file.suggestedFilename(), buffer: readFileSync(await file.path()) };
+}
+
+async function choose(page, buffer) {
+  const asking = page.waitForEvent('filechooser');
+  await plannerOn(page).button('Restore a backup').click();
+  await (await asking).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+}
+
+test('a planner moves to another browser profile, before the first check-in there', async ({
+  app,
+  page,
+  browser,
+}) => {
+  const earlier = { date: '2027-03-08', focus: FOUR, lines: { ...LINES, grateful1: '東京 🚄' } };
+  await app.openFinishedDay({
+    path: '/profile',
+    days: [earlier, { date: TODAY, focus: FOUR }],
+    settings: { theme: 'dark' },
+  });
+  const backup = await download(page, 'Save a backup');
+  expect(backup.name).toBe(`mindful-planner-backup-${TODAY}.json`);
+  await expect(app.text(/^Last backup saved today at/)).toBeVisible();
+  const journal = await download(page, 'Export journal');
+  expect(journal.buffer.toString()).toContain('- 東京 🚄\n');
+
+  const profile = await browser.newContext();
+  const newPage = await profile.newPage();
+  const moved = plannerOn(newPage);
+  await newPage.clock.install({ time: MORNING });
+  await newPage.goto('/profile');
+  await choose(newPage, backup.buffer);
+  await expect(moved.text('It holds 2 check-ins and 6 tasks.')).toBeVisible();
+  await moved.expectAccessible();
+  await moved.button('Restore').click();
+  await expect(moved.text('Restored 2 check-ins, 6 tasks and 1 setting.')).toBeVisible();
+  await expect(newPage.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await moved.goTo('Master list');
+  for (const title of SIX) await expect(moved.row(title)).toBeVisible();
+
+  await newPage.goto('/');
+  for (const title of FOUR) await expect(moved.checkbox(title)).toBeVisible();
+  await moved.goTo('Profile');
+  expect(await download(newPage, 'Export journal')).toEqual(journal);
+  await profile.close();
+});
+
+test('a file that cannot be restored is refused with its cause', async ({ app, page }) => {
+  await app.open({ path: '/profile', tasks: ['Café'] });
+  const { buffer } = await download(page, 'Save a backup');
+  for (const [bytes, cause] of [
+    [buffer.subarray(0, buffer.indexOf('é') + 1), /cut off/],
+    [Buffer.from(buffer.toString(), 'latin1'), /UTF-8/],
+  ]) {
+    await choose(page, bytes);
+    await expect(app.text(cause)).toBeVisible();
+    await expect(app.button('Restore')).toBeHidden();
+  }
+});

@@ -1,0 +1,280 @@
+import { deleteTemporaryFiles } from '@/device/files';
+import { restoredText, restoreNotes } from '@/planner/backup/summary';
+import { DAY, MINUTE } from '@/planner/day/day';
+import { Refusal } from '@/planner/refusal';
+import { readBackupFile, UNTOUCHED_SETTINGS } from '@/storage/backup/file';
+import { newDevice, read, relaunch, restore, save } from '@/test/backups';
+import { disk } from '@/test/disk';
+import { files } from '@/test/files';
+import { FINISHED_DAY, FOUR, LINES, MORNING, SIX, TODAY } from '@/test/seed';
+
+import { previewRestore } from './restore';
+import { prepareJournal } from './save';
+
+const backupOf = async (data) => save(await newDevice(data));
+const openTitles = () =>
+  disk
+    .query('SELECT title FROM tasks WHERE NOT deleted ORDER BY position DESC')
+    .map((t) => t.title);
+const WORK = [{ id: 'work', source: 'google' }];
+
+describe('saving', () => {
+  test('a backup is one dated JSON file, and its time is kept', async () => {
+    await backupOf(FINISHED_DAY);
+    expect(files.shared).toMatchObject([
+      { name: `mindful-planner-backup-${TODAY}.json`, mimeType: 'application/json' },
+    ]);
+    expect((await relaunch()).settings.getState().lastBackupAt).toBe(MORNING);
+  });
+
+  test('it has no token, no secret and no text of a deleted task', async () => {
+    const runtime = await newDevice({
+      lists: WORK,
+      tasks: [
+        ...FOUR.slice(1),
+        { id: 'slot', title: 'Held', notes: 'PRIVATE', listId: 'work' },
+        'PRIVATE',
+      ],
+      days: [{ date: '2027-03-01', focus: ['slot', ...FOUR.slice(1)] }],
+      sql: "UPDATE tasks SET deleted = 1 WHERE id IN ('slot', 'PRIVATE')",
+    });
+    for (const name of ['access-token', 'refresh-token', 'client-secret']) {
+      disk.secrets.set(`google.${name}`, 'PRIVATE');
+    }
+    const text = await save(runtime);
+    expect(text).toContain('Held');
+    expect(text).not.toContain('PRIVATE');
+  });
+
+  test('it has every setting but the time of the last backup', async () => {
+    const { settings } = await newDevice();
+    expect(settings.getState()).toEqual({ ...UNTOUCHED_SETTINGS, lastBackupAt: null });
+  });
+
+  test('the shared copy waits for the app that reads it, then goes by itself or on request', async () => {
+    const runtime = await newDevice(FINISHED_DAY);
+    await save(runtime);
+    expect(files.stored.size).toBe(1);
+    jest.advanceTimersByTime(10 * MINUTE);
+    expect(files.stored.size).toBe(0);
+    await save(runtime);
+    await deleteTemporaryFiles();
+    expect(files.stored.size).toBe(0);
+  });
+});
+
+describe('restoring', () => {
+  test('it says what it found, and changes nothing until it is confirmed', async () => {
+    const text = await backupOf({
+      tasks: SIX,
+      days: [TODAY, '2027-03-09'].map((date) => ({ date, focus: FOUR })),
+      settings: { theme: 'dark' },
+    });
+    const runtime = await newDevice({ tasks: FOUR, days: FINISHED_DAY.days });
+    expect(restoreNotes(await previewRestore(runtime, await read(text)))).toEqual([
+      'It holds 2 check-ins and 6 tasks.',
+      'Restoring adds 1 check-in, 2 tasks and 1 setting. Nothing is deleted.',
+      'Both have a check-in on 1 date, where this device’s stays.',
+    ]);
+    expect(openTitles()).toEqual(FOUR);
+    expect(restoredText(await restore(runtime, text))).toBe(
+      'Restored 1 check-in, 2 tasks and 1 setting.',
+    );
+    expect(restoredText(await restore(runtime, text))).toBe(
+      'Nothing was missing, so nothing has changed.',
+    );
+  });
+
+  test('a setting that was changed here stays', async () => {
+    const text = await backupOf({ settings: { theme: 'dark', dayStartHour: 2 } });
+    const runtime = await newDevice({ settings: { theme: 'light' } });
+    await restore(runtime, text);
+    expect(runtime.settings.getState()).toMatchObject({ theme: 'light', dayStartHour: 2 });
+  });
+
+  test('a linked task arrives as a kept copy, with its unsent edit marked', async () => {
+    const text = await backupOf({
+      lists: WORK,
+      tasks: [{ id: 'remote', title: 'Edited', listId: 'work' }],
+      sql: `UPDATE tasks SET pendingSync = 'update', changedFields = '["title"]';
+        UPDATE integrations SET accountId = 'me' WHERE kind = 'google'`,
+    });
+    await restore(await newDevice(), text);
+    const [task] = disk.query('SELECT * FROM tasks');
+    expect(task).toMatchObject({ title: 'Edited', source: 'local', pendingSync: 'none' });
+    expect(JSON.parse(task.origin)).toEqual({
+      source: 'google',
+      accountId: 'me',
+      listId: 'work',
+      externalId: 'remote',
+      createdAt: null,
+      agreed: { notes: null, due: null, done: false },
+    });
+  });
+
+  test('a task that both devices pulled is one task, also in the restored slots', async () => {
+    const pulled = (id) => ({
+      lists: WORK,
+      tasks: [{ id, title: `As ${id}`, listId: 'work' }, ...FOUR],
+      sql: "UPDATE tasks SET externalId = 'same' WHERE source = 'google'",
+    });
+    const days = [{ date: TODAY, focus: ['there', ...FOUR.slice(1)] }];
+    const text = await backupOf({ ...pulled('there'), days });
+    await restore(await newDevice(pulled('here')), text);
+    expect(openTitles()).toEqual(['As here', ...FOUR]);
+    expect(disk.query('SELECT taskId FROM focus_snapshots WHERE slot = 1')).toEqual([
+      { taskId: 'here' },
+    ]);
+  });
+
+  test('a deleted task comes back, unless its deletion is still on its way to a source', async () => {
+    const data = { lists: WORK, tasks: ['Local', { title: 'Linked', listId: 'work' }] };
+    const text = await backupOf(data);
+    const sql =
+      "UPDATE tasks SET deleted = 1, pendingSync = iif(source = 'local', 'none', 'delete')";
+    await restore(await newDevice({ ...data, sql }), text);
+    expect(openTitles()).toEqual(['Local']);
+    expect(disk.query("SELECT id FROM tasks WHERE pendingSync = 'delete'")).toEqual([
+      { id: 'Linked' },
+    ]);
+  });
+
+  test('today’s finished check-in opens the gate, and words begun here go into a task', async () => {
+    const text = await backupOf(FINISHED_DAY);
+    const runtime = await newDevice({ draft: { grateful2: 'Only here', newTask: 'Buy st' } });
+    await restore(runtime, text);
+    expect(runtime.session.state.getState().gate).toBe('open');
+    expect(disk.query('SELECT notes FROM tasks WHERE notes NOT NULL')).toEqual([
+      { notes: 'Only here\nBuy st' },
+    ]);
+  });
+
+  test('a draft restored on a later day keeps its date, and its unadded task stays in reach', async () => {
+    const text = await backupOf({ draft: { newTask: 'Buy stamps' } });
+    jest.setSystemTime(MORNING + 2 * DAY);
+    await restore(await newDevice(), text);
+    expect(disk.query(`SELECT * FROM day_entries WHERE date = '${TODAY}'`)).toMatchObject([LINES]);
+    expect(disk.query('SELECT notes FROM tasks')).toEqual([{ notes: 'Buy stamps' }]);
+  });
+
+  test.each([
+    ['INSERT INTO focus_snapshots', []],
+    ['settings', SIX],
+  ])('a failed write of %s is reported, and another try ends whole', async (failing, titles) => {
+    const text = await backupOf({ ...FINISHED_DAY, settings: { theme: 'dark' } });
+    const runtime = await newDevice();
+    disk.beforeWrite = (what) => {
+      if (what.startsWith(failing)) throw new Error('disk is full');
+    };
+    await expect(restore(runtime, text)).rejects.toThrow('disk is full');
+    expect(openTitles()).toEqual(titles);
+    disk.beforeWrite = () => {};
+    await restore(runtime, text);
+    expect(openTitles()).toEqual(SIX);
+    expect((await relaunch()).settings.getState().theme).toBe('dark');
+  });
+});
+
+describe('reading a file', () => {
+  const edited = (edit) => (text) => {
+    const json = JSON.parse(text);
+    edit(json);
+    return JSON.stringify(json);
+  };
+
+  test('a byte-order mark, other line ends and other indentation make no difference', async () => {
+    const text = await backupOf(FINISHED_DAY);
+    const again = `\uFEFF${JSON.stringify(JSON.parse(text), null, '\t').replaceAll('\n', '\r\n')}\r\n`;
+    expect(await read(again)).toEqual(await read(text));
+  });
+
+  test.each([
+    ['is empty', () => ' \n'],
+    ['is cut off', (text) => text.slice(0, -40)],
+    ['is not a backup', () => '# Journal'],
+    ['is not a backup', () => '{"version":1,"tasks":[]}'],
+    ['is not a backup', () => 'null'],
+    ['from a newer version', edited((json) => Object.assign(json, { version: 2, tasks: 0 }))],
+    ['damaged at finished.0.date', edited((json) => (json.finished[0].date = '2027-02-30'))],
+    ['damaged at finished.0.slots', edited((json) => json.finished[0].slots.pop())],
+    ['damaged at tasks.1.title', edited((json) => delete json.tasks[1].title)],
+    ['not in the file', edited((json) => json.tasks.shift())],
+    ['Two tasks have one id', edited((json) => json.tasks.push(json.tasks[0]))],
+    ['Two check-ins have one date', edited((json) => json.finished.push(json.finished[0]))],
+  ])('a file is refused with its cause: %s', async (cause, spoil) => {
+    const error = await read(spoil(await backupOf(FINISHED_DAY))).catch((thrown) => thrown);
+    expect(error).toBeInstanceOf(Refusal);
+    expect(error.message).toContain(cause);
+  });
+
+  test('a file over 100 MB is refused unread', async () => {
+    const text = jest.fn();
+    await expect(readBackupFile({ size: 100e6 + 1, text })).rejects.toThrow('over 100 MB');
+    expect(text).not.toHaveBeenCalled();
+  });
+});
+
+describe('the journal', () => {
+  async function journalOf(data) {
+    const handOver = await prepareJournal(await newDevice(data));
+    await handOver();
+    return files.shared.at(-1).content;
+  }
+
+  test('it has the finished days up to today, as they ended', async () => {
+    const journal = await journalOf({
+      tasks: SIX,
+      days: [
+        { date: '2027-03-08', focus: FOUR, done: [FOUR[0]] },
+        { date: '2027-03-09' },
+        { date: '2027-03-11', focus: FOUR },
+      ],
+      sql: `UPDATE focus_snapshots SET removed = slot = 4; UPDATE tasks SET title = 'Renamed';
+        INSERT INTO swapped_out (date, taskId, titleAtSelection) VALUES ('2027-03-08', 'x', 'Order ink')`,
+    });
+    expect(journal).toBe(`# Journal
+
+## Monday, March 8, 2027
+
+**Grateful for**
+
+- A slow breakfast
+- Rain on the skylight
+- The bus that waited
+
+**Excited about**
+
+Swimming after work
+
+**Focus 4**
+
+- [x] Water the ferns
+- [ ] Send the invoice
+- [ ] Call the bank
+- [ ] Plan the trip *(removed)*
+- [x] Order ink *(swapped out)*
+`);
+  });
+
+  test.each([
+    ['# Not a heading', '\\# Not a heading'],
+    ['<img src=x> &amp;', '\\<img src\\=x\\> \\&amp;'],
+    ['![a](b) *c* _d_ `e` ~f~ \\', '!\\[a\\](b) \\*c\\* \\_d\\_ \\`e\\` \\~f\\~ \\\\'],
+    ['1. First', '1\\. First'],
+    ['---', '\\---'],
+    ['https://example.com www.example.com', 'https\\://example.com www\\.example.com'],
+    ['Two\n\nlines', 'Two lines'],
+    [
+      '1.5 km at 7:30, a well-earned tea (東京 🚄)!',
+      '1.5 km at 7:30, a well-earned tea (東京 🚄)!',
+    ],
+  ])('%j stays text', async (excitement, written) => {
+    const days = [{ date: TODAY, focus: FOUR, lines: { ...LINES, excitement } }];
+    expect((await journalOf({ tasks: FOUR, days })).split('\n')).toContain(written);
+  });
+
+  test('with no finished day there is no file, and a message says why', async () => {
+    await expect(journalOf({ draft: {} })).rejects.toThrow('your first finished check-in');
+    expect(files.shared).toEqual([]);
+  });
+});

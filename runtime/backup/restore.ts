@@ -1,0 +1,77 @@
+import { planRestore, type RestorePlan } from '@/planner/backup/restore-plan';
+import { type RestoreSummary, tally } from '@/planner/backup/summary';
+import { plannerDay } from '@/planner/day/day';
+import type { Drafts } from '@/planner/day/new-day';
+import { type Backup, type SavedSettings, UNTOUCHED_SETTINGS } from '@/storage/backup/file';
+import { readBeingDeleted, readContents } from '@/storage/backup/read';
+import { leaveRemainder, type Remainder } from '@/storage/backup/remainder';
+import { addContents } from '@/storage/backup/write';
+import type { Reader } from '@/storage/database';
+import { followTasks } from '@/storage/day-record';
+import { keepSpareWords } from '@/storage/entries';
+
+import { finishRestore } from './finish-restore';
+import { applyReminder } from '../reminder';
+import type { Runtime } from '../runtime';
+
+/** A setting that was changed on this device stays. */
+function settingsToTake(here: SavedSettings, saved: SavedSettings): Partial<SavedSettings> {
+  const names = (Object.keys(UNTOUCHED_SETTINGS) as (keyof SavedSettings)[]).filter(
+    (name) => here[name] === UNTOUCHED_SETTINGS[name] && here[name] !== saved[name],
+  );
+  return Object.fromEntries(names.map((name) => [name, saved[name]]));
+}
+
+async function compare(
+  runtime: Runtime,
+  reader: Reader,
+  backup: Backup,
+): Promise<{ plan: RestorePlan; remainder: Remainder; summary: RestoreSummary }> {
+  const today = plannerDay(runtime.clock());
+  const drafts = runtime.session.drafts();
+  const contents = await readContents(reader, drafts);
+  const beingDeleted = await readBeingDeleted(reader);
+  const plan = planRestore({ ...contents, today, beingDeleted }, backup);
+  const settings = settingsToTake(runtime.settings.getState(), backup.settings);
+  // On any other date, the entry is all there is.
+  const live: Drafts = Object.fromEntries(
+    plan.unfinished
+      .filter(({ date }) => date === today || date in drafts)
+      .map(({ date, ...draft }) => [date, draft]),
+  );
+  const chosen = Object.keys(settings).filter((name) => name !== 'onboarded');
+  return {
+    plan,
+    remainder: { settings, drafts: live },
+    summary: {
+      holds: tally(backup),
+      adds: { ...tally(plan), settings: chosen.length },
+      shared: backup.finished.length - plan.finished.length,
+      setAside: plan.setAside.length,
+    },
+  };
+}
+
+export async function previewRestore(runtime: Runtime, backup: Backup): Promise<RestoreSummary> {
+  return (await runtime.database.read((reader) => compare(runtime, reader, backup))).summary;
+}
+
+export async function restoreBackup(runtime: Runtime, backup: Backup): Promise<RestoreSummary> {
+  // An earlier try may have failed halfway.
+  await finishRestore(runtime);
+  const reminderTime = (): string | null => runtime.settings.getState().reminderTime;
+  const timeBefore = reminderTime();
+  const summary = await runtime.database.write(async (writer) => {
+    const { plan, remainder, summary: done } = await compare(runtime, writer, backup);
+    const moment = runtime.clock();
+    await addContents(writer, plan);
+    for (const words of plan.setAside) await keepSpareWords(writer, words, moment.now);
+    await followTasks(writer, plannerDay(moment));
+    await leaveRemainder(writer, remainder);
+    return done;
+  });
+  await finishRestore(runtime);
+  // A reminder that cannot be set says so in its own part of Profile.
+  if (reminderTime() !== timeBefore) await applyReminder(runtime, true).catch(() => {});
+  return summary;
+}

@@ -1,0 +1,160 @@
+// The backup's format, which docs/backups.md describes. Every released version must stay readable.
+import * as v from 'valibot';
+
+import type { PickedFile } from '@/device/file-picker';
+import type { DatedContents } from '@/planner/backup/backup';
+import { causeOf } from '@/planner/cause';
+import { SLOTS } from '@/planner/check-in/focus';
+import { utcMidnight } from '@/planner/day/day';
+import { Refusal } from '@/planner/refusal';
+
+import { parseDraft } from '../drafts';
+import type { Settings } from '../settings';
+
+const FORMAT = 'mindful-daily-planner-backup';
+const VERSION = 1;
+const MAX_MEGABYTES = 100;
+
+const DATE = v.pipe(
+  v.string(),
+  v.check(
+    (date) => utcMidnight(date).toJSON()?.slice(0, 10) === date,
+    'Expected a date as YYYY-MM-DD',
+  ),
+);
+const INSTANT = v.pipe(v.number(), v.integer(), v.minValue(-8.64e15), v.maxValue(8.64e15));
+const FILLED = v.pipe(v.string(), v.nonEmpty('Expected some text'));
+
+function lines<Line>(
+  line: Line,
+): Record<'grateful1' | 'grateful2' | 'grateful3' | 'excitement', Line> {
+  return { grateful1: line, grateful2: line, grateful3: line, excitement: line };
+}
+
+function allDiffer(values: readonly string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+const CONTENT = { title: v.string(), notes: v.nullable(v.string()), due: v.nullable(DATE) };
+
+const TASK = v.object({
+  id: FILLED,
+  ...CONTENT,
+  doneAt: v.nullable(INSTANT),
+  updatedAt: INSTANT,
+  deleted: v.boolean(),
+  origin: v.nullable(
+    v.object({
+      source: v.picklist(['apple', 'google']),
+      accountId: v.nullable(v.string()),
+      listId: v.string(),
+      externalId: v.nullable(v.string()),
+      createdAt: v.nullable(INSTANT),
+      agreed: v.partial(v.object({ ...CONTENT, done: v.boolean() })),
+    }),
+  ),
+});
+
+const HELD = { taskId: FILLED, title: v.string(), repeated: v.boolean() };
+
+const FINISHED_DAY = v.object({
+  date: DATE,
+  ...lines(FILLED),
+  finishedAt: INSTANT,
+  slots: v.pipe(
+    v.array(v.object({ ...HELD, done: v.boolean(), removed: v.boolean() })),
+    v.length(SLOTS.length),
+    v.check((slots) => allDiffer(slots.map(({ taskId }) => taskId)), 'A task is in two slots'),
+  ),
+  swappedOut: v.array(v.object(HELD)),
+});
+
+const UNFINISHED_DAY = v.pipe(
+  v.looseObject({ date: DATE, ...lines(v.string()), newTask: v.string(), editedAt: INSTANT }),
+  v.transform((day) => ({ date: day.date, ...parseDraft(day) })),
+);
+
+/** A setting that a file lacks has the value of a new planner. */
+const SETTINGS = v.object({
+  theme: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
+  reminderTime: v.optional(v.nullable(v.pipe(v.string(), v.isoTime())), null),
+  onboarded: v.optional(v.boolean(), false),
+  dayStartHour: v.optional(v.picklist([0, 1, 2, 3, 4]), 0),
+  showPastGratitude: v.optional(v.boolean(), true),
+  googleClientId: v.optional(v.string(), ''),
+});
+
+export type SavedSettings = Pick<Settings, keyof typeof SETTINGS.entries>;
+export type Backup = DatedContents & { settings: SavedSettings };
+
+export const UNTOUCHED_SETTINGS: SavedSettings = v.getDefaults(SETTINGS);
+
+const HEADER = v.object({ format: v.literal(FORMAT), version: v.optional(v.unknown()) });
+
+const BACKUP = v.pipe(
+  v.object({
+    version: v.literal(VERSION),
+    savedAt: INSTANT,
+    savedOn: DATE,
+    settings: SETTINGS,
+    finished: v.array(FINISHED_DAY),
+    unfinished: v.array(UNFINISHED_DAY),
+    tasks: v.array(TASK),
+  }),
+  v.check(({ tasks }) => allDiffer(tasks.map(({ id }) => id)), 'Two tasks have one id'),
+  v.check(
+    ({ finished, unfinished }) => allDiffer([...finished, ...unfinished].map(({ date }) => date)),
+    'Two check-ins have one date',
+  ),
+  v.check(({ tasks, finished }) => {
+    const ids = new Set(tasks.map(({ id }) => id));
+    return finished.every(({ slots }) => slots.every(({ taskId }) => ids.has(taskId)));
+  }, 'A slot holds a task that is not in the file'),
+);
+
+export function backupText({ savedAt, savedOn, settings, ...contents }: Backup): string {
+  const header = { format: FORMAT, version: VERSION, savedAt, savedOn };
+  return JSON.stringify({ ...header, settings: v.parse(SETTINGS, settings), ...contents });
+}
+
+function refuse(cause: string): never {
+  throw new Refusal(`${cause} Nothing was changed.`);
+}
+
+const FOREIGN = 'This file is not a backup from Mindful Daily Planner.';
+
+function parseJson(text: string): unknown {
+  // Trimming also drops a byte-order mark.
+  const json = text.trim();
+  if (json === '') refuse('This file is empty.');
+  try {
+    return JSON.parse(json);
+  } catch {
+    return refuse(
+      json.includes(FORMAT) ? 'This backup is cut off or damaged. Try another copy.' : FOREIGN,
+    );
+  }
+}
+
+/** Refuses, with the cause, whatever cannot be restored whole. */
+export async function readBackupFile(file: PickedFile): Promise<Backup> {
+  if (file.size > MAX_MEGABYTES * 1e6) {
+    refuse(`This file is over ${MAX_MEGABYTES} MB, which is the limit for a backup.`);
+  }
+  const text = await file
+    .text()
+    .catch((error: unknown) =>
+      refuse(`This file could not be read as UTF-8 text, which a backup is (${causeOf(error)}).`),
+    );
+  const json = parseJson(text);
+  if (!v.is(HEADER, json)) refuse(FOREIGN);
+  if (typeof json.version === 'number' && json.version > VERSION) {
+    refuse('This backup is from a newer version of the app. Update the app to restore it.');
+  }
+  const result = v.safeParse(BACKUP, json, { abortEarly: true });
+  if (result.success) return result.output;
+  const [issue] = result.issues;
+  const place = v.getDotPath(issue);
+  const problem = issue.message.replace(/^Invalid \w+: /, '').slice(0, 100);
+  return refuse(`This backup is damaged${place ? ` at ${place}` : ''} (${problem}).`);
+}
