@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { plannerDay } from '@/planner/day/day';
 import type { IntegrationKind } from '@/planner/sources/integration';
 import type { RemoteSource } from '@/planner/tasks/task';
 import { enableCalendar } from '@/storage/calendar';
@@ -20,12 +21,13 @@ type IntegrationActions = {
   linkGoogle(credentials: GoogleCredentials): Promise<void>;
   unlink(kind: IntegrationKind, keepTasks: boolean): Promise<void>;
   countUnsent(source: RemoteSource): Promise<number>;
+  sendWaiting(): Promise<void>;
   enableList(id: string, enabled: boolean): Promise<void>;
   enableCalendar(id: string, enabled: boolean): Promise<void>;
 };
 
 export function useIntegrationActions(): IntegrationActions {
-  const { database, sync } = useRuntime();
+  const { database, sync, clock } = useRuntime();
   const thenSync = async (change: Promise<void>): Promise<void> => {
     await change;
     void sync.sync();
@@ -39,9 +41,10 @@ export function useIntegrationActions(): IntegrationActions {
   return {
     linkApple: (kind) => thenSync(linkApple(database, kind)),
     linkGoogle: (credentials) => thenSync(linkGoogle(database, sync, credentials)),
-    unlink: (kind, keepTasks) => unlink(database, sync, kind, keepTasks),
+    unlink: (kind, keepTasks) => unlink(database, sync, kind, keepTasks, plannerDay(clock())),
     countUnsent: async (source) =>
       (await database.read((reader) => readPendingIds(reader, source))).length,
+    sendWaiting: sync.sendWaiting,
     enableList: toggle(enableList),
     enableCalendar: toggle(enableCalendar),
   };

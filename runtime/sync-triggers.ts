@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { onForeground } from '@/device/foreground';
+import { onBackground, onForeground } from '@/device/foreground';
 import { watchNetwork } from '@/device/network';
 import type { DayMoment, PlannerDay } from '@/planner/day/day';
 import type { IntegrationKind } from '@/planner/sources/integration';
@@ -32,20 +32,23 @@ export function createSyncTriggers(database: Database, clock: () => DayMoment): 
     clearTimeout(timer);
     timer = undefined;
   };
-  const sync = (): Promise<void> => {
-    cancelTimer();
-    engine ??= createSyncEngine({
+  const started = (): SyncEngine =>
+    (engine ??= createSyncEngine({
       database,
       connect,
       clock,
       onProgress: (kind, text) => state.setState({ [kind]: text }),
-    });
-    return engine.sync();
+    }));
+  const sync = (): Promise<void> => {
+    cancelTimer();
+    return started().sync();
   };
+  const sendWaiting = (): Promise<void> => started().sendWaiting();
 
   return {
     state,
     sync,
+    sendWaiting,
     afterEdit() {
       timer ??= setTimeout(sync, DELAY_AFTER_EDIT);
     },
@@ -55,6 +58,7 @@ export function createSyncTriggers(database: Database, clock: () => DayMoment): 
       void sync();
       const stops = [
         onForeground(sync),
+        onBackground(sendWaiting),
         session.subscribe((now, before) => now.date !== before.date && sync()),
         watchNetwork((online) => {
           const reconnected = online && !state.getState().online;

@@ -25,7 +25,7 @@ export function readEvents(reader: Reader): Promise<CalendarEvent[]> {
   );
 }
 
-/** Makes these the source's calendars. Whether one is switched on stays the user's choice. */
+/** Makes these the source's calendars. A known one's switch stays as the user left it. */
 export async function saveCalendars(
   writer: Writer,
   source: RemoteSource,
@@ -38,9 +38,9 @@ export async function saveCalendars(
   );
   await writer.run(
     'calendar',
-    `INSERT INTO calendar_sources (id, source, externalId, name, color, fetched)
+    `INSERT INTO calendar_sources (id, source, externalId, name, color, enabled, fetched)
      SELECT value ->> 'id', ?, value ->> 'externalId', value ->> 'name', value ->> 'color',
-       value ->> 'fetched'
+       value ->> 'enabled', value ->> 'fetched'
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET (externalId, name, color, fetched) =
        (excluded.externalId, excluded.name, excluded.color, excluded.fetched)`,

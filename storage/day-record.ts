@@ -56,3 +56,27 @@ export async function markRepeated(
     );
   }
 }
+
+/** Ticks the card of a repeating task that was completed at its source on that day. */
+export function recordRepeat(writer: Writer, taskId: string, day: PlannerDay): Promise<void> {
+  return writer.run(
+    'days',
+    'UPDATE focus_snapshots SET repeated = 1, doneAtEndOfDay = 1 WHERE date = ? AND taskId = ?',
+    [day, taskId],
+  );
+}
+
+/** Gives each `from` task's slots to its `to` task, on every day that did not hold both. */
+export async function handOverSlots(
+  writer: Writer,
+  moves: readonly { from: string; to: string }[],
+): Promise<void> {
+  for (const table of ['focus_snapshots', 'swapped_out']) {
+    await writer.run(
+      'days',
+      `UPDATE OR IGNORE ${table} SET taskId = move.value ->> 'to'
+       FROM json_each(?) move WHERE taskId = move.value ->> 'from'`,
+      [JSON.stringify(moves)],
+    );
+  }
+}

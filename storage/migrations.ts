@@ -131,6 +131,54 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE tasks ADD COLUMN origin TEXT CHECK (json_type(origin) = 'object');
   -- The source's id for a subtask's parent.
   ALTER TABLE tasks ADD COLUMN parentExternalId TEXT;
+  -- For each of changedFields, what the source last held and when it was edited here.
+  ALTER TABLE tasks ADD COLUMN agreed TEXT NOT NULL DEFAULT '{}' CHECK (json_type(agreed) = 'object');
+  ALTER TABLE tasks ADD COLUMN editedAt TEXT NOT NULL DEFAULT '{}'
+    CHECK (json_type(editedAt) = 'object');
+  ALTER TABLE tasks ADD COLUMN deletionSent INTEGER NOT NULL DEFAULT 0 CHECK (deletionSent IN (0, 1));
+
+  -- A deleted task keeps its row for the slots that point to it, and its words only until its
+  -- source has been told.
+  CREATE TRIGGER deleted_tasks_lose_their_words AFTER UPDATE OF deleted, pendingSync ON tasks
+  WHEN NEW.deleted AND NEW.pendingSync = 'none'
+  BEGIN
+    UPDATE tasks SET title = '', notes = NULL, agreed = '{}', unconfirmed = NULL, origin = NULL
+    WHERE id = NEW.id;
+  END;
+  UPDATE tasks SET deleted = 1 WHERE deleted;
+
+  -- Done and deleted tasks have been read up to this instant, by the source's clock.
+  ALTER TABLE task_lists ADD COLUMN readUntil INTEGER;
+
+  -- Text typed here that lost to a change or a deletion at its source, until the user decides.
+  CREATE TABLE lost_text (
+    id INTEGER PRIMARY KEY,
+    taskId TEXT NOT NULL REFERENCES tasks (id),
+    cause TEXT NOT NULL CHECK (cause IN ('changed', 'deleted')),
+    fields TEXT NOT NULL CHECK (json_type(fields) = 'array'),
+    title TEXT NOT NULL,
+    notes TEXT
+  ) STRICT;
+
+  -- The switches of an unlinked account's lists and calendars. Apple's accountId is ''.
+  CREATE TABLE past_switches (
+    source TEXT NOT NULL CHECK (source IN ('apple', 'google')),
+    accountId TEXT NOT NULL,
+    externalId TEXT NOT NULL,
+    enabled INTEGER NOT NULL CHECK (enabled IN (0, 1)),
+    PRIMARY KEY (source, accountId, externalId)
+  ) STRICT, WITHOUT ROWID;
+
+  -- A sentence becomes a list of problems, each a code with its details.
+  UPDATE integrations SET lastError = json_array(CASE
+    WHEN lastError = 'Sign in again' THEN json_object('code', 'signed-out')
+    WHEN lastError LIKE 'Sign in again, %' THEN json_object('code', 'scope-missing',
+      'detail', iif(lastError LIKE '%Tasks%', 'Google Tasks', 'Google Calendar'))
+    WHEN lastError LIKE 'Enable the %' THEN json_object('code', 'api-disabled',
+      'detail', iif(lastError LIKE '%Tasks%', 'Google Tasks', 'Google Calendar'))
+    WHEN lastError LIKE '%The next sync tries again.' THEN json_object('code', 'unreachable')
+    ELSE json_object('code', 'rejected', 'detail', lastError) END)
+  WHERE lastError IS NOT NULL;
 
   -- The task was deleted before its day ended.
   ALTER TABLE focus_snapshots ADD COLUMN removed INTEGER NOT NULL DEFAULT 0 CHECK (removed IN (0, 1));

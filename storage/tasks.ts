@@ -21,20 +21,15 @@ const TASKS = `SELECT ${TASK} AS item FROM tasks t JOIN task_lists l ON l.id = t
 const PLAIN_COLUMNS =
   'id title notes due doneAt source externalId listId remoteCreatedAt remoteUpdatedAt ' +
   'localUpdatedAt pendingSync parentExternalId';
-const STORED_COLUMNS = [
-  ...PLAIN_COLUMNS.split(' '),
-  'done',
-  'deleted',
-  'changedFields',
-  'unconfirmed',
-  'origin',
-];
+const FLAG_COLUMNS = ['done', 'deleted', 'deletionSent'];
+const JSON_COLUMNS = ['changedFields', 'agreed', 'editedAt', 'unconfirmed', 'origin'];
+const STORED_COLUMNS = [...PLAIN_COLUMNS.split(' '), ...FLAG_COLUMNS, ...JSON_COLUMNS];
 
 const STORED_TASKS = `SELECT json_object(${columns('t', PLAIN_COLUMNS)},
-  ${flag('done', 'done')}, ${flag('deleted', 'deleted')},
-  'changedFields', json(changedFields), 'unconfirmed', json(unconfirmed), 'origin', json(origin)) AS item FROM tasks t`;
+  ${FLAG_COLUMNS.map((name) => flag(name, name)).join()},
+  ${JSON_COLUMNS.map((name) => `'${name}', json(${name})`).join()}) AS item FROM tasks t`;
 
-/** Every open task, or every done one, of the lists that are switched on. Newest first. */
+/** Every open task, or every done one, of the lists that are switched on, top first. */
 export function readListedTasks(reader: Reader, done: boolean): Promise<Task[]> {
   return reader.items(
     `${TASKS} WHERE l.enabled AND NOT t.deleted AND t.done = ? ORDER BY t.position DESC`,
@@ -56,10 +51,33 @@ export function readTasksOfSource(reader: Reader, source: RemoteSource): Promise
   return reader.items(`${STORED_TASKS} WHERE source = ?`, [source]);
 }
 
+/** The local tasks that came from this account, and that have not rejoined their originals. */
+export function readKeptCopies(
+  reader: Reader,
+  source: RemoteSource,
+  accountId: string | null,
+): Promise<StoredTask[]> {
+  return reader.items(
+    `${STORED_TASKS} WHERE source = 'local' AND NOT deleted
+       AND origin ->> 'source' = ? AND origin ->> 'accountId' IS ?`,
+    [source, accountId],
+  );
+}
+
+/** Deleted ones too. */
+export function readStoredSubtasks(reader: Reader, parent: StoredTask): Promise<StoredTask[]> {
+  return reader.items(`${STORED_TASKS} WHERE source = ? AND parentExternalId = ?`, [
+    parent.source,
+    parent.externalId,
+  ]);
+}
+
+/** Oldest change first, but subtasks before the rest: a parent's deletion waits for theirs. */
 export function readPendingIds(reader: Reader, source: RemoteSource): Promise<string[]> {
   return reader.items(
     `SELECT json_quote(id) AS item FROM tasks
-     WHERE source = ? AND pendingSync <> 'none' ORDER BY localUpdatedAt, position`,
+     WHERE source = ? AND pendingSync <> 'none'
+     ORDER BY parentExternalId IS NULL, localUpdatedAt, position`,
     [source],
   );
 }
@@ -77,6 +95,34 @@ export async function saveTasks(writer: Writer, tasks: readonly StoredTask[]): P
     [JSON.stringify(tasks)],
   );
   writer.changedTasks(tasks.map((task) => task.id));
+}
+
+/** Puts these tasks in this order, top first, within the places that they hold among all others. */
+export async function orderTasks(
+  writer: Writer,
+  source: RemoteSource,
+  externalIds: readonly string[],
+): Promise<void> {
+  const tasks = await writer.items<{ id: string; position: number }>(
+    `SELECT json_object(${columns('t', 'id position')}) AS item
+     FROM json_each(?) wanted CROSS JOIN tasks t ON t.source = ? AND t.externalId = wanted.value
+     ORDER BY wanted.key`,
+    [JSON.stringify(externalIds), source],
+  );
+  const places = tasks.map(({ position }) => position).sort((a, b) => b - a);
+  const moves = tasks.flatMap(({ id, position }, index) =>
+    position === places[index] ? [] : [{ id, position: places[index] }],
+  );
+  if (moves.length === 0) return;
+  // By way of negative places, since no two tasks may share one even for a moment.
+  await writer.run(
+    'tasks',
+    `UPDATE tasks SET position = -(move.value ->> 'position')
+     FROM json_each(?) move WHERE tasks.id = move.value ->> 'id'`,
+    [JSON.stringify(moves)],
+  );
+  await writer.run('tasks', 'UPDATE tasks SET position = -position WHERE position < 0');
+  writer.changedTasks(moves.map(({ id }) => id));
 }
 
 export async function addLocalTasks(

@@ -1,6 +1,6 @@
 import { isTicked } from '@/planner/check-in/focus';
-import { readEvents } from '@/storage/calendar';
 import { tickCard } from '@/runtime/commands/day';
+import { readEvents } from '@/storage/calendar';
 import { readFocus } from '@/storage/focus';
 import { readListedTasks } from '@/storage/tasks';
 import { disk } from '@/test/disk';
@@ -11,7 +11,6 @@ import { SyncedPlanner } from '@/test/synced-planner';
 import { titlesOf } from '@/test/tasks';
 
 import { connectApple } from './apple/source';
-import { unlink } from './linking';
 import { SyncError } from './source';
 
 const WRITES = ['createTask', 'updateTask', 'deleteTask', 'upsertReminder', 'deleteReminder'];
@@ -119,7 +118,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     onFirst(WRITES, failWith('rejected'));
     await planner.sync();
     expect(titlesOf(planner.account.live())).toEqual(['Accepted']);
-    expect((await planner.status()).lastError).toBe('“Refused” was not sent. It failed.');
+    expect(await planner.problems()).toEqual(['“Refused” did not sync. It failed.']);
     await Promise.all([planner.sync(), planner.sync(), planner.sync()]);
     expect(titlesOf(planner.account.live())).toEqual(['Accepted', 'Refused']);
   });
@@ -183,7 +182,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
 
   test('a reply that arrives after an unlink is dropped', async () => {
     const planner = await start('Task');
-    onFirst(LISTINGS, () => unlink(planner.database, planner.engine, kind, false));
+    onFirst(LISTINGS, () => planner.unlink({ keep: false }));
     await planner.sync();
     expect([disk.query('SELECT * FROM tasks'), (await planner.status()).status]).toEqual([
       [],

@@ -4,21 +4,24 @@ import {
   type IntegrationKind,
   INTEGRATIONS,
 } from '@/planner/sources/integration';
-import { counted } from '@/planner/text/format';
+import type { Part, Problem, ProblemCode } from '@/planner/sources/problem';
 import { forgetEvents } from '@/storage/calendar';
 import type { Database } from '@/storage/database';
 import { readIntegrations, updateIntegration } from '@/storage/integrations';
 import { readPendingIds } from '@/storage/tasks';
 
 import { refreshEvents } from './events';
+import { absorbKeptCopies } from './kept-copies';
 import { pullTasks } from './pull';
 import { pushTasks } from './push';
 import type { Run, TaskRun } from './run';
-import { type Connect, failedWith, SyncError } from './source';
+import { type Connect, problemOf } from './source';
 
 export type SyncEngine = {
   /** Syncs every linked integration. It never rejects: failures show in Profile. */
   sync(): Promise<void>;
+  /** The same, but only for those that have changes waiting. */
+  sendWaiting(): Promise<void>;
   /** Drops whatever is under way for an integration, or for all, replies included. */
   stop(kind?: IntegrationKind): void;
 };
@@ -33,22 +36,26 @@ type Parts = {
 
 const KINDS = Object.keys(INTEGRATIONS) as IntegrationKind[];
 
+/** These pass by themselves, so they leave the status alone. */
+const PASSING: readonly ProblemCode[] = ['unreachable', 'rate-limited', 'server-trouble'];
+
 async function syncTasks(run: TaskRun): Promise<void> {
-  await pushTasks(run, await run.read((reader) => readPendingIds(reader, run.source)));
-  await pushTasks(run, await pullTasks(run));
-}
-
-function statusAfter(error: unknown): Partial<Integration> {
-  if (!(error instanceof SyncError)) {
-    return { status: 'error', lastError: `Sync stopped. ${String(error)}` };
+  const readPending = (): Promise<string[]> =>
+    run.read((reader) => readPendingIds(reader, run.source));
+  const failed = await pushTasks(run, await readPending());
+  const unblocked = await pullTasks(run, new Set(failed.keys()));
+  const failedLater = await pushTasks(run, unblocked);
+  // The pull may have shown that a write arrived after all.
+  for (const id of await readPending()) {
+    const problem = failedLater.get(id) ?? failed.get(id);
+    if (problem) run.report(problem);
   }
-  if (error.failure === 'no-permission') return { status: 'needs_permission', lastError: null };
-  return { status: error.failure === 'unreachable' ? 'linked' : 'error', lastError: error.message };
 }
 
-function summarise(problems: readonly string[]): string | null {
-  const [first = null, ...more] = new Set(problems);
-  return more.length === 0 ? first : `${first} (${counted(more.length, 'more problem')})`;
+/** `stops` are the problems that ended a part of the sync. */
+function statusAfter(stops: readonly Problem[]): Integration['status'] {
+  if (stops.some(({ code }) => code === 'no-permission')) return 'needs_permission';
+  return stops.every(({ code }) => PASSING.includes(code)) ? 'linked' : 'error';
 }
 
 export function createSyncEngine({ database, connect, clock, onProgress }: Parts): SyncEngine {
@@ -63,43 +70,53 @@ export function createSyncEngine({ database, connect, clock, onProgress }: Parts
       <Access, Result>(work: (access: Access) => Promise<Result>) =>
       (access: Access): Promise<Result> =>
         signal.aborted ? Promise.reject(new Error('Sync was stopped.')) : work(access);
-    const problems: string[] = [];
-    const run: Run = {
-      read: (work) => database.read(unlessStopped(work)),
-      write: (work) => database.write(unlessStopped(work)),
-      clock,
-      showProgress: (text) => onProgress(kind, text),
-      report: (problem) => problems.push(problem),
-    };
-    if ((await run.read(readIntegrations))[kind].status === 'off') return;
+    const read: Run['read'] = (work) => database.read(unlessStopped(work));
+    const write: Run['write'] = (work) => database.write(unlessStopped(work));
+    const { status, accountId } = (await read(readIntegrations))[kind];
+    if (status === 'off') return;
 
-    const { tasks: taskSource, calendars: calendarSource } = INTEGRATIONS[kind];
-    const connecting = connect(kind, signal);
+    const stops: Problem[] = [];
+    const skipped: Problem[] = [];
+    let connecting: ReturnType<Connect> | undefined;
+    const connected = (): ReturnType<Connect> => (connecting ??= connect(kind, signal));
+
     // Tasks and calendars fail apart: one of Google's two APIs may be switched off.
-    const results = await Promise.allSettled([
-      connecting.then(
-        ({ tasks }) =>
-          tasks && taskSource && syncTasks({ ...run, source: taskSource, service: tasks }),
-      ),
-      connecting.then(
-        ({ events }) => events && calendarSource && refreshEvents(run, calendarSource, events),
-      ),
+    async function syncPart(part: Part, work: (run: Run) => Promise<void>): Promise<void> {
+      const source = INTEGRATIONS[kind][part];
+      if (!source) return;
+      await work({
+        read,
+        write,
+        clock,
+        signal,
+        source,
+        accountId,
+        showProgress: (text) => onProgress(kind, text),
+        report: (problem) => skipped.push({ ...problem, part }),
+      }).catch((error: unknown) => stops.push({ ...problemOf(error), part }));
+    }
+
+    await Promise.all([
+      syncPart('tasks', async (run) => {
+        await absorbKeptCopies(run);
+        const { tasks } = await connected();
+        if (tasks) await syncTasks({ ...run, service: tasks });
+      }),
+      syncPart('calendars', async (run) => {
+        const { events } = await connected();
+        if (events) await refreshEvents(run, events);
+      }),
     ]);
-    const errors = results.flatMap((result): unknown[] =>
-      result.status === 'rejected' ? [result.reason] : [],
-    );
-    const error = errors.find((reason) => !failedWith(reason, 'unreachable')) ?? errors[0];
-    await run.write(async (writer) => {
-      if (calendarSource && failedWith(error, 'no-permission')) {
-        await forgetEvents(writer, calendarSource);
-      }
-      await updateIntegration(
-        writer,
-        kind,
-        errors.length > 0
-          ? statusAfter(error)
-          : { status: 'linked', lastSyncAt: clock().now, lastError: summarise(problems) },
-      );
+    await write(async (writer) => {
+      const { calendars } = INTEGRATIONS[kind];
+      const next = statusAfter(stops);
+      if (calendars && next === 'needs_permission') await forgetEvents(writer, calendars);
+      const problems = [...stops, ...skipped];
+      await updateIntegration(writer, kind, {
+        status: next,
+        lastError: problems.length > 0 ? problems : null,
+        ...(stops.length === 0 && { lastSyncAt: clock().now }),
+      });
     });
   }
 
@@ -128,6 +145,16 @@ export function createSyncEngine({ database, connect, clock, onProgress }: Parts
   return {
     async sync() {
       await Promise.all(KINDS.map(syncKind));
+    },
+    async sendWaiting() {
+      await Promise.allSettled(
+        KINDS.map(async (kind) => {
+          const source = INTEGRATIONS[kind].tasks;
+          const waiting =
+            source && (await database.read((reader) => readPendingIds(reader, source)));
+          if (waiting?.length) await syncKind(kind);
+        }),
+      );
     },
     stop(kind) {
       for (const [running, state] of active) {

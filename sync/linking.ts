@@ -1,8 +1,10 @@
+import type { PlannerDay } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
 import type { IntegrationKind } from '@/planner/sources/integration';
 import type { Database } from '@/storage/database';
-import { readIntegrations, unlinkIntegration, updateIntegration } from '@/storage/integrations';
+import { readIntegrations, updateIntegration } from '@/storage/integrations';
 import { deleteTokens } from '@/storage/tokens';
+import { unlinkIntegration } from '@/storage/unlinking';
 
 import { appleClient } from './apple/client';
 import { type AppleKind, ENTITIES } from './apple/source';
@@ -49,9 +51,10 @@ export async function unlink(
   engine: SyncEngine,
   kind: IntegrationKind,
   keepTasks: boolean,
+  today: PlannerDay,
 ): Promise<void> {
   engine.stop(kind);
-  await database.write((writer) => unlinkIntegration(writer, kind, keepTasks));
+  await database.write((writer) => unlinkIntegration(writer, kind, keepTasks, today));
   await forgetUnusedTokens(database);
 }
 

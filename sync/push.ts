@@ -1,107 +1,150 @@
-import { contentOf, displayTitle } from '@/planner/tasks/task';
+import type { Problem } from '@/planner/sources/problem';
+import { contentOf, fieldsOf } from '@/planner/tasks/task';
 import type { StoredTask } from '@/planner/tasks/task-edits';
-import { readLists } from '@/storage/lists';
-import { readStoredTasks } from '@/storage/tasks';
+import { readLists, readProgress } from '@/storage/lists';
+import { readStoredSubtasks, readStoredTasks } from '@/storage/tasks';
 
 import {
-  changesToSend,
+  acknowledge,
+  merge,
+  type Merged,
   type RemoteTask,
-  remoteWins,
   removedAtSource,
-  settle,
 } from './merge/conflict';
-import { saveRemoteChanges, type TaskRun } from './run';
-import { failedWith, nullIfNotFound } from './source';
+import { blameItem, saveRemoteChanges, type TaskRun } from './run';
+import { failedWith, nullIfNotFound, problemOf, type TaskListing } from './source';
+
+/** A run, with what it asks its source at most once however many tasks it sends. */
+type Push = TaskRun & {
+  reach(): Promise<unknown>;
+  listing(task: StoredTask, listId: string): Promise<TaskListing>;
+};
 
 /** Changes the task as it is stored now, since the user may have edited it during a request. */
 function amend(
   run: TaskRun,
   id: string,
-  change: (current: StoredTask) => StoredTask,
+  change: (current: StoredTask) => Merged,
   remote?: RemoteTask,
 ): Promise<StoredTask | undefined> {
   return run.write(async (writer) => {
     const [before] = await readStoredTasks(writer, [id]);
     if (!before) return undefined;
-    const after = change(before);
-    if (after !== before) await saveRemoteChanges(writer, [{ before, after, remote }], run.clock());
-    return after;
+    const merged = change(before);
+    await saveRemoteChanges(writer, [{ ...merged, before, remote }], run.clock());
+    return merged.after;
   });
 }
 
-async function settleWith(run: TaskRun, pushed: StoredTask, remote: RemoteTask): Promise<void> {
-  await amend(run, pushed.id, (current) => settle(current, pushed, remote), remote);
+/** Noted before a write goes out, so that the next sync can tell whether it arrived. */
+function aboutToSend(task: StoredTask, at: number): StoredTask {
+  const writes = task.pendingSync === 'create' || task.pendingSync === 'update';
+  return writes ? { ...task, unconfirmed: { ...contentOf(task), at } } : task;
 }
 
-async function pushCreate(run: TaskRun, id: string, listId: string): Promise<void> {
-  // Noted first: if the reply is lost, the next pull looks for the task before it is sent again.
-  const task = await amend(run, id, (current) =>
-    current.deleted
-      ? current
-      : { ...current, unconfirmed: { ...contentOf(current), at: run.clock().now } },
-  );
-  if (!task || task.deleted) return;
-  try {
-    await settleWith(run, task, await run.service.createTask(listId, contentOf(task)));
-  } catch (error) {
-    if (failedWith(error, 'rejected')) {
-      await amend(run, id, (current) =>
-        current.deleted ? removedAtSource(current) : { ...current, unconfirmed: null },
+async function pushCreate(push: Push, id: string, listId: string): Promise<void> {
+  // A create that fails leaves doubt about whether it arrived, so none is tried while offline.
+  await push.reach();
+  const task = await amend(push, id, (current) => ({
+    after: aboutToSend(current, push.clock().now),
+  }));
+  if (task?.pendingSync !== 'create') return;
+  const sent = contentOf(task);
+  const created = await push.service.createTask(listId, sent).catch(async (error: unknown) => {
+    const refused = failedWith(error, 'rejected', 'not-found', 'denied', 'no-permission');
+    if (refused || problemOf(error).code === 'rate-limited') {
+      await amend(push, id, (current) =>
+        current.deleted ? removedAtSource(current) : { after: { ...current, unconfirmed: null } },
       );
     }
     throw error;
-  }
+  });
+  await amend(push, id, (current) => acknowledge(current, sent, created), created);
 }
 
-async function pushChange(run: TaskRun, task: StoredTask, remote: RemoteTask): Promise<void> {
-  if (remoteWins(task, remote)) return settleWith(run, task, remote);
-  if (task.deleted) {
-    await run.service.deleteTask(remote).catch(nullIfNotFound);
-    await amend(run, task.id, removedAtSource);
-    return;
+async function pushDelete(push: Push, task: StoredTask, remote: RemoteTask): Promise<void> {
+  // The source would delete the subtasks too, and some may be new to us or wanted after all.
+  if (push.service.nests) {
+    const known = await push.read((reader) => readStoredSubtasks(reader, task));
+    if (known.some(({ pendingSync }) => pendingSync === 'delete')) return;
+    const { items } = await push.listing(task, remote.listId);
+    const unknown = items.filter(
+      ({ id, parentId, deleted }) =>
+        parentId === remote.id && !deleted && !known.some(({ externalId }) => externalId === id),
+    );
+    if ([...known, ...unknown].some(({ deleted }) => !deleted)) {
+      const stays = (current: StoredTask): Merged =>
+        merge({ ...current, pendingSync: 'update' }, remote);
+      await amend(push, task.id, stays, remote);
+      return push.report({ code: 'has-subtasks', item: { kind: 'task', name: task.title } });
+    }
   }
-  const changes = changesToSend(task, remote);
-  if (Object.keys(changes).length === 0) return settleWith(run, task, remote);
-  const unconfirmed = { ...contentOf(remote), ...changes, at: run.clock().now };
-  // Only what is going out stays marked, so that a tick which was held back is not sent later.
-  const heldBack = task.changedFields.filter((field) => !(field in changes));
-  await amend(run, task.id, (current) => ({
-    ...current,
-    unconfirmed,
-    remoteUpdatedAt: remote.updatedAt,
-    changedFields: current.changedFields.filter(
-      (field) => !heldBack.includes(field) || current[field] !== task[field],
-    ),
+  const marked = await amend(push, task.id, (current) => ({
+    after: { ...current, deletionSent: current.deleted },
   }));
-  await settleWith(run, task, await run.service.updateTask(remote, changes));
+  if (!marked?.deleted) return;
+  await push.service.deleteTask(remote).catch(nullIfNotFound);
+  await amend(push, task.id, removedAtSource);
 }
 
-async function pushTask(run: TaskRun, task: StoredTask, listId: string): Promise<void> {
+async function pushChange(push: Push, id: string, remote: RemoteTask): Promise<void> {
+  const mergeAndNote = (current: StoredTask): Merged => {
+    const merged = merge(current, remote);
+    return { ...merged, after: aboutToSend(merged.after, push.clock().now) };
+  };
+  const task = await amend(push, id, mergeAndNote, remote);
+  if (task?.pendingSync === 'delete') return pushDelete(push, task, remote);
+  if (task?.pendingSync !== 'update') return;
+  const sent = fieldsOf(task, task.changedFields);
+  const updated = await push.service.updateTask(remote, sent);
+  await amend(push, id, (current) => acknowledge(current, sent, updated), updated);
+}
+
+async function pushTask(push: Push, task: StoredTask, listId: string): Promise<void> {
   if (task.externalId === null) {
-    if (task.unconfirmed === null) await pushCreate(run, task.id, listId);
+    if (task.unconfirmed === null) await pushCreate(push, task.id, listId);
     return;
   }
-  const remote = await run.service.getTask(listId, task.externalId);
-  if (remote) await pushChange(run, task, remote);
+  const remote = await push.service.getTask(listId, task.externalId);
+  if (remote) await pushChange(push, task.id, remote);
 }
 
 /**
- * Sends these tasks' pending changes. One that the source cannot find stays pending: it may have
- * been deleted, moved or given a new id, and only a pull can tell which.
+ * Sends these tasks' pending changes, and returns why any failed, by id. One that the source cannot
+ * find stays pending: it may have been deleted, moved or given a new id, and only a pull can tell.
  */
-export async function pushTasks(run: TaskRun, ids: readonly string[]): Promise<void> {
-  if (ids.length === 0) return;
+export async function pushTasks(
+  run: TaskRun,
+  ids: readonly string[],
+): Promise<Map<string, Problem>> {
+  const failed = new Map<string, Problem>();
+  if (ids.length === 0) return failed;
   const lists = await run.read(readLists);
+  const progress = await run.read(readProgress);
+  const probe = (): Promise<unknown> => run.service.listTaskLists();
+  const listings = new Map<string, Promise<TaskListing>>();
+  let reached: Promise<unknown> | undefined;
+  const push: Push = {
+    ...run,
+    reach: () => (reached ??= probe()),
+    listing(task, listId) {
+      const listing =
+        listings.get(listId) ?? run.service.listTasks(listId, progress.get(task.listId));
+      listings.set(listId, listing);
+      return listing;
+    },
+  };
+
   for (const [index, id] of ids.entries()) {
     run.showProgress(`Sending change ${index + 1} of ${ids.length}`);
     const [task] = await run.read((reader) => readStoredTasks(reader, [id]));
     const listId = lists.find((list) => list.id === task?.listId)?.externalId;
     if (!task || !listId || task.pendingSync === 'none') continue;
     try {
-      await pushTask(run, task, listId).catch(nullIfNotFound);
+      await pushTask(push, task, listId).catch(nullIfNotFound);
     } catch (error) {
-      if (!failedWith(error, 'rejected')) throw error;
-      run.report(`“${displayTitle(task)}” was not sent. ${error.message}`);
+      failed.set(id, await blameItem(run, { kind: 'task', name: task.title }, error, probe));
     }
   }
+  return failed;
 }

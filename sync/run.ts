@@ -1,45 +1,86 @@
-import { plannerDay, type DayMoment } from '@/planner/day/day';
+import { type DayMoment, plannerDay, type PlannerDay } from '@/planner/day/day';
+import type { Problem } from '@/planner/sources/problem';
 import type { RemoteSource } from '@/planner/tasks/task';
 import type { Database, Writer } from '@/storage/database';
-import { followTasks, markRepeated, recordTicks, type Tick } from '@/storage/day-record';
+import {
+  followTasks,
+  markRepeated,
+  recordRepeat,
+  recordTicks,
+  type Tick,
+} from '@/storage/day-record';
+import { keepLostText } from '@/storage/lost-text';
 import { saveTasks } from '@/storage/tasks';
 
-import { reopenedAsRepeat } from './merge/conflict';
 import type { TaskChange } from './merge/pull-plan';
-import type { TaskService } from './source';
+import { completedAtSource, reopenedAsRepeat } from './merge/repeats';
+import { failedWith, problemOf, type TaskService } from './source';
 
-/** One sync of one integration. Its reads and writes fail once it has been stopped. */
+/** One sync of an account's tasks or calendars. Its reads and writes fail once it is stopped. */
 export type Run = Pick<Database, 'read' | 'write'> & {
+  source: RemoteSource;
+  accountId: string | null;
+  signal: AbortSignal;
   clock(): DayMoment;
   showProgress(text: string): void;
   /** Notes a problem with a single item, which stops nothing else. */
-  report(problem: string): void;
+  report(problem: Problem): void;
 };
 
-export type TaskRun = Run & { source: RemoteSource; service: TaskService };
+export type TaskRun = Run & { service: TaskService };
 
-/** Stores what a source changed, and carries its ticks into the slots. */
+/**
+ * The problem that an item's error stands for. It throws if the whole source is at fault: an outage
+ * looks just like one bad item, until `probe` has asked the source for something else.
+ */
+export async function blameItem(
+  run: Run,
+  item: Problem['item'],
+  error: unknown,
+  probe: () => Promise<unknown>,
+): Promise<Problem> {
+  const cause = problemOf(error);
+  const lockedOut = cause.code === 'signed-out' || cause.code === 'no-permission';
+  if (lockedOut || run.signal.aborted) throw error;
+  if (failedWith(error, 'unreachable', 'denied', 'malformed')) await probe();
+  return { ...cause, item };
+}
+
+/** Stores what a source changed, keeps the text that gave way, and carries ticks into the slots. */
 export async function saveRemoteChanges(
   writer: Writer,
   changes: readonly TaskChange[],
   moment: DayMoment,
 ): Promise<void> {
+  if (changes.length === 0) return;
   const today = plannerDay(moment);
-  const ticks: Tick[] = [];
-  const repeated: string[] = [];
-  for (const { before, after, remote } of changes) {
-    if (!before || before.done === after.done) continue;
-    if (remote && reopenedAsRepeat(before, remote)) {
-      repeated.push(after.id);
-    } else {
-      const since = plannerDay({ ...moment, now: after.doneAt ?? moment.now });
-      ticks.push({ id: after.id, done: after.done, since });
-    }
-  }
+  const dayOf = (at: number): PlannerDay =>
+    plannerDay({ ...moment, now: Math.min(at, moment.now) });
   await saveTasks(
     writer,
     changes.map(({ after }) => after),
   );
+  await keepLostText(
+    writer,
+    changes.flatMap(({ before, lost }) =>
+      before && lost
+        ? [{ ...lost, taskId: before.id, title: before.title, notes: before.notes }]
+        : [],
+    ),
+  );
+
+  const ticks: Tick[] = [];
+  const repeated: string[] = [];
+  for (const { before, after, remote } of changes) {
+    if (!before || !remote) continue;
+    if (completedAtSource(before, remote)) {
+      await recordRepeat(writer, after.id, dayOf(remote.updatedAt));
+    } else if (before.done !== after.done && reopenedAsRepeat(before, remote)) {
+      repeated.push(after.id);
+    } else if (before.done !== after.done) {
+      ticks.push({ id: after.id, done: after.done, since: dayOf(after.doneAt ?? moment.now) });
+    }
+  }
   await recordTicks(writer, ticks, today);
   await markRepeated(writer, repeated, today);
   await followTasks(writer, today);

@@ -1,20 +1,32 @@
 import type { DateRange, EventDetails } from '@/planner/calendar/calendar';
+import { causeOf } from '@/planner/cause';
 import type { IntegrationKind } from '@/planner/sources/integration';
+import type { Problem } from '@/planner/sources/problem';
 import type { TaskContent } from '@/planner/tasks/task';
 
 import type { RemoteTask } from './merge/conflict';
 
 export type RemoteList = { id: string; name: string };
-export type RemoteCalendar = RemoteList & { color: string };
+/** `selected` is whether the user shows it at its source, where the source says so. */
+export type RemoteCalendar = RemoteList & { color: string; selected?: boolean };
 export type RemoteEvent = EventDetails & { id: string };
 
 /** `unreadable` holds the titles, where there are any, of items that were skipped. */
 export type Listing<Item> = { items: Item[]; unreadable: string[] };
 
+export type TaskListing = Listing<RemoteTask> & {
+  /** Done and deleted tasks that have not changed were left out. */
+  partial?: boolean;
+  /** The `since` for the next listing. */
+  until?: number;
+};
+
 export type TaskService = {
+  /** Tasks can have subtasks, which are deleted with them. */
+  nests?: boolean;
   listTaskLists(): Promise<RemoteList[]>;
-  /** The whole list, done and deleted tasks included, or an error. */
-  listTasks(listId: string, onPage?: (count: number) => void): Promise<Listing<RemoteTask>>;
+  /** Every open task, and at least those done or deleted from `since` on, or an error. */
+  listTasks(listId: string, since?: number, onPage?: (count: number) => void): Promise<TaskListing>;
   /** Null when the source says that it has no such task, or has deleted it. */
   getTask(listId: string, id: string): Promise<RemoteTask | null>;
   createTask(listId: string, content: TaskContent): Promise<RemoteTask>;
@@ -43,14 +55,25 @@ type Failure =
   | 'rejected'
   | 'not-found';
 
-/** The message is shown in Profile. */
+type Cause = Pick<Problem, 'code' | 'detail'>;
+
+/** `specific` is for a cause that the failure alone does not tell. */
 export class SyncError extends Error {
   constructor(
     readonly failure: Failure,
     message: string,
+    readonly specific?: Cause,
   ) {
     super(message);
   }
+}
+
+/** What is stored about an error. A refusal keeps its message, which quotes the source. */
+export function problemOf(error: unknown): Cause {
+  if (!(error instanceof SyncError)) return { code: 'unexpected', detail: causeOf(error) };
+  if (error.specific) return error.specific;
+  if (error.failure === 'rejected') return { code: 'rejected', detail: error.message };
+  return { code: error.failure === 'denied' ? 'signed-out' : error.failure };
 }
 
 export function failedWith(error: unknown, ...failures: Failure[]): error is SyncError {

@@ -12,10 +12,11 @@ const SCOPES = [
 
 // The parameters and writable fields in Google's discovery documents that this stand-in honours.
 // Anything else is answered with a 400.
+const PAGING = ['maxResults', 'pageToken', 'fields'];
 const PARAMETERS = {
-  lists: ['maxResults', 'pageToken', 'fields'],
-  tasks: ['maxResults', 'pageToken', 'fields', 'showCompleted', 'showHidden', 'showDeleted'],
-  events: ['maxResults', 'pageToken', 'fields', 'singleEvents', 'timeMin', 'timeMax'],
+  lists: PAGING,
+  tasks: [...PAGING, 'showCompleted', 'showHidden', 'showDeleted', 'updatedMin'],
+  events: [...PAGING, 'singleEvents', 'timeMin', 'timeMax', 'maxAttendees'],
 };
 const WRITABLE = ['title', 'notes', 'due', 'status', 'completed'];
 
@@ -36,6 +37,8 @@ function taskResource(task) {
     ...(task.due && { due: `${task.due}T00:00:00.000Z` }),
     ...(task.done && { completed: iso(task.doneAt), hidden: true }),
     ...(task.deleted && { deleted: true }),
+    ...(task.parentId && { parent: task.parentId }),
+    position: String(1e9 + task.rank).padStart(20, '0'),
     ...task.raw,
   };
 }
@@ -50,6 +53,14 @@ function eventResource({ id, title, location, time, raw }) {
     end: time.allDay ? { date: addDays(time.last, 1) } : { dateTime: iso(time.end) },
     ...raw,
   };
+}
+
+/** Leaves out what a `fields` parameter did not ask for. */
+function masked(resource, fields) {
+  const asked = fields?.match(/\w+/g);
+  return Object.fromEntries(
+    Object.entries(resource).filter(([name]) => !asked || asked.includes(name)),
+  );
 }
 
 function changesIn(body) {
@@ -162,8 +173,11 @@ export class GoogleServer {
       return googleError(400, 'invalid');
     const start = Number(query.get('pageToken'));
     const end = start + Math.min(Number(query.get('maxResults') ?? 20), this.pageLimit);
+    const shown = items
+      .slice(start, end)
+      .map((item) => masked(toResource(item), query.get('fields')));
     return ok({
-      ...(items.length > 0 && { items: items.slice(start, end).map(toResource) }),
+      ...(items.length > 0 && { items: shown }),
       ...(end < items.length && { nextPageToken: String(end) }),
     });
   }
@@ -183,19 +197,27 @@ export class GoogleServer {
     if (Object.keys(body).some((field) => !WRITABLE.includes(field))) {
       return googleError(400, 'invalid');
     }
-    const shows = (flag) => request.url.searchParams.get(flag) === 'true';
+    const query = request.url.searchParams;
+    const shows = (flag, byDefault = 'false') => (query.get(flag) ?? byDefault) === 'true';
     switch (`${request.method} ${id ? 'one' : 'list'}`) {
       case 'GET list': {
+        const since = query.has('updatedMin') ? Date.parse(query.get('updatedMin')) : 0;
+        const showsDone = shows('showCompleted', 'true') && shows('showHidden');
+        const showsDeleted = shows('showDeleted');
         const listed = [...account.tasks.values()].filter(
-          ({ listId: owner, done, deleted }) =>
+          ({ listId: owner, done, deleted, updatedAt }) =>
             owner === listId &&
-            (!done || shows('showHidden')) &&
-            (!deleted || shows('showDeleted')),
+            updatedAt >= since &&
+            (!done || showsDone) &&
+            (!deleted || showsDeleted),
         );
         return this.page(request, PARAMETERS.tasks, listed, taskResource);
       }
-      case 'POST list':
-        return ok(taskResource(account.addTask(listId, changesIn(body))));
+      case 'POST list': {
+        const parent = query.has('parent') && { parentId: query.get('parent') };
+        const created = account.addTask(listId, { ...changesIn(body), ...parent });
+        return ok(taskResource(account.moveToTop(created.id)));
+      }
       case 'GET one':
         return ok(taskResource(task));
       case 'PATCH one':
@@ -215,6 +237,7 @@ export class GoogleServer {
         id: calendar.id,
         summary: calendar.name,
         backgroundColor: calendar.color,
+        ...(calendar.selected !== false && { selected: true }),
       }));
     }
     if (!account.calendars.has(path[1])) return googleError(404, 'notFound');

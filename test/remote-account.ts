@@ -44,6 +44,8 @@ export class RemoteAccount {
       repeats: false,
       deleted: false,
       completions: 0,
+      // Lower is nearer the top, among the tasks that have the same parent.
+      rank: this.serial,
       ...fields,
     };
     this.tasks.set(task.id, task);
@@ -56,12 +58,21 @@ export class RemoteAccount {
     Object.assign(task, { updatedAt: this.stamp() }, changes);
     if (completing) task.completions++;
     if (completing && task.repeats) Object.assign(task, { done: false, due: addDays(task.due, 1) });
+    if (changes.deleted) for (const subtask of this.subtasksOf(id)) this.remove(subtask.id);
     task.doneAt = task.done ? (task.doneAt ?? task.updatedAt) : null;
     return task;
   }
 
   remove(id) {
     this.edit(id, { deleted: true });
+  }
+
+  moveToTop(id) {
+    return this.edit(id, { rank: -++this.serial });
+  }
+
+  subtasksOf(id) {
+    return this.live().filter(({ parentId }) => parentId === id);
   }
 
   live() {

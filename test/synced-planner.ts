@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { INTEGRATIONS } from '@/planner/sources/integration';
+import { syncNotice } from '@/planner/sources/notice';
+import { describeProblems } from '@/planner/sources/problem';
 import { deleteTask, editTask, newTask } from '@/planner/tasks/task-edits';
 import { openDatabase } from '@/storage/database';
+import { readFocus } from '@/storage/focus';
 import { readIntegrations, updateIntegration } from '@/storage/integrations';
-import { readLists } from '@/storage/lists';
-import { changeTask, readTasksOfSource, saveTasks } from '@/storage/tasks';
+import { enableList, readLists } from '@/storage/lists';
+import { readLostText } from '@/storage/lost-text';
+import { changeTask, readListedTasks, readTasksOfSource, saveTasks } from '@/storage/tasks';
 import { connect as connectForReal } from '@/sync/connect';
 import { createSyncEngine } from '@/sync/engine';
+import { unlink } from '@/sync/linking';
 
 import { device } from './device';
 import { disk } from './disk';
@@ -17,7 +23,7 @@ import { MORNING, TODAY } from './seed';
 /** A real database and engine, linked to one account that has a list called Inbox. */
 export class SyncedPlanner {
   now = MORNING;
-  clock = () => ({ now: this.now, zone: device.zone });
+  clock = () => ({ now: this.now, zone: device.zone, dayStartHour: 0 });
 
   constructor(kind, account, connect = connectForReal) {
     Object.assign(this, { kind, account, connect, source: kind === 'google' ? 'google' : 'apple' });
@@ -50,11 +56,55 @@ export class SyncedPlanner {
   async start(...tasks) {
     for (const task of tasks) this.addRemote(task);
     await this.open();
-    await this.database.write((writer) =>
-      updateIntegration(writer, this.kind, { status: 'linked' }),
-    );
+    await this.link();
     await this.sync();
     return this;
+  }
+
+  link(accountId = this.kind === 'google' ? '1001' : null) {
+    return this.database.write((writer) =>
+      updateIntegration(writer, this.kind, { status: 'linked', accountId }),
+    );
+  }
+
+  /** The tokens stay, so that `link` needs no sign-in. */
+  async unlink({ keep = true } = {}) {
+    const secrets = [...disk.secrets];
+    await unlink(this.database, this.engine, this.kind, keep, TODAY);
+    for (const [key, value] of secrets) disk.secrets.set(key, value);
+  }
+
+  run(command) {
+    this.now += 1000;
+    return this.database.write((writer) => command.run(writer, this.clock()));
+  }
+
+  /** The open tasks of every source, as the screens get them. */
+  listed() {
+    return this.database.read((reader) => readListedTasks(reader, false));
+  }
+
+  lostText() {
+    return this.database.read(readLostText);
+  }
+
+  /** What Profile says went wrong. */
+  async problems() {
+    return describeProblems((await this.status()).lastError ?? [], INTEGRATIONS[this.kind].name);
+  }
+
+  /** What a screen that offers tasks, calendars or anything says. */
+  async notice(of = 'anything') {
+    return syncNotice(of, [await this.status()], await this.lostText());
+  }
+
+  async switchList(name, enabled) {
+    const { id } = (await this.database.read(readLists)).find((list) => list.name === name);
+    await this.database.write((writer) => enableList(writer, id, enabled));
+  }
+
+  async card(date = TODAY) {
+    return (await this.database.read((reader) => readFocus(reader, date)))[0];
   }
 
   sync() {

@@ -5,6 +5,7 @@ import { attempt } from '@/context/failure';
 import { useIntegrationActions, useSyncProgress } from '@/context/integrations';
 import { useCalendars, useLists } from '@/context/queries';
 import { type Integration, INTEGRATIONS } from '@/planner/sources/integration';
+import { describeProblems } from '@/planner/sources/problem';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Dot } from '@/ui/Dot';
@@ -87,12 +88,15 @@ export function IntegrationCard({ integration, children }: Props): ReactNode {
             {name}
           </Text>
           <Text kind="captionStrong" tone="accent">
-            {STATUS_WORDS[status]}
+            {status === 'linked' && lastError ? 'Not all synced' : STATUS_WORDS[status]}
           </Text>
         </Cluster>
         {accountLabel !== null && <Text>{accountLabel}</Text>}
         {status !== 'off' && <Activity integration={integration} />}
-        {lastError !== null && <Notice text={lastError} tone="danger" />}
+        {status !== 'needs_permission' &&
+          describeProblems(lastError ?? [], name).map((text) => (
+            <Notice key={text} text={text} tone="danger" />
+          ))}
       </Stack>
       {children}
       <Toggles title="Lists" items={lists} enable={actions.enableList} />

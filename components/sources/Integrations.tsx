@@ -12,6 +12,7 @@ import { FIT } from '@/ui/theme/shapes';
 
 import { GoogleSignIn } from './GoogleSignIn';
 import { IntegrationCard } from './IntegrationCard';
+import { LostTexts } from './LostTexts';
 import { PermissionHelp } from '../profile/PermissionHelp';
 
 const APPLE_KINDS = ['apple_tasks', 'apple_calendar'] as const;
@@ -23,6 +24,7 @@ export function Integrations(): ReactNode {
   if (!integrations) return null;
   return (
     <Section title="Integrations">
+      <LostTexts />
       {HAS_APPLE &&
         APPLE_KINDS.map((kind) => (
           <IntegrationCard key={kind} integration={integrations[kind]}>
@@ -47,7 +49,9 @@ export function Integrations(): ReactNode {
           Apple Reminders and Apple Calendar need the app on an iPad or iPhone.
         </Text>
       )}
-      <Button text="Sync now" icon="sync" style={FIT} onPress={syncNow} />
+      {Object.values(integrations).some(({ status }) => status !== 'off') && (
+        <Button text="Sync now" icon="sync" style={FIT} onPress={syncNow} />
+      )}
     </Section>
   );
 }

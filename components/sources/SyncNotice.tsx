@@ -1,23 +1,40 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { useLostText } from '@/context/lost-text';
 import { useIntegrations } from '@/context/queries';
-import { INTEGRATIONS } from '@/planner/sources/integration';
-import { Button } from '@/ui/Button';
+import { syncNotice } from '@/planner/sources/notice';
+import { Icon } from '@/ui/Icon';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { FIT, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 
-/** A source that has stopped syncing must not look healthy from here. */
+/** A source that is not syncing must not look healthy from here. Profile has the cause and cure. */
 export function SyncNotice({ of }: { of: 'tasks' | 'calendars' | 'anything' }): ReactNode {
-  return Object.values(useIntegrations() ?? {})
-    .filter(
-      ({ kind, status }) => status === 'error' && (of === 'anything' || INTEGRATIONS[kind][of]),
+  const text = syncNotice(of, Object.values(useIntegrations() ?? {}), useLostText());
+  return (
+    text !== null && (
+      <Tappable style={styles.line} onPress={() => router.push('/profile')}>
+        <Icon name="sync" size={16} tone="danger" />
+        <Text kind="caption" tone="danger" numberOfLines={2} style={styles.text}>
+          {text}
+        </Text>
+        <Icon name="forward" size={16} tone="danger" />
+      </Tappable>
     )
-    .map(({ kind }) => (
-      <Button
-        key={kind}
-        text={`${INTEGRATIONS[kind].name} is not syncing`}
-        icon="link"
-        surface="danger"
-        onPress={() => router.push('/profile')}
-      />
-    ));
+  );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    ...ROW,
+    ...FIT,
+    gap: 6,
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.chip,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,3 +1,4 @@
+import type { Problem } from './problem';
 import type { RemoteSource } from '../tasks/task';
 
 export type IntegrationKind = 'apple_tasks' | 'apple_calendar' | 'google';
@@ -9,7 +10,8 @@ export type Integration = {
   accountId: string | null;
   accountLabel: string | null;
   lastSyncAt: number | null;
-  lastError: string | null;
+  /** All that went wrong in the last sync. Null when nothing did. */
+  lastError: Problem[] | null;
 };
 
 type Provides = { name: string; tasks: RemoteSource | null; calendars: RemoteSource | null };
@@ -27,5 +29,6 @@ export function askForScope(apiName: string): string {
 }
 
 export function needsSignIn({ status, lastError }: Integration): boolean {
-  return status === 'off' || (lastError?.startsWith(SIGN_IN_AGAIN) ?? false);
+  const cured = ({ code }: Problem): boolean => code === 'signed-out' || code === 'scope-missing';
+  return status === 'off' || (lastError?.some(cured) ?? false);
 }

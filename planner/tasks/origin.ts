@@ -1,5 +1,5 @@
-import { fieldsOf, type RemoteSource, TASK_FIELDS, type TaskContent } from './task';
-import type { StoredTask } from './task-edits';
+import type { RemoteSource, TaskContent } from './task';
+import { agreedCopy, LOCAL_LIST, placedIn, type StoredTask } from './task-edits';
 
 /** Where a kept copy came from. Every id is the source's own. */
 export type Origin = {
@@ -18,11 +18,18 @@ export function originOf(
   task: StoredTask,
   link: Pick<Origin, 'source' | 'accountId' | 'listId'>,
 ): Origin {
-  const settled = TASK_FIELDS.filter((field) => !task.changedFields.includes(field));
   return {
     ...link,
     externalId: task.externalId,
     createdAt: task.remoteCreatedAt,
-    agreed: fieldsOf(task, settled),
+    agreed: agreedCopy(task),
   };
+}
+
+/** A linked task as a local one that remembers enough to rejoin its original. */
+export function keptCopy(task: StoredTask, link: Parameters<typeof originOf>[1]): StoredTask {
+  const { editedAt, unconfirmed } = task;
+  // Nothing was ever agreed about a task that is still to be sent.
+  const origin = { ...originOf(task, link), ...(task.externalId === null && { agreed: {} }) };
+  return { ...task, ...placedIn(LOCAL_LIST), editedAt, unconfirmed, origin };
 }

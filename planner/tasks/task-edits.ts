@@ -2,8 +2,10 @@ import { Refusal, TASK_REMOVED } from '../refusal';
 import type { Origin } from './origin';
 import {
   differingFields,
+  fieldsOf,
   LOCAL_LIST_ID,
   type Source,
+  TASK_FIELDS,
   type TaskContent,
   type TaskField,
   type TaskList,
@@ -21,8 +23,13 @@ export type StoredTask = TaskContent & {
   localUpdatedAt: number;
   pendingSync: 'none' | 'create' | 'update' | 'delete';
   changedFields: TaskField[];
+  /** What the source last held in each changed field. Format 1 did not keep that. */
+  agreed: Partial<TaskContent>;
+  editedAt: Partial<Record<TaskField, number>>;
   /** What the source holds if the last push arrived. Set until a reply settles that. */
   unconfirmed: (TaskContent & { at: number }) | null;
+  /** A deletion went out and may have arrived, whether or not it has been undone here since. */
+  deletionSent: boolean;
   origin: Origin | null;
   parentExternalId: string | null;
   deleted: boolean;
@@ -47,7 +54,10 @@ export function placedIn(list: TargetList): Placement {
     remoteUpdatedAt: null,
     pendingSync: list.source === 'local' ? 'none' : 'create',
     changedFields: [],
+    agreed: {},
+    editedAt: {},
     unconfirmed: null,
+    deletionSent: false,
     origin: null,
     parentExternalId: null,
   };
@@ -72,18 +82,27 @@ export function newTask(
   };
 }
 
+/** The task as it was when both sides last agreed, as far as that is known. */
+export function agreedCopy(task: StoredTask): Partial<TaskContent> {
+  const unchanged = TASK_FIELDS.filter((field) => !task.changedFields.includes(field));
+  return { ...fieldsOf(task, unchanged), ...task.agreed };
+}
+
 export function editTask(task: StoredTask, changes: Partial<TaskContent>, now: number): StoredTask {
   if (task.deleted) throw new Refusal(TASK_REMOVED);
   const edited = { ...task, ...changes };
   const fields = differingFields(task, edited);
   if (fields.length === 0) return task;
+  const firstChanged = fields.filter((field) => !task.changedFields.includes(field));
   return {
     ...edited,
     localUpdatedAt: now,
+    editedAt: { ...task.editedAt, ...Object.fromEntries(fields.map((field) => [field, now])) },
     ...(fields.includes('done') && { doneAt: edited.done ? now : null }),
     ...(task.externalId !== null && {
       pendingSync: 'update',
-      changedFields: [...new Set([...task.changedFields, ...fields])],
+      changedFields: [...task.changedFields, ...firstChanged],
+      agreed: { ...task.agreed, ...fieldsOf(task, firstChanged) },
     }),
   };
 }
@@ -105,10 +124,19 @@ export function deleteTask(task: StoredTask, now: number): StoredTask {
   };
 }
 
+/** The task as one that its list has yet to receive. */
+export function sentAfresh(task: StoredTask): StoredTask {
+  return { ...task, ...placedIn({ id: task.listId, source: task.source }) };
+}
+
 /** Undoes a deletion. If the source has already been told, the task goes there again as new. */
 export function restoreTask(task: StoredTask, before: StoredTask, now: number): StoredTask {
   if (!task.deleted) return task;
-  const untold = task.pendingSync === 'delete' && task.externalId === before.externalId;
-  if (untold || before.source === 'local') return before;
-  return { ...before, ...placedIn({ id: task.listId, source: task.source }), localUpdatedAt: now };
+  if (task.pendingSync === 'delete') {
+    const unsettled = task.deletionSent || task.changedFields.length > 0;
+    const pendingSync = task.externalId === null ? 'create' : unsettled ? 'update' : 'none';
+    return { ...task, deleted: false, pendingSync };
+  }
+  if (before.source === 'local') return before;
+  return sentAfresh({ ...before, listId: task.listId, source: task.source, localUpdatedAt: now });
 }

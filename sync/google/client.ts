@@ -39,6 +39,13 @@ function toTask(listId: string, reply: unknown): RemoteTask {
   return { ...parsed.output, listId };
 }
 
+const EVERY_STATE = { showCompleted: 'true', showHidden: 'true', showDeleted: 'true' };
+
+/** By Google's own clock, so that a device whose clock is wrong misses nothing. */
+function justAfter(tasks: readonly RemoteTask[], since: number): number {
+  return tasks.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt + 1), since);
+}
+
 export function createGoogleClient(request: GoogleRequest): GoogleClient {
   async function listAll<Item>(
     api: GoogleApi,
@@ -73,28 +80,43 @@ export function createGoogleClient(request: GoogleRequest): GoogleClient {
     return items;
   }
 
+  // showAssigned stays off: deleting an assigned task also deletes it in Docs or Chat.
+  async function listTasksWhere(
+    listId: string,
+    filter: Record<string, string>,
+    onPage?: (count: number) => void,
+  ): Promise<Listing<RemoteTask>> {
+    const query = { maxResults: '100', ...filter, fields: `nextPageToken,items(${TASK_FIELDS})` };
+    const listing = await listAll(TASKS_API, ['lists', listId, 'tasks'], query, TASK, onPage);
+    return { ...listing, items: listing.items.map((task) => ({ ...task, listId })) };
+  }
+
   return {
+    nests: true,
+
     listTaskLists: () =>
       listWhole(TASKS_API, ['users', '@me', 'lists'], { maxResults: '1000' }, TASK_LIST),
 
-    // showAssigned stays off: deleting an assigned task also deletes it in Docs or Chat.
-    async listTasks(listId, onPage) {
-      const query = {
-        maxResults: '100',
-        showCompleted: 'true',
-        showHidden: 'true',
-        showDeleted: 'true',
-        fields: `nextPageToken,items(${TASK_FIELDS})`,
+    async listTasks(listId, since, onPage) {
+      if (since === undefined) {
+        const whole = await listTasksWhere(listId, EVERY_STATE, onPage);
+        return { ...whole, until: justAfter(whole.items, 0) };
+      }
+      // Open tasks are always read in full, since Google does not renew `updated` for every change.
+      const open = await listTasksWhere(listId, { showCompleted: 'false' }, onPage);
+      const updatedMin = new Date(since).toISOString();
+      const changed = await listTasksWhere(listId, { ...EVERY_STATE, updatedMin });
+      const latest = new Map([...open.items, ...changed.items].map((task) => [task.id, task]));
+      return {
+        items: [...latest.values()],
+        unreadable: [...new Set([...open.unreadable, ...changed.unreadable])],
+        partial: true,
+        until: justAfter(changed.items, since),
       };
-      const listing = await listAll(TASKS_API, ['lists', listId, 'tasks'], query, TASK, onPage);
-      return { ...listing, items: listing.items.map((task) => ({ ...task, listId })) };
     },
 
     getTask: (listId, id) =>
       request(TASKS_API, ['lists', listId, 'tasks', id]).then((reply) => {
-        if (v.is(v.object({ id: v.literal(id) }), reply) && !v.is(TASK, reply)) {
-          throw new SyncError('rejected', 'Google’s copy could not be read.');
-        }
         const task = toTask(listId, reply);
         return task.deleted ? null : task;
       }, nullIfNotFound),
@@ -130,6 +152,8 @@ export function createGoogleClient(request: GoogleRequest): GoogleClient {
         timeMin: new Date(from).toISOString(),
         timeMax: new Date(to).toISOString(),
         maxResults: '2500',
+        // Past this many, Google lists the user alone.
+        maxAttendees: '1',
         fields: `nextPageToken,items(${EVENT_FIELDS})`,
       };
       return listAll(CALENDAR_API, ['calendars', calendarId, 'events'], query, EVENT);

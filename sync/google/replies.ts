@@ -47,7 +47,7 @@ export const TASK_LIST = v.pipe(
   v.transform(({ id, title }): RemoteList => ({ id, name: title || 'Untitled list' })),
 );
 
-export const TASK_FIELDS = 'id,title,notes,due,status,completed,updated,deleted';
+export const TASK_FIELDS = 'id,title,notes,due,status,completed,updated,deleted,parent,position';
 
 export const TASK = v.pipe(
   v.object({
@@ -59,6 +59,8 @@ export const TASK = v.pipe(
     completed: v.nullish(INSTANT, null),
     updated: INSTANT,
     deleted: v.optional(v.boolean(), false),
+    parent: v.optional(v.string()),
+    position: v.optional(v.string()),
   }),
   v.transform((task): Omit<RemoteTask, 'listId'> => ({
     id: task.id,
@@ -71,6 +73,8 @@ export const TASK = v.pipe(
     updatedAt: task.updated,
     repeats: false,
     deleted: task.deleted,
+    parentId: task.parent,
+    position: task.position,
   })),
 );
 
@@ -80,11 +84,13 @@ export const CALENDAR = v.pipe(
     summary: TEXT,
     summaryOverride: TEXT,
     backgroundColor: v.fallback(v.pipe(v.string(), v.hexColor()), DEFAULT_CALENDAR_COLOR),
+    selected: v.optional(v.boolean(), false),
   }),
-  v.transform(({ id, summary, summaryOverride, backgroundColor }): RemoteCalendar => ({
+  v.transform(({ id, summary, summaryOverride, backgroundColor, selected }): RemoteCalendar => ({
     id,
     name: summaryOverride || summary || 'Untitled calendar',
     color: backgroundColor,
+    selected,
   })),
 );
 
@@ -99,12 +105,26 @@ function toEvent(
   return { id, title: summary || UNTITLED_EVENT, location: location || null, time };
 }
 
-export const EVENT_FIELDS = 'id,status,summary,location,start,end';
+export const EVENT_FIELDS =
+  'id,status,summary,location,start,end,eventType,attendees(self,responseStatus)';
 
-/** Null for a cancelled event, which may have nothing but its id. */
+const DECLINED = v.object({ self: v.literal(true), responseStatus: v.literal('declined') });
+
+const NOT_ATTENDED = v.union([
+  v.object({ status: v.literal('cancelled') }),
+  v.object({ eventType: v.literal('workingLocation') }),
+  v.object({
+    attendees: v.pipe(
+      v.array(v.unknown()),
+      v.someItem((attendee) => v.is(DECLINED, attendee)),
+    ),
+  }),
+]);
+
+/** Null for an event that is left out. A cancelled one may have nothing but its id. */
 export const EVENT = v.union([
   v.pipe(
-    v.object({ status: v.literal('cancelled') }),
+    NOT_ATTENDED,
     v.transform(() => null),
   ),
   v.pipe(

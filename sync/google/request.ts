@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 
 import { UNCACHED } from '@/device/uncached';
-import { askForScope } from '@/planner/sources/integration';
+import type { ProblemCode } from '@/planner/sources/problem';
 
 import { SyncError } from '../source';
 import { type GoogleApi, TIMEOUT, UNREACHABLE } from './endpoints';
@@ -34,21 +34,14 @@ const ERROR_BODY = v.fallback(
 function errorFor(api: GoogleApi, { status, json }: Reply): SyncError {
   const { message, errors } = v.parse(ERROR_BODY, json).error;
   const reasons = errors.map(({ reason }) => reason).join();
+  const because = (failure: SyncError['failure'], code: ProblemCode): SyncError =>
+    new SyncError(failure, message, { code, detail: api.name });
   if (status === 429 || (status === 403 && /LimitExceeded|quotaExceeded/.test(reasons))) {
-    return new SyncError('unreachable', 'Google asked for a pause. The next sync tries again.');
+    return because('unreachable', 'rate-limited');
   }
-  if (status >= 500 || status === 408) {
-    return new SyncError(
-      'unreachable',
-      `${api.name} is having trouble. The next sync tries again.`,
-    );
-  }
-  if (reasons.includes('accessNotConfigured')) {
-    return new SyncError('denied', `Enable the ${api.name} API in your Google Cloud project.`);
-  }
-  if (reasons.includes('insufficientPermissions')) {
-    return new SyncError('denied', askForScope(api.name));
-  }
+  if (status >= 500 || status === 408) return because('unreachable', 'server-trouble');
+  if (reasons.includes('accessNotConfigured')) return because('denied', 'api-disabled');
+  if (reasons.includes('insufficientPermissions')) return because('denied', 'scope-missing');
   if (status === 404 || status === 410)
     return new SyncError('not-found', 'Google no longer has it.');
   return new SyncError('rejected', `Google refused: ${message || `error ${status}`}`);

@@ -1,7 +1,17 @@
-import { contentOf, differingFields, fieldsOf, type TaskContent } from '@/planner/tasks/task';
-import type { StoredTask } from '@/planner/tasks/task-edits';
+// How one task is merged with its source's copy: field by field, against what both last agreed on.
+import type { LostText, TextField } from '@/planner/sources/lost-text';
+import {
+  contentOf,
+  fieldsOf,
+  TASK_FIELDS,
+  type TaskContent,
+  type TaskField,
+} from '@/planner/tasks/task';
+import { agreedCopy, sentAfresh, type StoredTask } from '@/planner/tasks/task-edits';
 
-/** A task as its source reports it. Both ids are the source's own. */
+import { alreadyCompleted } from './repeats';
+
+/** A task as its source reports it. Every id is the source's own. */
 export type RemoteTask = TaskContent & {
   id: string;
   listId: string;
@@ -10,17 +20,22 @@ export type RemoteTask = TaskContent & {
   updatedAt: number;
   repeats: boolean;
   deleted: boolean;
+  parentId?: string;
+  /** Sorts as text among its siblings. */
+  position?: string;
 };
 
-const SETTLED: Pick<StoredTask, 'pendingSync' | 'changedFields' | 'unconfirmed'> = {
+/** The task to store, and the text typed here that it no longer has. */
+export type Merged = { after: StoredTask; lost?: Pick<LostText, 'cause' | 'fields'> };
+
+const SETTLED = {
   pendingSync: 'none',
   changedFields: [],
+  agreed: {},
+  editedAt: {},
   unconfirmed: null,
-};
-
-export function sameContent(a: TaskContent, b: TaskContent): boolean {
-  return differingFields(a, b).length === 0;
-}
+  deletionSent: false,
+} satisfies Partial<StoredTask>;
 
 /** The task as the source has it, with nothing left to send. */
 export function adopt(task: StoredTask, remote: RemoteTask): StoredTask {
@@ -30,65 +45,93 @@ export function adopt(task: StoredTask, remote: RemoteTask): StoredTask {
     ...SETTLED,
     doneAt: remote.done ? (task.doneAt ?? remote.doneAt ?? remote.updatedAt) : null,
     externalId: remote.id,
+    parentExternalId: remote.parentId ?? null,
     remoteCreatedAt: remote.createdAt,
     remoteUpdatedAt: remote.updatedAt,
     deleted: false,
   };
 }
 
-export function removedAtSource(task: StoredTask): StoredTask {
-  return { ...task, ...SETTLED, deleted: true };
+/** An edit that was taken back before it went out is no edit. */
+function editedHere(task: StoredTask): TaskField[] {
+  return task.changedFields.filter(
+    (field) => task.unconfirmed !== null || task[field] !== task.agreed[field],
+  );
+}
+
+/** By someone else: our own push changes the source too. */
+function changedThere(task: StoredTask, remote: RemoteTask, field: TaskField): boolean {
+  if (remote[field] === task.unconfirmed?.[field]) return false;
+  const agreed = agreedCopy(task)[field];
+  if (agreed !== undefined) return remote[field] !== agreed;
+  // With no agreed value only the time can tell, but a tick has just one other state.
+  return field !== 'done' && remote.updatedAt !== task.remoteUpdatedAt;
+}
+
+function loss(task: StoredTask, fields: TaskField[], cause: LostText['cause']): Merged['lost'] {
+  const typed = fields.filter(
+    (field): field is TextField => (field === 'title' || field === 'notes') && Boolean(task[field]),
+  );
+  return typed.length > 0 ? { cause, fields: typed } : undefined;
+}
+
+/** A task that was changed at its source after it was deleted here is still wanted. */
+function outlivesDeletion(task: StoredTask, remote: RemoteTask): boolean {
+  const changed =
+    TASK_FIELDS.some((field) => changedThere(task, remote, field)) ||
+    task.parentExternalId !== (remote.parentId ?? null);
+  return changed && remote.updatedAt >= task.localUpdatedAt;
 }
 
 /**
- * The newer side wins, and a tie goes to the source. The times only count if someone else changed
- * the remote task: our own push renews its time, and the device's clock may be behind.
+ * Takes in the source's changes, and leaves pending what is still to be sent. Only where both
+ * sides changed the same field do the times count: the newer wins, and a tie goes to the source.
  */
-export function remoteWins(task: StoredTask, remote: RemoteTask): boolean {
-  const seen = remote.updatedAt === task.remoteUpdatedAt;
-  const ownPush = task.unconfirmed !== null && sameContent(task.unconfirmed, remote);
-  return !seen && !ownPush && remote.updatedAt >= task.localUpdatedAt;
-}
-
-function isDueLater(remote: TaskContent, than: TaskContent): boolean {
-  return remote.due !== null && than.due !== null && remote.due > than.due;
-}
-
-/** Google does not say which tasks repeat, but one that reopens with a later date does. */
-export function reopenedAsRepeat(task: TaskContent, remote: RemoteTask): boolean {
-  return task.done && !remote.done && (remote.repeats || isDueLater(remote, task));
-}
-
-/** A repeating task has moved on to its next date, so ticking it again would skip that one. */
-function alreadyCompleted(task: StoredTask, remote: RemoteTask): boolean {
-  if (remote.updatedAt === task.remoteUpdatedAt || !task.done || remote.done) return false;
-  if (task.unconfirmed?.done) return isDueLater(remote, task.unconfirmed);
-  return remote.repeats && !task.changedFields.includes('due') && isDueLater(remote, task);
-}
-
-export function changesToSend(task: StoredTask, remote: RemoteTask): Partial<TaskContent> {
-  const fields = differingFields(task, remote).filter(
+export function merge(task: StoredTask, remote: RemoteTask): Merged {
+  const differing = editedHere(task).filter(
     (field) =>
-      task.changedFields.includes(field) && !(field === 'done' && alreadyCompleted(task, remote)),
+      task[field] !== remote[field] && !(field === 'done' && alreadyCompleted(task, remote)),
   );
-  return fieldsOf(task, fields);
+  const editedAt = (field: TaskField): number => task.editedAt[field] ?? task.localUpdatedAt;
+  const outdated = differing.filter(
+    (field) => changedThere(task, remote, field) && remote.updatedAt >= editedAt(field),
+  );
+  const ours = differing.filter((field) => !outdated.includes(field));
+  const deleted = task.pendingSync === 'delete' && !outlivesDeletion(task, remote);
+  return {
+    after: {
+      ...adopt(task, remote),
+      ...fieldsOf(task, ours),
+      ...(ours.includes('done') && { doneAt: task.doneAt }),
+      deleted,
+      pendingSync: deleted ? 'delete' : ours.length > 0 ? 'update' : 'none',
+      changedFields: ours,
+      agreed: fieldsOf(remote, ours),
+      editedAt: Object.fromEntries(ours.map((field) => [field, editedAt(field)])),
+    },
+    lost: deleted ? undefined : loss(task, outdated, 'changed'),
+  };
 }
 
-/** The task once the source has answered for `pushed`. What was edited meanwhile stays pending. */
-export function settle(current: StoredTask, pushed: StoredTask, remote: RemoteTask): StoredTask {
-  const adopted = adopt(current, remote);
-  if (current.deleted && !pushed.deleted) {
-    return { ...adopted, deleted: true, pendingSync: 'delete' };
-  }
-  const editedMeanwhile = differingFields(current, pushed).filter(
-    (field) => current[field] !== remote[field],
+/** The source has taken `sent`, and now holds `remote`. What was edited meanwhile stays pending. */
+export function acknowledge(
+  task: StoredTask,
+  sent: Partial<TaskContent>,
+  remote: RemoteTask,
+): Merged {
+  const changedFields = TASK_FIELDS.filter((field) =>
+    field in sent ? task[field] !== sent[field] : task.changedFields.includes(field),
   );
-  if (editedMeanwhile.length === 0) return adopted;
+  const sentFields = TASK_FIELDS.filter((field) => field in sent);
+  const agreed = { ...task.agreed, ...fieldsOf(remote, sentFields) };
+  return merge({ ...task, changedFields, agreed }, remote);
+}
+
+/** The source no longer has the task. If that is our own deletion, since undone, it goes back. */
+export function removedAtSource(task: StoredTask): Merged {
+  if (task.deletionSent && !task.deleted) return { after: sentAfresh(task) };
   return {
-    ...adopted,
-    ...fieldsOf(current, editedMeanwhile),
-    ...(editedMeanwhile.includes('done') && { doneAt: current.doneAt }),
-    pendingSync: 'update',
-    changedFields: editedMeanwhile,
+    after: { ...task, ...SETTLED, deleted: true },
+    lost: task.deleted ? undefined : loss(task, editedHere(task), 'deleted'),
   };
 }

@@ -1,165 +1,184 @@
 import { DAY } from '@/planner/day/day';
-import { differingFields, type RemoteSource } from '@/planner/tasks/task';
-import { LOCAL_LIST, newTask, placedIn, type StoredTask } from '@/planner/tasks/task-edits';
+import { contentOf, type RemoteSource } from '@/planner/tasks/task';
+import {
+  agreedCopy,
+  LOCAL_LIST,
+  newTask,
+  placedIn,
+  type StoredTask,
+  type TargetList,
+} from '@/planner/tasks/task-edits';
 
-import { adopt, type RemoteTask, removedAtSource, sameContent } from './conflict';
+import {
+  acknowledge,
+  adopt,
+  merge,
+  type Merged,
+  type RemoteTask,
+  removedAtSource,
+} from './conflict';
+import { editsOf, type Originals, originalsAmong } from './originals';
+import type { TaskListing } from '../source';
 
-/** Everything that one pull saw. */
+/** One of the source's lists, and what this pull learned of it. */
+export type PulledList = {
+  id: string;
+  externalId: string;
+  /** The source no longer lists it. */
+  gone: boolean;
+  /** Missing for a list that was not read, or not to its end. */
+  listing?: TaskListing;
+  /** The source confirms that it has no such list, and so none of its tasks. */
+  deleted?: boolean;
+  failed?: boolean;
+};
+
 export type Pulled = {
   source: RemoteSource;
-  /** Our id for each list that was read to its end, by the source's id. */
-  lists: ReadonlyMap<string, string>;
-  /** Our ids for the lists that the source no longer has. */
-  goneLists: ReadonlySet<string>;
-  tasks: readonly RemoteTask[];
-  /** The titles of tasks that could not be read. */
-  unreadable: readonly string[];
+  lists: readonly PulledList[];
+  /** Tasks whose push failed a moment ago, and may yet arrive. */
+  inDoubt: ReadonlySet<string>;
 };
 
 /** `remote` is the source's copy, where the change came from one. */
-export type TaskChange = { before: StoredTask | null; after: StoredTask; remote?: RemoteTask };
+export type TaskChange = Merged & { before: StoredTask | null; remote?: RemoteTask };
 
 export type PullPlan = {
   changes: TaskChange[];
   /** Missing from the listing. Each is asked for by id before it counts as removed. */
   absent: StoredTask[];
-  /** Pending tasks whose push had to wait for this pull. */
-  unblocked: string[];
   /** New tasks whose list was deleted before they reached it, and that are now local. */
   stranded: StoredTask[];
 };
 
+const isSpent = (task: StoredTask): boolean => task.deleted && task.pendingSync === 'none';
+
+/** A task that has left its list may be in the one that failed, where its change must follow it. */
+export function mayHaveMoved(task: StoredTask, { lists }: Pulled): boolean {
+  return task.pendingSync !== 'none' && lists.some(({ failed }) => failed);
+}
+
+/** Null when the source's copy changes nothing. */
+export function follow(task: StoredTask, remote: RemoteTask, listId: string): TaskChange | null {
+  const merged = merge({ ...task, listId }, remote);
+  const same = JSON.stringify(merged.after) === JSON.stringify(task);
+  return same ? null : { ...merged, before: task, remote };
+}
+
 /** The task that a create made, if it arrived and only its reply was lost. */
 function findCreated(
-  unconfirmed: NonNullable<StoredTask['unconfirmed']>,
-  strangers: readonly RemoteTask[],
+  { unconfirmed }: StoredTask,
+  listId: string,
+  find: Originals<RemoteTask>,
 ): RemoteTask | undefined {
-  // The clocks may differ, but only a task that is just what was sent gets the benefit of that.
-  const twin = strangers.find(
-    (remote) =>
-      !remote.deleted &&
-      sameContent(remote, unconfirmed) &&
-      remote.updatedAt >= unconfirmed.at - DAY,
-  );
-  const edited = strangers.filter(
-    ({ title, updatedAt }) => title === unconfirmed.title && updatedAt >= unconfirmed.at,
-  );
-  return twin ?? edited.find((remote) => !remote.deleted) ?? edited[0];
+  if (!unconfirmed) return undefined;
+  const sought = { externalId: null, listId, createdAt: null, agreed: unconfirmed };
+  // The two clocks may differ.
+  return find(sought, ({ updatedAt }) => updatedAt >= unconfirmed.at - DAY);
 }
 
-/** The same reminder under the new id that a full iCloud resync gave it. */
-function findReissued(task: StoredTask, bornThen: readonly RemoteTask[]): RemoteTask | undefined {
-  const renamedHere = task.changedFields.includes('title') && bornThen.length === 1;
-  return renamedHere ? bornThen[0] : bornThen.find((remote) => remote.title === task.title);
-}
-
-function merge(task: StoredTask, remote: RemoteTask, listId: string): StoredTask {
-  if (remote.deleted) {
-    return task.deleted && task.pendingSync === 'none'
-      ? task
-      : removedAtSource({ ...task, externalId: remote.id });
-  }
-  if (task.externalId === null && task.unconfirmed) {
-    return {
-      ...task,
-      externalId: remote.id,
-      remoteCreatedAt: remote.createdAt,
-      pendingSync: task.deleted ? 'delete' : 'update',
-      changedFields: differingFields(task, task.unconfirmed),
-    };
-  }
-  const inPlace = task.externalId === remote.id && task.listId === listId;
-  // Pending changes are weighed against the source by their push.
-  if (task.pendingSync !== 'none')
-    return inPlace ? task : { ...task, externalId: remote.id, listId };
-  const unchanged =
-    inPlace &&
-    !task.deleted &&
-    task.remoteUpdatedAt === remote.updatedAt &&
-    sameContent(task, remote);
-  return unchanged ? task : adopt({ ...task, listId }, remote);
-}
-
+/** `kept` are the account's kept copies, which take their originals before those count as new. */
 export function planPull(
   stored: readonly StoredTask[],
+  kept: readonly StoredTask[],
   pulled: Pulled,
   newId: () => string,
   now: number,
 ): PullPlan {
-  const plan: PullPlan = { changes: [], absent: [], unblocked: [], stranded: [] };
-  const covered = new Set([...pulled.lists.values(), ...pulled.goneLists]);
-  const listIdOf = (remote: RemoteTask): string => pulled.lists.get(remote.listId) ?? '';
+  const plan: PullPlan = { changes: [], absent: [], stranded: [] };
+  const lists = new Map(pulled.lists.map((list) => [list.id, list]));
+  const ourIds = new Map(pulled.lists.map(({ id, externalId }) => [externalId, id]));
+  const listOf = ({ listId }: { listId: string }): TargetList => ({
+    id: ourIds.get(listId) ?? '',
+    source: pulled.source,
+  });
 
   // A task that changed lists can show in both, deleted in the one that it left.
   const strangers = new Map<string, RemoteTask>();
-  for (const remote of pulled.tasks) {
+  for (const remote of pulled.lists.flatMap(({ listing }) => listing?.items ?? [])) {
     if (!remote.deleted || !strangers.has(remote.id)) strangers.set(remote.id, remote);
   }
 
-  const change = (before: StoredTask, after: StoredTask, remote?: RemoteTask): void => {
-    if (after === before) return;
-    plan.changes.push({ before, after, remote });
-    if (after.pendingSync !== 'none') plan.unblocked.push(after.id);
+  const change = (before: StoredTask, merged: Merged, remote?: RemoteTask): void => {
+    if (remote) strangers.delete(remote.id);
+    plan.changes.push({ ...merged, before, remote });
+  };
+  const remove = (task: StoredTask): void => {
+    if (!isSpent(task) && !mayHaveMoved(task, pulled)) change(task, removedAtSource(task));
   };
   const claim = (task: StoredTask, remote: RemoteTask): void => {
     strangers.delete(remote.id);
-    change(task, merge(task, remote, listIdOf(remote)), remote);
+    if (remote.deleted) return remove(task);
+    const followed = follow(task, remote, listOf(remote).id);
+    if (followed) plan.changes.push(followed);
   };
 
-  const unlisted: StoredTask[] = [];
+  const unlisted: [StoredTask, PulledList][] = [];
   for (const task of stored) {
     const remote = task.externalId === null ? undefined : strangers.get(task.externalId);
+    const list = lists.get(task.listId);
     if (remote) claim(task, remote);
-    else if (covered.has(task.listId)) unlisted.push(task);
+    else if (list?.listing && !isSpent(task)) unlisted.push([task, list]);
   }
+  const find = originalsAmong([...strangers.values()].filter(({ deleted }) => !deleted));
 
-  const byBirth = new Map<number | null, RemoteTask[]>();
-  for (const remote of strangers.values()) {
-    if (remote.createdAt === null) continue;
-    const bornThen = byBirth.get(remote.createdAt);
-    if (bornThen) bornThen.push(remote);
-    else byBirth.set(remote.createdAt, [remote]);
-  }
-
-  // Tasks still in use choose first, so that a deleted namesake cannot take their match.
-  const isSpent = (task: StoredTask): boolean => task.deleted && task.pendingSync === 'none';
-  unlisted.sort((a, b) => Number(isSpent(a)) - Number(isSpent(b)));
-
-  for (const task of unlisted.filter(({ externalId }) => externalId !== null)) {
-    const bornThen = (byBirth.get(task.remoteCreatedAt) ?? []).filter(({ id }) =>
-      strangers.has(id),
-    );
-    const reissued = findReissued(task, bornThen);
-    if (reissued) claim(task, reissued);
-    else if (task.pendingSync === 'delete') plan.absent.push(task);
-    else if (!task.deleted && pulled.unreadable.length === 0) plan.absent.push(task);
-  }
-
-  // A listing that misses known tasks may have missed a lost create too, so that waits a sync.
-  const doubtful = new Set(plan.absent.map(({ listId }) => listId));
-  const neverArrived = ({ unconfirmed, listId }: StoredTask): boolean =>
-    unconfirmed !== null && !doubtful.has(listId) && !pulled.unreadable.includes(unconfirmed.title);
-
-  for (const task of unlisted.filter(({ externalId }) => externalId === null)) {
-    const inList = (remote: RemoteTask): boolean => listIdOf(remote) === task.listId;
+  for (const copy of kept) {
+    const { origin } = copy;
+    if (!origin) continue;
+    const joined = (remote: RemoteTask): StoredTask => ({
+      ...copy,
+      source: pulled.source,
+      listId: listOf(remote).id,
+      origin: null,
+    });
+    const original = find(origin);
     const created =
-      task.unconfirmed && findCreated(task.unconfirmed, [...strangers.values()].filter(inList));
+      origin.externalId === null && !original && findCreated(copy, origin.listId, find);
+    if (original) {
+      change(copy, merge({ ...joined(original), ...editsOf(copy, origin) }, original), original);
+    } else if (created) {
+      change(copy, acknowledge(joined(created), contentOf(created), created), created);
+    } else if (origin.externalId === null) {
+      const list = lists.get(listOf(origin).id);
+      const unsent = Object.keys(origin.agreed).length === 0 && list && !list.gone;
+      const placement = placedIn(unsent ? listOf(origin) : LOCAL_LIST);
+      if (!list || list.listing) change(copy, { after: { ...copy, ...placement } });
+    }
+  }
+
+  for (const [task, list] of unlisted.filter(([{ externalId }]) => externalId !== null)) {
+    const agreed = { title: task.title, ...agreedCopy(task) };
+    const { externalId, remoteCreatedAt: createdAt } = task;
+    const reissued = find({ externalId, listId: list.externalId, createdAt, agreed });
+    const leftOut = list.listing?.partial && task.done && task.pendingSync === 'none';
+    if (reissued) claim(task, reissued);
+    else if (list.deleted) remove(task);
+    else if (!leftOut) plan.absent.push(task);
+  }
+
+  for (const [task, list] of unlisted.filter(([{ externalId }]) => externalId === null)) {
+    // Apple answers a fetch that failed with no reminders.
+    const doubtful =
+      pulled.inDoubt.has(task.id) ||
+      list.listing?.unreadable.includes(task.unconfirmed?.title ?? task.title) ||
+      (list.listing?.items.length === 0 && plan.absent.some(({ listId }) => listId === list.id));
+    // Even a perfect likeness is no ground for deleting something at the source.
+    const created = task.deleted ? undefined : findCreated(task, list.externalId, find);
     if (created) {
-      claim(task, created);
+      change(task, acknowledge(task, contentOf(created), created), created);
     } else if (task.deleted) {
-      if (neverArrived(task)) change(task, removedAtSource(task));
-    } else if (pulled.goneLists.has(task.listId)) {
+      change(task, removedAtSource(task));
+    } else if (list.gone) {
       plan.stranded.push(task);
-      change(task, { ...task, ...placedIn(LOCAL_LIST) });
-    } else if (neverArrived(task)) {
-      change(task, { ...task, unconfirmed: null });
+      change(task, { after: { ...task, ...placedIn(LOCAL_LIST) } });
+    } else if (!doubtful) {
+      change(task, { after: { ...task, unconfirmed: null } });
     }
   }
 
   for (const remote of strangers.values()) {
     if (remote.deleted) continue;
-    const list = { id: listIdOf(remote), source: pulled.source };
-    const blank = newTask(newId(), { title: remote.title }, list, now);
+    const blank = newTask(newId(), { title: remote.title }, listOf(remote), now);
     plan.changes.push({ before: null, after: adopt(blank, remote), remote });
   }
   return plan;

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { useCommands } from '@/context/commands';
+import { lostTextCommands, useLostText } from '@/context/lost-text';
+import { shortTitle, SOURCE_NAMES } from '@/planner/tasks/task';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Cluster, Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+/** Words typed here that gave way to a source, each with the way to get them back. */
+export function LostTexts(): ReactNode {
+  const { perform } = useCommands();
+  return useLostText().map((lost) => {
+    const name = shortTitle(lost);
+    const where = lost.source === 'local' ? 'at its source' : `in ${SOURCE_NAMES[lost.source]}`;
+    return (
+      <Card key={lost.id}>
+        <Text kind="strong">{`“${name}” was ${lost.cause} ${where} before your edit got there.`}</Text>
+        {lost.fields.map((field) => (
+          <Stack key={field} gap={2}>
+            <Text kind="label" tone="accent">{`Your ${field}`}</Text>
+            <Text selectable>{lost[field]}</Text>
+          </Stack>
+        ))}
+        <Cluster>
+          <Button
+            text="Put mine back"
+            label={`Put mine back: ${name}`}
+            surface="primary"
+            onPress={() => perform(lostTextCommands.putBack(lost))}
+          />
+          <Button
+            text="Discard mine"
+            label={`Discard mine: ${name}`}
+            onPress={() => perform(lostTextCommands.discard(lost))}
+          />
+        </Cluster>
+      </Card>
+    );
+  });
+}

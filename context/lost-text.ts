@@ -1,0 +1,17 @@
+import type { LostText } from '@/planner/sources/lost-text';
+import { readLostText } from '@/storage/lost-text';
+
+import { useQuery } from './query';
+import type { Query } from './query-cache';
+
+export * as lostTextCommands from '@/runtime/commands/lost-text';
+
+const LOST_TEXT: Query<LostText[]> = {
+  key: 'lost text',
+  topics: ['integrations'],
+  read: readLostText,
+};
+
+export function useLostText(): LostText[] {
+  return useQuery(LOST_TEXT) ?? [];
+}

@@ -1,0 +1,13 @@
+import type { Source, TaskContent } from '../tasks/task';
+
+export type TextField = 'title' | 'notes';
+
+/** Words typed here that gave way to the source. They wait until the user decides about them. */
+export type LostText = Pick<TaskContent, TextField> & {
+  id: number;
+  taskId: string;
+  source: Source;
+  /** What happened to the task at its source. */
+  cause: 'changed' | 'deleted';
+  fields: TextField[];
+};

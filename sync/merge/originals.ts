@@ -1,0 +1,62 @@
+// Finding a task again at its source, on proof alone: when in doubt, both are kept.
+import type { Origin } from '@/planner/tasks/origin';
+import { fieldsOf, TASK_FIELDS, type TaskContent } from '@/planner/tasks/task';
+import type { StoredTask } from '@/planner/tasks/task-edits';
+
+type Candidate = TaskContent & { id: string; listId: string; createdAt: number | null };
+type Sought = Pick<Origin, 'externalId' | 'listId' | 'createdAt' | 'agreed'>;
+
+/** An iCloud resync changes a reminder's id, but not when it was made. */
+const byBirth = (createdAt: number | null, title?: string): string =>
+  JSON.stringify(['born', createdAt, title]);
+
+const byContent = (listId: string, content: Partial<TaskContent>): string =>
+  JSON.stringify(['holds', listId, TASK_FIELDS.map((field) => content[field])]);
+
+export type Originals<Task> = (
+  sought: Sought,
+  accepts?: (task: Task) => boolean,
+) => Task | undefined;
+
+/** A search that gives each candidate out once. A task with no id is known by all its content. */
+export function originalsAmong<Task extends Candidate>(
+  candidates: Iterable<Task>,
+): Originals<Task> {
+  const index = new Map<string, Task[]>();
+  for (const task of candidates) {
+    const keys = [task.id, byContent(task.listId, task)];
+    if (task.createdAt !== null) keys.push(byBirth(task.createdAt, task.title));
+    for (const key of keys) index.set(key, [...(index.get(key) ?? []), task]);
+  }
+  const taken = new Set<Task>();
+  return ({ externalId, listId, createdAt, agreed }, accepts = () => true) => {
+    const keys =
+      externalId === null
+        ? [byContent(listId, agreed)]
+        : [externalId, byBirth(createdAt, agreed.title)];
+    const found = keys
+      .flatMap((key) => index.get(key) ?? [])
+      .find((task) => !taken.has(task) && accepts(task));
+    if (found) taken.add(found);
+    return found;
+  };
+}
+
+type Edits = Pick<StoredTask, 'changedFields' | 'agreed' | 'editedAt'>;
+
+/** What was changed in a kept copy since it last agreed with its source. */
+export function editsOf(copy: StoredTask, { agreed }: Origin): Edits {
+  const changedFields = TASK_FIELDS.filter(
+    (field) =>
+      copy[field] !== agreed[field] ||
+      (copy.unconfirmed !== null && copy[field] !== copy.unconfirmed[field]),
+  );
+  const known = changedFields.filter((field) => field in agreed);
+  return {
+    changedFields,
+    agreed: fieldsOf({ ...copy, ...agreed }, known),
+    editedAt: Object.fromEntries(
+      changedFields.map((field) => [field, copy.editedAt[field] ?? copy.localUpdatedAt]),
+    ),
+  };
+}
