@@ -2,22 +2,31 @@
 export const device = {
   zone: 'Europe/London',
   languageTag: 'en-US',
+  calendar: 'gregory',
   online: true,
   networkListeners: new Set(),
   /** Where the browser ends up after Google's sign-in page, or null if the user closes it. */
   signIn: (_url) => null,
 
   reset() {
-    Object.assign(device, { zone: 'Europe/London', languageTag: 'en-US', online: true });
+    Object.assign(device, {
+      zone: 'Europe/London',
+      languageTag: 'en-US',
+      calendar: 'gregory',
+      online: true,
+    });
   },
 
-  setOnline(online) {
+  /** Android can announce the state from before the change. */
+  setOnline(online, { announced = online } = {}) {
     device.online = online;
-    for (const listener of device.networkListeners) listener({ isConnected: online });
+    for (const listener of device.networkListeners) listener({ isConnected: announced });
   },
 };
 
-const calendars = () => [{ timeZone: device.zone, uses24hourClock: false, firstWeekday: 2 }];
+const calendars = () => [
+  { timeZone: device.zone, calendar: device.calendar, uses24hourClock: false, firstWeekday: 2 },
+];
 
 export const localization = {
   getCalendars: calendars,

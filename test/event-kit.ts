@@ -1,4 +1,4 @@
-import { addDays, calendarDate, startOfDay } from '@/planner/day/day';
+import { addDays, MINUTE, startOfDay, wallClock } from '@/planner/day/day';
 
 import { device } from './device';
 import { RemoteAccount } from './remote-account';
@@ -13,6 +13,7 @@ export const eventKit = {
   granted: { reminder: true, event: true },
   /** EventKit answers a fetch that failed with no reminders. */
   fetchFails: false,
+  refusesDates: false,
   /** Stands between a call and its answer, to delay, replace or lose it. */
   intercept: (_name, answer) => answer(),
   reset() {
@@ -20,6 +21,7 @@ export const eventKit = {
       account: new RemoteAccount(),
       granted: { reminder: true, event: true },
       fetchFails: false,
+      refusesDates: false,
       intercept: (_name, answer) => answer(),
     });
   },
@@ -37,6 +39,42 @@ function find(id) {
   return task;
 }
 
+/** The Swift reads and writes a reminder's dates in the device's own calendar. */
+const inEra = (date, direction) =>
+  device.calendar === 'buddhist'
+    ? `${Number(date.slice(0, 4)) + direction * 543}${date.slice(4)}`
+    : date;
+
+/** `time` is milliseconds on the wall clock, and is missing from a reminder for the whole day. */
+function readDate(date, time) {
+  const midnight = startOfDay(inEra(date, -1), device.zone);
+  if (!time) return iso(midnight);
+  const { minutes } = wallClock({ now: midnight + time, zone: device.zone });
+  return iso(midnight + time + (time - minutes * MINUTE));
+}
+
+/** A date that is not full ISO is ignored. */
+function writtenDate(name, text, allDay) {
+  if (!FULL_ISO.test(text)) return {};
+  const { date, minutes } = wallClock({ now: Date.parse(text), zone: device.zone });
+  return { [name]: inEra(date, 1), [`${name}Time`]: allDay ? undefined : minutes * MINUTE };
+}
+
+/** An alarm is `{ at }`, `{ before }` in minutes, or `{ place, latitude }`. */
+function readAlarm({ at, before = 0, place, latitude }) {
+  const coord = { latitude, longitude: latitude };
+  return {
+    relativeOffset: -before,
+    ...(at && { absoluteDate: at }),
+    ...(place && { structuredLocation: { title: place, proximity: 'enter', radius: 100, coord } }),
+  };
+}
+
+function writtenAlarm({ absoluteDate, relativeOffset, structuredLocation: spot }) {
+  if (spot?.coords) return { place: spot.title, latitude: spot.coords.latitude };
+  return FULL_ISO.test(absoluteDate) ? { at: absoluteDate } : { before: -relativeOffset };
+}
+
 function serialise(task) {
   return {
     id: task.id,
@@ -48,24 +86,37 @@ function serialise(task) {
     completed: task.done,
     creationDate: iso(task.createdAt),
     lastModifiedDate: iso(task.updatedAt),
-    ...(task.due && { dueDate: iso(startOfDay(task.due, device.zone) + (task.dueTime ?? 0)) }),
+    ...(task.due && { dueDate: readDate(task.due, task.dueTime) }),
+    ...(task.start && { startDate: readDate(task.start, task.startTime) }),
+    ...(task.alarms && { alarms: task.alarms.map(readAlarm) }),
     ...(task.done && { completionDate: iso(task.doneAt) }),
     ...(task.repeats && { recurrenceRule: { frequency: 'daily' } }),
   };
 }
 
-/** As the Swift does: text that is left out is erased, and a date that is not full ISO is ignored. */
-function written({ title, notes, location, dueDate, completed, timeZone }) {
-  if (timeZone) throw coded('ERR_INVALID_TIME_ZONE');
+/** As the Swift does: text that is left out is erased. Dates are checked as EventKit's save does. */
+function written(details, task = {}, cleared = {}) {
+  const { title, notes, location, dueDate, startDate, allDay, alarms, completed } = details;
+  if (details.timeZone) throw coded('ERR_INVALID_TIME_ZONE');
+  const dates = {
+    ...writtenDate('due', dueDate, allDay),
+    ...writtenDate('start', startDate, allDay),
+    ...cleared,
+  };
+  if ('due' in dates) {
+    const { due, start, repeats } = { ...task, ...dates };
+    if (eventKit.refusesDates) throw new Error('That date cannot be set.');
+    if (due && !start) throw new Error('No start date has been set.');
+    if (due && start > due) throw new Error('The start date must be before the due date.');
+    if (!due && repeats) throw new Error('A repeating reminder must have a due date.');
+  }
   return {
     title: title ?? '',
     notes: notes || null,
     location,
     ...(completed !== undefined && { done: completed }),
-    ...(FULL_ISO.test(dueDate) && {
-      due: calendarDate({ now: Date.parse(dueDate), zone: device.zone }),
-      dueTime: 0,
-    }),
+    ...(alarms && { alarms: alarms.map(writtenAlarm) }),
+    ...dates,
   };
 }
 
@@ -88,15 +139,27 @@ export const expoCalendar = {
 
   getEventsAsync: ([calendarId], from, to) =>
     call('events', 'event', (account) =>
-      account.eventsBetween(calendarId, +from, +to).map(({ time, ...event }) => ({
-        ...event,
-        allDay: time.allDay,
-        startDate: iso(time.allDay ? startOfDay(time.first, device.zone) : time.start),
-        endDate: iso(
-          time.allDay ? startOfDay(addDays(time.last, 1), device.zone) - 1000 : time.end,
-        ),
-      })),
+      // A stale id is dropped, and the empty filter then matches every calendar.
+      (account.calendars.has(calendarId) ? [calendarId] : [...account.calendars.keys()])
+        .flatMap((id) => account.eventsBetween(id, +from, +to))
+        .map(({ time, cancelled, answer, ...event }) => ({
+          ...event,
+          status: cancelled ? 'cancelled' : 'none',
+          ...(answer && { organizer: { isCurrentUser: false } }),
+          allDay: time.allDay,
+          startDate: iso(time.allDay ? startOfDay(time.first, device.zone) : time.start),
+          endDate: iso(
+            time.allDay ? startOfDay(addDays(time.last, 1), device.zone) - 1000 : time.end,
+          ),
+        })),
     ),
+
+  /** An event's `answer` is the user's reply to its invitation. Another guest always declines. */
+  getAttendeesForEventAsync: (id) =>
+    call('attendees', 'event', ({ events }) => [
+      { isCurrentUser: false, status: 'declined' },
+      { isCurrentUser: true, status: events.find((event) => event.id === id).answer },
+    ]),
 
   getRemindersAsync: (listIds, status) =>
     call('list', 'reminder', (account) => {
@@ -114,7 +177,7 @@ export const expoCalendar = {
     }),
 
   updateReminderAsync: (id, details) =>
-    call('update', 'reminder', (account) => account.edit(find(id).id, written(details)).id),
+    call('update', 'reminder', (account) => account.edit(id, written(details, find(id))).id),
 
   deleteReminderAsync: (id) => call('delete', 'reminder', (account) => account.remove(find(id).id)),
 };
@@ -123,11 +186,14 @@ export const expoCalendarNext = {
   ExpoCalendarReminder: {
     get: (id) =>
       call('get', 'reminder', () => ({
-        update: ({ dueDate, ...details }) =>
+        update: (details) =>
           call('update', 'reminder', (account) => {
             const { title, notes, location } = find(id);
-            const kept = written({ title, notes, location, ...details });
-            account.edit(id, { ...kept, ...(dueDate === null && { due: null }) });
+            const cleared = {
+              ...(details.dueDate === null && { due: null }),
+              ...(details.startDate === null && { start: null }),
+            };
+            account.edit(id, written({ title, notes, location, ...details }, find(id), cleared));
           }),
       })),
   },

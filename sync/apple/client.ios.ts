@@ -3,16 +3,25 @@ import * as Calendar from 'expo-calendar';
 import { ExpoCalendarReminder } from 'expo-calendar/next';
 
 import { readClock } from '@/device/clock';
+import { hasGregorianCalendar } from '@/device/system-calendar';
 import { instantsOf } from '@/planner/calendar/calendar';
-import { calendarDate, startOfDay } from '@/planner/day/day';
+import { type CalendarDate, calendarDate } from '@/planner/day/day';
 import type { TaskContent } from '@/planner/tasks/task';
 
 import type { RemoteTask } from '../merge/conflict';
-import { DEFAULT_CALENDAR_COLOR, type RemoteEvent, SyncError, UNTITLED_EVENT } from '../source';
+import {
+  DEFAULT_CALENDAR_COLOR,
+  failedWith,
+  type RemoteEvent,
+  SyncError,
+  UNTITLED_EVENT,
+} from '../source';
+import { datesFor, instant } from './reminder-dates';
 import { type AppleClient, NO_PERMISSION } from './source';
 
 /** Expo makes each code from the name of a Swift exception, misspelling included. */
 function explain(error: Error & { code?: string }): never {
+  if (error instanceof SyncError) throw error;
   switch (error.code) {
     case 'ERR_MISSION_PERMISSIONS':
       throw new SyncError('no-permission', NO_PERMISSION);
@@ -27,11 +36,12 @@ function explain(error: Error & { code?: string }): never {
   }
 }
 
-function instant(date: string | Date | undefined): number | null {
-  return date ? new Date(date).getTime() : null;
+/** The zone that due dates are read in, or null where the system's calendar would falsify them. */
+function dueZone(): string | null {
+  return hasGregorianCalendar() ? readClock().zone : null;
 }
 
-function toTask(reminder: Calendar.Reminder, zone: string): RemoteTask {
+function toTask(reminder: Calendar.Reminder, zone: string | null): RemoteTask {
   const due = instant(reminder.dueDate);
   const createdAt = instant(reminder.creationDate);
   return {
@@ -39,7 +49,7 @@ function toTask(reminder: Calendar.Reminder, zone: string): RemoteTask {
     listId: reminder.calendarId ?? '',
     title: reminder.title ?? '',
     notes: reminder.notes || null,
-    due: due === null ? null : calendarDate({ now: due, zone }),
+    due: due === null || zone === null ? null : calendarDate({ now: due, zone }),
     done: reminder.completed ?? false,
     doneAt: instant(reminder.completionDate),
     createdAt,
@@ -67,29 +77,74 @@ function toEvent(event: Calendar.Event, zone: string): RemoteEvent {
   };
 }
 
-function toDetails({ title, notes, due, done }: Partial<TaskContent>): Calendar.Reminder {
+/** The Swift says `cancelled`, and its types `canceled`. */
+const CANCELLED = /^cancell?ed$/;
+
+/** The ids of the invitations that the user declined. A series is asked about once. */
+async function declinedAmong(events: Calendar.Event[]): Promise<Set<string>> {
+  const invitations = events.filter(({ organizer }) => organizer && !organizer.isCurrentUser);
+  const declined = new Set<string>();
+  for (const id of new Set(invitations.map((event) => event.id))) {
+    const attendees = await Calendar.getAttendeesForEventAsync(id).catch(explain);
+    if (attendees.some((one) => one.isCurrentUser && one.status === 'declined')) declined.add(id);
+  }
+  return declined;
+}
+
+function toDetails({ title, notes, done }: Partial<TaskContent>): Calendar.Reminder {
   return {
     ...(title !== undefined && { title }),
     ...(notes !== undefined && { notes: notes ?? '' }),
     ...(done !== undefined && { completed: done }),
-    // A bare date would be ignored without a word.
-    ...(due && {
-      dueDate: new Date(startOfDay(due, readClock().zone)).toISOString(),
-      allDay: true,
-    }),
   };
 }
 
-async function updateReminder(id: string, changes: Partial<TaskContent>): Promise<string> {
-  if (changes.due === null) {
-    // Only the newer API can clear a date. It takes null for that, though its types do not say so.
-    const details: object = { ...toDetails(changes), dueDate: null };
-    await (await ExpoCalendarReminder.get(id)).update(details);
-    return id;
+/** Refuses before anything is written, since a save that fails leaves EventKit's copy changed. */
+function toDates(current: Calendar.Reminder, due: CalendarDate | null): object {
+  if (!hasGregorianCalendar()) {
+    throw new SyncError(
+      'rejected',
+      'Due dates reach Reminders only while this device uses the Gregorian calendar.',
+    );
   }
+  if (due === null && current.recurrenceRule) {
+    throw new SyncError(
+      'rejected',
+      'A repeating reminder needs a due date. Give it one, or end its repeat in Reminders.',
+    );
+  }
+  return datesFor(current, due, readClock().zone);
+}
+
+async function createReminder(listId: string, content: Partial<TaskContent>): Promise<string> {
+  const dates = content.due && toDates({}, content.due);
+  return Calendar.createReminderAsync(listId, { ...toDetails(content), ...dates });
+}
+
+async function updateReminder(id: string, { due, ...rest }: Partial<TaskContent>): Promise<string> {
+  const current = await Calendar.getReminderAsync(id);
   // These three are erased unless they are sent again.
-  const { title, notes, location } = await Calendar.getReminderAsync(id);
-  return Calendar.updateReminderAsync(id, { title, notes, location, ...toDetails(changes) });
+  const { title, notes, location } = current;
+  const write = (details: object): Promise<string> =>
+    Calendar.updateReminderAsync(id, { title, notes, location, ...details });
+  const writeDate = async (date: CalendarDate | null): Promise<unknown> => {
+    const dates = toDates(current, date);
+    // Only the newer API can clear a date.
+    return date ? write(dates) : (await ExpoCalendarReminder.get(id)).update(dates);
+  };
+
+  // The date goes by itself, so that its refusal holds nothing else back.
+  let refusal: SyncError | undefined;
+  try {
+    if (due !== undefined) await writeDate(due).catch(explain);
+  } catch (error) {
+    if (!failedWith(error, 'rejected')) throw error;
+    refusal = error;
+  }
+  if (Object.keys(rest).length > 0) await write(toDetails(rest));
+  // A tick has just given a repeating reminder its next date, and must not be sent again.
+  if (refusal && !(rest.done && current.recurrenceRule)) throw refusal;
+  return id;
 }
 
 export const appleClient: AppleClient | null = {
@@ -116,28 +171,28 @@ export const appleClient: AppleClient | null = {
       explain,
     );
     // An id that has gone stale leaves an empty filter, which can match every calendar.
-    return events
-      .filter((event) => event.calendarId === calendarId && event.status !== 'canceled')
-      .map((event) => toEvent(event, zone));
+    const held = events.filter(
+      (event) => event.calendarId === calendarId && !CANCELLED.test(event.status),
+    );
+    const declined = await declinedAmong(held);
+    return held.filter(({ id }) => !declined.has(id)).map((event) => toEvent(event, zone));
   },
 
   async listReminders(listId) {
     // A status would demand dates, and hide every reminder outside them.
     const reminders = await Calendar.getRemindersAsync([listId], null, null, null).catch(explain);
-    const { zone } = readClock();
+    const zone = dueZone();
     return reminders
       .filter((reminder) => reminder.calendarId === listId)
       .map((reminder) => toTask(reminder, zone));
   },
 
   async getReminder(id) {
-    return toTask(await Calendar.getReminderAsync(id).catch(explain), readClock().zone);
+    return toTask(await Calendar.getReminderAsync(id).catch(explain), dueZone());
   },
 
   upsertReminder({ listId, id }, changes) {
-    return (
-      id ? updateReminder(id, changes) : Calendar.createReminderAsync(listId, toDetails(changes))
-    ).catch(explain);
+    return (id ? updateReminder(id, changes) : createReminder(listId, changes)).catch(explain);
   },
 
   deleteReminder: (id) => Calendar.deleteReminderAsync(id).catch(explain),

@@ -4,12 +4,15 @@ import { eventKit } from '@/test/event-kit';
 import { MORNING, TODAY } from '@/test/seed';
 import { SyncedPlanner } from '@/test/synced-planner';
 
+import { appleClient } from './client';
+
+const HOUR = 3_600_000;
 const FULL = {
   title: 'Task',
   notes: 'Notes',
   location: 'Shop',
   due: TODAY,
-  dueTime: 9 * 3_600_000,
+  dueTime: 9 * HOUR,
 };
 
 test('a tick erases neither title, notes, location nor the due time', async () => {
@@ -33,6 +36,94 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     }
   },
 );
+
+describe('a change of due date', () => {
+  const SHOP = { place: 'Shop', latitude: 40 };
+  const TIMED = {
+    ...FULL,
+    start: '2027-03-09',
+    startTime: 8 * HOUR,
+    alarms: [{ at: '2027-03-10T13:45:00.000Z' }, { before: 30 }, SHOP],
+  };
+  const afterEditing = async (task, changes) => {
+    device.zone = 'America/New_York';
+    const planner = await SyncedPlanner.apple().start(task);
+    await planner.edit('Task', changes);
+    await planner.sync();
+    return Object.assign(planner, { remote: planner.account.titled('Task') });
+  };
+
+  test('takes the start, the time of day and the alarms along, across daylight saving', async () => {
+    expect((await afterEditing(TIMED, { due: '2027-03-17' })).remote).toMatchObject({
+      due: '2027-03-17',
+      dueTime: 9 * HOUR,
+      start: '2027-03-16',
+      startTime: 8 * HOUR,
+      alarms: [{ at: '2027-03-17T12:45:00.000Z' }, { before: 30 }, SHOP],
+    });
+  });
+
+  test.each([null, TODAY])('from %s, with no time of day, gains none', async (due) => {
+    const { remote } = await afterEditing({ title: 'Task', due }, { due: '2027-03-01' });
+    expect(remote).toMatchObject({ due: '2027-03-01', start: '2027-03-01', dueTime: undefined });
+  });
+
+  test('to none drops the start and the timed alarms, and keeps a place’s', async () => {
+    const { remote } = await afterEditing(TIMED, { due: null });
+    expect(remote).toMatchObject({ due: null, start: null, alarms: [SHOP] });
+  });
+
+  test('leaves the alarms alone when one of them could not be written back', async () => {
+    const alarms = [{ at: '2027-03-10T13:45:00.000Z' }, { place: 'Getting in the car' }];
+    const { remote } = await afterEditing({ ...FULL, alarms }, { due: '2027-03-17' });
+    expect(remote).toMatchObject({ due: '2027-03-17', alarms });
+  });
+
+  test('that is refused lets the tick through, and is sent once Apple takes it', async () => {
+    eventKit.refusesDates = true;
+    const planner = await afterEditing(FULL, { due: '2027-03-17', done: true });
+    expect(planner.remote).toMatchObject({ due: TODAY, done: true });
+    expect(JSON.stringify(await planner.status())).toContain('That date cannot be set');
+    eventKit.refusesDates = false;
+    await planner.sync();
+    expect(planner.remote).toMatchObject({ due: '2027-03-17', done: true, completions: 1 });
+  });
+
+  test('to none is refused for a repeating reminder, whose tick still goes, once', async () => {
+    const planner = await afterEditing({ ...FULL, repeats: true }, { due: null });
+    expect(JSON.stringify(await planner.status())).toContain('needs a due date');
+    await planner.edit('Task', { done: true });
+    await planner.sync();
+    await planner.sync();
+    expect(planner.remote).toMatchObject({ due: '2027-03-11', completions: 1 });
+  });
+
+  test('is neither read nor written on a Buddhist calendar, and the tick still goes', async () => {
+    device.calendar = 'buddhist';
+    const planner = await afterEditing(FULL, { due: '2027-03-17', done: true });
+    expect(planner.remote).toMatchObject({ due: TODAY, done: true });
+    expect(JSON.stringify(await planner.status())).toContain('Gregorian');
+    expect(await appleClient.getReminder(planner.remote.id)).toMatchObject({ due: null });
+  });
+});
+
+test('cancelled and declined events are left out, and a stale calendar has none', async () => {
+  const { account } = eventKit;
+  const calendarId = account.addCalendar('Work');
+  const time = { allDay: false, start: MORNING, end: MORNING + HOUR };
+  const kinds = {
+    Own: {},
+    Accepted: { answer: 'accepted' },
+    Declined: { answer: 'declined' },
+    Cancelled: { cancelled: true },
+  };
+  for (const [title, facts] of Object.entries(kinds)) {
+    Object.assign(account.addEvent(calendarId, title, time), facts);
+  }
+  const list = (id) => appleClient.listEvents(id, { first: TODAY, last: TODAY }, device.zone);
+  expect(await list(calendarId)).toMatchObject([{ title: 'Own' }, { title: 'Accepted' }]);
+  expect(await list('stale')).toEqual([]);
+});
 
 test('neither an empty answer nor a refused permission deletes anything', async () => {
   const planner = await SyncedPlanner.apple().start('Task');
