@@ -1,14 +1,17 @@
+import { useStore } from 'zustand';
+
 import { reminder } from '@/device/reminder';
-import { applyReminder } from '@/runtime/reminder';
+import { type ReminderProblem, reminderProblemOf, setReminder } from '@/runtime/reminder';
 
 import { useRuntime } from './runtime';
 
 export const CAN_REMIND = reminder !== null;
 
-export function useSetReminder(): (time: string | null) => Promise<boolean> {
+export function useSetReminder(): (time: string | null) => Promise<void> {
   const runtime = useRuntime();
-  return async (reminderTime) => {
-    await runtime.settings.change({ reminderTime });
-    return applyReminder(runtime, true);
-  };
+  return (time) => setReminder(runtime, time);
+}
+
+export function useReminderProblem(): ReminderProblem {
+  return useStore(reminderProblemOf(useRuntime()));
 }

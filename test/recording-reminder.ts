@@ -1,9 +1,13 @@
-/** The `Reminder` that tests get: it records the time, and shows nothing. */
+const AT_FIRST = { time: null, except: null, allowed: true, failure: null };
+
+/** The `Reminder` that tests get: it records the time and the silent weekday, and shows nothing. */
 export const reminder = {
-  time: null,
-  allowed: true,
+  ...AT_FIRST,
   isAllowed: async () => reminder.allowed,
-  schedule: async (time) => void (reminder.time = time),
-  cancel: async () => void (reminder.time = null),
-  reset: () => Object.assign(reminder, { time: null, allowed: true }),
+  async schedule(time, except) {
+    Object.assign(reminder, { time, except });
+    if (reminder.failure) throw new Error(reminder.failure);
+  },
+  cancel: async () => void Object.assign(reminder, { time: null, except: null }),
+  reset: () => Object.assign(reminder, AT_FIRST),
 };

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { Linking, StatusBar } from 'react-native';
+import { Linking, Platform, StatusBar } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { app, connectGoogle, wait } from '@/test/app';
 import { disk } from '@/test/disk';
 import { reminder } from '@/test/recording-reminder';
-import { FINISHED_DAY, FOUR, LINES } from '@/test/seed';
+import { FINISHED_DAY, FOUR, LINES, MORNING } from '@/test/seed';
 import { PALETTES } from '@/ui/theme/palette';
 
 const IN_PROFILE = { ...FINISHED_DAY, path: '/profile' };
@@ -64,9 +64,44 @@ test('without permission the reminder shows as off, with a way to the settings',
   reminder.allowed = false;
   await app.returnToApp();
   expect(reminderSwitch()).not.toBeChecked();
+  expect(app.text('Notifications are switched off for this app.')).toBeVisible();
   await app.press(reminderSwitch());
   expect(reminderSwitch()).not.toBeChecked();
   expect(reminder.time).toBeNull();
   await app.press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+  reminder.allowed = true;
+  await app.returnToApp();
+  expect(reminderSwitch()).toBeChecked();
+  expect(reminder.time).toBe('07:00');
+});
+
+test('a reminder that cannot be scheduled shows as off, with the cause', async () => {
+  reminder.failure = 'Too many alarms';
+  await app.open({ ...IN_PROFILE, settings: { reminderTime: '07:00' } });
+  expect(reminderSwitch()).not.toBeChecked();
+  expect(app.text('The reminder could not be set (Too many alarms).')).toBeVisible();
+  expect(reminder.time).toBeNull();
+});
+
+test('the reminder is silent on a day that is checked in, and on no other', async () => {
+  const draft = { step: 3, picks: FOUR.map((title) => ({ id: title, title })) };
+  await app.open({ tasks: FOUR, draft, settings: { reminderTime: '09:00' } });
+  expect(reminder).toMatchObject({ time: '09:00', except: null });
+  await app.press('Finish');
+  expect(reminder).toMatchObject({ time: '09:00', except: 3 });
+  jest.setSystemTime(MORNING + 86_400_000);
+  await app.returnToApp();
+  expect(reminder).toMatchObject({ time: '09:00', except: null });
+});
+
+test('Google’s set-up is numbered steps for this platform', async () => {
+  await app.open(IN_PROFILE);
+  const client = { ios: 'iOS', android: 'Android' }[Platform.OS];
+  expect(
+    app.text(new RegExp(`^Create an ${client} client .* app.mindfuldailyplanner`)),
+  ).toBeVisible();
+  expect(app.text(/Testing, a sign-in lasts only 7 days/)).toBeVisible();
+  expect(app.text('4.')).toBeVisible();
+  expect(screen.queryByLabelText('Google client secret')).toBeNull();
 });

@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { attempt } from '@/context/failure';
-import { CAN_REMIND, useSetReminder } from '@/context/reminder';
+import { CAN_REMIND, useReminderProblem, useSetReminder } from '@/context/reminder';
 import { useLocale } from '@/context/session';
 import { useSetting } from '@/context/settings';
 import { formatTime } from '@/planner/text/format';
@@ -19,22 +19,22 @@ export function ReminderSetting(): ReactNode {
   const time = useSetting('reminderTime');
   const locale = useLocale();
   const setReminder = useSetReminder();
-  const [refused, setRefused] = useState(false);
+  const problem = useReminderProblem();
+  const on = time !== null && !problem;
   if (!CAN_REMIND) {
     return <Text tone="accent">A reminder needs the app on a tablet or phone.</Text>;
   }
 
-  const change = (next: string | null): void =>
-    void attempt(async () => setRefused(!(await setReminder(next))));
+  const change = (next: string | null): void => void attempt(() => setReminder(next));
 
   return (
     <Card>
       <Toggle
         text="Remind me each morning"
-        on={time !== null}
-        onChange={(on) => change(on ? FIRST_TIME : null)}
+        on={on}
+        onChange={() => change(on ? null : (time ?? FIRST_TIME))}
       />
-      {time !== null && (
+      {on && (
         <Cluster>
           <PickerField
             label="Reminder time"
@@ -45,7 +45,15 @@ export function ReminderSetting(): ReactNode {
           />
         </Cluster>
       )}
-      {refused && <PermissionHelp text="Notifications are switched off for this app." />}
+      {problem && (
+        <PermissionHelp
+          text={
+            problem.kind === 'refused'
+              ? 'Notifications are switched off for this app.'
+              : `The reminder could not be set (${problem.cause}).`
+          }
+        />
+      )}
     </Card>
   );
 }
