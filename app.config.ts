@@ -53,6 +53,8 @@ const config: ExpoConfig = {
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Otherwise a restored iPad has its entries and tasks, but no settings or draft.
+      RCTAsyncStorageExcludeFromBackup: false,
     },
     config: { usesNonExemptEncryption: false },
   },
