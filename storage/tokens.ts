@@ -18,6 +18,19 @@ export function writeToken(name: TokenName, value: string): Promise<void> {
   return writeSecret(KEYS[name], value);
 }
 
+/** The secret that was stored with this client, or '' if there is none to be had. */
+export function savedSecretOf(clientId: string): Promise<string> {
+  return Promise.all([readToken('clientId'), readToken('clientSecret')]).then(
+    ([savedId, secret]) => (savedId === clientId && secret) || '',
+    () => '',
+  );
+}
+
+/** Ends the sign-in, and keeps the client for the next one. */
+export async function deleteGrant(): Promise<void> {
+  await Promise.all([KEYS.access, KEYS.refresh].map(deleteSecret));
+}
+
 export async function deleteTokens(): Promise<void> {
   await Promise.all(Object.values(KEYS).map(deleteSecret));
 }

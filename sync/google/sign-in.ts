@@ -3,18 +3,21 @@ import { jwtDecode } from 'jwt-decode';
 import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 
-import { redirectUri } from '@/device/oauth-redirect';
+import { redirectUri, showSignInPage } from '@/device/oauth-redirect';
 import { Refusal } from '@/planner/refusal';
 import { askForScope } from '@/planner/sources/integration';
+import { savedSecretOf } from '@/storage/tokens';
 
 import { CALENDAR_API, OAUTH, TASKS_API, TIMEOUT } from './endpoints';
 
-/** The user's own OAuth client. Only a Web client has a secret. */
+/** The user's own OAuth client. A browser's has a secret, and '' stands for the saved one. */
 export type GoogleCredentials = { clientId: string; clientSecret: string };
 
 export type Grant = {
   accountId: string;
   email: string;
+  /** The secret that Google accepted. */
+  clientSecret: string;
   accessToken: string;
   refreshToken?: string;
 };
@@ -28,7 +31,8 @@ export function secretParams(clientSecret: string | null): Record<string, string
 }
 
 /** Null when the user closes the sign-in page. */
-export async function signIn({ clientId, clientSecret }: GoogleCredentials): Promise<Grant | null> {
+export async function signIn(credentials: GoogleCredentials): Promise<Grant | null> {
+  const { clientId } = credentials;
   const request = new AuthRequest({
     clientId,
     redirectUri: redirectUri(),
@@ -37,7 +41,7 @@ export async function signIn({ clientId, clientSecret }: GoogleCredentials): Pro
     prompt: [Prompt.SelectAccount, Prompt.Consent],
     extraParams: { access_type: 'offline' },
   });
-  const answer = await request.promptAsync(OAUTH).catch((error: Error) => {
+  const answer = await showSignInPage(request, OAUTH).catch((error: Error) => {
     throw new Refusal(`The sign-in page could not open. ${error.message}`);
   });
   if (answer.type === 'error') {
@@ -49,6 +53,7 @@ export async function signIn({ clientId, clientSecret }: GoogleCredentials): Pro
   }
   if (answer.type !== 'success') return null;
 
+  const clientSecret = credentials.clientSecret || (await savedSecretOf(clientId));
   const exchange = exchangeCodeAsync(
     {
       clientId,
@@ -74,5 +79,11 @@ export async function signIn({ clientId, clientSecret }: GoogleCredentials): Pro
   const account = v.safeParse(ACCOUNT, tokens.idToken && jwtDecode(tokens.idToken));
   if (!account.success) throw new Refusal('Google did not say which account this is. Try again.');
   const { accessToken, refreshToken } = tokens;
-  return { accountId: account.output.sub, email: account.output.email, accessToken, refreshToken };
+  return {
+    accountId: account.output.sub,
+    email: account.output.email,
+    clientSecret,
+    accessToken,
+    refreshToken,
+  };
 }

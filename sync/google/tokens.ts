@@ -2,7 +2,7 @@ import { refreshAsync, TokenError } from 'expo-auth-session';
 import pTimeout from 'p-timeout';
 
 import { SIGN_IN_AGAIN } from '@/planner/sources/integration';
-import { deleteTokens, readToken, writeToken } from '@/storage/tokens';
+import { deleteGrant, deleteTokens, readToken, writeToken } from '@/storage/tokens';
 
 import { SyncError } from '../source';
 import { OAUTH, TIMEOUT, UNREACHABLE } from './endpoints';
@@ -14,14 +14,14 @@ const FINAL_ERRORS = ['invalid_grant', 'invalid_client', 'unauthorized_client', 
 export async function storeGrant(credentials: GoogleCredentials, grant: Grant): Promise<void> {
   await deleteTokens();
   await writeToken('clientId', credentials.clientId);
-  if (credentials.clientSecret) await writeToken('clientSecret', credentials.clientSecret);
+  if (grant.clientSecret) await writeToken('clientSecret', grant.clientSecret);
   if (grant.refreshToken) await writeToken('refresh', grant.refreshToken);
   await writeToken('access', grant.accessToken);
 }
 
 /** Without tokens, every later sync stops before it sends anything. */
 export async function signedOut(signal: AbortSignal): Promise<SyncError> {
-  if (!signal.aborted) await deleteTokens();
+  if (!signal.aborted) await deleteGrant();
   return new SyncError('denied', SIGN_IN_AGAIN);
 }
 
