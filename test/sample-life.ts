@@ -91,3 +91,24 @@ export function sampleEvents(today) {
     at('Dentist', 2, '08:15', '09:00'),
   ];
 }
+
+const MORE_LISTS = ['Garden', 'Errands', 'Choir'].map((name) => ({
+  id: name,
+  source: 'google',
+  name,
+}));
+
+/** `count` tasks in six lists, after a day that left its four unfinished. */
+export function busyLife(count, today) {
+  const lists = [...SAMPLE_LISTS, ...MORE_LISTS];
+  const listIds = ['local', ...lists.map(({ id }) => id)];
+  return {
+    lists,
+    tasks: sampleTasks(count, today).map((task, index) => ({
+      ...task,
+      listId: listIds[index % 6],
+    })),
+    days: sampleDays(8, addDays(today, -1)),
+    events: sampleEvents(today),
+  };
+}

@@ -110,9 +110,9 @@ function seedSql({ lists = [], tasks = [], days = [], events = [], today }) {
 }
 
 /** SQL that makes a whole database, as if the app had been used before. */
-export function plannerSql(data) {
-  return `BEGIN; ${MIGRATIONS.join('')} ${seedSql({ today: TODAY, ...data })}
-    PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`;
+export function plannerSql({ format = MIGRATIONS.length, ...data }) {
+  return `BEGIN; ${MIGRATIONS.slice(0, format).join('')} ${seedSql({ today: TODAY, ...data })}
+    PRAGMA user_version = ${format}; COMMIT;`;
 }
 
 /** The stored settings and drafts. `draft` puts today's check-in part of the way through. */

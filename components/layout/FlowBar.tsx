@@ -9,17 +9,30 @@ import { scaled } from '@/ui/theme/type-size';
 
 import { GUTTER } from './Screen';
 
-type Props = { step: number; onBack?(): void; action: ReactNode };
+type Props = {
+  step: number;
+  onBack?(): void;
+  action: ReactNode;
+  /** Stands over the progress bar, where the page has no room for its heading. */
+  heading?: ReactNode;
+};
 
 /** The top of a guided screen of three steps. */
-export function FlowBar({ step, onBack, action }: Props): ReactNode {
+export function FlowBar({ step, onBack, action, heading }: Props): ReactNode {
   const { short, wide } = useBreakpoints();
   return (
-    <View style={[styles.bar, short ? styles.short : wide && styles.wide]}>
+    <View
+      style={[
+        styles.bar,
+        short ? styles.short : wide && styles.wide,
+        Boolean(heading) && styles.headed,
+      ]}
+    >
       <View style={styles.side}>
         {onBack && <IconButton icon="back" label="Back" surface="filled" onPress={onBack} />}
       </View>
-      <View style={styles.progress}>
+      <View style={[styles.progress, Boolean(heading) && styles.underHeading]}>
+        {heading}
         <Progress step={step} steps={3} />
       </View>
       <View style={[styles.side, styles.action]}>{action}</View>
@@ -36,8 +49,10 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   short: { paddingVertical: 4 },
+  underHeading: { flexGrow: 8 },
   wide: { paddingVertical: 18 },
   side: { flexGrow: 1, flexBasis: 0, minWidth: 50, minHeight: 45 },
   action: { flexDirection: 'row', minWidth: scaled(50), justifyContent: 'flex-end' },
-  progress: { flex: 3, maxWidth: 420 },
+  headed: { gap: 6, paddingHorizontal: 10, paddingVertical: 4 },
+  progress: { flex: 3, gap: 4, maxWidth: 420 },
 });

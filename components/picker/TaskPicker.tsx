@@ -43,9 +43,9 @@ type Props = {
   header?: ReactNode;
   beforeChips?: ReactNode;
   footer?: ReactNode;
-  /** Returns whether the task is now picked. If not, the query stays. */
+  /** Both return whether the query has done its job. If not, it stays. */
   onPick(task: Task): boolean;
-  onAdd(title: string): void;
+  onAdd(title: string): boolean;
   onUnpick?(task: Task): void;
   onPickAll?(tasks: readonly Task[]): void;
   onOptions?(task: Task): void;
@@ -108,8 +108,7 @@ export function TaskPicker(props: Props): ReactNode {
   function add(): void {
     const problem = titleProblem(query);
     if (problem) return setRefusal(problem);
-    onAdd(query);
-    search('');
+    if (onAdd(query)) search('');
   }
 
   function submit(): void {

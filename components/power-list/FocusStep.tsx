@@ -1,104 +1,143 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 
 import { useCheckIn, useOpenPicksOnly } from '@/context/check-in';
 import { useTasks } from '@/context/queries';
 import { useShownCalendars } from '@/context/schedule';
+import { useSession } from '@/context/session';
 import { tooFewTasksHint } from '@/planner/check-in/check-in';
-import { EmptyState } from '@/ui/EmptyState';
+import type { Task } from '@/planner/tasks/task';
+import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Section } from '@/ui/Stack';
-import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { usePainted } from '@/ui/timing/painted';
 
 import { AddTaskField } from './AddTaskField';
+import { ArrangeButton } from './ArrangeButton';
 import { DayNote } from './DayNote';
+import { FOCUS_HEADING, useFocusLayout } from './focus-layout';
+import { useOfferedTasks } from './offered-tasks';
 import { Slots } from './Slots';
 import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
+import { TaskIdeas } from './TaskIdeas';
+import { TaskOptions } from './TaskOptions';
+import { ScheduleLine } from '../calendar/ScheduleLine';
 import { Timeline } from '../calendar/Timeline';
 import { Question } from '../layout/Question';
 import { GUTTER } from '../layout/Screen';
 import { ScreenToasts } from '../layout/ScreenToasts';
 import { TaskPicker } from '../picker/TaskPicker';
+import { SyncNotice } from '../sources/SyncNotice';
+
+/** Under the slots, and a frame after the rows, which should not wait for it. */
+function Schedule(): ReactNode {
+  const hasCalendar = useShownCalendars().length > 0;
+  return (
+    usePainted() &&
+    hasCalendar && (
+      <Section title="Schedule">
+        <Timeline />
+      </Section>
+    )
+  );
+}
 
 /** `typing` starts in the search field. Without it, no keyboard rises over the list. */
 export function FocusStep({ typing }: { typing: boolean }): ReactNode {
   const styles = useStyles();
+  const sheets = useSheets();
   const { act, pick, addTasks, finish } = useCheckIn();
-  const { wide, short } = useBreakpoints();
-  const tasks = useTasks();
+  const { layout, headingInBar } = useFocusLayout();
+  const { open, offered } = useOfferedTasks();
+  const adding = useSession(({ draft }) => draft.newTask !== '');
   const hasCalendar = useShownCalendars().length > 0;
   const search = useRef<TextInput>(null);
-  useOpenPicksOnly(tasks);
+  useOpenPicksOnly(useTasks());
   useStepFocus(() => typing && search.current?.focus());
 
-  const twoColumns = wide && !short;
-  const hint = tasks && tooFewTasksHint(tasks.length);
-  const question = (
+  // A section's rows stay put, so it may still name tasks that have since closed.
+  const pickAll = (tasks: readonly Task[]): void => {
+    const current = new Map(open?.map((task) => [task.id, task]));
+    act({ kind: 'pickAll', tasks: tasks.flatMap(({ id }) => current.get(id) ?? []) });
+  };
+
+  const columns = layout === 'columns';
+  const room = layout === 'low' || layout === 'lowest' ? layout : undefined;
+  const hint = open && tooFewTasksHint(open.length);
+  const question = !headingInBar && (
     <Question
-      title="Choose your Focus 4"
-      subtitle={twoColumns ? 'The four tasks that would make this a good day.' : undefined}
-      compact={!twoColumns}
+      title={FOCUS_HEADING}
+      subtitle={columns ? 'The four tasks that would make this a good day.' : undefined}
+      compact={!columns}
       takesFocus={!typing}
     />
   );
   return (
-    <View style={twoColumns ? styles.columns : styles.column}>
-      <View style={styles.picker}>
-        <DayNote />
-        {!short && question}
-        <TaskPicker
-          searchRef={search}
-          tasks={tasks}
-          onPick={pick}
-          onUnpick={({ id }) => act({ kind: 'unpick', id })}
-          onAdd={addTasks}
-          onReturnWithoutQuery={finish}
-          header={
-            <>
-              {short && question}
-              <AddTaskField />
-            </>
-          }
-          footer={
-            <EmptyState
-              icon="list"
-              title="Your master list is empty"
-              text="Add four tasks above, then pick them."
-            />
-          }
-        />
+    <View style={columns ? styles.columns : styles.column}>
+      <View style={styles.main}>
+        <View style={[styles.picker, room && styles.lowPicker]}>
+          <DayNote />
+          {!room && question}
+          <TaskPicker
+            searchRef={search}
+            tasks={offered}
+            covered={!useIsFocused()}
+            room={room}
+            onPick={pick}
+            onUnpick={({ id }) => act({ kind: 'unpick', id })}
+            onPickAll={pickAll}
+            onOptions={(task) => sheets.open(<TaskOptions task={task} />)}
+            onAdd={(title) => {
+              void addTasks(title);
+              return true;
+            }}
+            onReturnWithoutQuery={finish}
+            beside={<AddTaskField />}
+            besideInUse={adding}
+            header={
+              <>
+                {room && question}
+                <SyncNotice of="tasks" />
+                {layout === 'stacked' && <ScheduleLine />}
+              </>
+            }
+            beforeChips={room && hasCalendar && <ScheduleLine />}
+            footer={open && <TaskIdeas open={open} />}
+          />
+        </View>
         <ScreenToasts />
       </View>
-      <View style={twoColumns ? styles.side : [styles.foot, short && styles.shortFoot]}>
-        {twoColumns && (
+      <View style={columns ? styles.side : [styles.foot, room && styles.lowFoot]}>
+        {columns && (
           <ScrollView
             contentContainerStyle={styles.sideContent}
             keyboardShouldPersistTaps="handled"
           >
             <Section title="Focus 4">
-              <Slots />
+              <Slots shape="column" tasks={open} />
             </Section>
-            {hasCalendar && (
-              <Section title="Schedule">
-                <Timeline />
-              </Section>
-            )}
+            <Schedule />
           </ScrollView>
         )}
-        <StepFooter step={3} hint={hint} onPress={finish}>
-          {!twoColumns && <Slots compact />}
+        <StepFooter step={3} hint={hint} onPress={finish} beside={room && <ArrangeButton />}>
+          {!columns && <Slots shape={room ? 'row' : 'grid'} tasks={open} />}
         </StepFooter>
       </View>
     </View>
   );
 }
 
+const LOW_GUTTER = 10;
+
 const useStyles = themedStyles((colors) => ({
   column: { ...COLUMN, flex: 1 },
   columns: { ...COLUMN, maxWidth: 1120, flex: 1, flexDirection: 'row', gap: 8 },
-  picker: { flex: 3, gap: 12, paddingHorizontal: GUTTER },
+  main: { flex: 3 },
+  picker: { flex: 1, gap: 12, paddingHorizontal: GUTTER },
+  lowPicker: { gap: 0, paddingHorizontal: LOW_GUTTER },
   side: { flex: 2, maxWidth: 400, gap: 8, paddingRight: GUTTER, paddingBottom: 24 },
   sideContent: { gap: 24, padding: 3 },
   foot: {
@@ -109,5 +148,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  shortFoot: { gap: 4, paddingTop: 2, paddingBottom: 6 },
+  lowFoot: { gap: 4, paddingHorizontal: LOW_GUTTER, paddingTop: 4, paddingBottom: 6 },
 }));

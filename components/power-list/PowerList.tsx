@@ -6,18 +6,26 @@ import { useSession } from '@/context/session';
 import { onBackButton } from '@/device/back-button';
 import { hasKeysAtHand } from '@/device/keyboard';
 import type { Step } from '@/planner/check-in/check-in';
+import { moveFocusTo } from '@/ui/announce';
 import { Button, IconButton } from '@/ui/Button';
 import { AboveKeyboard, useKeyboardShown } from '@/ui/Keyboard';
 import { Slide } from '@/ui/Slide';
 import type { EntranceSide } from '@/ui/Slide/entrance';
+import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL } from '@/ui/theme/shapes';
 
 import { ExcitementStep } from './ExcitementStep';
-import { FocusStep } from './FocusStep';
+import { FOCUS_HEADING, useFocusLayout } from './focus-layout';
 import { GratefulStep } from './GratefulStep';
 import { FlowBar } from '../layout/FlowBar';
 import { Interruption } from '../layout/Interruption';
+import { lazyComponent } from '../root/lazy-screen';
+
+// Steps 1 and 2 should not wait for the list and all that it opens.
+const FocusStep = lazyComponent((screens) => screens.FocusStep);
+
+const CENTERED_TEXT = { textAlign: 'center' } as const;
 
 /** The side that a step slides in from: the right going on, the left going back. */
 function useEntrance(step: Step): EntranceSide | null {
@@ -61,12 +69,33 @@ export function PowerList(): ReactNode {
     });
   }, [act, onTop, step]);
 
+  useEffect(() => {
+    if (step === 2) void FocusStep.preload();
+  }, [step]);
+
+  const { headingInBar } = useFocusLayout();
+  const typing = cameByReturn || hasKeysAtHand();
+
   if (!decided) return <Undecided />;
   return (
     <>
       {!barless && (
         <FlowBar
           step={step}
+          heading={
+            step === 3 &&
+            headingInBar && (
+              <Text
+                ref={typing ? undefined : moveFocusTo}
+                kind="strong"
+                tone="accent"
+                level={1}
+                style={CENTERED_TEXT}
+              >
+                {FOCUS_HEADING}
+              </Text>
+            )
+          }
           onBack={step > 1 ? () => act({ kind: 'back', from: step }) : undefined}
           action={
             <IconButton
@@ -83,7 +112,7 @@ export function PowerList(): ReactNode {
         {step === 2 && <ExcitementStep onLeave={setCameByReturn} />}
         {step === 3 && (
           <AboveKeyboard>
-            <FocusStep typing={cameByReturn || hasKeysAtHand()} />
+            <FocusStep typing={typing} />
           </AboveKeyboard>
         )}
       </Slide>

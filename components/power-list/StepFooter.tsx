@@ -14,61 +14,72 @@ type Props = {
   onPress(): void;
   /** Says more exactly what is missing, where the step knows. */
   hint?: string | null;
-  /** Stands above the button, or beside it where height is scarce. */
+  /** Shares the button's line, which is then a low one. */
+  beside?: ReactNode;
+  /** Stands above the button, or beside it on a phone held sideways. */
   children?: ReactNode;
 };
 
-/** The step's one button, and why it is disabled if it is. */
-export function StepFooter({ step, onPress, hint, children }: Props): ReactNode {
+/** Why the last action was refused, or else what is still missing. */
+function Note({ step, hint }: Pick<Props, 'step' | 'hint'>): ReactNode {
   const missing = useSession((state) => whatIsMissing(state.draft, step));
   const message = useSession((state) => state.message);
-  const failure = useSession((state) => state.failure);
-  const { short, narrow } = useBreakpoints();
-  const sideways = short && !narrow;
-
-  const note = (
-    <View style={sideways && !children && styles.fill}>
-      {message ? (
-        <Notice text={message} centered />
-      ) : (
-        <Text kind="caption" tone="accent" aria-live="polite" style={styles.hint}>
-          {/* The space holds the line's height, so that the button stays where it is. */}
-          {missing ? (hint ?? missing) : '\u00A0'}
-        </Text>
-      )}
+  if (message) return <Notice text={message} centered />;
+  return (
+    // A device only maps this on a view.
+    <View aria-live="polite">
+      <Text kind="caption" tone="accent" style={styles.hint}>
+        {/* The space holds the line's height, so that the button stays where it is. */}
+        {missing ? (hint ?? missing) : '\u00A0'}
+      </Text>
     </View>
   );
+}
+
+/** The step's one button, and why it is disabled if it is. */
+export function StepFooter({ step, onPress, hint, beside, children }: Props): ReactNode {
+  const ready = useSession((state) => whatIsMissing(state.draft, step) === null);
+  const failure = useSession((state) => state.failure);
+  const { short, narrow, tight } = useBreakpoints();
+  const sideways = short && !narrow;
+  const note = <Note step={step} hint={hint} />;
   const button = (
     <Button
       text={step === 3 ? 'Finish' : 'Next'}
       icon={step === 3 ? 'check' : 'forward'}
-      size={short ? 'flowShort' : 'flow'}
+      size={short || beside ? 'flowShort' : 'flow'}
       surface="primary"
-      disabled={missing !== null}
+      disabled={!ready}
       onPress={onPress}
     />
   );
+  const [above, inLine] =
+    sideways && children
+      ? [note, children]
+      : sideways || (beside && !tight)
+        ? [children, note]
+        : [
+            <>
+              {note}
+              {children}
+            </>,
+            null,
+          ];
   return (
     <>
       {failure && <Failure text={failure.text} onRetry={failure.retry} />}
-      {(!sideways || children) && note}
-      {sideways ? (
-        <View style={styles.row}>
-          {children ? <View style={styles.fill}>{children}</View> : note}
-          {button}
-        </View>
-      ) : (
-        <>
-          {children}
-          {button}
-        </>
-      )}
+      {above}
+      <View style={styles.row}>
+        {beside}
+        {inLine && <View style={styles.fill}>{inLine}</View>}
+        <View style={!inLine && styles.fill}>{button}</View>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   hint: { textAlign: 'center' },
-  row: { ...ROW, gap: 12 },
+  row: { ...ROW, gap: 8 },
   fill: { flex: 1 },
 });
