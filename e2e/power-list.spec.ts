@@ -134,7 +134,9 @@ test('a field grows with its text, and a pick moves no row @phone', async ({ app
   await app.checkbox(SIX[0]).click();
   const before = await app.checkbox(SIX[2]).boundingBox();
   await app.checkbox(SIX[1]).click();
-  await app.button(`Already done: ${SIX[0]}`).click();
-  await expect(app.button(`Undo: ${SIX[0]}`)).toBeFocused();
+  await app.button(`Options: ${SIX[0]}`).click();
+  await app.button('Already done').click();
+  await expect(app.button('Undo')).toBeVisible();
+  await expect(app.button(`Options: ${SIX[0]}`)).toBeFocused();
   expect(await app.checkbox(SIX[2]).boundingBox()).toEqual(before);
 });

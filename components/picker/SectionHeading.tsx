@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Section } from '@/planner/tasks/task-rows';
 import { formatCount } from '@/planner/text/format';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { CENTERED, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
+import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import type { PickerControls } from './PickerRow';
 
@@ -29,6 +30,7 @@ export function SectionHeading({
   section: Section;
   controls: PickerControls;
 }): ReactNode {
+  const styles = useStyles();
   const action = actionFor(section, controls);
   return (
     <View style={styles.heading}>
@@ -37,7 +39,7 @@ export function SectionHeading({
       </Text>
       {action && (
         <Tappable label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text kind="captionStrong" style={styles.link}>
+          <Text kind="captionStrong" style={styles.pill}>
             {action.text}
           </Text>
         </Tappable>
@@ -46,7 +48,7 @@ export function SectionHeading({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   heading: {
     ...ROW,
     flexWrap: 'wrap',
@@ -56,6 +58,13 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
   },
   title: { flexShrink: 1 },
-  action: { ...CENTERED, minHeight: TARGET, paddingHorizontal: 12, borderRadius: RADIUS.pill },
-  link: { textDecorationLine: 'underline' },
-});
+  action: { ...CENTERED, minHeight: TARGET, paddingHorizontal: 4, borderRadius: RADIUS.pill },
+  // Smaller than its target, so that it stays quieter than the rows.
+  pill: {
+    overflow: 'hidden',
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.fill,
+  },
+}));

@@ -63,7 +63,7 @@ test('a typo is fixed from a long press, and a task marked done is found and reo
 test('search says why a task matched, and offers no twin of a pick', async () => {
   await app.open(ON_STEP_3);
   await app.type('Search tasks', 'blue');
-  expect(app.text('…ures are in the blue folder')).toBeVisible();
+  expect(app.text('…are in the blue folder')).toBeVisible();
   await app.enter('Search tasks', 'work');
   expect(app.checkbox(REPORT.title)).toBeChecked();
   await app.press(screen.getByRole('radio', { name: 'My list' }));

@@ -49,7 +49,9 @@ export function noteSnippet(task: Task, query: string): string | null {
   const note = cleanLine(task.notes ?? '');
   const [first] = markMatches(note, word);
   const before = first?.matched ? [] : [...splitGraphemes(first?.text ?? '')];
-  const skipped = before.slice(0, -SNIPPET.lead).join('');
+  const cut = Math.max(0, before.length - SNIPPET.lead);
+  const space = cut > 0 ? before.indexOf(' ', cut - 1) : -1;
+  const skipped = before.slice(0, space < 0 ? cut : space).join('');
   const rest = [...note.slice(skipped.length)].slice(0, SNIPPET.length).join('');
   return skipped ? `…${rest.trimStart()}` : rest;
 }

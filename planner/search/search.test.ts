@@ -112,7 +112,7 @@ test('search covers lists, parents and notes, in that rank below titles', () => 
 });
 
 test.each([
-  ['Open 9–5\nThe reference is in the blue folder', 'BLUE', '…rence is in the blue folder'],
+  ['Open 9–5\nThe reference is in the blue folder', 'BLUE', '…is in the blue folder'],
   ['Café on the corner', 'cafe', 'Café on the corner'],
   [`${'あ'.repeat(40)}東京${'い'.repeat(3)}`, '東京', `…${'あ'.repeat(16)}東京いいい`],
   ['Call before noon', 'call', null],

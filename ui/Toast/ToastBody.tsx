@@ -28,7 +28,7 @@ export function ToastBody({ text, action, onHeight }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { width: '100%', maxWidth: SHEET_WIDTH, alignSelf: 'center', padding: 6 },
+  place: { width: '100%', maxWidth: SHEET_WIDTH, marginHorizontal: 'auto', padding: 6 },
   box: {
     ...ROW,
     gap: 10,
