@@ -37,7 +37,8 @@ async function schedule(runtime: Runtime): Promise<ReminderProblem> {
 }
 
 /** Makes the system agree with the setting, in the database's queue so that none follows a wipe. */
-async function applyReminder(runtime: Runtime): Promise<void> {
+export async function applyReminder(runtime: Runtime, ask: boolean): Promise<void> {
+  if (ask && wanted(runtime)) await reminder?.isAllowed(true);
   const problem = await runtime.database
     .exclusively(() =>
       schedule(runtime).catch(async (error: unknown) => {
@@ -53,7 +54,7 @@ async function applyReminder(runtime: Runtime): Promise<void> {
 export async function setReminder(runtime: Runtime, reminderTime: string | null): Promise<void> {
   if (reminderTime !== null) await reminder?.isAllowed(true);
   await runtime.settings.change({ reminderTime });
-  await applyReminder(runtime);
+  await applyReminder(runtime, false);
 }
 
 export function watchReminder(runtime: Runtime): () => void {
@@ -61,7 +62,7 @@ export function watchReminder(runtime: Runtime): () => void {
   let applied: string | undefined;
   const follow = (): void => {
     const plan = JSON.stringify(wanted(runtime));
-    if (plan !== applied) void applyReminder(runtime);
+    if (plan !== applied) void applyReminder(runtime, false);
     applied = plan;
   };
   follow();
@@ -69,7 +70,7 @@ export function watchReminder(runtime: Runtime): () => void {
     runtime.session.state.subscribe(follow),
     runtime.settings.subscribe(follow),
     // Android fixes the next alarm as an instant, which a change of zone leaves wrong.
-    onForeground(() => wanted(runtime) && void applyReminder(runtime)),
+    onForeground(() => wanted(runtime) && void applyReminder(runtime, false)),
   ];
   return () => stops.forEach((stop) => stop());
 }
