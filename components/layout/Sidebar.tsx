@@ -8,8 +8,10 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { RADIUS, ROW } from '@/ui/theme/shapes';
+import { useSecondRender } from '@/ui/timing/second-render';
 
 const WIDTH = 220;
+const RAIL_WIDTH = 62;
 
 const LINKS: { href: string; text: string; icon: IconName }[] = [
   { href: '/today', text: 'Today', icon: 'target' },
@@ -27,41 +29,55 @@ function go(from: string, to: string): void {
   else router.replace(to);
 }
 
-export function Sidebar({ onLeave }: { onLeave?(): void }): ReactNode {
+type LinksProps = { folded: boolean; onLeave?(): void };
+
+function Links({ folded, onLeave }: LinksProps): ReactNode {
   const path = usePathname();
-  const width = WIDTH * Math.sqrt(useBreakpoints().textScale);
   return (
-    <View role="navigation" style={{ width }}>
-      <ScrollView contentContainerStyle={styles.links}>
-        <View style={styles.mark}>
-          <Icon name="sunrise" size={36} weight={1.6} />
-        </View>
-        {LINKS.map(({ href, text, icon }) => (
-          <Tappable
-            key={href}
-            role="link"
-            href={href}
-            current={href === path}
-            surface={href === path ? 'selected' : 'plain'}
-            onPress={() => {
-              onLeave?.();
-              go(path, href);
-            }}
-            style={[styles.link, href === '/profile' && styles.last]}
-          >
-            <Icon name={icon} />
+    <ScrollView contentContainerStyle={[styles.links, folded && styles.rail]}>
+      <View style={styles.mark}>
+        <Icon name="sunrise" size={36} weight={1.6} />
+      </View>
+      {LINKS.map(({ href, text, icon }) => (
+        <Tappable
+          key={href}
+          role="link"
+          href={href}
+          label={text}
+          current={href === path}
+          surface={href === path ? 'selected' : 'plain'}
+          onPress={() => {
+            onLeave?.();
+            go(path, href);
+          }}
+          style={[styles.link, href === '/profile' && styles.last]}
+        >
+          <Icon name={icon} size={folded ? 24 : 22} />
+          {!folded && (
             <Text kind={href === path ? 'strong' : 'body'} tone="accent" style={styles.text}>
               {text}
             </Text>
-          </Tappable>
-        ))}
-      </ScrollView>
+          )}
+        </Tappable>
+      ))}
+    </ScrollView>
+  );
+}
+
+/** `onLeave` is for a sidebar in a drawer. Any other lets the screen beside it be drawn first. */
+export function Sidebar({ onLeave }: Pick<LinksProps, 'onLeave'>): ReactNode {
+  const { rail, textScale } = useBreakpoints();
+  const linksDue = useSecondRender();
+  return (
+    <View role="navigation" style={{ width: rail ? RAIL_WIDTH : WIDTH * Math.sqrt(textScale) }}>
+      {(linksDue || onLeave) && <Links folded={rail} onLeave={onLeave} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   links: { flexGrow: 1, gap: 4, paddingLeft: 14, paddingRight: 4, paddingVertical: 14 },
+  rail: { gap: 8, paddingLeft: 10, paddingRight: 0 },
   mark: { paddingHorizontal: 8, paddingTop: 12, paddingBottom: 18 },
   link: { ...ROW, gap: 12, minHeight: 48, paddingHorizontal: 14, borderRadius: RADIUS.field },
   last: { marginTop: 'auto' },

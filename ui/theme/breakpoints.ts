@@ -8,6 +8,8 @@ type Breakpoints = {
   wide: boolean;
   /** A tablet on its side: two columns that are each roomy. */
   ample: boolean;
+  /** An upright tablet: the sidebar folds to its icons, and leaves the room to the screen. */
+  rail: boolean;
   /** A phone held upright, or Split View. */
   narrow: boolean;
   /** Large text on a phone: a word or two fill a line. */
@@ -23,9 +25,12 @@ export function useBreakpoints(): Breakpoints {
   const { width, height } = useWindowDimensions();
   const textScale = Math.min(useSystemTextScale(), MAX_TEXT_SCALE);
   const textWidth = width / textScale;
+  const wide = width >= 768 && textWidth >= 560;
+  const ample = textWidth >= 1000;
   return {
-    wide: width >= 768 && textWidth >= 560,
-    ample: textWidth >= 1000,
+    wide,
+    ample,
+    rail: wide && (!ample || height > width),
     narrow: textWidth < 500,
     tight: textWidth < 300,
     short: height / textScale < 500,
