@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { app, wait } from '@/test/app';
 import { disk } from '@/test/disk';
-import { FINISHED_DAY, FOUR, SIX } from '@/test/seed';
+import { FINISHED_DAY, FOUR, MORNING, SIX } from '@/test/seed';
+import { List } from '@/ui/List';
 
 const ON_THE_LIST = { ...FINISHED_DAY, path: '/tasks' };
 
@@ -35,6 +36,34 @@ test('a focus task has a badge, and neither it nor a done task can be moved', as
 
   await app.goTo('Today');
   expect(screen.queryByRole('button', { name: new RegExp(`^${FOUR[0]}`) })).toBeNull();
+});
+
+test('search reaches a task past the 2,000 that are shown', async () => {
+  const chores = Array.from({ length: 2000 }, (_, index) => `Chore ${index}`);
+  await app.open({ ...ON_THE_LIST, tasks: [...SIX, ...chores, 'Tune the piano'] });
+  expect(app.text('Showing 2,000 of 2,007')).toBeVisible();
+  await app.type('Search tasks', 'piano');
+  expect(app.row('Tune the piano')).toBeVisible();
+  expect(app.text(/^Showing/)).toBeNull();
+  await app.press(screen.getByRole('radio', { name: 'Done' }));
+  expect(app.text('No done task matches')).toBeVisible();
+});
+
+test('Done shows the latest first, and a reopened task keeps its place until it leaves', async () => {
+  const hoursAgo = { Old: 900, Early: 2, Yesterday: 20, Late: 1 };
+  const tasks = Object.keys(hoursAgo).map((title) => ({ title, done: true }));
+  disk.seed({ ...FINISHED_DAY, tasks: [...SIX, ...tasks] });
+  for (const [id, hours] of Object.entries(hoursAgo)) {
+    disk.exec(`UPDATE tasks SET doneAt = ${MORNING - hours * 3_600_000} WHERE id = '${id}'`);
+  }
+  await app.open({ path: '/tasks' });
+  await app.press(screen.getByRole('radio', { name: 'Done' }));
+  const shown = () => screen.UNSAFE_getByType(List).props.data.map(({ task }) => task.id);
+  expect(shown()).toEqual(['Late', 'Early', 'Yesterday', 'Old']);
+  await app.press(app.checkbox('Done: Early'));
+  expect(shown()).toEqual(['Late', 'Early', 'Yesterday', 'Old']);
+  await wait(1000);
+  expect(shown()).toEqual(['Late', 'Yesterday', 'Old']);
 });
 
 test('an empty or overlong title gets a message, and the form keeps its text', async () => {
@@ -89,7 +118,7 @@ test('a local task can change lists, and keeps its id and slot', async () => {
   await app.press(app.row(FOUR[0]));
   await app.press(screen.getByRole('radio', { name: 'Work · Google Tasks' }));
   await app.press('Save');
-  expect(app.button(`${FOUR[0]}, Google Tasks, Focus 4`)).toBeVisible();
+  expect(app.button(`${FOUR[0]}, Google Tasks, Work, Focus 4`)).toBeVisible();
   expect(disk.query("SELECT id FROM tasks WHERE pendingSync = 'create'")).toEqual([
     { id: FOUR[0] },
   ]);

@@ -1,22 +1,17 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTasks, useFocus, useLists } from '@/context/queries';
-import { useToday } from '@/context/session';
-import { focusIdsOf } from '@/planner/check-in/focus';
-import { rowKey, rowsOf, sectionsByList } from '@/planner/tasks/task-rows';
+import { cleanLine } from '@/planner/text/text';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
-import { EmptyState } from '@/ui/EmptyState';
-import { List } from '@/ui/List';
+import { AboveKeyboard } from '@/ui/Keyboard';
+import { Cluster } from '@/ui/Stack';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN } from '@/ui/theme/shapes';
 
-import { CapNote } from './CapNote';
-import { TaskListRow } from './TaskListRow';
-import { RowHeading } from './TaskText';
+import { type Filter, MasterRows } from './MasterRows';
+import { SearchField } from './SearchField';
 import { useOpenTaskForm } from '../forms/open-task-form';
-import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER, Screen } from '../layout/Screen';
 
 const FILTERS = [
@@ -24,56 +19,46 @@ const FILTERS = [
   { value: 'done', text: 'Done' },
 ] as const;
 
-const EMPTY = {
-  open: { title: 'Nothing is waiting', text: 'Add a task here, or link a source in Profile.' },
-  done: { title: 'Nothing is done yet', text: 'Tasks that you tick are kept here.' },
-};
-
-function TaskRows({ filter }: { filter: 'open' | 'done' }): ReactNode {
-  const tasks = useTasks(filter === 'done');
-  const lists = useLists();
-  const focusIds = focusIdsOf(useFocus(useToday()) ?? []);
-  const pullToSync = usePullToSync();
-  if (!tasks || !lists) return null;
+function SearchedRows(): ReactNode {
+  const [filter, setFilter] = useState<Filter>('open');
+  const [typed, setTyped] = useState('');
+  // A letter shows at once, and its results follow.
+  const query = useDeferredValue(cleanLine(typed));
+  const { narrow } = useBreakpoints();
+  const choice = <Choice label="Show" options={FILTERS} value={filter} onChange={setFilter} />;
   return (
-    <List
-      data={rowsOf(sectionsByList(tasks, lists))}
-      keyExtractor={rowKey}
-      renderItem={({ item: { task, heading } }) => (
-        <View style={styles.row}>
-          <RowHeading text={heading} />
-          <TaskListRow task={task} inFocus={focusIds.includes(task.id)} />
+    <>
+      <Cluster gap={10} style={styles.controls}>
+        <View style={styles.search}>
+          <SearchField value={typed} onChange={setTyped} />
         </View>
-      )}
-      refreshControl={pullToSync}
-      contentContainerStyle={styles.rows}
-      ListHeaderComponent={<CapNote total={tasks.length} />}
-      ListEmptyComponent={<EmptyState icon="list" {...EMPTY[filter]} />}
-    />
+        {!narrow && choice}
+      </Cluster>
+      <MasterRows filter={filter} query={query} above={narrow && choice} />
+    </>
   );
 }
 
 export function MasterList(): ReactNode {
-  const [filter, setFilter] = useState<'open' | 'done'>('open');
   const openForm = useOpenTaskForm();
   const add = { icon: 'plus', surface: 'primary', onPress: () => openForm() } as const;
   const { wide } = useBreakpoints();
   return (
-    <Screen
-      title="Master list"
-      column
-      action={wide ? <Button {...add} text="New task" /> : <IconButton {...add} label="New task" />}
-    >
-      <View style={styles.filter}>
-        <Choice label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-      </View>
-      <TaskRows key={filter} filter={filter} />
-    </Screen>
+    <AboveKeyboard>
+      <Screen
+        title="Master list"
+        column
+        action={
+          wide ? <Button {...add} text="New task" /> : <IconButton {...add} label="New task" />
+        }
+      >
+        <SearchedRows />
+      </Screen>
+    </AboveKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
-  filter: { ...COLUMN, paddingHorizontal: GUTTER, paddingBottom: 6 },
-  rows: { paddingBottom: 24 },
-  row: { ...COLUMN, paddingHorizontal: GUTTER - 10 },
+  controls: { ...COLUMN, paddingHorizontal: GUTTER, paddingBottom: 8 },
+  search: { flexGrow: 1, flexBasis: 260 },
 });

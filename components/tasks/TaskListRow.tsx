@@ -1,8 +1,9 @@
 import { memo, type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { taskCommands, useBeforeLeaving, useCommands, useShownDone } from '@/context/commands';
 import type { Task } from '@/planner/tasks/task';
+import type { Section } from '@/planner/tasks/task-rows';
 import { CheckMark } from '@/ui/CheckMark';
 import { passFocusToNextRow } from '@/ui/List/row-focus';
 import { Tappable } from '@/ui/Tappable';
@@ -13,6 +14,8 @@ import { useOpenTaskForm } from '../forms/open-task-form';
 
 type Props = {
   task: Task;
+  /** The kind of heading above, whose words the row does not repeat. */
+  under?: Section['kind'];
   inFocus?: boolean;
   /** Says whether a press was really the end of a drag. */
   wasDragged?(): boolean;
@@ -21,7 +24,7 @@ type Props = {
 
 /** A task to tick, or to open in the form. */
 export const TaskListRow = memo(function TaskListRow(props: Props): ReactNode {
-  const { task, inFocus, wasDragged, after } = props;
+  const { task, under, inFocus, wasDragged, after } = props;
   const styles = useRowStyles();
   const { perform } = useCommands();
   const openForm = useOpenTaskForm();
@@ -40,14 +43,22 @@ export const TaskListRow = memo(function TaskListRow(props: Props): ReactNode {
         label={`Done: ${words.title}`}
         checked={done}
         onPress={unlessDragged(toggle)}
-        style={styles.side}
+        style={[styles.side, tickStyles.inset]}
       >
         <CheckMark checked={done} />
       </Tappable>
       <Tappable label={words.label} wide onPress={open} onLongPress={open} style={styles.main}>
-        <TaskText words={words} struck={done} />
+        <TaskText
+          words={words}
+          struck={done}
+          underList={under === 'list'}
+          underDueToday={under === 'dueToday'}
+        />
       </Tappable>
       {after}
     </View>
   );
 });
+
+// Keeps the ring in line with the page's edge when large text outgrows its target.
+const tickStyles = StyleSheet.create({ inset: { paddingHorizontal: 9 } });
