@@ -11,23 +11,42 @@ async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** A finger's path, through the browser's own input so that scrolling competes with it. */
-async function swipe(page, from, target) {
+const inSlots = (titles) => titles.map((title) => new RegExp(title));
+
+/**
+ * A finger's path, through the browser's own input so that scrolling competes with it. The page's
+ * clock runs only for `hold` and `rest`, so a slow machine cannot make a drag of a flick.
+ */
+async function swipe(page, from, target, { hold = 0, rest = 0 } = {}) {
   const input = await page.context().newCDPSession(page);
+  let timestamp = Date.now() / 1000;
   const touch = (type, ...touchPoints) =>
-    input.send('Input.dispatchTouchEvent', { type, touchPoints });
+    input.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += 0.01) });
+  const pass = (milliseconds) => {
+    timestamp += milliseconds / 1000;
+    return page.clock.runFor(milliseconds);
+  };
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   await touch('touchStart', from);
-  const lifted = { x: from.x, y: from.y - 30 };
-  for (const short of [10, 5, 0]) await touch('touchMove', { x: lifted.x, y: lifted.y + short });
+  await pass(hold);
   const to = await target();
-  for (let step = 1; step <= 8; step++) {
-    const along = (axis) => lifted[axis] + ((to[axis] - lifted[axis]) * step) / 8;
+  for (let step = 1; step <= 10; step++) {
+    const along = (axis) => from[axis] + ((to[axis] - from[axis]) * step) / 10;
     await touch('touchMove', { x: along('x'), y: along('y') });
+    await pass(5);
   }
-  // Resting first, so that the list is not flung.
-  await page.waitForTimeout(200);
-  await touch('touchMove', to);
+  await pass(rest);
   await touch('touchEnd');
+  await page.clock.resume();
+}
+
+async function mouseDrag(page, source, target, beforeRelease = async () => {}) {
+  await source.hover();
+  await page.mouse.down();
+  const { x, y } = await centreOf(target);
+  await page.mouse.move(x, y, { steps: 12 });
+  await beforeRelease();
+  await page.mouse.up();
 }
 
 test('acceptance 5: Move to Focus 4', async ({ app, page }) => {
@@ -94,37 +113,104 @@ test('a title with no spaces pushes nothing off the screen @phone', async ({ app
   await expect(app.text('Left open').first()).toBeInViewport({ ratio: 1 });
 });
 
-test('a pointer drag swaps a slot, and one that misses changes nothing', async ({ app, page }) => {
+test('a drop says what it did and can be undone, and a miss or Escape changes nothing', async ({
+  app,
+  page,
+}) => {
   await app.openFinishedDay();
-  async function drag(title, target) {
-    await app.row(title).hover();
-    await page.mouse.down();
-    const { x, y } = await centreOf(target);
-    await page.mouse.move(x, y, { steps: 12 });
-    await page.mouse.up();
-  }
-  await drag('Mend the gate', app.text(LINES.grateful2));
-  await drag('Order ink', app.checkbox(FOUR[2]));
-  await expect(cards(page)).toHaveText(
-    [FOUR[0], FOUR[1], 'Order ink', FOUR[3]].map((title) => new RegExp(title)),
+  await mouseDrag(page, app.row('Mend the gate'), app.text(LINES.grateful2));
+  await mouseDrag(page, app.row('Mend the gate'), app.checkbox(FOUR[0]), () =>
+    page.keyboard.press('Escape'),
   );
+  await mouseDrag(page, app.row('Order ink'), app.checkbox(FOUR[2]));
+  await expect(cards(page)).toHaveText(inSlots([FOUR[0], FOUR[1], 'Order ink', FOUR[3]]));
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.text('“Order ink” is now in slot 3.')).toBeVisible();
+  await app.button('Undo').click();
+  await expect(cards(page)).toHaveText(inSlots(FOUR));
 });
 
-test('a finger scrolls the list by its rows, and drags by a grip @phone-only', async ({
+test('a scroll from a grip and a sideways flick change nothing, and a held grip drags @phone-only', async ({
   app,
   page,
 }) => {
   await app.openFinishedDay({ tasks: MANY });
-  await swipe(page, { x: 200, y: 780 }, () => ({ x: 200, y: 400 }));
-  await expect(app.checkbox(FOUR[0])).not.toBeInViewport();
-
   const row = app.row('Order ink');
-  await row.scrollIntoViewIfNeeded();
-  await row.hover();
-  const grip = await centreOf(row.locator('..').getByTestId('grip'));
-  await swipe(page, grip, () => centreOf(app.text(FOUR[3]).nth(1)));
-  await expect(cards(page).nth(3)).toHaveAccessibleName(/^Order ink/);
+  const grip = () => centreOf(row.locator('..').getByTestId('grip'));
+  await expect(row).toBeAttached();
+  await row.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  const start = await grip();
+  await swipe(page, start, () => ({ ...start, y: 200 }), { rest: 300 });
+  await expect.poll(async () => (await grip()).y).toBeLessThan(300);
+
+  const { y } = await grip();
+  await swipe(page, { x: 280, y }, () => ({ x: 60, y }));
+  const lastSlot = () => centreOf(page.getByTestId('tray').getByText(FOUR[3]));
+  await swipe(page, await grip(), lastSlot, { hold: 300 });
+  await expect(cards(page)).toHaveText(inSlots([...FOUR.slice(0, 3), 'Order ink']));
+});
+
+test('cards change places by drag and by arrow keys, and Escape cancels', async ({ app, page }) => {
+  await app.openFinishedDay();
+  const [a, b, c, d] = FOUR;
+  const grip = app.button(`Move ${a}`);
+  await mouseDrag(page, grip, app.checkbox(d), () => page.keyboard.press('Escape'));
+  await mouseDrag(page, grip, app.checkbox(c));
+  await expect(cards(page)).toHaveText(inSlots([b, c, a, d]));
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await grip.press('ArrowDown');
+  await expect(cards(page)).toHaveText(inSlots([b, c, d, a]));
+  await page.keyboard.press('ArrowUp');
+  await page.keyboard.press('ArrowUp');
+  await expect(cards(page)).toHaveText(inSlots([b, a, c, d]));
+  await expect(grip).toBeFocused();
+});
+
+test('a finger moves a card once it has held the grip, and otherwise scrolls @phone-only', async ({
+  app,
+  page,
+}) => {
+  await app.openFinishedDay({ tasks: MANY });
+  const [a, b, c, d] = FOUR;
+  const grip = (title) => centreOf(app.button(`Move ${title}`));
+  await expect(app.heading('Schedule')).toBeAttached();
+  await swipe(page, await grip(a), () => grip(c), { hold: 300 });
+  await expect(cards(page)).toHaveText(inSlots([b, c, a, d]));
+  await swipe(page, await grip(d), () => grip(b), { rest: 300 });
+  await expect(app.checkbox(b)).not.toBeInViewport();
+  await expect(cards(page)).toHaveText(inSlots([b, c, a, d]));
+});
+
+test('a card’s title has room on an upright tablet, beside a rail, and on a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await app.openFinishedDay();
+  const widthOf = async (locator) => (await locator.boundingBox()).width;
+  const title = app.checkbox(FOUR[0]).getByText(FOUR[0]);
+  expect(await widthOf(title)).toBeGreaterThan(230);
+  expect(await widthOf(page.getByRole('navigation'))).toBeLessThan(70);
+  await expect(page.getByRole('link', { name: 'Master list' })).toBeVisible();
+  await expect(app.row('Order ink')).toBeInViewport();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(app.button('Menu')).toBeVisible();
+  expect(await widthOf(title)).toBeGreaterThan(180);
+});
+
+test('the offline banner and a toast cover nothing @phone', async ({ app, page, context }) => {
+  await app.openFinishedDay({ tasks: MANY });
+  await app.checkbox('Done: Order ink').click();
+  await context.setOffline(true);
+  await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
+  const banner = await app.text('Offline, changes saved').boundingBox();
+  await expect(async () => {
+    const list = await page.locator('[data-list]').boundingBox();
+    const undo = await app.button('Undo').boundingBox();
+    expect(list.y + list.height).toBeLessThanOrEqual(undo.y);
+    expect(undo.y + undo.height).toBeLessThanOrEqual(banner.y);
+  }).toPass();
 });
 
 test('a long press opens the form, Escape asks before losing text, and the date can be cleared', async ({

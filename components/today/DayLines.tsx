@@ -7,12 +7,13 @@ import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/Icon/paths';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { scaled } from '@/ui/theme/type-size';
 
 function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View style={styles.line}>
       <View style={styles.icon}>
-        <Icon name={icon} size={18} />
+        <Icon name={icon} size={scaled(18)} />
       </View>
       <Text selectable style={styles.text}>
         {text}
@@ -43,8 +44,8 @@ export function DayLines({ lines, action }: { lines: Lines; action?: ReactNode }
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 20 },
+  card: { gap: 16 },
   line: { flexDirection: 'row', gap: 10 },
-  icon: { paddingTop: 3 },
+  icon: { paddingTop: scaled(3) },
   text: { flex: 1 },
 });

@@ -1,33 +1,29 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { dayCommands, useCommands } from '@/context/commands';
 import { lightTap } from '@/device/haptics';
 import type { Slot } from '@/planner/check-in/focus';
 import type { PlannerDay } from '@/planner/day/day';
-import { displayTitle, type Task } from '@/planner/tasks/task';
-import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { displayTitle } from '@/planner/tasks/task';
+import { onEscape } from '@/ui/dragging';
+import { FILL } from '@/ui/theme/shapes';
 
 import { DragContext, HoveredSlotContext } from './drag';
-import { createDragTracker } from './drag-tracker';
+import { createDragTracker, type Lifted } from './drag-tracker';
 import { Ghost } from './Ghost';
+import { SlotTray } from './SlotTray';
 
-type Props = {
-  date: PlannerDay;
-  /** Shown during a drag, where the cards themselves may have scrolled away. */
-  tray: ReactNode;
-  children: ReactNode;
-};
+type Props = { date: PlannerDay; withTray: boolean; children: ReactNode };
 
 /** Lets a task be dragged from the list onto a slot. */
-export function DragLayer({ date, tray, children }: Props): ReactNode {
-  const styles = useStyles();
+export function DragLayer({ date, withTray, children }: Props): ReactNode {
   const { perform } = useCommands();
-  const [dragged, setDragged] = useState<Task | null>(null);
+  const [lifted, setLifted] = useState<Lifted | null>(null);
   const [hovered, setHovered] = useState<Slot | null>(null);
   const [drag] = useState(() =>
     createDragTracker({
-      onDragged: setDragged,
+      onLifted: setLifted,
       onHover: setHovered,
       onDrop(task, slot) {
         lightTap();
@@ -35,30 +31,16 @@ export function DragLayer({ date, tray, children }: Props): ReactNode {
       },
     }),
   );
+  useEffect(() => onEscape(drag.cancel), [drag]);
   return (
     <DragContext value={drag}>
       <HoveredSlotContext value={hovered}>
-        <View ref={(view) => drag.registerArea(view)} collapsable={false} style={styles.area}>
+        <View ref={(view) => drag.registerArea(view)} collapsable={false} style={FILL}>
           {children}
-          {dragged && tray && <View style={styles.tray}>{tray}</View>}
-          {dragged && <Ghost title={displayTitle(dragged)} follow={drag.follow} />}
+          {lifted && withTray && <SlotTray date={date} edge={lifted.farEdge} />}
+          {lifted && <Ghost title={displayTitle(lifted.task)} follow={drag.follow} />}
         </View>
       </HoveredSlotContext>
     </DragContext>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  area: { flex: 1 },
-  tray: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    padding: 12,
-    borderBottomWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.backdrop,
-    pointerEvents: 'none',
-  },
-}));

@@ -1,41 +1,60 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+  PointerType,
+} from 'react-native-gesture-handler';
 
+import { hasKeysAtHand } from '@/device/keyboard';
 import type { Task } from '@/planner/tasks/task';
+import type { Section } from '@/planner/tasks/task-rows';
+import { holdScroll } from '@/ui/dragging';
+import { HOLD_TO_LIFT } from '@/ui/dragging/hold';
 import { Icon } from '@/ui/Icon';
+import { CENTERED, TARGET } from '@/ui/theme/shapes';
 
 import { useDrag } from './drag';
-import { useRowStyles } from '../tasks/row-styles';
 import { TaskListRow } from '../tasks/TaskListRow';
 
 /** How far a touch goes sideways before it is a drag, or up or down before it is a scroll. */
 const SLOP = 12;
 
-/** Drags by its grip in any direction, and from anywhere sideways, so the list still scrolls. */
-export const DraggableRow = memo(function DraggableRow({ task }: { task: Task }): ReactNode {
-  const styles = useRowStyles();
+type Props = { task: Task; under: Section['kind'] };
+
+/** Drags sideways from anywhere, and in any direction once its grip is held. The rest scrolls. */
+export const DraggableRow = memo(function DraggableRow({ task, under }: Props): ReactNode {
   const drag = useDrag();
-  const pan = (): PanGesture =>
+  const pan = (held: boolean): PanGesture =>
     Gesture.Pan()
       .runOnJS(true)
-      .onStart((event) => drag.start(task, event))
+      .onStart((event) => drag.start(task, event, !held && event.pointerType !== PointerType.MOUSE))
       .onUpdate((event) => drag.move(event))
       .onEnd((event, completed) => drag.end(completed ? event : null));
 
+  // Nobody scrolls by dragging with a mouse.
+  const byGrip = hasKeysAtHand()
+    ? pan(false).minDistance(SLOP)
+    : pan(true).activateAfterLongPress(HOLD_TO_LIFT);
+
   const grip = (
-    <GestureDetector gesture={pan().minDistance(2)}>
+    <GestureDetector gesture={byGrip} touchAction="pan-y">
       {/* "Move to Focus 4" in the task's form does the same without a pointer. */}
-      <View aria-hidden testID="grip" collapsable={false} style={styles.side}>
-        <Icon name="grip" weight={2.4} />
+      <View aria-hidden testID="grip" collapsable={false}>
+        <View ref={(view) => holdScroll(view, drag.wasDragged)} style={styles.grip}>
+          <Icon name="grip" weight={2.4} />
+        </View>
       </View>
     </GestureDetector>
   );
   return (
-    <GestureDetector gesture={pan().activeOffsetX([-SLOP, SLOP])} touchAction="pan-y">
+    <GestureDetector gesture={pan(false).activeOffsetX([-SLOP, SLOP])} touchAction="pan-y">
       <View collapsable={false}>
-        <TaskListRow task={task} wasDragged={drag.wasDragged} after={grip} />
+        <TaskListRow task={task} under={under} wasDragged={drag.wasDragged} after={grip} />
       </View>
     </GestureDetector>
   );
 });
+
+const styles = StyleSheet.create({ grip: { ...CENTERED, width: TARGET, height: TARGET } });

@@ -2,7 +2,7 @@ import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import type { Slot } from '@/planner/check-in/focus';
-import { RADIUS, ROW } from '@/ui/theme/shapes';
+import { RADIUS } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { HoveredSlotContext, useDrag } from './drag';
@@ -27,7 +27,6 @@ export function DropTarget({ slot, accepts, empty, children }: Props): ReactNode
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    ...ROW,
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: colors.fill,

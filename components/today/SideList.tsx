@@ -1,15 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMasterTasks } from '@/context/master-tasks';
 import { useLists } from '@/context/queries';
+import { useCalendarDate } from '@/context/session';
 import type { PlannerDay } from '@/planner/day/day';
-import { rowKey, rowsOf, sectionsByList } from '@/planner/tasks/task-rows';
+import { dueTodayFirst } from '@/planner/tasks/master-order';
+import { rowKey, rowsOf, type TaskRow } from '@/planner/tasks/task-rows';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { usePainted } from '@/ui/timing/painted';
+import { useSecondRender } from '@/ui/timing/second-render';
 
 import { DraggableRow } from './DraggableRow';
 import { Timeline } from '../calendar/Timeline';
@@ -19,38 +21,56 @@ import { GUTTER } from '../layout/Screen';
 import { CapNote } from '../tasks/CapNote';
 import { RowHeading } from '../tasks/TaskText';
 
-/** The day's events, then the master list. `above` scrolls with them in a narrow window. */
-export function SideList({ date, above }: { date: PlannerDay; above?: ReactNode }): ReactNode {
-  const tasks = useMasterTasks(date);
-  const lists = useLists() ?? [];
+function renderRow({ item: { task, heading, section } }: { item: TaskRow }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <RowHeading text={heading} />
+      <DraggableRow task={task} under={section.kind} />
+    </View>
+  );
+}
+
+function Headings({ total }: { total: number | undefined }): ReactNode {
   const openForm = useOpenTaskForm();
-  // The rows bring the gesture libraries with them, and the Focus 4 should not wait for those.
-  const rowsDue = usePainted();
+  return (
+    <>
+      <Section title="Schedule">
+        <Timeline />
+      </Section>
+      <Section
+        title="Master list"
+        action={<IconButton icon="plus" label="New task" onPress={() => openForm()} />}
+      >
+        <CapNote total={total ?? 0} />
+        {total === 0 && <Text tone="accent">Nothing else is waiting.</Text>}
+      </Section>
+    </>
+  );
+}
+
+type Props = { date: PlannerDay; above?: ReactNode; rowsDue: boolean };
+
+/** The day's events, then the master list. `above` scrolls with them in a narrow window. */
+export function SideList({ date, above, rowsDue }: Props): ReactNode {
+  const tasks = useMasterTasks(date);
+  const lists = useLists();
+  const today = useCalendarDate();
+  const headingsDue = useSecondRender();
+  const rows = useMemo(
+    () => (rowsDue && tasks && lists ? rowsOf(dueTodayFirst(tasks, lists, today)) : null),
+    [rowsDue, tasks, lists, today],
+  );
   return (
     <List
-      data={rowsDue && tasks ? rowsOf(sectionsByList(tasks, lists)) : null}
+      data={rows}
       keyExtractor={rowKey}
-      renderItem={({ item: { task, heading } }) => (
-        <View style={styles.row}>
-          {lists.length > 1 && <RowHeading text={heading} />}
-          <DraggableRow task={task} />
-        </View>
-      )}
+      renderItem={renderRow}
       refreshControl={usePullToSync()}
       contentContainerStyle={styles.rows}
       ListHeaderComponent={
         <View style={styles.header}>
           {above}
-          <Section title="Schedule">
-            <Timeline />
-          </Section>
-          <Section
-            title="Master list"
-            action={<IconButton icon="plus" label="New task" onPress={() => openForm()} />}
-          >
-            <CapNote total={tasks?.length ?? 0} />
-            {tasks?.length === 0 && <Text tone="accent">Nothing else is waiting.</Text>}
-          </Section>
+          {headingsDue && <Headings total={tasks?.length} />}
         </View>
       }
     />
@@ -58,7 +78,7 @@ export function SideList({ date, above }: { date: PlannerDay; above?: ReactNode 
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 28, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 8 },
+  header: { gap: 28, paddingHorizontal: GUTTER, paddingTop: 8 },
   rows: { paddingBottom: 24 },
   row: { paddingLeft: GUTTER - 10, paddingRight: GUTTER },
 });

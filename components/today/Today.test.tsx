@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { app, wait } from '@/test/app';
 import { disk } from '@/test/disk';
-import { FINISHED_DAY, FOUR, TODAY } from '@/test/seed';
+import { FINISHED_DAY, FOUR, SIX, TODAY } from '@/test/seed';
+
+import * as taskText from '../tasks/TaskText';
+
+const slots = () =>
+  disk.query('SELECT taskId FROM focus_snapshots ORDER BY slot').map(({ taskId }) => taskId);
 
 const ALL_DONE = /All four are done/;
 
@@ -46,6 +51,54 @@ test('a tick that cannot be saved goes back, and Retry saves it', async () => {
   expect(app.checkbox(FOUR[0])).toBeChecked();
 });
 
+test('a tick draws no other card or row again', async () => {
+  await app.open(FINISHED_DAY);
+  await wait();
+  expect(app.row('Order ink')).toBeVisible();
+  const drawn = jest.spyOn(taskText, 'useTaskWords');
+  await app.pick([FOUR[1]]);
+  await wait(1000);
+  expect(new Set(drawn.mock.calls.map(([task]) => task.id))).toEqual(new Set([FOUR[1]]));
+  drawn.mockRestore();
+});
+
+test('a card moves without a drag, and its Swap takes two taps and can be undone', async () => {
+  await app.open({ ...FINISHED_DAY, size: 'phone' });
+  await app.press(`Move ${FOUR[3]}`);
+  await app.press(app.row('To position 1'));
+  const reordered = [FOUR[3], ...FOUR.slice(0, 3)];
+  expect(slots()).toEqual(reordered);
+
+  await app.press(`Swap ${FOUR[3]}`);
+  await app.type('Search tasks', 'ink');
+  await app.press(app.checkbox('Order ink'));
+  expect(slots()).toEqual(['Order ink', ...FOUR.slice(0, 3)]);
+  await app.press(app.text('Undo'));
+  expect(slots()).toEqual(reordered);
+});
+
+test('the list leads with what is due today, and a gratitude comes back until it is switched off', async () => {
+  const lines = { grateful1: 'Then 1', grateful2: 'Then 2', grateful3: 'Then 3', excitement: 'x' };
+  await app.open({
+    tasks: [...SIX, { title: 'Pay the rent', due: TODAY }],
+    days: [
+      ...FINISHED_DAY.days,
+      { date: '2027-03-03', lines, focus: FOUR },
+      { date: '2027-02-10', lines: { ...lines, grateful2: '' } },
+    ],
+  });
+  await wait();
+  const rows = screen.getAllByRole('checkbox', { name: /^Done: / });
+  expect(rows[0]).toHaveAccessibleName('Done: Pay the rent');
+  expect(screen.getAllByText(/^Then \d/)).toHaveLength(1);
+  expect(app.text('A week ago, on Mar 3, you were grateful for')).toBeVisible();
+
+  await app.goTo('Profile');
+  await app.press(screen.getByRole('switch', { name: /gratitude/i }));
+  await app.goTo('Today');
+  expect(app.text(/^Then \d/)).toBeNull();
+});
+
 test('History shows each day as it ended', async () => {
   const unfinished = { grateful1: 'Half a thought', grateful2: '', grateful3: '', excitement: '' };
   await app.open({
@@ -60,7 +113,6 @@ test('History shows each day as it ended', async () => {
   jest.setSystemTime(Date.parse('2027-03-13T08:00Z'));
   await app.returnToApp();
   await app.writeLines();
-  await app.press('Already done: Send the late invoice');
   await app.pick([FOUR[2], FOUR[3], 'Mend the gate', 'Order ink']);
   await app.press('Finish');
   await app.pick([FOUR[2]]);

@@ -1,26 +1,24 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useFocus, useIntegrations, useLines } from '@/context/queries';
+import { useFocus, useIntegrations } from '@/context/queries';
 import { useSession, useLocale, useToday } from '@/context/session';
 import { useSyncNow } from '@/context/sync-now';
+import type { PlannerDay } from '@/planner/day/day';
 import { formatDate } from '@/planner/text/format';
 import { IconButton } from '@/ui/Button';
-import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Slide } from '@/ui/Slide';
-import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL } from '@/ui/theme/shapes';
+import { usePainted } from '@/ui/timing/painted';
+import { useSecondRender } from '@/ui/timing/second-render';
 
-import { DayLines } from './DayLines';
+import { useColumns } from './columns';
 import { DragLayer } from './DragLayer';
-import { FocusCards, SlotTray } from './FocusCards';
+import { Morning } from './Morning';
 import { SideList } from './SideList';
-import { LinesSheet } from '../forms/LinesSheet';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER, Screen } from '../layout/Screen';
-import { SyncNotice } from '../sources/SyncNotice';
 
 function SyncButton(): ReactNode {
   const { syncing, syncNow } = useSyncNow();
@@ -39,35 +37,39 @@ function SyncButton(): ReactNode {
   );
 }
 
+function Day({ date }: { date: PlannerDay }): ReactNode {
+  const pullToSync = usePullToSync();
+  const { split, broadCards } = useColumns();
+  const listDue = useSecondRender();
+  // The rows bring the gesture libraries with them, and nothing else should wait for those.
+  const rowsDue = useDeferredValue(usePainted());
+  const morning = <Morning date={date} />;
+  return (
+    <DragLayer date={date} withTray={!split}>
+      <View style={styles.columns}>
+        {split && (
+          <ScrollView
+            refreshControl={pullToSync}
+            style={[styles.column, broadCards && styles.broad]}
+            contentContainerStyle={styles.morning}
+          >
+            {morning}
+          </ScrollView>
+        )}
+        <View style={styles.column}>
+          {(listDue || !split) && (
+            <SideList date={date} above={!split && morning} rowsDue={rowsDue} />
+          )}
+        </View>
+      </View>
+    </DragLayer>
+  );
+}
+
 export function Today(): ReactNode {
   const date = useToday();
-  const cards = useFocus(date);
-  const lines = useLines(date);
+  const loaded = useFocus(date) !== undefined;
   const justFinished = useSession((state) => state.justFinished);
-  const sheets = useSheets();
-  const pullToSync = usePullToSync();
-  const { wide, textWidth } = useBreakpoints();
-  const split = wide && textWidth >= 700;
-
-  const morning = cards && lines && (
-    <Stack gap={24}>
-      <SyncNotice of="anything" />
-      <FocusCards date={date} cards={cards} acceptDrops={split} />
-      <DayLines
-        lines={lines}
-        action={
-          <IconButton
-            icon="pencil"
-            label="Edit your lines"
-            onPress={() =>
-              sheets.open(<LinesSheet date={date} lines={lines} />, { holdsText: true })
-            }
-          />
-        }
-      />
-    </Stack>
-  );
-
   return (
     <Slide from={justFinished ? 'below' : null} style={FILL}>
       <Screen
@@ -76,24 +78,7 @@ export function Today(): ReactNode {
         subtitle={formatDate(useLocale(), date, 'long', date)}
         action={<SyncButton />}
       >
-        {morning && (
-          <DragLayer key={date} date={date} tray={!split && <SlotTray cards={cards} />}>
-            <View style={styles.columns}>
-              {split && (
-                <ScrollView
-                  refreshControl={pullToSync}
-                  style={styles.half}
-                  contentContainerStyle={styles.morning}
-                >
-                  {morning}
-                </ScrollView>
-              )}
-              <View style={styles.half}>
-                <SideList date={date} above={!split && morning} />
-              </View>
-            </View>
-          </DragLayer>
-        )}
+        {loaded && <Day key={date} date={date} />}
       </Screen>
     </Slide>
   );
@@ -101,6 +86,7 @@ export function Today(): ReactNode {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  broad: { flexGrow: 1.3 },
   morning: { paddingLeft: GUTTER, paddingRight: 6, paddingTop: 8, paddingBottom: 24 },
 });

@@ -6,16 +6,34 @@ import type { Task } from '@/planner/tasks/task';
 import type { Drag, Point } from './drag';
 
 const CLICK_AFTER_DRAG = 150;
+/** A slot takes a drop only this far from where the drag began. */
+const LEAST_TRAVEL = 40;
+/** A finger that stays this near to one spot for this long has arrived. A flick never does. */
+const REST = { reach: 24, milliseconds: 100 };
 
-type Rectangle = { x: number; y: number; width: number; height: number };
+type Box = { x: number; y: number; width: number; height: number };
+type Measurable = Pick<View, 'measure'>;
 
 /** Not `measureInWindow`, which on Android leaves out the status bar that gestures count in. */
-function measure(view: View | null, onMeasured: (box: Rectangle) => void): void {
+function measure(view: Measurable | null, onMeasured: (box: Box) => void): void {
   view?.measure((_x, _y, width, height, x, y) => onMeasured({ x, y, width, height }));
 }
 
+function contains(box: Box, { absoluteX: x, absoluteY: y }: Point): boolean {
+  return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+}
+
+function distance(a: Point, b: Point): number {
+  return Math.hypot(a.absoluteX - b.absoluteX, a.absoluteY - b.absoluteY);
+}
+
+export type Edge = 'top' | 'bottom';
+
+/** `farEdge` is the end of the area that the finger is further from. */
+export type Lifted = { task: Task; farEdge: Edge };
+
 type Listeners = {
-  onDragged(task: Task | null): void;
+  onLifted(lifted: Lifted | null): void;
   onHover(slot: Slot | null): void;
   onDrop(task: Task, slot: Slot): void;
 };
@@ -24,60 +42,106 @@ type Listeners = {
 type Follower = (x: number, y: number) => void;
 
 export type DragTracker = Drag & {
-  registerArea(view: View | null): void;
+  registerArea(view: Measurable | null): void;
   follow(follower: Follower): void;
+  /** Puts the task down where it was. The pointer's release then does nothing. */
+  cancel(): void;
 };
+
+type Journey = {
+  task: Task;
+  from: Point;
+  at: Point;
+  mayBeFlick: boolean;
+  restingAt: Point;
+  restingSince: number;
+  /** What is in view. A card that has scrolled out of it still has a box. */
+  area?: Box;
+  boxes: Map<Slot, Box>;
+  /** Slots that the pointer has been outside of, and so can travel to. */
+  approached: Set<Slot>;
+};
+
+function slotUnder({ from, at, area, boxes, approached }: Journey): Slot | null {
+  if (!area || !contains(area, at) || distance(from, at) < LEAST_TRAVEL) return null;
+  return [...boxes].find(([slot, box]) => approached.has(slot) && contains(box, at))?.[0] ?? null;
+}
 
 /** Follows a drag, and works out which slot it is over. */
 export function createDragTracker(listeners: Listeners): DragTracker {
+  const slotViews = new Map<Measurable, Slot>();
+  let areaView: Measurable | null = null;
   let onMove: Follower | undefined;
-  const slotViews = new Map<Slot, View>();
-  const rectangles = new Map<Slot, Rectangle>();
-  let area: View | null = null;
-  let origin = { x: 0, y: 0 };
-  let dragged: Task | null = null;
-  let clickPending = false;
+  let journey: Journey | null = null;
+  let swallowsClick = false;
 
-  function slotAt({ absoluteX: x, absoluteY: y }: Point): Slot | null {
-    for (const [slot, box] of rectangles) {
-      if (x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height)
-        return slot;
-    }
-    return null;
+  function show(): void {
+    if (!journey?.area) return;
+    onMove?.(journey.at.absoluteX - journey.area.x, journey.at.absoluteY - journey.area.y);
+    listeners.onHover(slotUnder(journey));
   }
 
   function move(at: Point): void {
-    // Measured afresh, since the slots may only appear once the drag has begun.
-    for (const [slot, view] of slotViews) {
-      measure(view, (box) => rectangles.set(slot, box));
+    if (!journey) return;
+    const { from, boxes, approached } = journey;
+    journey.at = at;
+    if (distance(journey.restingAt, at) > REST.reach) {
+      journey.restingAt = at;
+      journey.restingSince = performance.now();
     }
-    onMove?.(at.absoluteX - origin.x, at.absoluteY - origin.y);
-    listeners.onHover(slotAt(at));
+    // Measured afresh, since the slots may only appear once the drag has begun.
+    for (const [view, slot] of slotViews) {
+      measure(view, (box) => {
+        boxes.set(slot, box);
+        if (!contains(box, from) || !contains(box, at)) approached.add(slot);
+        show();
+      });
+    }
+    show();
+  }
+
+  function cancel(): void {
+    journey = null;
+    listeners.onLifted(null);
+    listeners.onHover(null);
   }
 
   return {
-    follow: (follower) => void (onMove = follower),
-    registerArea: (view) => void (area = view),
-    registerSlot: (slot, view) => void (view ? slotViews.set(slot, view) : slotViews.delete(slot)),
-    wasDragged: () => dragged !== null || clickPending,
+    registerArea: (view) => void (areaView = view),
+    registerSlot(slot, view) {
+      if (view) slotViews.set(view, slot);
+      return () => void (view && slotViews.delete(view));
+    },
+    follow(follower) {
+      onMove = follower;
+      show();
+    },
+    wasDragged: () => swallowsClick,
     move,
-    start(task, at) {
-      dragged = task;
-      rectangles.clear();
-      measure(area, (box) => {
-        origin = box;
-        if (dragged) move(at);
+    cancel,
+    start(task, at, mayBeFlick) {
+      const resting = { restingAt: at, restingSince: performance.now() };
+      const slots = { boxes: new Map<Slot, Box>(), approached: new Set<Slot>() };
+      const begun: Journey = { task, from: at, at, mayBeFlick, ...resting, ...slots };
+      journey = begun;
+      swallowsClick = true;
+      measure(areaView, (area) => {
+        if (journey !== begun) return;
+        begun.area = area;
+        const farEdge = at.absoluteY < area.y + area.height / 2 ? 'bottom' : 'top';
+        listeners.onLifted({ task, farEdge });
+        move(begun.at);
       });
-      listeners.onDragged(task);
     },
     end(at) {
-      const slot = at && slotAt(at);
-      if (dragged && slot) listeners.onDrop(dragged, slot);
-      dragged = null;
-      clickPending = true;
-      setTimeout(() => (clickPending = false), CLICK_AFTER_DRAG);
-      listeners.onDragged(null);
-      listeners.onHover(null);
+      if (journey && at) {
+        move(at);
+        const slot = slotUnder(journey);
+        const rested = performance.now() - journey.restingSince >= REST.milliseconds;
+        if (slot && (rested || !journey.mayBeFlick)) listeners.onDrop(journey.task, slot);
+      }
+      cancel();
+      setTimeout(() => (swallowsClick = journey !== null), CLICK_AFTER_DRAG);
     },
   };
 }

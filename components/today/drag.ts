@@ -8,13 +8,15 @@ export type Point = { absoluteX: number; absoluteY: number };
 
 /** What rows and slots tell the `DragLayer` above them. */
 export type Drag = {
-  start(task: Task, at: Point): void;
+  /** A drag that `mayBeFlick` has to come to rest on its slot. */
+  start(task: Task, at: Point, mayBeFlick: boolean): void;
   move(at: Point): void;
   /** `at` is null when the drag was cancelled. */
   end(at: Point | null): void;
   /** True during a drag and just after it, when a browser still sends the row a click. */
   wasDragged(): boolean;
-  registerSlot(slot: Slot, view: View | null): void;
+  /** For a `ref`. */
+  registerSlot(slot: Slot, view: Pick<View, 'measure'> | null): () => void;
 };
 
 export const DragContext = createContext<Drag | null>(null);

@@ -3,7 +3,8 @@ import Sortable from 'react-native-sortables';
 
 import { Cell } from './Cell';
 import { useOrder } from './order';
-import { HOLD_TO_LIFT, type ReorderableProps } from './reorderable';
+import type { ReorderableProps } from './reorderable';
+import { HOLD_TO_LIFT } from '../dragging/hold';
 
 /** A few items, all in view, whose order changes by a drag, a tap or the arrow keys. */
 export function Reorderable<Item>(props: ReorderableProps<Item>): ReactNode {

@@ -2,7 +2,7 @@ import type { CSSProperties, ReactNode } from 'react';
 
 import { Cell, type HandleProps } from './Cell';
 import { useOrder } from './order';
-import { followPointer, holdScroll } from './pointer-drag.web';
+import { followPointer, handleRef } from './pointer-drag.web';
 import type { ReorderableProps } from './reorderable';
 
 const HANDLE: CSSProperties = { display: 'flex', flexShrink: 0, touchAction: 'manipulation' };
@@ -10,7 +10,7 @@ const HANDLE: CSSProperties = { display: 'flex', flexShrink: 0, touchAction: 'ma
 function Handle({ itemKey, mover, children }: HandleProps): ReactNode {
   return (
     <div
-      ref={holdScroll}
+      ref={handleRef}
       onPointerDown={({ nativeEvent, currentTarget }) =>
         followPointer(nativeEvent, currentTarget, (to) => mover.moveTo(itemKey, to))
       }

@@ -1,4 +1,6 @@
-import { HOLD_TO_LIFT, moved } from './reorderable';
+import { moved } from './reorderable';
+import { HOLD_TO_LIFT } from '../dragging/hold';
+import { holdScroll, onEscape } from '../dragging/index.web';
 
 /** How far a pointer strays before it is no longer a tap. */
 const SLOP = 6;
@@ -7,11 +9,8 @@ const MARGIN = 60;
 
 let lifted = false;
 
-/** As a `ref`. Only a listener that was there before a touch began may keep it from scrolling. */
-export function holdScroll(handle: HTMLElement | null): void {
-  handle?.addEventListener('touchmove', (event) => lifted && event.preventDefault(), {
-    passive: false,
-  });
+export function handleRef(handle: HTMLElement | null): () => void {
+  return holdScroll(handle, () => lifted);
 }
 
 function distanceTo(box: DOMRect, { clientX: x, clientY: y }: PointerEvent): number {
@@ -88,6 +87,6 @@ export function followPointer(
   addEventListener('pointermove', move, options);
   addEventListener('pointerup', release, options);
   addEventListener('pointercancel', stop, options);
-  addEventListener('keydown', ({ key }) => key === 'Escape' && putBack(), options);
+  listening.signal.onabort = onEscape(putBack);
   addEventListener('click', (event) => boxes && event.stopPropagation(), options);
 }

@@ -15,9 +15,6 @@ export type ReorderableProps<Item> = {
   renderGrip?(index: number): ReactNode;
 };
 
-/** A finger rests on a grip this long to lift it. One that moves sooner is scrolling. */
-export const HOLD_TO_LIFT = 150;
-
 export function moved<Item>(items: readonly Item[], from: number, to: number): Item[] {
   const next = [...items];
   next.splice(to, 0, ...next.splice(from, 1));
