@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { lightTap } from '@/device/haptics';
 import { keepStorage } from '@/device/storage-access';
+import { type Addition, batchOf, idsOf, tasksOf } from '@/planner/check-in/additions';
 import { type CheckInAction, type PickedTask, pickedIds } from '@/planner/check-in/check-in';
+import { describePaste, type PastedList } from '@/planner/tasks/pasted-list';
 import { displayTitle, type Task } from '@/planner/tasks/task';
-import { counted } from '@/planner/text/format';
 import { remove } from '@/runtime/commands/tasks';
+import type { Runtime } from '@/runtime/runtime';
 import { announce } from '@/ui/announce';
 import { toastOnThisScreen } from '@/ui/Toast';
 
@@ -17,55 +19,80 @@ type CheckIn = {
   act(action: CheckInAction): void;
   /** Returns whether the task is now among the picks. */
   pick(task: Task): boolean;
-  /** Adds what stands in "Add task", or else `text`, which is also picked. */
+  /** Adds the line that stands in "Add task", or else `text`, which is also picked. */
   addTasks(text?: string): Promise<void>;
+  /** Adds what stands in "Add task", as the list parser read it. */
+  addList(list: PastedList): Promise<void>;
   finish(): Promise<void>;
 };
 
-export function useCheckIn(): CheckIn {
-  const { session, commands } = useRuntime();
+/** A live region's change costs a layout, which the tap's own frame should not wait for. */
+function announceAfterFrame(text: string): void {
+  requestAnimationFrame(() => setTimeout(announce, 0, text));
+}
 
+function createCheckIn({ session, commands }: Runtime): CheckIn {
   function act(action: CheckInAction): void {
     const before = session.state.getState().message;
     const { news, refusal } = session.dispatch(action);
     if (news && (action.kind === 'pick' || action.kind === 'pickAll')) lightTap();
     // A new refusal is read out as it appears, but the same one again changes nothing on screen.
     const spoken = news ?? (refusal === before ? refusal : null);
-    if (spoken) announce(spoken);
+    if (spoken) announceAfterFrame(spoken);
+  }
+
+  async function tell(adding: Promise<Addition | null>, headings = 0): Promise<void> {
+    const toast = toastOnThisScreen();
+    const addition = await adding;
+    if (!addition) return;
+    const { id, tasks } = addition;
+    const [only] = tasks.length + headings === 1 ? tasks : [];
+    if (only && !only.done) return announce(`Added ${displayTitle(only)}`);
+    const undo = (): Promise<void> =>
+      commands.run(remove(idsOf(batchOf(addition)))).then(() => session.forgetAdded(id));
+    toast(describePaste({ tasks, headings }), { label: 'Undo', onPress: () => attempt(undo) });
   }
 
   return {
     act,
-
     pick(task) {
       act({ kind: 'pick', task });
       return pickedIds(session.state.getState().draft).includes(task.id);
     },
-
-    async addTasks(text) {
-      const toast = toastOnThisScreen();
-      const added = await session.addTasks(text);
-      if (added.length > 1) {
-        const ids = added.map(({ id }) => id);
-        const undo = (): Promise<void> =>
-          commands.run(remove(ids)).then(() => session.forgetAdded(ids));
-        toast(`Added ${counted(added.length, 'task')}.`, {
-          label: 'Undo',
-          onPress: () => attempt(undo),
-        });
-      } else if (added[0]) {
-        announce(`Added ${displayTitle(added[0])}`);
-      }
-    },
-
+    addTasks: (text) => tell(text === undefined ? session.addTyped() : session.addAndPick(text)),
+    addList: ({ tasks, headings }) => tell(session.addTyped(tasks), headings),
     async finish() {
       await session.finish();
       if (session.state.getState().gate !== 'open') return;
-      announce('Your Power List is done.');
+      announceAfterFrame('Your Power List is done.');
       // Some browsers ask the user, so this waits until there is something to keep.
       keepStorage();
     },
   };
+}
+
+const checkIns = new WeakMap<Runtime, CheckIn>();
+
+/** The same functions for every caller and every render. */
+export function useCheckIn(): CheckIn {
+  const runtime = useRuntime();
+  const checkIn = checkIns.get(runtime) ?? createCheckIn(runtime);
+  checkIns.set(runtime, checkIn);
+  return checkIn;
+}
+
+/** The open tasks, under those that were added a moment ago and are still being stored. */
+export function useWithArriving(openTasks: Task[] | undefined): Task[] | undefined {
+  const adding = useSession((state) => state.draft.adding);
+  return useMemo(() => {
+    if (!openTasks || adding.length === 0) return openTasks;
+    const listed = new Set(openTasks.map(({ id }) => id));
+    const arriving = [...adding]
+      .reverse()
+      .flatMap(tasksOf)
+      .filter(({ id, done }) => !done && !listed.has(id));
+    return arriving.length > 0 ? [...arriving, ...openTasks] : openTasks;
+  }, [openTasks, adding]);
 }
 
 /** Frees the slot of a pick that was deleted, completed or hidden with its list. */

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { BLANK_DRAFT, type Draft } from '@/planner/check-in/check-in';
 import { SLOTS } from '@/planner/check-in/focus';
 import type { Drafts } from '@/planner/day/new-day';
+import { MAX_LINES } from '@/planner/tasks/pasted-list';
 
 import type { KeyValues } from './key-values';
 
@@ -12,6 +13,9 @@ const KEY = 'drafts';
 // Each part falls back alone: a damaged pick must not cost the words beside it.
 const TEXT = v.fallback(v.string(), '');
 const PICK = v.fallback(v.nullable(v.object({ id: v.string(), title: TEXT })), null);
+const NEW_TASK = v.object({ title: v.string(), notes: v.nullable(v.string()), done: v.boolean() });
+const ADDITION = v.object({ id: v.string(), text: TEXT, tasks: v.array(NEW_TASK) });
+const BATCH = v.object({ id: v.string(), count: v.pipe(v.number(), v.maxValue(MAX_LINES)) });
 const DRAFT = v.fallback(
   v.object({
     step: v.fallback(v.picklist([1, 2, 3]), 1),
@@ -21,6 +25,8 @@ const DRAFT = v.fallback(
     excitement: TEXT,
     picks: v.fallback(v.pipe(v.array(PICK), v.length(SLOTS.length)), BLANK_DRAFT.picks),
     newTask: TEXT,
+    adding: v.fallback(v.array(ADDITION), []),
+    added: v.fallback(v.array(BATCH), []),
     editedAt: v.fallback(v.number(), 0),
   }),
   BLANK_DRAFT,
@@ -34,6 +40,23 @@ export function loadDrafts(values: KeyValues): Promise<Drafts> {
   return values.load(KEY, v.fallback(v.record(v.pipe(v.string(), v.isoDate()), DRAFT), {}));
 }
 
+// A longer list is still on the clipboard, and would outgrow a row of Android's AsyncStorage.
+const LONGEST_LIST = 100_000;
+
+export function storable(drafts: Drafts): Drafts {
+  const fits = (text: string): boolean => text.length <= LONGEST_LIST;
+  return Object.fromEntries(
+    Object.entries(drafts).map(([date, draft]) => [
+      date,
+      {
+        ...draft,
+        newTask: fits(draft.newTask) ? draft.newTask : '',
+        adding: draft.adding.filter(({ text }) => fits(text)),
+      },
+    ]),
+  );
+}
+
 export function saveDrafts(values: KeyValues, drafts: Drafts): Promise<void> {
-  return values.save(KEY, drafts);
+  return values.save(KEY, storable(drafts));
 }

@@ -1,3 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+
+import { type Addition, taskIdOf } from '@/planner/check-in/additions';
 import type { SpareWords } from '@/planner/check-in/adopted-drafts';
 import {
   type Draft,
@@ -8,10 +11,10 @@ import {
   type PickedTask,
 } from '@/planner/check-in/check-in';
 import { newCard, slotRefusal, SLOTS } from '@/planner/check-in/focus';
-import type { PlannerDay } from '@/planner/day/day';
+import { type DayMoment, type PlannerDay, plannerDay } from '@/planner/day/day';
 import type { EntryState } from '@/planner/day/new-day';
 import { Refusal } from '@/planner/refusal';
-import { titlesFrom } from '@/planner/tasks/pasted-list';
+import { typedTasks } from '@/planner/tasks/pasted-list';
 import { LOCAL_LIST, newTask } from '@/planner/tasks/task-edits';
 import { cleanLine } from '@/planner/text/text';
 
@@ -19,7 +22,7 @@ import type { Reader, Writer } from './database';
 import { parseDraft } from './drafts';
 import { saveFocus } from './focus';
 import { columns, EACH, flag } from './sql';
-import { addLocalTasks, readTasks, saveTasks } from './tasks';
+import { readTasks, saveTasks } from './tasks';
 
 export const COMPLETE = flag('complete', "status = 'complete'");
 
@@ -80,13 +83,35 @@ export async function keepSpareWords(
   await saveTasks(writer, [newTask(id, content, LOCAL_LIST, now)]);
 }
 
-/** Completes the entry, or changes nothing and returns the picks that are no longer open. */
+/** Adds the tasks, unless an earlier try did. */
+export async function storeAddition(
+  writer: Writer,
+  { id, tasks }: Omit<Addition, 'text'>,
+  now: number,
+): Promise<void> {
+  if (tasks.length === 0 || (await readTasks(writer, [taskIdOf(id, 0)])).length > 0) return;
+  await saveTasks(
+    writer,
+    tasks.map((task, index) => newTask(taskIdOf(id, index), task, LOCAL_LIST, now)),
+  );
+}
+
+/** Only the live day's entry is the user's to change. */
+export function requireLive(date: PlannerDay, moment: DayMoment): void {
+  if (date !== plannerDay(moment))
+    throw new Refusal('That day has ended, and can no longer be changed.');
+}
+
+/** Completes the entry, or leaves it and returns the picks that are no longer open. */
 export async function completeEntry(
   writer: Writer,
   date: PlannerDay,
   draft: Draft,
-  now: number,
+  moment: DayMoment,
 ): Promise<PickedTask[]> {
+  requireLive(date, moment);
+  const { now } = moment;
+  for (const addition of draft.adding) await storeAddition(writer, addition, now);
   const tasks = await readTasks(writer, pickedIds(draft));
   const chosen = SLOTS.flatMap((slot) => {
     const task = tasks.find(({ id }) => id === draft.picks[slot - 1]?.id);
@@ -98,7 +123,7 @@ export async function completeEntry(
   if (stale.length > 0) return stale;
 
   // A task that was typed but not yet added would otherwise go with the draft.
-  await addLocalTasks(writer, titlesFrom(draft.newTask), now);
+  await storeAddition(writer, { id: randomUUID(), tasks: typedTasks(draft.newTask) }, now);
   await startEntry(writer, date);
   await saveFocus(writer, date, chosen);
   await writer.run(

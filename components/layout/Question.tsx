@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { moveFocusTo } from '@/ui/announce';
 import { Stack } from '@/ui/Stack';
@@ -6,7 +7,8 @@ import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 type Props = {
-  label?: string;
+  /** The small line above. Its parts wrap as wholes. */
+  label?: string | readonly string[];
   title: string;
   subtitle?: string;
   compact?: boolean;
@@ -21,9 +23,13 @@ export function Question({ label, title, subtitle, compact, takesFocus }: Props)
   return (
     <Stack gap={4}>
       {label && (
-        <Text kind="label" tone="accent">
-          {label}
-        </Text>
+        <View style={styles.label}>
+          {[label].flat().map((part, index) => (
+            <Text key={part} kind="label" tone={index === 0 ? 'accent' : 'text'}>
+              {part}
+            </Text>
+          ))}
+        </View>
       )}
       <Text
         ref={takesFocus ? moveFocusTo : undefined}
@@ -41,3 +47,7 @@ export function Question({ label, title, subtitle, compact, takesFocus }: Props)
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+});

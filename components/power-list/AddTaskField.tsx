@@ -1,9 +1,11 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
+import { useRuntime } from '@/context/runtime';
 import { useSession } from '@/context/session';
-import { isList, listRefusal, titlesFrom, titlesProblem } from '@/planner/tasks/pasted-list';
+import { parseList } from '@/planner/tasks/list-parser';
+import { isList, listRefusal, MAX_CODE_UNITS, tasksProblem } from '@/planner/tasks/pasted-list';
 import { counterFor, isBlank, TEXT_LIMITS } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -11,22 +13,25 @@ import { TextField } from '@/ui/TextField';
 
 /** Takes one task after another, or a pasted list at once. */
 export function AddTaskField(): ReactNode {
-  const { act, addTasks } = useCheckIn();
+  const { act, addList } = useCheckIn();
+  const { session } = useRuntime();
   const value = useSession((state) => state.draft.newTask);
   const [refusal, setRefusal] = useState<string | null>(null);
   const field = useRef<TextInput>(null);
-  const problem = titlesProblem(titlesFrom(value));
+  const list = useMemo(() => parseList(value), [value]);
+  const noTasks = list.tasks.length === 0 && isList(value) ? 'That list has no tasks in it.' : null;
+  const problem = tasksProblem(list.tasks) ?? noTasks;
 
   const change = (text: string): void => {
     const refused = listRefusal(text);
     setRefusal(refused);
     if (refused) return;
     act({ kind: 'type', field: 'newTask', text });
-    // Only a paste can bring several lines. One that had to be corrected waits for Return.
-    if (isList(text) && !isList(value)) void addTasks();
+    // Only a paste can bring several lines or cells. One that had to be corrected waits for Return.
+    if (isList(text) && !isList(value)) void addList(parseList(text));
   };
   const add = (): void => {
-    void addTasks();
+    void addList(parseList(session.state.getState().draft.newTask));
     field.current?.focus();
   };
 
@@ -39,6 +44,7 @@ export function AddTaskField(): ReactNode {
       multiline
       enterKeyHint="done"
       value={value}
+      pasteLimit={MAX_CODE_UNITS}
       onChangeText={change}
       onReturn={add}
       problem={refusal ?? problem}

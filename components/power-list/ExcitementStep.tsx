@@ -2,11 +2,9 @@ import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
-import { useTasks } from '@/context/queries';
 import { useSchedule } from '@/context/schedule';
-import { useSession, useCalendarDate } from '@/context/session';
-import { eventsOf } from '@/planner/calendar/calendar';
-import { suggestionsFrom } from '@/planner/check-in/prompts';
+import { useCalendarDate, useSession, useToday } from '@/context/session';
+import { suggestionsFor } from '@/planner/check-in/suggestions';
 import { isBlank } from '@/planner/text/text';
 import { Chip } from '@/ui/Button';
 import { Cluster } from '@/ui/Stack';
@@ -18,26 +16,25 @@ import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
 import { FlowPage } from '../layout/FlowPage';
 import { Question } from '../layout/Question';
+import { SyncNotice } from '../sources/SyncNotice';
 
 function Suggestions({ onChoose }: { onChoose(text: string): void }): ReactNode {
-  const today = useCalendarDate();
-  const suggestions = suggestionsFrom(eventsOf(useSchedule(today)), useTasks() ?? [], today);
+  const now = useSession((state) => state.moment.now);
+  const suggestions = suggestionsFor(useToday(), useSchedule(useCalendarDate()), now);
   // A chip never replaces the user's own words.
   const filled = useSession((state) => !isBlank(state.draft.excitement));
   return (
-    suggestions.length > 0 && (
-      <Cluster>
-        {suggestions.map(({ text, kind }) => (
-          <Chip
-            key={text}
-            text={text}
-            icon={kind === 'event' ? 'calendar' : 'checkCircle'}
-            disabled={filled}
-            onPress={() => onChoose(text)}
-          />
-        ))}
-      </Cluster>
-    )
+    <Cluster>
+      {suggestions.map(({ text, kind }) => (
+        <Chip
+          key={text}
+          text={text}
+          icon={kind === 'event' ? 'calendar' : 'sparkle'}
+          disabled={filled}
+          onPress={() => onChoose(text)}
+        />
+      ))}
+    </Cluster>
   );
 }
 
@@ -64,6 +61,7 @@ export function ExcitementStep({ onLeave }: { onLeave(byReturn: boolean): void }
           field.current?.focus();
         }}
       />
+      <SyncNotice of="calendars" />
     </FlowPage>
   );
 }

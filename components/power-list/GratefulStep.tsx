@@ -2,12 +2,15 @@ import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
+import { useRuntime } from '@/context/runtime';
 import { useSession, useLocale, useToday } from '@/context/session';
 import { GRATEFUL_FIELDS, lineProblem } from '@/planner/check-in/check-in';
 import { greetingAt } from '@/planner/check-in/prompts';
 import { wallClock } from '@/planner/day/day';
+import { isLateNight } from '@/planner/day/new-day';
 import { formatDate } from '@/planner/text/format';
 import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
 import { focusAtEnd } from '@/ui/TextField/caret';
 
 import { DayNote } from './DayNote';
@@ -17,26 +20,41 @@ import { StepFooter } from './StepFooter';
 import { FlowPage } from '../layout/FlowPage';
 import { Question } from '../layout/Question';
 
-function Greeting(): ReactNode {
+function GratefulQuestion(): ReactNode {
   const today = useToday();
-  const moment = useSession((state) => state.moment);
+  const greeting = greetingAt(wallClock(useSession((state) => state.moment)).minutes);
   return (
     <Question
-      label={formatDate(useLocale(), today, 'long', today)}
-      title={greetingAt(wallClock(moment).minutes)}
-      subtitle="What are three things you are grateful for?"
+      label={[greeting, formatDate(useLocale(), today, 'long', today)]}
+      title="What are three things you are grateful for?"
     />
+  );
+}
+
+function LateNightHint(): ReactNode {
+  const today = useToday();
+  const moment = useSession((state) => state.moment);
+  const afterFinishedDay = useSession((state) => state.afterFinishedDay);
+  return (
+    afterFinishedDay &&
+    isLateNight(today, wallClock(moment)) && (
+      <Text kind="caption" tone="accent">
+        Still up? Choose a later hour under “New day starts” in Profile.
+      </Text>
+    )
   );
 }
 
 export function GratefulStep(): ReactNode {
   const { act } = useCheckIn();
   const fields = useRef<(TextInput | null)[]>([]);
-  const unfinished = useSession(({ draft }) =>
-    GRATEFUL_FIELDS.findIndex((field) => lineProblem(field, draft[field])),
-  );
-  // With all three filled, -1 is the last field, where Return goes on.
-  const focusUnfinished = (): void => focusAtEnd(fields.current.at(unfinished));
+  const { session } = useRuntime();
+  const focusUnfinished = (): void => {
+    const { draft } = session.state.getState();
+    const unfinished = GRATEFUL_FIELDS.findIndex((field) => lineProblem(field, draft[field]));
+    // With all three filled, -1 is the last field, where Return goes on.
+    focusAtEnd(fields.current.at(unfinished));
+  };
   useStepFocus(focusUnfinished);
 
   const next = (): void => act({ kind: 'next', from: 1 });
@@ -50,7 +68,7 @@ export function GratefulStep(): ReactNode {
   return (
     <FlowPage footer={<StepFooter step={1} onPress={next} />}>
       <DayNote />
-      <Greeting />
+      <GratefulQuestion />
       <Stack>
         {GRATEFUL_FIELDS.map((field, index) => (
           <LineInput
@@ -62,6 +80,7 @@ export function GratefulStep(): ReactNode {
           />
         ))}
       </Stack>
+      <LateNightHint />
     </FlowPage>
   );
 }

@@ -5,9 +5,12 @@ import { useChangeSettings } from '@/context/settings';
 import { Button } from '@/ui/Button';
 import { Slide } from '@/ui/Slide';
 import type { EntranceSide } from '@/ui/Slide/entrance';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL, FIT } from '@/ui/theme/shapes';
 
+import { AppName } from './AppName';
 import { PanelPoints, type Point } from './PanelPoints';
 import { FlowBar } from '../layout/FlowBar';
 import { FlowPage } from '../layout/FlowPage';
@@ -36,7 +39,8 @@ const PANELS: readonly [Panel, Panel, Panel] = [
   },
   {
     title: 'Bring what you already use',
-    subtitle: 'Linking is optional, and you can do it later in Profile.',
+    subtitle:
+      'Link a source to pick your four from the tasks you already keep. It is optional, and can wait.',
     points: [
       { icon: 'list', text: 'Apple Reminders and Google Tasks, both ways' },
       { icon: 'calendar', text: 'Your calendars beside your tasks' },
@@ -81,15 +85,22 @@ export function Welcome(): ReactNode {
             />
           }
         >
-          <Question label="Welcome" title={title} subtitle={subtitle} takesFocus={from !== null} />
+          <AppName />
+          <Question title={title} subtitle={subtitle} takesFocus={from !== null} />
           <PanelPoints points={points} />
-          <Button
-            text="Link sources"
-            icon="link"
-            surface={last ? 'filled' : 'plain'}
-            style={FIT}
-            onPress={() => router.push('/profile')}
-          />
+          <Stack gap={6}>
+            <Button
+              text="Link sources"
+              icon="link"
+              surface="filled"
+              style={FIT}
+              onPress={() => router.push('/profile')}
+            />
+            <Text kind="caption" tone="accent">
+              This opens Profile, where you can bring in your Apple or Google tasks and calendars,
+              or restore a backup.
+            </Text>
+          </Stack>
         </FlowPage>
       </Slide>
     </>

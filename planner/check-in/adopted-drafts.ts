@@ -1,7 +1,7 @@
 import { BLANK_DRAFT, type Draft, hasWords, LINE_FIELDS, pickedIds } from './check-in';
 import type { PlannerDay } from '../day/day';
 import type { Drafts, EntryState } from '../day/new-day';
-import { cleanLine, isBlank, joinLines } from '../text/text';
+import { cleanLine, joinLines } from '../text/text';
 
 /** Words that another check-in of the same date has left no room for. */
 export type SpareWords = { date: PlannerDay; editedAt: number; text: string };
@@ -14,13 +14,13 @@ function wordsMissingFrom(kept: Draft, draft: Draft): string {
   );
 }
 
-function filledFrom(own: Draft, restored: Draft): Draft {
-  const both = isBlank(own.newTask) || restored.newTask.includes(own.newTask) ? '' : own.newTask;
-  return {
-    ...restored,
-    picks: pickedIds(own).length > 0 ? own.picks : restored.picks,
-    newTask: joinLines([restored.newTask, both]),
-  };
+/** This device's picks and "Add task" text stay beside the words that it takes in. */
+function filledFrom(own: Draft, other: Draft): Draft {
+  const { picks } = pickedIds(own).length > 0 ? own : other;
+  const newTask = own.newTask.includes(other.newTask)
+    ? own.newTask
+    : joinLines([other.newTask, own.newTask]);
+  return { ...other, picks, newTask, adding: own.adding, added: own.added };
 }
 
 /** This device's drafts with a backup's taken in, once the backup's entries are stored. */
@@ -29,22 +29,20 @@ export function adoptDrafts(
   restored: Drafts,
   entries: readonly EntryState[],
 ): { drafts: Drafts; spare: SpareWords[] } {
-  const drafts = { ...own };
+  const drafts: Drafts = {};
   const spare: SpareWords[] = [];
-  for (const date of new Set([...Object.keys(own), ...Object.keys(restored)])) {
+  for (const date of Object.keys({ ...own, ...restored })) {
     const entry = entries.find((candidate) => candidate.date === date);
-    const sides = [own[date], restored[date], entry?.draft].filter((side) => side !== undefined);
-    const worded = sides.find(hasWords) ?? restored[date] ?? own[date] ?? BLANK_DRAFT;
-    const mine = own[date] ?? worded;
-    const kept = entry?.complete ? entry.draft : mine === worded ? mine : filledFrom(mine, worded);
-    if (entry?.complete) delete drafts[date];
-    else drafts[date] = kept;
-    // A past date's entry is this device's own draft of it, and stays as it is.
-    if (!own[date] && entry && !entry.complete && hasWords(entry.draft)) delete drafts[date];
-
-    const standing = drafts[date] ?? entry?.draft ?? kept;
-    for (const side of [own[date], restored[date]]) {
-      const text = side ? wordsMissingFrom(standing, side) : '';
+    const [mine, theirs] = [own[date], restored[date]];
+    let kept = mine ?? entry?.draft ?? BLANK_DRAFT;
+    const offered = theirs ?? (entry && hasWords(entry.draft) ? entry.draft : undefined);
+    if (entry?.complete) kept = entry.draft;
+    else {
+      if (offered && !hasWords(kept)) kept = mine ? filledFrom(mine, offered) : offered;
+      drafts[date] = kept;
+    }
+    for (const side of [mine, theirs]) {
+      const text = side ? wordsMissingFrom(kept, side) : '';
       if (side && text) spare.push({ date, editedAt: side.editedAt, text });
     }
   }

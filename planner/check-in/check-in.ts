@@ -1,5 +1,6 @@
+import type { Addition, Batch } from './additions';
 import { reordered, type Slot, SLOTS, slotRefusal } from './focus';
-import { titlesFrom, titlesProblem } from '../tasks/pasted-list';
+import { isList, tasksProblem, typedTasks } from '../tasks/pasted-list';
 import { displayTitle, shortTitle, type Task } from '../tasks/task';
 import { counted } from '../text/format';
 import { isBlank, lengthProblem, TEXT_LIMITS } from '../text/text';
@@ -29,6 +30,10 @@ export type Draft = Lines & {
   picks: (PickedTask | null)[];
   /** What stands in "Add task" and has not been added yet. */
   newTask: string;
+  /** What has left "Add task" and is not stored yet. */
+  adding: Addition[];
+  /** What was added during this check-in, oldest first. */
+  added: Batch[];
   editedAt: number;
 };
 
@@ -40,6 +45,8 @@ export const BLANK_DRAFT: Draft = {
   excitement: '',
   picks: SLOTS.map(() => null),
   newTask: '',
+  adding: [],
+  added: [],
   editedAt: 0,
 };
 
@@ -64,8 +71,12 @@ export function hasWords(lines: Lines): boolean {
   return LINE_FIELDS.some((field) => !isBlank(lines[field]));
 }
 
-export function hasContent(draft: Draft): boolean {
-  return hasWords(draft) || pickedIds(draft).length > 0 || !isBlank(draft.newTask);
+export function hasAnswers(draft: Draft): boolean {
+  return hasWords(draft) || pickedIds(draft).length > 0;
+}
+
+export function hasTaskText(draft: Draft): boolean {
+  return !isBlank(draft.newTask) || draft.adding.length > 0;
 }
 
 export function lineProblem(field: LineField, text: string): string | null {
@@ -79,9 +90,9 @@ export function linesProblem(lines: Lines, fields: readonly LineField[]): string
 
 const GRATITUDES_LEFT = [
   null,
-  'Name one more thing to go on.',
-  'Name two more things to go on.',
-  'Name three things to go on.',
+  'Add one more to continue.',
+  'Add two more to continue.',
+  'Add three to continue.',
 ];
 
 const PICKS_LEFT = [
@@ -105,12 +116,14 @@ export function whatIsMissing(draft: Draft, step: Step): string | null {
     }
     case 2:
       return isBlank(draft.excitement)
-        ? 'Name one thing to go on.'
+        ? 'Add one to continue.'
         : lineProblem('excitement', draft.excitement);
     case 3:
       return (
         PICKS_LEFT[SLOTS.length - new Set(pickedIds(draft)).size] ??
-        titlesProblem(titlesFrom(draft.newTask))
+        (isList(draft.newTask)
+          ? 'Add the list in “Add task”, or clear it.'
+          : tasksProblem(typedTasks(draft.newTask)))
       );
   }
 }
@@ -144,11 +157,13 @@ export function droppedPicksNote(picks: readonly PickedTask[]): string {
     : `${names} are no longer open, so their slots are free again.`;
 }
 
+export const SLOTS_FULL = 'You have four. Deselect one first.';
+
 function pick(draft: Draft, task: Task): Outcome {
   const refusal = slotRefusal(task, pickedIds(draft));
   if (refusal) return { draft, refusal };
   const free = draft.picks.indexOf(null);
-  if (free < 0) return { draft, refusal: 'You have four. Deselect one first.' };
+  if (free < 0) return { draft, refusal: SLOTS_FULL };
   const picks = draft.picks.map((taken, index) =>
     index === free ? { id: task.id, title: task.title } : taken,
   );

@@ -1,5 +1,13 @@
-import { addDays, type PlannerDay, MINUTE } from './day';
-import { BLANK_DRAFT, type Draft, hasContent, resume } from '../check-in/check-in';
+import { addDays, MINUTE, type PlannerDay } from './day';
+import {
+  BLANK_DRAFT,
+  type Draft,
+  hasAnswers,
+  hasTaskText,
+  hasWords,
+  resume,
+} from '../check-in/check-in';
+import { joinLines } from '../text/text';
 
 export type Drafts = Record<PlannerDay, Draft>;
 
@@ -9,6 +17,37 @@ export type EntryState = { date: PlannerDay; complete: boolean; draft: Draft };
 /** Someone who edited a draft this recently is still in the middle of it. */
 const FRESH_FOR = 30 * MINUTE;
 
+/** The latest hour at which a day may start. */
+const NIGHT_ENDS = 4 * 60;
+
+type Moved = {
+  drafts: Drafts;
+  /** A draft moved to the live date. */
+  carried: boolean;
+  /** The date under which the latest words stayed behind. */
+  leftAt: PlannerDay | null;
+};
+
+/** Gives today the unadded "Add task" text of every other date. */
+function withTaskText(drafts: Drafts, today: PlannerDay, own: Draft): Drafts {
+  const others = Object.entries(drafts).filter(
+    ([date, draft]) => date !== today && hasTaskText(draft),
+  );
+  if (others.length === 0) return { ...drafts, [today]: own };
+  const all = [...others.map(([, draft]) => draft), own];
+  return {
+    ...drafts,
+    ...Object.fromEntries(
+      others.map(([date, draft]) => [date, { ...draft, newTask: '', adding: [] }]),
+    ),
+    [today]: {
+      ...own,
+      newTask: joinLines([...new Set(all.map(({ newTask }) => newTask))]),
+      adding: all.flatMap(({ adding }) => adding),
+    },
+  };
+}
+
 /**
  * The drafts once `today` has become the live date. Today has one unless it is complete, and those
  * of other dates are waiting to be copied into their own entries.
@@ -17,32 +56,47 @@ export function draftsForDate(
   stored: Drafts,
   entries: readonly EntryState[],
   today: PlannerDay,
-  now: number,
-): { drafts: Drafts; carried: boolean } {
+  ageOf: (draft: Draft) => number,
+): Moved {
   const entryOf = (date: PlannerDay): EntryState | undefined =>
     entries.find((entry) => entry.date === date);
   // A complete entry outranks a draft that a kill left behind.
   const unfinished = Object.entries(stored).filter(([date]) => !entryOf(date)?.complete);
   const drafts = Object.fromEntries(unfinished);
-  if (entryOf(today)?.complete) return { drafts, carried: false };
+  const others = unfinished
+    .filter(([date, draft]) => date !== today && hasAnswers(draft))
+    .sort(([, a], [, b]) => ageOf(a) - ageOf(b));
+  const leftAt = others.find(([, draft]) => hasWords(draft))?.[0] ?? null;
+  if (entryOf(today)?.complete) return { drafts, carried: false, leftAt };
 
   const own = drafts[today] ?? entryOf(today)?.draft ?? BLANK_DRAFT;
-  const [fresh] = unfinished
-    .filter(([, draft]) => hasContent(draft) && Math.abs(now - draft.editedAt) <= FRESH_FOR)
-    .sort(([, a], [, b]) => b.editedAt - a.editedAt);
-  if (hasContent(own) || !fresh) {
-    return { drafts: { ...drafts, [today]: resume(own) }, carried: false };
+  const [from, latest] = others[0] ?? [];
+  if (hasAnswers(own) || !from || !latest || ageOf(latest) > FRESH_FOR) {
+    return { drafts: withTaskText(drafts, today, resume(own)), carried: false, leftAt };
   }
-  const [from, draft] = fresh;
-  // The blank replaces any older copy of the moved words in the entry that they leave.
-  return { drafts: { ...drafts, [from]: BLANK_DRAFT, [today]: resume(draft) }, carried: true };
+  // What stays replaces any older copy of the moved words in the entry that they leave.
+  const stays = { ...BLANK_DRAFT, newTask: own.newTask, adding: own.adding };
+  const moved = withTaskText({ ...drafts, [from]: stays }, today, resume(latest));
+  return { drafts: moved, carried: true, leftAt: null };
 }
 
+/** `from` is the date that was live before, and the same as `to` at a launch. */
+export type DayChange = Omit<Moved, 'drafts'> & { from: PlannerDay; to: PlannerDay };
+
 /** What the gate says when the date has changed under it. */
-export function newDayNote(from: PlannerDay, to: PlannerDay, carried: boolean): string | null {
-  if (carried) return 'A new day has started. What you wrote came with you.';
-  if (from === to) return null;
-  return addDays(from, 1) === to
-    ? 'A new day has started. Yesterday is saved.'
-    : 'A new day has started. Your last one is saved.';
+export function describeDayChange(
+  { from, to, carried, leftAt }: DayChange,
+  dateWords: (date: PlannerDay) => string,
+): string {
+  const back = to < from || (leftAt !== null && to < leftAt);
+  const news = back ? `The day is now ${dateWords(to)}.` : 'A new day has started.';
+  if (carried) return `${news} What you wrote came with you.`;
+  if (leftAt) return `${news} What you wrote is saved under ${dateWords(leftAt)}.`;
+  if (back) return news;
+  return `${news} ${addDays(from, 1) === to ? 'Yesterday' : 'Your last one'} is saved.`;
+}
+
+/** Whether a later start of the day would bring back the one that has just ended. */
+export function isLateNight(today: PlannerDay, wall: { date: string; minutes: number }): boolean {
+  return wall.date === today && wall.minutes < NIGHT_ENDS;
 }

@@ -1,49 +1,99 @@
+// What "Add task" must know of its text without parsing it. Lists are read in list-parser.ts.
+import { shortTitle, type TaskContent } from './task';
 import { counted, formatCount } from '../text/format';
-import { cleanLine, isBlank, lengthProblem, TEXT_LIMITS } from '../text/text';
+import {
+  cleanLine,
+  exceedsPasteLimit,
+  excessOver,
+  isBlank,
+  lengthProblem,
+  TEXT_LIMITS,
+} from '../text/text';
 
-const MAX_LINES = 5000;
-const MAX_CODE_UNITS = 1_000_000;
+export type NewTask = Omit<TaskContent, 'due'>;
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-// A dash or a star needs a space after it, so "-5 degrees" keeps its sign.
+/** What a text held. Headings are counted, and make no task. */
+export type PastedList = { tasks: NewTask[]; headings: number };
+
+export const MAX_LINES = 5000;
+export const MAX_CODE_UNITS = 1_000_000;
+
+export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
+// A dash or a star needs a space after it, so "-5 degrees" keeps its sign. Word's own bullets are
+// private-use characters, or a letter that a tab sets off.
 const BULLET =
-  /^(?:[•◦▪▫‣⁃●○■□☐☑☒✓✔✅⬜・\uF0B7\uF0A7]\uFE0F?\s*|(?:[-*+–—·=_]{3,}$|(?:[-*+–—·]|#{1,6})(?:\s+|$)))/u;
-const NUMBER = /^(?:(?:\d{1,4}[.)]|[a-z]\))(?:\s+|$)|\(\d{1,4}\)\s*|[0-9０-９]{1,4}[．、）]\s*)/u;
-const CHECKBOX = /^\[[ xX]?\](?:\s+|$)/;
+  /^(?:[•◦▪▫‣⁃●○■◆◇❖➢➤►▶・\uF000-\uF0FF]\uFE0F?\s*|[-*+–—·](?:\s+|$)|[o§ØüvÞ](?:\t| {2}|\u00A0{2})\s*|>\s+(?=[-*+]\s))/u;
+const CHECKBOX = /^(?:\[( ?|[xX✓✔])\](?:\s+|$)|(?:[□☐⬜]|([☑☒✓✔✅]))\uFE0F?\s*)/u;
+
+/** A line that has no indent, without its bullets and its checkbox. */
+export function withoutMarks(line: string): { text: string; done: boolean } {
+  const text = line.replace(BULLET, '').replace(BULLET, '');
+  const [box = '', inBrackets, tick] = CHECKBOX.exec(text) ?? [];
+  return { text: text.slice(box.length), done: Boolean(tick ?? inBrackets?.trim()) };
+}
+
+/** The task in one typed line, if it holds one. */
+export function typedTasks(line: string): NewTask[] {
+  const { text, done } = withoutMarks(cleanLine(line));
+  return isBlank(text) ? [] : [{ title: text, notes: null, done }];
+}
 
 function filledLines(text: string): string[] {
   return text.split(LINE_BREAK).filter((line) => !isBlank(line));
 }
 
+/** Several lines, or a spreadsheet's cells. Neither can be typed. */
 export function isList(text: string): boolean {
-  return filledLines(text).length > 1;
+  const [first = '', second] = filledLines(text);
+  return second !== undefined || first.trim().includes('\t');
 }
 
+function tooMany(count: number, noun: string): string | null {
+  return count > MAX_LINES
+    ? `That list has ${counted(count, noun)}. Paste at most ${formatCount(MAX_LINES)} at a time.`
+    : null;
+}
+
+/** Why this text must not enter the field at all. */
 export function listRefusal(text: string): string | null {
   if (text.length > MAX_CODE_UNITS) {
     return 'That is more than a million characters. Paste the list in smaller parts.';
   }
-  const lines = filledLines(text).length;
-  return lines > MAX_LINES
-    ? `That list has ${counted(lines, 'line')}. Paste at most ${formatCount(MAX_LINES)} at a time.`
-    : null;
+  const lines = filledLines(text);
+  const long = lines.find(exceedsPasteLimit);
+  if (long === undefined) return tooMany(lines.length, 'line');
+  const name = firstWords(long);
+  return `${name} is too much text to paste. A task holds ${counted(TEXT_LIMITS.title, 'character')}.`;
 }
 
-/** One title for each line, without list marks. */
-export function titlesFrom(text: string): string[] {
-  const lines = filledLines(text);
-  return lines
-    .map((line) => cleanLine(line).replace(BULLET, ''))
-    .map((line) => (lines.length > 1 ? line.replace(NUMBER, '') : line))
-    .map((line) => line.replace(CHECKBOX, ''))
-    .filter(Boolean);
+function firstWords(line: string): string {
+  return `“${shortTitle({ title: line.trimStart().slice(0, 1000) })}”`;
 }
 
 export function titlesProblem(titles: readonly string[]): string | null {
-  for (const [index, title] of titles.entries()) {
-    const name = titles.length > 1 ? `Task ${formatCount(index + 1)} in this list` : 'The new task';
-    const problem = lengthProblem(name, title, TEXT_LIMITS.title);
-    if (problem) return problem;
-  }
-  return null;
+  const long = titles.find((title) => excessOver(title, TEXT_LIMITS.title) > 0);
+  if (long === undefined) return null;
+  const name = titles.length > 1 ? firstWords(long) : 'The new task';
+  return lengthProblem(name, long, TEXT_LIMITS.title);
+}
+
+export function tasksProblem(tasks: readonly NewTask[]): string | null {
+  const noted = tasks.find(({ notes }) => notes && excessOver(notes, TEXT_LIMITS.notes) > 0);
+  return (
+    tooMany(tasks.length, 'task') ??
+    titlesProblem(tasks.map(({ title }) => title)) ??
+    (noted?.notes
+      ? lengthProblem(`The note of ${firstWords(noted.title)}`, noted.notes, TEXT_LIMITS.notes)
+      : null)
+  );
+}
+
+/** Counts each kind of line that a paste held. */
+export function describePaste({ tasks, headings }: PastedList): string {
+  const done = tasks.filter((task) => task.done).length;
+  const open = tasks.length - done;
+  const kinds = [open > 0 && counted(open, 'task'), done > 0 && counted(done, 'done task')];
+  const added = `Added ${kinds.filter(Boolean).join(' and ')}.`;
+  return headings > 0 ? `${added} Left out ${counted(headings, 'heading')}.` : added;
 }

@@ -1,51 +1,62 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { idsOf } from '@/planner/check-in/additions';
 import { BLANK_DRAFT, type Draft } from '@/planner/check-in/check-in';
 import type { PlannerDay } from '@/planner/day/day';
 import type { Drafts } from '@/planner/day/new-day';
-import { exceedsPasteLimit } from '@/planner/text/text';
-import { saveDrafts } from '@/storage/drafts';
+import { saveDrafts, storable } from '@/storage/drafts';
 import type { KeyValues } from '@/storage/key-values';
 
+import type { Failures } from './failures';
+import type { SessionState } from './state';
+
+/** The drafts in memory, on screen and in storage. */
 export type DraftKeeper = {
   all(): Drafts;
-  replace(drafts: Drafts): void;
-  put(date: PlannerDay, draft: Draft): void;
-  remove(date: PlannerDay): void;
-  /** Keeps text in the stored draft after it has left "Add task", until the returned call. */
-  holdWhileAdding(text: string): () => void;
-  asStored(today: PlannerDay): Drafts;
-  save(today: PlannerDay): Promise<void>;
+  asStored(): Drafts;
+  /** Shows the live date's draft, in the same update as `alongside`. It stores nothing. */
+  replace(drafts: Drafts, alongside?: Partial<SessionState>): void;
+  remove(date: PlannerDay, alongside?: Partial<SessionState>): void;
+  /** Shows and stores a draft. A failure shows with its Retry. */
+  put(date: PlannerDay, draft: Draft, alongside?: Partial<SessionState>): Promise<void>;
+  /** This one rejects. */
+  save(): Promise<void>;
 };
 
-/** The drafts in memory, and what of them goes to storage. */
-export function createDraftKeeper(values: KeyValues, stored: Drafts): DraftKeeper {
+export function createDraftKeeper(
+  values: KeyValues,
+  stored: Drafts,
+  state: StoreApi<SessionState>,
+  failures: Failures,
+): DraftKeeper {
   let drafts = stored;
-  const adding = new Set<{ text: string }>();
-  const keeper: DraftKeeper = {
+
+  const save = (): Promise<void> => saveDrafts(values, drafts).then(() => failures.clear('draft'));
+  const saveOrSay = (): Promise<void> => failures.guard('draft', saveOrSay, save);
+
+  function replace(next: Drafts, alongside: Partial<SessionState> = {}): void {
+    drafts = next;
+    const shown = state.getState();
+    const draft = drafts[alongside.date ?? shown.date] ?? BLANK_DRAFT;
+    const same = draft.added === shown.draft.added && draft.adding === shown.draft.adding;
+    const justAdded = same ? shown.justAdded : new Set(draft.added.flatMap(idsOf));
+    state.setState({ ...alongside, draft, justAdded });
+  }
+
+  return {
     all: () => drafts,
-    replace(next) {
-      drafts = next;
+    asStored: () => storable(drafts),
+    replace,
+    remove(date, alongside) {
+      replace(
+        Object.fromEntries(Object.entries(drafts).filter(([other]) => other !== date)),
+        alongside,
+      );
     },
-    put(date, draft) {
-      drafts = { ...drafts, [date]: draft };
+    put(date, draft, alongside) {
+      replace({ ...drafts, [date]: draft }, alongside);
+      return saveOrSay();
     },
-    remove(date) {
-      drafts = Object.fromEntries(Object.entries(drafts).filter(([other]) => other !== date));
-    },
-    holdWhileAdding(text) {
-      const held = { text };
-      adding.add(held);
-      return () => adding.delete(held);
-    },
-    save: (today) => saveDrafts(values, keeper.asStored(today)),
-    asStored(today) {
-      if (!(today in drafts)) return drafts;
-      const live = drafts[today] ?? BLANK_DRAFT;
-      // A huge list is still on the clipboard, and would outgrow Android's AsyncStorage.
-      const newTask = [...[...adding].map(({ text }) => text), live.newTask]
-        .filter((text) => text && !exceedsPasteLimit(text))
-        .join('\n');
-      return { ...drafts, [today]: { ...live, newTask } };
-    },
+    save,
   };
-  return keeper;
 }

@@ -1,4 +1,4 @@
-import type { TextInputProps, TextStyle } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
 export type FieldKeys = {
   /** Return calls this, and makes no line break. */
@@ -10,6 +10,3 @@ export type FieldKeys = {
 export function fieldKeyProps({ onReturn }: FieldKeys): TextInputProps {
   return onReturn ? { submitBehavior: 'submit', onSubmitEditing: () => onReturn() } : {};
 }
-
-/** A multiline field grows by itself on a device. */
-export const GROWING: TextStyle = {};

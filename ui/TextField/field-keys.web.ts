@@ -1,5 +1,5 @@
 import type { KeyboardEvent } from 'react';
-import type { TextInputProps, TextStyle } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
 import type { FieldKeys } from './field-keys';
 
@@ -19,5 +19,3 @@ export function fieldKeyProps({ onReturn, onArrowDown }: FieldKeys): TextInputPr
     },
   };
 }
-
-export const GROWING = { fieldSizing: 'content' } as unknown as TextStyle;

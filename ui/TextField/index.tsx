@@ -1,14 +1,17 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { type FieldKeys, fieldKeyProps, GROWING } from './field-keys';
+import { type FieldKeys, fieldKeyProps } from './field-keys';
+import { GROWING, useGrowing } from './growing';
+import { usePasteCheck } from './paste-check';
 import { Notice } from '../Notice';
 import { Text, TYPE } from '../Text';
 import { CENTERED, MAX_TEXT_SCALE, RADIUS } from '../theme/shapes';
+import { SLANTED } from '../theme/slanted';
 import { themedStyles, useColors, useScheme } from '../theme/ThemeProvider';
 import { scaled } from '../theme/type-size';
 
-// No `maxLength`: it cuts emoji in half and breaks input-method composition.
+// No field's limit is a `maxLength`, which cuts emoji in half and breaks input-method composition.
 type InputProps = Pick<
   TextInputProps,
   'placeholder' | 'autoFocus' | 'enterKeyHint' | 'secureTextEntry' | 'multiline'
@@ -28,13 +31,36 @@ export type TextFieldProps = InputProps &
     problem?: string | null;
     /** Marks the field when its problem is spelled out elsewhere. */
     invalid?: boolean;
+    /** A field that passes this, even as null, has its own limit and refuses a huge paste itself. */
     counter?: string | null;
+    /** The most code units that the field takes. */
+    pasteLimit?: number;
     ref?: Ref<TextInput>;
   };
 
+const PASTE_LIMIT = 20_000;
+const TOO_MUCH = 'That is too much text to paste.';
+
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, showLabel, large, verbatim, before, after, problem, counter, ...rest } = props;
-  const { onReturn, onArrowDown, invalid: marked, ...input } = rest;
+  const { label, showLabel, large, verbatim, before, after, counter, ...rest } = props;
+  const {
+    onReturn,
+    onArrowDown,
+    invalid: marked,
+    pasteLimit = PASTE_LIMIT,
+    problem: ownProblem,
+    ...input
+  } = rest;
+  const [refused, setRefused] = useState(false);
+  const change = (text: string): void => {
+    const tooMuch = counter === undefined && text.length > Math.max(pasteLimit, input.value.length);
+    setRefused(tooMuch);
+    if (!tooMuch) input.onChangeText(text);
+  };
+  const box = useRef<View>(null);
+  const pasteProps = usePasteCheck(box, { value: input.value, pasteLimit, change });
+  useGrowing(box, input.value, input.placeholder);
+  const problem = refused ? TOO_MUCH : ownProblem;
   const invalid = marked || Boolean(problem);
   const styles = useStyles();
   const colors = useColors();
@@ -47,10 +73,12 @@ export function TextField(props: TextFieldProps): ReactNode {
           {label}
         </Text>
       )}
-      <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+      <View ref={box} style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
         {before && <View style={[styles.before, large && styles.beforeLarge]}>{before}</View>}
         <TextInput
           {...input}
+          {...pasteProps}
+          onChangeText={change}
           {...fieldKeyProps({ onReturn, onArrowDown })}
           {...(verbatim && { autoCapitalize: 'none', autoCorrect: false })}
           aria-label={label}
@@ -59,12 +87,18 @@ export function TextField(props: TextFieldProps): ReactNode {
           disableFullscreenUI
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          placeholderTextColor={colors.accent}
+          placeholderTextColor={colors.prompt}
           selectionColor={colors.borderStrong}
           cursorColor={colors.text}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[large ? TYPE.lead : TYPE.body, styles.input, large && styles.inputLarge]}
+          style={[
+            large ? TYPE.lead : TYPE.body,
+            styles.input,
+            large && styles.inputLarge,
+            !input.value && styles.prompt,
+            pasteProps.style,
+          ]}
         />
         {after}
       </View>
@@ -114,6 +148,7 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: 11,
     color: colors.text,
   },
+  prompt: SLANTED,
   inputLarge: { paddingTop: 15, paddingBottom: 15 },
   under: { flexDirection: 'row', gap: 12, paddingHorizontal: 4 },
   problem: { flex: 1 },

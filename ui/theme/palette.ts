@@ -1,9 +1,9 @@
-import { blackA, mint, mintDark, red, redDark } from '@radix-ui/colors';
+import { blackA, mint, mintDark, red, redDark, sage, sageDark } from '@radix-ui/colors';
 
 export type Scheme = 'light' | 'dark';
 export type ThemePreference = Scheme | 'system';
 
-function roles(scale: typeof mint, errors: typeof red, scrim: string) {
+function roles(scale: typeof mint, greys: typeof sage, errors: typeof red, scrim: string) {
   return {
     page: scale.mint1,
     backdrop: scale.mint2,
@@ -19,6 +19,8 @@ function roles(scale: typeof mint, errors: typeof red, scrim: string) {
     // In the light theme this reaches 4.5:1 on steps 1 to 4 only.
     accent: scale.mint11,
     text: scale.mint12,
+    // Mint's own grey, so that a placeholder is not taken for typed text.
+    prompt: greys.sage11,
     danger: errors.red11,
     dangerFill: errors.red2,
     dangerBorder: errors.red7,
@@ -30,6 +32,6 @@ export type Colors = ReturnType<typeof roles>;
 export type ColorRole = keyof Colors;
 
 export const PALETTES: Record<Scheme, Colors> = {
-  light: roles(mint, red, blackA.blackA5),
-  dark: roles(mintDark, redDark, blackA.blackA8),
+  light: roles(mint, sage, red, blackA.blackA5),
+  dark: roles(mintDark, sageDark, redDark, blackA.blackA8),
 };

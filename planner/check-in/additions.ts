@@ -1,0 +1,72 @@
+// Tasks on their way from "Add task" into the list. The draft holds them until they are stored.
+import { type Draft, withoutPicks } from './check-in';
+import type { NewTask } from '../tasks/pasted-list';
+import { LOCAL_LIST_ID, type Task } from '../tasks/task';
+import { joinLines } from '../text/text';
+
+/** `text` is what was typed or pasted, and `id` makes storing it a second time add nothing. */
+export type Addition = { id: string; text: string; tasks: NewTask[] };
+
+/** An addition that "Just added" shows. Its tasks' ids follow from these two. */
+export type Batch = { id: string; count: number };
+
+/** The last four digits of the addition's UUID give way to the task's place in it. */
+export function taskIdOf(additionId: string, index: number): string {
+  return additionId.slice(0, -4) + index.toString(16).padStart(4, '0');
+}
+
+export function idsOf({ id, count }: Batch): string[] {
+  return Array.from({ length: count }, (_, index) => taskIdOf(id, index));
+}
+
+export function batchOf({ id, tasks }: Addition): Batch {
+  return { id, count: tasks.length };
+}
+
+/** The tasks as the list will show them once they are stored. */
+export function tasksOf({ id, tasks }: Addition): Task[] {
+  return tasks.map((task, index) => ({
+    ...task,
+    id: taskIdOf(id, index),
+    due: null,
+    source: 'local',
+    listId: LOCAL_LIST_ID,
+    listName: 'My list',
+    parent: null,
+    doneAt: null,
+    deleted: false,
+    hidden: false,
+    position: Number.MAX_SAFE_INTEGER - index,
+  }));
+}
+
+export function withAddition(draft: Draft, addition: Addition): Draft {
+  return {
+    ...draft,
+    adding: [...draft.adding, addition],
+    added: [...draft.added, batchOf(addition)],
+  };
+}
+
+export function afterStoring(draft: Draft, { id }: Addition): Draft {
+  return { ...draft, adding: draft.adding.filter((other) => other.id !== id) };
+}
+
+export function withoutBatch(draft: Draft, id: string): Draft {
+  return { ...draft, added: draft.added.filter((batch) => batch.id !== id) };
+}
+
+/** Its text goes back into the field, above whatever was typed since. */
+export function afterFailing(draft: Draft, addition: Addition): Draft {
+  const unpicked = withoutPicks(afterStoring(draft, addition), [taskIdOf(addition.id, 0)]);
+  return {
+    ...withoutBatch(unpicked, addition.id),
+    newTask: joinLines([addition.text, draft.newTask]),
+  };
+}
+
+/** The field without the lines that `afterFailing` put there. Null if they were edited since. */
+export function withoutText(field: string, { text }: Addition): string | null {
+  const [lines, taken] = [`\n${field}\n`, `\n${text}\n`];
+  return lines.includes(taken) ? lines.replace(taken, '\n').slice(1, -1) : null;
+}
