@@ -19,7 +19,7 @@ export async function relaunch() {
   disk.kill();
   await settle();
   Object.assign(disk, { dead: false, beforeWrite: () => {} });
-  const runtime = await startRuntime(() => {});
+  const runtime = await startRuntime();
   await finishRestore(runtime);
   await settle();
   return runtime;

@@ -127,6 +127,29 @@ describe('restoring', () => {
     ]);
   });
 
+  test('a reminder is known on another Apple device by its title and time of creation', async () => {
+    const pulled = (id) => ({
+      lists: [{ id: 'home', source: 'apple' }],
+      tasks: [{ id, title: 'Order ink', listId: 'home' }],
+      sql: 'UPDATE tasks SET remoteCreatedAt = 5',
+    });
+    const text = await backupOf(pulled('there'));
+    await restore(await newDevice(pulled('here')), text);
+    expect(openTitles()).toEqual(['Order ink']);
+  });
+
+  test('a kept copy that was folded into its original does not return', async () => {
+    const text = await backupOf({ lists: WORK, tasks: [{ title: 'Copy', listId: 'work' }] });
+    const runtime = await newDevice({
+      lists: WORK,
+      tasks: ['Copy', { title: 'Original', listId: 'work' }],
+      sql: `UPDATE tasks SET deleted = 1 WHERE id = 'Copy';
+        UPDATE tasks SET externalId = 'Copy' WHERE id = 'Original'`,
+    });
+    await restore(runtime, text);
+    expect(openTitles()).toEqual(['Original']);
+  });
+
   test('a deleted task comes back, unless its deletion is still on its way to a source', async () => {
     const data = { lists: WORK, tasks: ['Local', { title: 'Linked', listId: 'work' }] };
     const text = await backupOf(data);

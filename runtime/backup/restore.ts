@@ -11,7 +11,7 @@ import { followTasks } from '@/storage/day-record';
 import { keepSpareWords } from '@/storage/entries';
 
 import { finishRestore } from './finish-restore';
-import { applyReminder } from '../reminder';
+import { setReminder } from '../reminder';
 import type { Runtime } from '../runtime';
 
 /** A setting that was changed on this device stays. */
@@ -59,19 +59,18 @@ export async function previewRestore(runtime: Runtime, backup: Backup): Promise<
 export async function restoreBackup(runtime: Runtime, backup: Backup): Promise<RestoreSummary> {
   // An earlier try may have failed halfway.
   await finishRestore(runtime);
-  const reminderTime = (): string | null => runtime.settings.getState().reminderTime;
-  const timeBefore = reminderTime();
-  const summary = await runtime.database.write(async (writer) => {
-    const { plan, remainder, summary: done } = await compare(runtime, writer, backup);
+  const { summary, remainder } = await runtime.database.write(async (writer) => {
+    const found = await compare(runtime, writer, backup);
     const moment = runtime.clock();
-    await addContents(writer, plan);
-    for (const words of plan.setAside) await keepSpareWords(writer, words, moment.now);
+    await addContents(writer, found.plan);
+    for (const words of found.plan.setAside) await keepSpareWords(writer, words, moment.now);
     await followTasks(writer, plannerDay(moment));
-    await leaveRemainder(writer, remainder);
-    return done;
+    await leaveRemainder(writer, found.remainder);
+    return found;
   });
   await finishRestore(runtime);
-  // A reminder that cannot be set says so in its own part of Profile.
-  if (reminderTime() !== timeBefore) await applyReminder(runtime, true).catch(() => {});
+  // This asks for the permission. A reminder that cannot be set says so in its own part of Profile.
+  const { reminderTime } = remainder.settings;
+  if (reminderTime) await setReminder(runtime, reminderTime).catch(() => {});
   return summary;
 }

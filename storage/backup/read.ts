@@ -2,7 +2,7 @@ import type { Contents, FinishedDay, SavedTask, UnfinishedDay } from '@/planner/
 import { LINE_FIELDS } from '@/planner/check-in/check-in';
 import type { PlannerDay } from '@/planner/day/day';
 import type { Drafts } from '@/planner/day/new-day';
-import { type Origin, originOf } from '@/planner/tasks/origin';
+import { keptCopy, type Origin } from '@/planner/tasks/origin';
 import type { StoredTask } from '@/planner/tasks/task-edits';
 
 import type { Reader } from '../database';
@@ -52,7 +52,7 @@ async function readSavedTasks(reader: Reader): Promise<SavedTask[]> {
     const { source } = task;
     if (source === 'local') return task.origin;
     const { accountId } = { google, apple }[source];
-    return originOf(task, { source, accountId, listId: listIds.get(task.listId) ?? '' });
+    return keptCopy(task, { source, accountId, listId: listIds.get(task.listId) ?? '' }).origin;
   }
 
   return ids.flatMap((id) => {

@@ -1,68 +1,128 @@
-import type { Contents, FinishedDay, SavedTask } from '@/planner/backup/backup';
+import type { Contents, FinishedDay, SavedTask, SwappedOut } from '@/planner/backup/backup';
 import { LINE_FIELDS, type Lines } from '@/planner/check-in/check-in';
 import type { PlannerDay } from '@/planner/day/day';
 import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/tasks/task-edits';
 
-import type { Writer } from '../database';
+import type { Topic, Writer } from '../database';
+import { EACH } from '../sql';
 import { saveTasks } from '../tasks';
 
-const LINES = LINE_FIELDS.join();
-const LINE_PATHS = LINE_FIELDS.map((field) => `'$.${field}'`);
-
-function asLocalTask(saved: SavedTask): StoredTask {
-  const { id, title, notes, due, doneAt, updatedAt, deleted, origin } = saved;
-  const content = { title, notes, due, done: doneAt !== null };
-  return { ...newTask(id, content, LOCAL_LIST, updatedAt), doneAt, deleted, origin };
+/** Rows are arrays with only the columns that they need, which SQLite reads several times faster. */
+function insert(
+  writer: Writer,
+  topic: Topic,
+  table: string,
+  names: string,
+  rows: readonly unknown[][],
+  onConflict = '',
+): Promise<void> {
+  const values = names.split(',').map((_, index) => `value ->> '$[${index}]'`);
+  return writer.run(
+    topic,
+    `INSERT INTO ${table} (${names}) SELECT ${values.join()} FROM json_each(?) WHERE true ${onConflict}`,
+    [JSON.stringify(rows)],
+  );
 }
 
-/** Every entry starts as a draft. Whatever a day has besides its lines becomes `progress`. */
+function asLocalTask(saved: SavedTask): StoredTask {
+  const { id, title, notes, due, doneAt, updatedAt, origin } = saved;
+  const content = { title, notes, due, done: doneAt !== null };
+  return { ...newTask(id, content, LOCAL_LIST, updatedAt), doneAt, origin };
+}
+
+/** New tasks go on top. One that was deleted here returns to its old place. */
+async function addTasks(writer: Writer, tasks: readonly SavedTask[]): Promise<void> {
+  const deletedHere = new Set(
+    await writer.items<string>('SELECT json_quote(id) AS item FROM tasks WHERE deleted'),
+  );
+  await saveTasks(writer, tasks.filter(({ id }) => deletedHere.has(id)).map(asLocalTask));
+  const fresh = tasks.filter(({ id }) => !deletedHere.has(id)).reverse();
+  await insert(
+    writer,
+    'tasks',
+    'tasks',
+    'source, listId, id, title, notes, due, done, doneAt, localUpdatedAt, deleted, origin',
+    fresh.map((task) => [
+      LOCAL_LIST.source,
+      LOCAL_LIST.id,
+      task.id,
+      task.title,
+      task.notes,
+      task.due,
+      task.doneAt !== null,
+      task.doneAt,
+      task.updatedAt,
+      task.deleted,
+      task.origin,
+    ]),
+  );
+  writer.changedTasks(fresh.map(({ id }) => id));
+}
+
+/** Every entry starts as a draft. What a day has besides its date and lines becomes `progress`. */
 function saveEntries(
   writer: Writer,
   days: readonly (Lines & { date: PlannerDay })[],
 ): Promise<void> {
-  return writer.run(
+  const replaced = [...LINE_FIELDS, 'progress'];
+  return insert(
+    writer,
     'days',
-    `INSERT INTO day_entries (date, ${LINES}, progress)
-     SELECT value ->> 'date', ${LINE_PATHS.map((path) => `value ->> ${path}`).join()},
-       json_remove(value, '$.date', ${LINE_PATHS.join()})
-     FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET (${LINES}, progress) =
-       (${LINE_FIELDS.map((field) => `excluded.${field}`).join()}, excluded.progress)`,
-    [JSON.stringify(days)],
+    'day_entries',
+    `date, ${replaced.join()}`,
+    days.map(({ date, grateful1, grateful2, grateful3, excitement, ...progress }) => [
+      date,
+      grateful1,
+      grateful2,
+      grateful3,
+      excitement,
+      progress,
+    ]),
+    `ON CONFLICT DO UPDATE SET ${replaced.map((name) => `${name} = excluded.${name}`).join()}`,
   );
 }
 
-async function saveFinishedDays(writer: Writer, days: readonly FinishedDay[]): Promise<void> {
-  const run = (sql: string, rows: readonly unknown[]): Promise<void> =>
-    writer.run('days', sql, [JSON.stringify(rows)]);
+async function addFinishedDays(writer: Writer, days: readonly FinishedDay[]): Promise<void> {
+  const held = 'date, taskId, titleAtSelection, repeated';
+  const heldRow = (date: PlannerDay, task: SwappedOut): unknown[] => [
+    date,
+    task.taskId,
+    task.title,
+    task.repeated,
+  ];
   await saveEntries(
     writer,
     days.map(({ slots: _slots, swappedOut: _swappedOut, ...entry }) => entry),
   );
-  await run(
-    `INSERT INTO focus_snapshots (date, slot, taskId, titleAtSelection, doneAtEndOfDay, repeated, removed)
-     SELECT value ->> 'date', value ->> 'slot', value ->> 'taskId', value ->> 'title',
-       value ->> 'done', value ->> 'repeated', value ->> 'removed'
-     FROM json_each(?)`,
-    days.flatMap(({ date, slots }) => slots.map((held, at) => ({ date, slot: at + 1, ...held }))),
+  await insert(
+    writer,
+    'days',
+    'focus_snapshots',
+    `${held}, slot, doneAtEndOfDay, removed`,
+    days.flatMap(({ date, slots }) =>
+      slots.map((slot, index) => [...heldRow(date, slot), index + 1, slot.done, slot.removed]),
+    ),
   );
-  await run(
-    `INSERT INTO swapped_out (date, taskId, titleAtSelection, repeated)
-     SELECT value ->> 'date', value ->> 'taskId', value ->> 'title', value ->> 'repeated'
-     FROM json_each(?) WHERE true ON CONFLICT DO NOTHING`,
-    days.flatMap(({ date, swappedOut }) => swappedOut.map((held) => ({ date, ...held }))),
+  await insert(
+    writer,
+    'days',
+    'swapped_out',
+    held,
+    days.flatMap(({ date, swappedOut }) => swappedOut.map((task) => heldRow(date, task))),
+    'ON CONFLICT DO NOTHING',
   );
-  await run(
+  await writer.run(
+    'days',
     `UPDATE day_entries
      SET status = 'complete', completedAt = progress ->> 'finishedAt', progress = NULL
-     WHERE date IN (SELECT value FROM json_each(?))`,
-    days.map(({ date }) => date),
+     WHERE date IN ${EACH}`,
+    [JSON.stringify(days.map(({ date }) => date))],
   );
 }
 
 /** Tasks arrive as local ones, so nothing is sent to a source. No date may be complete already. */
 export async function addContents(writer: Writer, contents: Contents): Promise<void> {
-  await saveTasks(writer, contents.tasks.map(asLocalTask));
+  await addTasks(writer, contents.tasks);
   await saveEntries(writer, contents.unfinished);
-  await saveFinishedDays(writer, contents.finished);
+  await addFinishedDays(writer, contents.finished);
 }
