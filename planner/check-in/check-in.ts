@@ -79,6 +79,10 @@ export function hasTaskText(draft: Draft): boolean {
   return !isBlank(draft.newTask) || draft.adding.length > 0;
 }
 
+export function hasContent(draft: Draft): boolean {
+  return hasAnswers(draft) || hasTaskText(draft);
+}
+
 export function lineProblem(field: LineField, text: string): string | null {
   const { name, limit } = LINE_RULES[field];
   return isBlank(text) ? `${name} is empty.` : lengthProblem(name, text, limit);
