@@ -9,7 +9,13 @@ ensureInstalled();
 // Prebuild copies Expo and React Native into `dependencies`, which is for the command alone.
 const manifestPath = join(ROOT, 'package.json');
 const manifest = readFileSync(manifestPath);
+const restore = () => writeFileSync(manifestPath, manifest);
+// `run` exits when prebuild fails. Ctrl-C reaches prebuild too, and so ends the same way.
+const ignore = () => {};
+process.on('exit', restore).on('SIGINT', ignore);
 run(process.execPath, [EXPO, 'prebuild', '--platform', platform, '--no-install']);
-writeFileSync(manifestPath, manifest);
+restore();
+// From here on Metro may run for hours, while its user edits the file.
+process.off('exit', restore).off('SIGINT', ignore);
 
 run(process.execPath, [EXPO, `run:${platform}`, '--device', ...args]);

@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
@@ -8,31 +9,38 @@ import { ensureInstalled, ENV, EXPO, ROOT } from './project.mjs';
 import { DIST, filesUnder } from './web-build.mjs';
 
 const MEGABYTE = 1_000_000;
-const tally = { passed: 0, failed: 0 };
+const tests = { passed: 0, failed: 0 };
+/** @type {string[]} */
+const failedChecks = [];
 
 /**
  * @param {string} name
  * @param {boolean} passed
  */
-function count(name, passed) {
-  tally[passed ? 'passed' : 'failed']++;
+function report(name, passed) {
+  if (!passed) failedChecks.push(name);
   console.log(`${passed ? '✓' : '✗'} ${name}`);
 }
 
 /**
- * Runs a Node program. A failure counts, and the checks after it still run.
+ * Runs a Node program. After a failure, the other checks still run.
  * @param {string} name
  * @param {string[]} args
- * @param {Record<string, string>} [env]
+ * @param {{ env?: Record<string, string>, live?: boolean }} [options] Only one check at a time
+ * prints as it goes. The others print when they end, if they failed.
  */
-function check(name, args, env) {
-  console.log(`\n${name}…`);
-  const { status } = spawnSync(process.execPath, args, {
+async function check(name, args, { env, live } = {}) {
+  const began = performance.now();
+  const child = spawn(process.execPath, args, {
     cwd: ROOT,
     env: { ...ENV, ...env },
-    stdio: 'inherit',
+    stdio: live ? 'inherit' : 'pipe',
   });
-  count(name, status === 0);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text) => (output += text));
+  const [status] = await once(child, 'close');
+  if (status !== 0) console.log(output);
+  report(`${name} (${Math.round((performance.now() - began) / 1000)} s)`, status === 0);
 }
 
 /**
@@ -45,8 +53,8 @@ function addTests(path, counts) {
   const file = join(ROOT, path);
   if (!existsSync(file)) return;
   const [passed, failed] = counts(JSON.parse(readFileSync(file, 'utf8')));
-  tally.passed += passed;
-  tally.failed += failed;
+  tests.passed += passed;
+  tests.failed += failed;
   rmSync(file);
 }
 
@@ -59,54 +67,62 @@ function addTests(path, counts) {
 function checkSize(name, folder, pattern, limit) {
   const files = existsSync(folder) ? filesUnder(folder).filter((file) => pattern.test(file)) : [];
   const size = files.reduce((sum, file) => sum + statSync(file).size, 0) / MEGABYTE;
-  count(`${name} is ${size.toFixed(2)} MB, of at most ${limit}`, size > 0 && size <= limit);
+  report(`${name} is ${size.toFixed(2)} MB, of at most ${limit}`, size > 0 && size <= limit);
+}
+
+async function runJest() {
+  const args = [
+    'node_modules/jest/bin/jest.js',
+    `--maxWorkers=${Math.min(4, availableParallelism())}`,
+    '--json',
+    '--outputFile=.cache/jest.json',
+  ];
+  await check('Jest, under the iOS and Android presets', args, { live: true });
+  addTests('.cache/jest.json', (/** @type {Record<string, number>} */ counts) => [
+    counts.numPassedTests ?? 0,
+    counts.numFailedTests ?? 0,
+  ]);
+}
+
+async function runPlaywright(/** @type {Record<string, string>} */ env) {
+  await check('Playwright', [PLAYWRIGHT, 'test'], { env, live: true });
+  addTests(
+    '.cache/playwright.json',
+    (/** @type {{ stats: { expected: number, unexpected: number } }} */ { stats }) => [
+      stats.expected,
+      stats.unexpected,
+    ],
+  );
+}
+
+async function checkBuilds() {
+  await check('Browser build', ['scripts/build.mjs', '--if-needed']);
+  checkSize('JavaScript in dist/', DIST, /\.js$/, 3.5);
+  // Hermes' compiler, which catches what a device could not run, has no build for Linux on Arm.
+  const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  for (const platform of ['ios', 'android']) {
+    const folder = join(ROOT, '.cache', platform);
+    const args = [EXPO, 'export', '--platform', platform, '--output-dir', folder, ...flags];
+    await check(`Export for ${platform}`, args);
+    checkSize(`The ${platform} export`, folder, /./, 8);
+  }
+}
+
+async function checkSource() {
+  await check('TypeScript', ['node_modules/typescript/bin/tsc']);
+  await check('ESLint', ['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.']);
+  await check('Prettier', ['node_modules/prettier/bin/prettier.cjs', '--check', '.']);
 }
 
 ensureInstalled();
 const browser = ensureChromium();
 mkdirSync(join(ROOT, '.cache'), { recursive: true });
 
-check('ESLint', ['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.']);
-check('Prettier', ['node_modules/prettier/bin/prettier.cjs', '--check', '.']);
-check('TypeScript', ['node_modules/typescript/bin/tsc']);
+// Jest runs on a fake clock, so it can share the machine with the builds. The browser tests
+// spend much of their time waiting, which leaves room for checks that use one core.
+await Promise.all([runJest(), checkBuilds()]);
+await Promise.all([runPlaywright(browser), checkSource()]);
 
-check('Jest, under the iOS and Android presets', [
-  'node_modules/jest/bin/jest.js',
-  `--maxWorkers=${Math.min(4, availableParallelism())}`,
-  '--json',
-  '--outputFile=.cache/jest.json',
-]);
-addTests('.cache/jest.json', (/** @type {Record<string, number>} */ report) => [
-  report.numPassedTests ?? 0,
-  report.numFailedTests ?? 0,
-]);
-
-// Hermes' compiler, which catches what a device could not run, has no build for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-for (const platform of ['ios', 'android']) {
-  const folder = join(ROOT, '.cache', platform);
-  check(`Export for ${platform}`, [
-    EXPO,
-    'export',
-    '--platform',
-    platform,
-    '--output-dir',
-    folder,
-    ...bytecode,
-  ]);
-  checkSize(`The ${platform} export`, folder, /./, 8);
-}
-
-check('Browser build', ['scripts/build.mjs', '--if-needed']);
-checkSize('JavaScript in dist/', DIST, /\.js$/, 3.5);
-check('Playwright', [PLAYWRIGHT, 'test'], browser);
-addTests(
-  '.cache/playwright.json',
-  (/** @type {{ stats: { expected: number, unexpected: number } }} */ { stats }) => [
-    stats.expected,
-    stats.unexpected,
-  ],
-);
-
-console.log(`\n${tally.passed} passed, ${tally.failed} failed`);
-process.exitCode = tally.failed === 0 ? 0 : 1;
+if (failedChecks.length > 0) console.log(`\nChecks that failed:\n  ${failedChecks.join('\n  ')}`);
+console.log(`\n${tests.passed} passed, ${tests.failed} failed`);
+process.exitCode = failedChecks.length === 0 ? 0 : 1;
