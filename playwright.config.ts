@@ -12,6 +12,8 @@ export const BROWSER = {
   baseURL: `http://localhost:${PORT}`,
   locale: 'en-US',
   timezoneId: 'UTC',
+  // It would answer the requests that tests route, and spoil a cold start.
+  serviceWorkers: 'block',
   launchOptions: { executablePath: process.env.CHROMIUM_PATH },
 };
 

@@ -1,6 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
 import { onForeground } from './foreground';
+import { usableZone } from './time-zone';
 
 const MINUTE = 60_000;
 
@@ -10,7 +11,8 @@ export function readInstant(): number {
 
 /** The zone comes from the system: Hermes keeps the launch zone in `Date` until a restart. */
 export function readClock(): { now: number; zone: string } {
-  return { now: readInstant(), zone: getCalendars()[0].timeZone ?? 'UTC' };
+  const now = readInstant();
+  return { now, zone: usableZone(getCalendars()[0].timeZone, now) };
 }
 
 /** Calls `onTick` now, as each minute begins and on return to the app, until the returned call. */

@@ -1,49 +1,74 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
-import { SQLiteStorage } from 'expo-sqlite/kv-store';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { KeyValueFile } from './key-value-file';
 
 // AsyncStorage on the web is localStorage, which loses its last writes when the browser is killed.
-const FILE_NAME = 'values.db';
-const file = new SQLiteStorage(FILE_NAME);
+export const VALUES_FILE = 'values.db';
+
+const SET_UP = `PRAGMA secure_delete = ON;
+  CREATE TABLE IF NOT EXISTS storage (key TEXT PRIMARY KEY NOT NULL, value TEXT)`;
 
 // SQLite needs a few turns of the event loop, which a closing page does not get. What it has not
 // stored by then waits in localStorage under this key.
 const PARTING_KEY = 'parting-writes';
 type PartingWrites = { id: string; entries: [string, string][] };
 
+let connection: SQLiteDatabase | undefined;
 let unsavedNow: ReadonlyMap<string, string> = new Map();
+/** An earlier page's parting writes, until they are stored. */
+let parting: PartingWrites | null = null;
 
 addEventListener('pagehide', () => {
   if (unsavedNow.size === 0) return;
-  const writes: PartingWrites = { id: crypto.randomUUID(), entries: [...unsavedNow] };
-  localStorage.setItem(PARTING_KEY, JSON.stringify(writes));
+  const entries = [...new Map([...(parting?.entries ?? []), ...unsavedNow])];
+  localStorage.setItem(PARTING_KEY, JSON.stringify({ id: crypto.randomUUID(), entries }));
 });
-
-async function storePartingWrites(): Promise<void> {
-  const stored = localStorage.getItem(PARTING_KEY);
-  if (stored === null) return;
-  const { id, entries } = JSON.parse(stored) as PartingWrites;
-  // A kill can undo the removal below, and the same writes must not then replace newer ones.
-  if (id !== (await file.getItem(PARTING_KEY))) {
-    for (const [key, value] of entries) await file.setItem(key, value);
-    await file.setItem(PARTING_KEY, id);
-  }
-  localStorage.removeItem(PARTING_KEY);
-}
 
 export async function openKeyValueFile(
   unsaved: ReadonlyMap<string, string>,
 ): Promise<KeyValueFile> {
+  const file = (connection ??= await openDatabaseAsync(VALUES_FILE));
+  // All at once, since every exchange with the worker holds up the launch.
+  const [, row] = await Promise.all([
+    file.execAsync(SET_UP),
+    file.getFirstAsync<{ json: string }>(
+      'SELECT json_group_object(key, value) AS json FROM storage',
+    ),
+  ]);
+  const values = new Map<string, string>(Object.entries(JSON.parse(row?.json ?? '{}')));
+
+  async function store(key: string, value: string): Promise<void> {
+    await file.runAsync('INSERT OR REPLACE INTO storage VALUES (?, ?)', key, value);
+    values.set(key, value);
+  }
+
+  async function storePartingWrites(): Promise<void> {
+    if (!parting) return;
+    for (const [key, value] of parting.entries) await store(key, value);
+    await store(PARTING_KEY, parting.id);
+    parting = null;
+    localStorage.removeItem(PARTING_KEY);
+  }
+
   unsavedNow = unsaved;
-  await storePartingWrites();
+  parting = JSON.parse(localStorage.getItem(PARTING_KEY) ?? 'null') as PartingWrites | null;
+  // A kill can undo their removal, and the same writes must not then replace newer ones.
+  if (parting && parting.id === values.get(PARTING_KEY)) parting.entries = [];
+  for (const [key, value] of parting?.entries ?? []) values.set(key, value);
+  // With storage full the planner still opens, and the next write tries again.
+  await storePartingWrites().catch(() => {});
+
   return {
-    getItem: (key) => file.getItem(key),
-    setItem: (key, value) => file.setItem(key, value),
-    // Deleting rows would leave their text in the file's free pages.
-    async clear() {
-      await file.close();
-      await deleteDatabaseAsync(FILE_NAME);
-    },
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: (key, value) => storePartingWrites().then(() => store(key, value)),
   };
+}
+
+export async function deleteKeyValueFile(): Promise<void> {
+  localStorage.clear();
+  sessionStorage.clear();
+  parting = null;
+  await connection?.closeAsync();
+  connection = undefined;
+  await deleteDatabaseAsync(VALUES_FILE);
 }

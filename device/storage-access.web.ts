@@ -1,14 +1,18 @@
-const LOCK = 'planner-storage';
-const SECOND_TRY = 'planner-second-try';
-// Chromium lets a closed page's busy worker run for two seconds more.
-const WORKER_GONE_MS = 2500;
+import { createSqliteWorker, startSqlite } from './browser/sqlite-worker';
+import { StorageObstacle } from './storage-obstacle';
 
-let claim: Promise<void> | undefined;
+const LOCK = 'planner-storage';
+
+function checkBrowser(): void {
+  if (!isSecureContext) throw new StorageObstacle('insecure');
+  if (!navigator.locks || !navigator.storage?.getDirectory || !window.WebAssembly) {
+    throw new StorageObstacle('unsupported');
+  }
+}
 
 /** Only one tab can have the database open, so a later one waits for the first to close. */
-export function claimStorage(onWaiting: () => void): Promise<void> {
-  claim ??= new Promise((resolve, reject) => {
-    if (!isSecureContext) throw new Error('A browser only stores it for https and localhost.');
+function takeLock(onWaiting: () => void): Promise<void> {
+  return new Promise((resolve, reject) => {
     const holdForLife = (): Promise<never> => {
       resolve();
       return new Promise(() => {});
@@ -19,28 +23,24 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
         onWaiting();
         return navigator.locks.request(LOCK, holdForLife);
       })
-      .catch(reject);
+      .catch(() => reject(new StorageObstacle('blocked')));
   });
-  return claim;
 }
 
-/**
- * The last page's worker can hold the files after its lock is free, so a launch that fails
- * gets one quiet second try before it is reported.
- */
-export async function openStorage<Opened>(open: () => Promise<Opened>): Promise<Opened> {
-  const isSecondTry = sessionStorage.getItem(SECOND_TRY) !== null;
-  sessionStorage.removeItem(SECOND_TRY);
-  try {
-    return await open();
-  } catch (error) {
-    if (isSecondTry) throw error;
-    sessionStorage.setItem(SECOND_TRY, 'yes');
-    return new Promise(() => setTimeout(retryLaunch, WORKER_GONE_MS));
-  }
+async function claim(onWaiting: () => void): Promise<void> {
+  checkBrowser();
+  const worker = createSqliteWorker();
+  await takeLock(onWaiting);
+  await startSqlite(worker);
 }
 
-/** SQLite's worker does not recover from a failed start. */
+let claimed: Promise<void> | undefined;
+
+export function claimStorage(onWaiting: () => void): Promise<void> {
+  return (claimed ??= claim(onWaiting));
+}
+
+/** SQLite's worker does not recover from a failure, and a reload also brings any newer build. */
 export function retryLaunch(): void {
   location.reload();
 }

@@ -141,13 +141,16 @@ test.describe('while an earlier worker still holds the files', () => {
   });
 
   test('the launch waits, and opens by itself with every word', async ({ app, page }) => {
-    await page.waitForFunction(() => sessionStorage.getItem('planner-second-try'));
+    // Each try starts a new worker.
+    await page.waitForEvent('worker');
     await holder.close();
     await expect(app.field('Grateful 1')).toHaveValue('Rain on the roof');
   });
 
-  test('a second failure is reported, and Retry recovers', async ({ app }) => {
-    await expect(app.heading('Your planner could not be opened')).toBeVisible({ timeout: 30_000 });
+  test('files that stay locked are reported, and Retry recovers', async ({ app }) => {
+    await expect(app.text(/Another window still has its files open/)).toBeVisible({
+      timeout: 30_000,
+    });
     await holder.close();
     await app.button('Retry').click();
     await expect(app.field('Grateful 1')).toHaveValue('Rain on the roof');

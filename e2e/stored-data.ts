@@ -50,11 +50,22 @@ export async function storedBytes(page) {
   // The app's worker outlives its page for a moment, and a file that changes cannot be read.
   await expect(async () => {
     bytes = await page.evaluate(async () => {
-      const folder = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('expo-sqlite');
-      let text = JSON.stringify([{ ...localStorage }, { ...sessionStorage }]);
-      for await (const handle of folder.values()) text += await (await handle.getFile()).text();
+      const done = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      let text = JSON.stringify([{ ...localStorage }, { ...sessionStorage }, document.cookie]);
+      async function read(handle) {
+        if (handle.kind === 'file') text += await (await handle.getFile()).text();
+        else for await (const child of handle.values()) await read(child);
+      }
+      await read(await navigator.storage.getDirectory());
+      for (const { name } of await indexedDB.databases()) {
+        const database = await done(indexedDB.open(name));
+        for (const store of database.objectStoreNames) {
+          const rows = await done(database.transaction(store).objectStore(store).getAll());
+          text += JSON.stringify(rows);
+        }
+        database.close();
+      }
       return text;
     });
   }).toPass({ timeout: 15_000 });

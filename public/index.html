@@ -9,6 +9,8 @@
     <meta name="theme-color" content="#f2fbf9" />
     <meta name="referrer" content="no-referrer" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <script src="/first-paint.js"></script>
     <style>
       /* The colours are ui/theme/palette.ts's backdrop, accent and strong border. */

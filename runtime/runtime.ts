@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readClock, watchClock } from '@/device/clock';
+import { deleteTemporaryFiles } from '@/device/files';
 import { onForeground } from '@/device/foreground';
 import { readLocale } from '@/device/locale';
 import type { DayMoment } from '@/planner/day/day';
@@ -35,8 +36,12 @@ export type Runtime = StoredData & {
   close(): Promise<void>;
 };
 
-export async function startRuntime(relaunch: () => void): Promise<Runtime> {
-  const { settings: storedSettings, drafts, ...stored } = await openStoredData();
+/** `wipeFirst` begins from nothing, and `wipeAndRelaunch` ends this runtime for one that does. */
+export async function startRuntime(
+  wipeFirst: boolean,
+  wipeAndRelaunch: () => Promise<void>,
+): Promise<Runtime> {
+  const { settings: storedSettings, drafts, ...stored } = await openStoredData(wipeFirst);
   const settings = createSettings(stored.values, storedSettings);
   const clock = (): DayMoment => ({
     ...readClock(),
@@ -59,7 +64,10 @@ export async function startRuntime(relaunch: () => void): Promise<Runtime> {
     sync,
     locale,
     startBackgroundWork() {
-      watchers ??= [
+      if (watchers) return;
+      // A copy that will not go is tried again at the next launch.
+      deleteTemporaryFiles().catch(() => {});
+      watchers = [
         watchClock(session.refresh),
         settings.subscribe(
           (now, before) => now.dayStartHour !== before.dayStartHour && session.refresh(),
@@ -71,8 +79,9 @@ export async function startRuntime(relaunch: () => void): Promise<Runtime> {
       ];
     },
     async wipe() {
-      await markForWipe(stored);
-      await runtime.close().finally(relaunch);
+      // Before the queued work ends, so that a kill meanwhile cannot undo the user's choice.
+      await markForWipe(stored).catch(() => {});
+      await wipeAndRelaunch();
     },
     close() {
       watchers?.forEach((stop) => stop());

@@ -10,7 +10,7 @@ const STAMP = join(DIST, '.source-hash');
 
 const SOURCES =
   'app assets components context device planner public runtime scripts storage sync ui ' +
-  'app.config.ts babel.config.js metro.config.js package-lock.json';
+  'app.config.ts babel.config.js index.ts metro.config.js package-lock.json';
 
 /**
  * @param {string} path
@@ -50,6 +50,10 @@ export function buildWeb() {
   ensureInstalled();
   const hash = sourceHash();
   exportWeb(DIST);
+  if (filesUnder(DIST).some((file) => file.includes('__common'))) {
+    throw new Error('Two lazy modules share code, which would load first: see lazy-screen.tsx.');
+  }
+  run(process.execPath, ['scripts/service-worker.mjs', DIST]);
   writeFileSync(STAMP, hash);
 }
 

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import { migrate } from './migrations';
 
-const FILE_NAME = 'planner.db';
+export const DATABASE_FILE = 'planner.db';
 
 export type Topic = 'tasks' | 'lists' | 'days' | 'calendar' | 'integrations';
 
@@ -33,14 +33,13 @@ export type Database = {
 };
 
 export async function openDatabase(): Promise<Database> {
-  const connection = await openDatabaseAsync(FILE_NAME);
+  const connection = await openDatabaseAsync(DATABASE_FILE);
   try {
-    await Promise.all([
-      connection.execAsync(
-        'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY',
-      ),
-      migrate(connection),
-    ]);
+    // Awaited, since a device runs calls side by side, and a transaction ignores `foreign_keys`.
+    await connection.execAsync(
+      'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY',
+    );
+    await migrate(connection);
   } catch (error) {
     await connection.closeAsync();
     throw error;
@@ -111,6 +110,6 @@ export async function openDatabase(): Promise<Database> {
 /** Deletes the file, and with it every trace of its text. */
 export async function deleteDatabase(): Promise<void> {
   // Deleting a missing file throws, and opening creates one.
-  await (await openDatabaseAsync(FILE_NAME)).closeAsync();
-  await deleteDatabaseAsync(FILE_NAME);
+  await (await openDatabaseAsync(DATABASE_FILE)).closeAsync();
+  await deleteDatabaseAsync(DATABASE_FILE);
 }

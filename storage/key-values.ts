@@ -8,7 +8,6 @@ export type KeyValues = {
   load<Schema extends v.GenericSchema>(key: string, schema: Schema): Promise<v.InferOutput<Schema>>;
   /** Resolves once this value, or a newer one, is stored. */
   save(key: string, value: unknown): Promise<void>;
-  clear(): Promise<void>;
   /** Saves that are queued still run, and later ones are dropped. */
   close(): Promise<void>;
 };
@@ -35,8 +34,6 @@ export async function openKeyValues(): Promise<KeyValues> {
         if (unsaved.get(key) === newest) unsaved.delete(key);
       });
     },
-
-    clear: () => queue(() => file.clear()),
 
     async close() {
       closed = true;

@@ -95,23 +95,26 @@ test('entries after today are hidden until their date', async () => {
   expect(entries).toEqual([{ date: '2027-03-09', complete: true }]);
 });
 
-test.each([1, 2, 5, 6])('a wipe killed at write %d finishes at the next launch', async (fatal) => {
-  disk.seed({ ...FINISHED_DAY, draft: {} });
-  disk.secrets.set('google.refresh-token', 'a secret');
-  reminder.time = '07:00';
-  const store = await openStoredData();
-  await markForWipe(store);
-  await closeStoredData(store);
-  await store.values.save('drafts', 'A late write');
-  await expect(store.database.write(() => {})).rejects.toThrow('closed');
+test.each([1, 2, 3, 6, 7])(
+  'a wipe killed at write %d finishes at the next launch',
+  async (fatal) => {
+    disk.seed({ ...FINISHED_DAY, draft: {} });
+    disk.secrets.set('google.refresh-token', 'a secret');
+    reminder.time = '07:00';
+    const store = await openStoredData();
+    await markForWipe(store);
+    await closeStoredData(store);
+    await store.values.save('drafts', 'A late write');
+    await expect(store.database.write(() => {})).rejects.toThrow('closed');
 
-  let writes = 0;
-  disk.beforeWrite = () => ++writes === fatal && disk.kill();
-  void openStoredData();
-  await settle();
-  expect(disk.dead).toBe(true);
-  disk.dead = false;
-  expect((await openStoredData()).settings.onboarded).toBe(false);
-  expect(disk.everything()).not.toMatch(/ferns|breakfast|a secret|late write/);
-  expect(reminder.time).toBeNull();
-});
+    let writes = 0;
+    disk.beforeWrite = () => ++writes === fatal && disk.kill();
+    void openStoredData();
+    await settle();
+    expect(disk.dead).toBe(true);
+    disk.dead = false;
+    expect((await openStoredData()).settings.onboarded).toBe(false);
+    expect(disk.everything()).not.toMatch(/ferns|breakfast|a secret|late write/);
+    expect(reminder.time).toBeNull();
+  },
+);

@@ -1,9 +1,12 @@
 import * as v from 'valibot';
 
+import { deleteTemporaryFiles, saveFile } from '@/device/files';
+import { deleteKeyValueFile } from '@/device/key-value-file';
+import { readRawFiles } from '@/device/raw-files';
 import { reminder } from '@/device/reminder';
 import type { Drafts } from '@/planner/day/new-day';
 
-import { type Database, deleteDatabase, openDatabase } from './database';
+import { type Database, DATABASE_FILE, deleteDatabase, openDatabase } from './database';
 import { loadDrafts } from './drafts';
 import { type KeyValues, openKeyValues } from './key-values';
 import { loadSettings, type Settings } from './settings';
@@ -13,30 +16,51 @@ export type StoredData = { database: Database; values: KeyValues };
 
 const WIPE_KEY = 'wipe';
 
-async function wipe(values: KeyValues): Promise<void> {
+/** Makes the next `openStoredData` finish the wipe, should this one be interrupted. */
+export function markForWipe({ values }: Pick<StoredData, 'values'>): Promise<void> {
+  return values.save(WIPE_KEY, true);
+}
+
+/** A wipe goes ahead without its mark, which full or damaged storage cannot take. */
+async function tryToMark(): Promise<boolean> {
+  try {
+    const values = await openKeyValues();
+    await markForWipe({ values }).finally(values.close);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Deletes everything. The data must not be open. */
+async function wipeStoredData(): Promise<void> {
+  const marked = await tryToMark();
   await deleteDatabase();
+  if (!marked) await tryToMark();
   await deleteTokens();
+  await deleteTemporaryFiles();
   await reminder?.cancel();
-  // Last, because it holds the mark that makes the next launch finish an interrupted wipe.
-  await values.clear();
+  // Last, because it holds the mark.
+  await deleteKeyValueFile();
 }
 
 type Opened = StoredData & { settings: Settings; drafts: Drafts; wiped: boolean };
 
-export async function openStoredData(): Promise<Opened> {
-  // In the browser both are SQLite files, which must not be opened at the same time.
+export async function openStoredData(wipeFirst = false): Promise<Opened> {
+  if (wipeFirst) await wipeStoredData();
   const values = await openKeyValues();
-  const wiped = await values.load(WIPE_KEY, v.fallback(v.boolean(), false));
-  if (wiped) await wipe(values);
+  if (await values.load(WIPE_KEY, v.fallback(v.boolean(), false))) return openStoredData(true);
   const [settings, drafts] = await Promise.all([loadSettings(values), loadDrafts(values)]);
-  return { database: await openDatabase(), values, settings, drafts, wiped };
+  return { database: await openDatabase(), values, settings, drafts, wiped: wipeFirst };
 }
 
 export async function closeStoredData({ database, values }: StoredData): Promise<void> {
   await Promise.all([database.close(), values.close()]);
 }
 
-/** The next `openStoredData` does the wipe, so a finished and an interrupted one are the same code. */
-export function markForWipe({ values }: StoredData): Promise<void> {
-  return values.save(WIPE_KEY, true);
+/** Hands the user the files of a planner that will not open. They hold no sign-in. */
+export async function saveRawFiles(): Promise<void> {
+  const files = await readRawFiles(DATABASE_FILE);
+  if (files.length === 0) throw new Error('No file could be read');
+  for (const [name, content] of files) await saveFile(name, content, 'application/octet-stream');
 }

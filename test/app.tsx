@@ -4,6 +4,8 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { AppState, Dimensions, Platform } from 'react-native';
 
+import { endLaunch } from '@/runtime/launch';
+
 import { device } from './device';
 import { disk } from './disk';
 import { GoogleServer } from './google-server';
@@ -27,6 +29,8 @@ beforeEach(() => {
     return { remove: () => foregroundListeners.delete(listener) };
   };
 });
+
+afterEach(() => void endLaunch());
 
 /** Lets time pass, and everything that was waiting for it run. */
 export async function wait(milliseconds = 50) {
@@ -58,6 +62,7 @@ export const app = {
   async killAndReopen(options) {
     disk.kill();
     screen.unmount();
+    void endLaunch();
     await wait();
     disk.dead = false;
     await app.open(options);

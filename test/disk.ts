@@ -90,6 +90,8 @@ async function access(what, isWrite, work, ended = () => false) {
 export const asyncStorage = {
   getItem: (key) => access(key, false, () => disk.values.get(key) ?? null),
   setItem: (key, value) => access(key, true, () => void disk.values.set(key, value)),
+  getAllKeys: async () => [...disk.values.keys()],
+  multiGet: async (keys) => keys.map((key) => [key, disk.values.get(key)]),
   clear: () => access('clear', true, () => disk.values.clear()),
 };
 

@@ -26,6 +26,8 @@ export function Gate(): ReactNode {
   const onboarded = useSetting('onboarded');
   // After "Delete all data" the address is still Profile's, and the app must begin at Welcome.
   const [leavingProfile, setLeavingProfile] = useState(useRuntime().wiped);
+  const onProfile = usePathname() === '/profile';
+  if (leavingProfile && !onProfile) setLeavingProfile(false);
   const { page } = useColors();
   return (
     <Shell withSidebar={open}>
@@ -33,7 +35,6 @@ export function Gate(): ReactNode {
       <RouteTheme value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>
         <Routes
           screenLayout={({ children }) => <Coverable>{children}</Coverable>}
-          screenListeners={{ focus: () => setLeavingProfile(false) }}
           screenOptions={{
             headerShown: false,
             detachPreviousScreen: false,

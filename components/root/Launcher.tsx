@@ -3,9 +3,12 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useLaunch } from '@/context/launch';
 import { RuntimeProvider } from '@/context/RuntimeProvider';
-import { Button } from '@/ui/Button';
+import { TapGuard } from '@/ui/TapGuard';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 
+import { ErrorBoundary } from './ErrorBoundary';
+import { useFontsSettled } from './fonts';
+import { LaunchFailure } from './LaunchFailure';
 import { Providers } from './Providers';
 import { Interruption } from '../layout/Interruption';
 
@@ -14,7 +17,7 @@ void preventAutoHideAsync();
 
 export function Launcher(): ReactNode {
   const launch = useLaunch();
-  const ready = launch.phase !== 'loading';
+  const ready = useFontsSettled() && launch.phase !== 'loading';
   useEffect(() => {
     if (ready) void hideAsync();
   }, [ready]);
@@ -22,20 +25,19 @@ export function Launcher(): ReactNode {
   if (!ready) return null;
   if (launch.phase === 'ready') {
     return (
-      <RuntimeProvider key={launch.serial} runtime={launch.runtime}>
-        <Providers />
-      </RuntimeProvider>
+      <ErrorBoundary key={launch.serial}>
+        <RuntimeProvider runtime={launch.runtime}>
+          <Providers />
+        </RuntimeProvider>
+      </ErrorBoundary>
     );
   }
   return (
     <ThemeProvider>
       {launch.phase === 'failed' ? (
-        <Interruption
-          title="Your planner could not be opened"
-          text={`${launch.cause.replace(/\.?$/, '.')} Nothing has been changed or deleted.`}
-        >
-          <Button text="Retry" surface="primary" onPress={launch.retry} />
-        </Interruption>
+        <TapGuard>
+          <LaunchFailure launch={launch} />
+        </TapGuard>
       ) : (
         <Interruption
           title="Your planner is open in another tab"

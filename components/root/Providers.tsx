@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSetting } from '@/context/settings';
+import { keepOfflineCopy } from '@/device/offline-copy';
 import { GestureRoot } from '@/ui/GestureRoot';
 import { KeyboardRoot } from '@/ui/Keyboard';
 import { SheetHost } from '@/ui/Sheet/SheetHost';
@@ -15,7 +16,8 @@ import { preloadScreens } from './lazy-screen';
 function AfterFirstPaint(): null {
   const painted = usePainted();
   useEffect(() => {
-    if (painted) void preloadScreens();
+    // In this order, because a newer build's copy replaces the files of this one.
+    if (painted) void preloadScreens().then(keepOfflineCopy);
   }, [painted]);
   return null;
 }

@@ -1,12 +1,14 @@
 import { Slot } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { launchEarly } from '@/context/launch';
+import { beginLaunch } from '@/context/launch';
 import { isSignInWindow } from '@/device/oauth-redirect';
 
+import { beginFonts } from './fonts';
 import { Launcher } from './Launcher';
 
-if (!isSignInWindow()) launchEarly();
+if (!isSignInWindow()) beginLaunch();
+beginFonts();
 
 /** The window that Google's answer lands in stands outside the gate, and opens no database. */
 export function Root(): ReactNode {

@@ -8,11 +8,19 @@ export function themeWindow(preference: ThemePreference, scheme: Scheme): void {
   document
     .querySelector('meta[name="theme-color"]')
     ?.setAttribute('content', PALETTES[scheme].backdrop);
-  if (preference === 'system') localStorage.removeItem(KEY);
-  else localStorage.setItem(KEY, preference);
+  try {
+    if (preference === 'system') localStorage.removeItem(KEY);
+    else localStorage.setItem(KEY, preference);
+  } catch {
+    // Storage is blocked or full, which costs only the colour of the next launch's first frame.
+  }
 }
 
 export function launchTheme(): ThemePreference {
-  const stored = localStorage.getItem(KEY);
-  return stored === 'light' || stored === 'dark' ? stored : 'system';
+  try {
+    const stored = localStorage.getItem(KEY);
+    return stored === 'light' || stored === 'dark' ? stored : 'system';
+  } catch {
+    return 'system';
+  }
 }

@@ -1,0 +1,58 @@
+// expo-sqlite would start its worker at the first query, and wait for ever if that failed.
+import { topUpPool } from './file-pool';
+import { StorageObstacle } from '../storage-obstacle';
+
+// Chromium lets a closed page's busy worker hold the files for two seconds more.
+const TRIES_WHILE_LOCKED = 8;
+const PAUSE_MS = 500;
+
+// It deletes nothing, and makes the worker load SQLite and take the files.
+const FIRST_MESSAGE = { id: -1, type: 'deleteDatabase', data: { databasePath: ':memory:' } };
+
+type Starting = { worker: Worker; failure: Promise<Error | null> };
+
+function explain(error: Error): Error {
+  const text = String(error);
+  if (/NoModificationAllowed|InvalidState/.test(text)) return new StorageObstacle('locked');
+  if (/createSyncAccessHandle is not/.test(text)) return new StorageObstacle('unsupported');
+  if (/wasm|WebAssembly/i.test(text)) return new StorageObstacle('engine');
+  return error;
+}
+
+/** The worker begins to load, and touches no file yet. */
+export function createSqliteWorker(): Starting {
+  const worker = new Worker(
+    new URL('../../node_modules/expo-sqlite/web/worker', window.location.href),
+  );
+  const failure = new Promise<Error | null>((resolve) => {
+    worker.onmessage = ({ data: { error } }) => resolve(error ? explain(error) : null);
+    worker.onerror = (event) => {
+      event.preventDefault();
+      resolve(new StorageObstacle('engine'));
+    };
+  });
+  return { worker, failure };
+}
+
+/** expo-sqlite has no way to be given a worker, so its one `new Worker` is answered with ours. */
+function handOver(worker: Worker): void {
+  const original = window.Worker;
+  window.Worker = new Proxy(original, {
+    construct() {
+      window.Worker = original;
+      return worker;
+    },
+  });
+}
+
+export async function startSqlite({ worker, failure }: Starting, tries = 1): Promise<void> {
+  await topUpPool();
+  worker.postMessage(FIRST_MESSAGE);
+  const error = await failure;
+  if (!error) return handOver(worker);
+  worker.terminate();
+  const locked = error instanceof StorageObstacle && error.obstacle === 'locked';
+  if (!locked || tries === TRIES_WHILE_LOCKED) throw error;
+  await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+  return startSqlite(createSqliteWorker(), tries + 1);
+}
