@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { BLANK_DRAFT, type Draft } from '@/planner/check-in/check-in';
 import { SLOTS } from '@/planner/check-in/focus';
 import type { Drafts } from '@/planner/day/new-day';
-import { MAX_LINES } from '@/planner/tasks/pasted-list';
+import { fitsInDraft, MAX_LINES } from '@/planner/tasks/pasted-list';
 
 import type { KeyValues } from './key-values';
 
@@ -40,18 +40,14 @@ export function loadDrafts(values: KeyValues): Promise<Drafts> {
   return values.load(KEY, v.fallback(v.record(v.pipe(v.string(), v.isoDate()), DRAFT), {}));
 }
 
-// A longer list is still on the clipboard, and would outgrow a row of Android's AsyncStorage.
-const LONGEST_LIST = 100_000;
-
 export function storable(drafts: Drafts): Drafts {
-  const fits = (text: string): boolean => text.length <= LONGEST_LIST;
   return Object.fromEntries(
     Object.entries(drafts).map(([date, draft]) => [
       date,
       {
         ...draft,
-        newTask: fits(draft.newTask) ? draft.newTask : '',
-        adding: draft.adding.filter(({ text }) => fits(text)),
+        newTask: fitsInDraft(draft.newTask) ? draft.newTask : '',
+        adding: draft.adding.filter(({ text }) => fitsInDraft(text)),
       },
     ]),
   );

@@ -5,7 +5,13 @@ import { useCheckIn } from '@/context/check-in';
 import { useRuntime } from '@/context/runtime';
 import { useSession } from '@/context/session';
 import { parseList } from '@/planner/tasks/list-parser';
-import { isList, listRefusal, MAX_CODE_UNITS, tasksProblem } from '@/planner/tasks/pasted-list';
+import {
+  fitsInDraft,
+  isList,
+  listRefusal,
+  MAX_CODE_UNITS,
+  tasksProblem,
+} from '@/planner/tasks/pasted-list';
 import { counterFor, isBlank, TEXT_LIMITS } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -23,7 +29,9 @@ export function AddTaskField(): ReactNode {
   const problem = tasksProblem(list.tasks) ?? noTasks;
 
   const change = (text: string): void => {
-    const refused = listRefusal(text);
+    // A list too long to be corrected here is not laid out either.
+    const refused =
+      listRefusal(text) ?? (fitsInDraft(text) ? null : tasksProblem(parseList(text).tasks));
     setRefusal(refused);
     if (refused) return;
     act({ kind: 'type', field: 'newTask', text });

@@ -26,7 +26,7 @@ function GratefulQuestion(): ReactNode {
   return (
     <Question
       label={[greeting, formatDate(useLocale(), today, 'long', today)]}
-      title="What are three things you are grateful for?"
+      title={'What are three things you are grateful\u00A0for?'}
     />
   );
 }

@@ -49,6 +49,11 @@ export function isList(text: string): boolean {
   return second !== undefined || first.trim().includes('\t');
 }
 
+/** A longer list is still on the clipboard, and would outgrow a row of Android's AsyncStorage. */
+export function fitsInDraft(text: string): boolean {
+  return text.length <= 100_000;
+}
+
 function tooMany(count: number, noun: string): string | null {
   return count > MAX_LINES
     ? `That list has ${counted(count, noun)}. Paste at most ${formatCount(MAX_LINES)} at a time.`
