@@ -56,6 +56,7 @@ test('acceptance 7: an offline edit shows the banner, and syncs on reconnecting'
 
 test('acceptance 9: a focus task deleted at Google shows as removed, and is replaced', async ({
   app,
+  page,
   google,
 }) => {
   google.account.remove(google.account.titled(REPORT).id);
@@ -63,6 +64,7 @@ test('acceptance 9: a focus task deleted at Google shows as removed, and is repl
   await expect(app.text('Task removed')).toBeVisible();
   await app.button('Pick replacement').click();
   await app.checkbox(FOUR[0]).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(app.text('Task removed')).toBeHidden();
   await expect(app.checkbox(FOUR[0])).toBeVisible();
 });

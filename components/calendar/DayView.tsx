@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTasks } from '@/context/queries';
 import { useNoCalendar, useSchedule } from '@/context/schedule';
@@ -19,15 +19,16 @@ import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
 import { TaskListRow } from '../tasks/TaskListRow';
 
-/** How much of what came before now stays in view when the day opens. */
-const LEAD_IN = 140;
+/** The share of the window that shows what came before now, when the day opens. */
+const LEAD_IN = 0.4;
 
 /** One day's schedule, beside the tasks that are due on it. */
 export function DayView({ date }: { date: CalendarDate }): ReactNode {
   const { allDay, timed, note } = useSchedule(date);
   const due = useTasks()?.filter((task) => task.due === date);
   const missing = useNoCalendar();
-  const { wide } = useBreakpoints();
+  const { wide, textScale } = useBreakpoints();
+  const { height } = useWindowDimensions();
   const pullToSync = usePullToSync();
   const column = useRef<ScrollView>(null);
   const list = useRef<FlashListRef<Task>>(null);
@@ -36,7 +37,7 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
   const scrollTo = (mark: View): void => {
     if (!top.current) return;
     mark.measureLayout(top.current, (_, y) => {
-      const offset = Math.max(0, y - LEAD_IN);
+      const offset = Math.max(0, y - (LEAD_IN * height) / textScale);
       if (wide) column.current?.scrollTo({ y: offset, animated: false });
       else list.current?.scrollToOffset({ offset, animated: false });
     });

@@ -35,7 +35,7 @@ type Props = {
 export function HourGrid({ timed, date, onNowPlaced }: Props): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
-  const { textScale } = useBreakpoints();
+  const { textScale, tight } = useBreakpoints();
   const now = useMinutesInto(date);
   const [width, setWidth] = useState(Infinity);
   const mark = useRef<View>(null);
@@ -67,7 +67,7 @@ export function HourGrid({ timed, date, onNowPlaced }: Props): ReactNode {
         {events.map((entry) => (
           <Fragment key={entry.event.id}>
             {entry === next && nowMark}
-            <EventBlock event={entry.event} date={date} />
+            <EventBlock event={entry.event} date={date} lines={3} slim={tight} />
           </Fragment>
         ))}
         {!next && nowMark}
@@ -92,7 +92,7 @@ export function HourGrid({ timed, date, onNowPlaced }: Props): ReactNode {
         event={event}
         date={date}
         lines={to - from >= 45 ? 2 : 1}
-        slim={lanes > 1}
+        slim={lanes > 1 || tight}
         style={styles.block}
       />
     </View>

@@ -1,4 +1,4 @@
-import { eventsOf, fetchWindow, placeInLanes, scheduleOf } from './calendar';
+import { eventsOf, fetchWindow, placeInLanes, scheduleOf, timesOn } from './calendar';
 import { historyRows } from '../day/history';
 
 const timed = (id, start, end) => ({
@@ -21,6 +21,18 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     expect(days.map((date) => idsOn(events, date, zone))).toEqual([[], ['fair'], []]);
   },
 );
+
+test('each day of a long event has the times that hold on it', () => {
+  const trip = timed('trip', '2027-03-12T18:00+09:00', '2027-03-14T15:00+09:00');
+  const { start, end } = trip.time;
+  const days = ['2027-03-12', '2027-03-13', '2027-03-14'];
+  expect(days.map((date) => timesOn(trip.time, date, 'Asia/Tokyo'))).toEqual([
+    { start, end: null },
+    { start: null, end: null },
+    { start: null, end },
+  ]);
+  expect(scheduleOf([trip], days[1], 'Asia/Tokyo')).toEqual({ allDay: [trip], timed: [] });
+});
 
 test('an event across midnight is on both days, and one that ends then is not', () => {
   const events = [

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { app, connectGoogle } from '@/test/app';
+import { device } from '@/test/device';
+import { FINISHED_DAY, FOUR, TODAY } from '@/test/seed';
+
+const TRIP = { title: 'Trip', start: '2027-03-12T18:00Z', end: '2027-03-14T15:00Z' };
+const WALK = { title: 'Walk', start: `${TODAY}T06:00Z`, end: `${TODAY}T07:00Z` };
+const REVIEW = { title: 'Design review', start: `${TODAY}T11:00Z`, end: `${TODAY}T12:00Z` };
+
+test('a week gives a long event each day’s own times, and follows a change of language', async () => {
+  await app.open({ ...FINISHED_DAY, path: '/calendar', events: [TRIP] });
+  await app.press(screen.getByRole('radio', { name: 'Week' }));
+  for (const name of [/^Trip, from 6:00\sPM$/, 'Trip, All day', /^Trip, until 3:00\sPM$/]) {
+    expect(app.button(name)).toBeVisible();
+  }
+
+  device.languageTag = 'fa-IR';
+  await app.returnToApp();
+  expect(app.text('۱۷ اسفند – ۲۳ اسفند')).toBeVisible();
+  expect(app.text('چهارشنبه ۱۹')).toBeVisible();
+});
+
+test('Calendar says when every calendar is off, and when its source is not syncing', async () => {
+  const google = connectGoogle();
+  google.account.addCalendar('Office');
+  await app.open({ ...FINISHED_DAY, path: '/profile' });
+  await app.signIn();
+  await app.press(screen.getByRole('switch', { name: 'Office' }));
+  await app.goTo('Calendar');
+  expect(app.text('Every calendar is switched off')).toBeVisible();
+  google.revoke();
+  await app.returnToApp();
+  expect(app.button('Google is not syncing')).toBeVisible();
+});
+
+test('late at night the timeline names the date that it shows', async () => {
+  jest.setSystemTime(Date.parse('2027-03-11T01:00Z'));
+  await app.open({ ...FINISHED_DAY, events: [TRIP], settings: { dayStartHour: 3 } });
+  expect(app.text('Thursday, March 11')).toBeVisible();
+});
+
+test('a phone’s step 3 has the schedule as one line, which opens a timeline that marks now', async () => {
+  await app.open({ size: 'phone', tasks: FOUR, draft: { step: 3 }, events: [WALK, REVIEW] });
+  await app.press(app.button(/^Schedule: 2 events · next 11:00\sAM Design review$/));
+  const order = screen.getAllByLabelText(/^(Walk|Now|Design review),/);
+  expect(order.map(({ props }) => props['aria-label'] ?? props.accessibilityLabel)).toEqual([
+    expect.stringMatching(/^Walk/),
+    expect.stringMatching(/^Now, 7:30/),
+    expect.stringMatching(/^Design review/),
+  ]);
+});

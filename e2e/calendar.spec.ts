@@ -1,0 +1,37 @@
+import { TODAY } from '@/test/seed';
+
+import { expect, test } from './fixtures';
+
+const at = (title, start, end) => ({ title, start: `${TODAY}T${start}Z`, end: `${TODAY}T${end}Z` });
+const EVENTS = [
+  at('Early swim', '06:00', '07:00'),
+  at('Design review', '15:00', '16:00'),
+  at('Budget meeting', '15:00', '16:30'),
+  at('School pick-up', '15:15', '15:45'),
+  at('Piano lesson', '15:30', '16:30'),
+  at('Choir', '21:00', '22:30'),
+];
+const OPEN = { path: '/calendar', events: EVENTS, now: Date.parse(`${TODAY}T15:20Z`) };
+
+/** The texts in these elements that are cut short, or that take more than one line. */
+const unreadable = (locator) =>
+  locator.evaluateAll((texts) =>
+    texts
+      .filter((text) => text.scrollWidth > text.clientWidth || text.clientHeight > 25)
+      .map((text) => text.textContent),
+  );
+
+test('the day opens at now, with overlapping events readable @phone', async ({ app, page }) => {
+  await app.openFinishedDay(OPEN);
+  await expect(page.getByRole('img', { name: /^Now, 3:2/ })).toBeInViewport();
+  await expect(app.row('Early swim')).not.toBeInViewport();
+  expect(await unreadable(app.text(/Design review|Budget|School|Piano/))).toEqual([]);
+  await app.expectAccessible();
+});
+
+test('the week’s times take one line each', async ({ app, page }) => {
+  await app.openFinishedDay(OPEN);
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await expect(app.text(/^\d+:\d\d/)).toHaveCount(EVENTS.length);
+  expect(await unreadable(app.text(/^\d+:\d\d/))).toEqual([]);
+});
