@@ -154,7 +154,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE lost_text (
     id INTEGER PRIMARY KEY,
     taskId TEXT NOT NULL REFERENCES tasks (id),
-    cause TEXT NOT NULL CHECK (cause IN ('changed', 'deleted')),
+    cause TEXT NOT NULL CHECK (cause IN ('changed', 'deleted', 'restored')),
     fields TEXT NOT NULL CHECK (json_type(fields) = 'array'),
     title TEXT NOT NULL,
     notes TEXT

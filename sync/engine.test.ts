@@ -1,5 +1,8 @@
 import { isTicked } from '@/planner/check-in/focus';
+import { contentOf } from '@/planner/tasks/task';
 import { tickCard } from '@/runtime/commands/day';
+import { discard, putBack } from '@/runtime/commands/lost-text';
+import { create, remove } from '@/runtime/commands/tasks';
 import { readEvents } from '@/storage/calendar';
 import { readFocus } from '@/storage/focus';
 import { readListedTasks } from '@/storage/tasks';
@@ -82,6 +85,118 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     await planner.sync();
     expect(await planner.task('Merged')).toMatchObject({ notes: 'Theirs', done: true });
     expect(await planner.task('Wanted')).toMatchObject({ notes: 'Still needed' });
+  });
+
+  test.each([{ notes: 'Theirs' }, { due: '2027-04-01' }, { rank: -1 }])(
+    'a tick and a new title survive a later change of %j at the source',
+    async (theirs) => {
+      const planner = await start({ title: 'Task', due: TODAY });
+      await planner.edit('Task', { title: 'Ours', done: true });
+      planner.editRemote('Task', theirs);
+      await planner.sync();
+      expect(planner.account.live()).toMatchObject([{ title: 'Ours', done: true, ...theirs }]);
+      expect(await planner.tasks()).toMatchObject([contentOf(planner.account.titled('Ours'))]);
+      expect(await planner.notice()).toBeNull();
+    },
+  );
+
+  test('each field is as new as its own last edit', async () => {
+    const planner = await start('Task');
+    await planner.edit('Task', { title: 'Ours' });
+    planner.editRemote('Task', { title: 'Theirs' });
+    await planner.edit('Ours', { notes: 'Later' });
+    await planner.sync();
+    expect(planner.account.live()).toMatchObject([{ title: 'Theirs', notes: 'Later' }]);
+  });
+
+  test.each([
+    ['changed', { notes: 'Theirs' }],
+    ['deleted', { deleted: true }],
+  ])('text for a task that was %s at its source can be put back', async (cause, theirs) => {
+    const planner = await start('Task');
+    await planner.edit('Task', { notes: 'Ours' });
+    planner.editRemote('Task', theirs);
+    await planner.sync();
+    expect(await planner.notice('tasks')).toBe('Your edit to “Task” was set aside');
+    const [lost] = await planner.lostText();
+    expect(lost).toMatchObject({ cause, fields: ['notes'], notes: 'Ours' });
+    await planner.run(putBack(lost));
+    await planner.sync();
+    expect(planner.account.live()).toMatchObject([{ title: 'Task', notes: 'Ours' }]);
+    expect(await planner.notice()).toBeNull();
+  });
+
+  test('a deleted task’s words leave the file once its source has been told', async () => {
+    const planner = await start({ title: 'Synced secret', notes: 'Its notes' }, 'Other');
+    await planner.edit('Synced secret', { title: 'Renamed secret' });
+    await planner.edit('Other', { notes: 'Lost secret' });
+    planner.editRemote('Other', { deleted: true });
+    await planner.remove('Renamed secret');
+    await planner.run(create({ title: 'Local secret' }, 'local task'));
+    await planner.run(remove(['local task']));
+    expect(disk.everything()).not.toMatch('Local secret');
+    await planner.sync();
+    await planner.run(discard((await planner.lostText())[0]));
+    expect(disk.everything().match(/(Synced|Renamed|Lost) secret|Its notes/)?.[0]).toBeUndefined();
+  });
+
+  test.each([
+    ['before anything is sent', null],
+    ['while the task is being read', ['getTask', 'getReminder']],
+    ['while the deletion is on its way', ['deleteTask', 'deleteReminder']],
+    ['after the source was told', []],
+  ])('Undo of a deletion %s leaves one whole task on both sides', async (_, during) => {
+    const whole = { title: 'Task', notes: 'Notes', due: TODAY };
+    const planner = await start(whole);
+    const { id } = await planner.task('Task');
+    const { inverse } = await planner.run(remove([id]));
+    if (during) {
+      onFirst(during, () => planner.run(inverse));
+      await planner.sync();
+    }
+    if (!during?.length) await planner.run(inverse);
+    await planner.sync();
+    expect(planner.account.live()).toMatchObject([whole]);
+    expect(await planner.tasks()).toMatchObject([{ ...whole, id, pendingSync: 'none' }]);
+  });
+
+  test('Undo holds when the deletion arrived and its reply did not', async () => {
+    const planner = await start('Task');
+    const { inverse } = await planner.run(remove([(await planner.task('Task')).id]));
+    onFirst(WRITES, () => {
+      planner.editRemote('Task', { deleted: true });
+      onCall = failWith('unreachable');
+      return onCall();
+    });
+    await planner.sync();
+    onCall = () => {};
+    await planner.run(inverse);
+    await planner.sync();
+    expect([await planner.titles(), titlesOf(planner.account.live())]).toEqual([
+      ['Task'],
+      ['Task'],
+    ]);
+  });
+
+  test('a focus task that moves to a list that is switched off keeps its slot', async () => {
+    const planner = plannerFor(kind);
+    const someday = planner.account.addList('Someday');
+    await planner.start('Task');
+    await planner.putInFocus('Task');
+    await planner.switchList('Someday', false);
+    planner.editRemote('Task', { listId: someday });
+    await planner.sync();
+    expect((await planner.card()).task).toMatchObject({ deleted: false, listName: 'Someday' });
+  });
+
+  test('leaving the app syncs only when changes are waiting', async () => {
+    const planner = await start('Task');
+    planner.addRemote('New');
+    await planner.engine.sendWaiting();
+    expect(await planner.titles()).toEqual(['Task']);
+    await planner.edit('Task', { done: true });
+    await planner.engine.sendWaiting();
+    expect(planner.account.titled('Task').done).toBe(true);
   });
 
   test('an edit is not lost to a device clock that is behind', async () => {
@@ -189,6 +304,38 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
       'off',
     ]);
   });
+});
+
+test('a repeating task ticked in Reminders ticks its card, which then leaves tomorrow’s alone', async () => {
+  const planner = await plannerFor('apple_tasks').start({
+    title: 'Stretch',
+    due: TODAY,
+    repeats: true,
+  });
+  await planner.putInFocus('Stretch');
+  planner.editRemote('Stretch', { done: true });
+  await planner.sync();
+  const card = await planner.card();
+  expect(isTicked(card)).toBe(true);
+  for (const done of [false, true]) await planner.run(tickCard(TODAY, card.task.id, done));
+  await planner.sync();
+  expect(planner.account.titled('Stretch')).toMatchObject({ completions: 1, due: '2027-03-11' });
+});
+
+test('last night’s tick of a repeating task counts for yesterday, and not for today', async () => {
+  const yesterday = '2027-03-09';
+  const planner = await plannerFor('apple_tasks').start({
+    title: 'Stretch',
+    due: yesterday,
+    repeats: true,
+  });
+  for (const date of [yesterday, TODAY]) await planner.putInFocus('Stretch', date);
+  planner.editRemote('Stretch', { done: true, updatedAt: Date.parse(`${yesterday}T21:00Z`) });
+  await planner.sync();
+  expect([await planner.card(yesterday), await planner.card()].map(isTicked)).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('one source’s failure stops no other', async () => {

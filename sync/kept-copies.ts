@@ -3,9 +3,10 @@ import { contentOf, fieldsOf } from '@/planner/tasks/task';
 import { deleteTask, type StoredTask } from '@/planner/tasks/task-edits';
 import { followTasks, handOverSlots } from '@/storage/day-record';
 import { readLists } from '@/storage/lists';
+import { keepLostText } from '@/storage/lost-text';
 import { readKeptCopies, readTasksOfSource, saveTasks } from '@/storage/tasks';
 
-import { editsOf, originalsAmong } from './merge/originals';
+import { editsOf, originalsAmong, unsentInBackup } from './merge/originals';
 import type { Run } from './run';
 
 /**
@@ -48,6 +49,11 @@ export async function absorbKeptCopies(run: Run): Promise<void> {
           remoteUpdatedAt: null,
           pendingSync: 'update',
         });
+      }
+      const lost = unsentInBackup(copy, copy.origin, original);
+      if (lost) {
+        const { title, notes } = copy;
+        await keepLostText(writer, [{ ...lost, taskId: original.id, title, notes }]);
       }
       changed.push(deleteTask(copy, moment.now));
       moves.push({ from: copy.id, to: original.id });

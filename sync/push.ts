@@ -1,5 +1,11 @@
 import type { Problem } from '@/planner/sources/problem';
-import { contentOf, fieldsOf } from '@/planner/tasks/task';
+import {
+  contentOf,
+  fieldsOf,
+  TASK_FIELDS,
+  type TaskContent,
+  type TaskField,
+} from '@/planner/tasks/task';
 import type { StoredTask } from '@/planner/tasks/task-edits';
 import { readLists, readProgress } from '@/storage/lists';
 import { readStoredSubtasks, readStoredTasks } from '@/storage/tasks';
@@ -37,16 +43,15 @@ function amend(
 }
 
 /** Noted before a write goes out, so that the next sync can tell whether it arrived. */
-function aboutToSend(task: StoredTask, at: number): StoredTask {
-  const writes = task.pendingSync === 'create' || task.pendingSync === 'update';
-  return writes ? { ...task, unconfirmed: { ...contentOf(task), at } } : task;
+function expecting(run: TaskRun, task: StoredTask, content: TaskContent): StoredTask {
+  return { ...task, unconfirmed: { ...contentOf(content), at: run.clock().now } };
 }
 
 async function pushCreate(push: Push, id: string, listId: string): Promise<void> {
   // A create that fails leaves doubt about whether it arrived, so none is tried while offline.
   await push.reach();
   const task = await amend(push, id, (current) => ({
-    after: aboutToSend(current, push.clock().now),
+    after: current.pendingSync === 'create' ? expecting(push, current, current) : current,
   }));
   if (task?.pendingSync !== 'create') return;
   const sent = contentOf(task);
@@ -87,17 +92,29 @@ async function pushDelete(push: Push, task: StoredTask, remote: RemoteTask): Pro
   await amend(push, task.id, removedAtSource);
 }
 
-async function pushChange(push: Push, id: string, remote: RemoteTask): Promise<void> {
-  const mergeAndNote = (current: StoredTask): Merged => {
-    const merged = merge(current, remote);
-    return { ...merged, after: aboutToSend(merged.after, push.clock().now) };
+/** Reads the source's copy, merges it in, and sends what is left of these fields. */
+async function pushChange(
+  push: Push,
+  { id, externalId }: StoredTask,
+  listId: string,
+  fields: readonly TaskField[],
+): Promise<void> {
+  const remote = externalId === null ? null : await push.service.getTask(listId, externalId);
+  if (!remote) return;
+  let sent: Partial<TaskContent> | undefined;
+  const mergeAndExpect = (current: StoredTask): Merged => {
+    const { after, lost } = merge(current, remote);
+    const toSend = after.changedFields.filter((field) => fields.includes(field));
+    if (after.deleted || toSend.length === 0) return { after, lost };
+    sent = fieldsOf(after, toSend);
+    return { after: expecting(push, after, { ...remote, ...sent }), lost };
   };
-  const task = await amend(push, id, mergeAndNote, remote);
-  if (task?.pendingSync === 'delete') return pushDelete(push, task, remote);
-  if (task?.pendingSync !== 'update') return;
-  const sent = fieldsOf(task, task.changedFields);
-  const updated = await push.service.updateTask(remote, sent);
-  await amend(push, id, (current) => acknowledge(current, sent, updated), updated);
+  const task = await amend(push, id, mergeAndExpect, remote);
+  if (task?.deleted) return pushDelete(push, task, remote);
+  const changes = sent;
+  if (!changes) return;
+  const updated = await push.service.updateTask(remote, changes);
+  await amend(push, id, (current) => acknowledge(current, changes, updated), updated);
 }
 
 async function pushTask(push: Push, task: StoredTask, listId: string): Promise<void> {
@@ -105,8 +122,19 @@ async function pushTask(push: Push, task: StoredTask, listId: string): Promise<v
     if (task.unconfirmed === null) await pushCreate(push, task.id, listId);
     return;
   }
-  const remote = await push.service.getTask(listId, task.externalId);
-  if (remote) await pushChange(push, task.id, remote);
+  try {
+    await pushChange(push, task, listId, TASK_FIELDS);
+  } catch (error) {
+    if (!failedWith(error, 'rejected') || task.deleted || task.changedFields.length < 2)
+      throw error;
+    // A field that the source refuses must not hold back the others.
+    for (const field of task.changedFields) {
+      await pushChange(push, task, listId, [field]).catch((again: unknown) => {
+        if (!failedWith(again, 'rejected')) throw again;
+      });
+    }
+    throw error;
+  }
 }
 
 /**

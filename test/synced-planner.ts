@@ -157,7 +157,10 @@ export class SyncedPlanner {
   }
 
   async putInFocus(title, date = TODAY) {
-    const { id } = await this.task(title);
+    this.putInSlot((await this.task(title)).id, date);
+  }
+
+  putInSlot(id, date = TODAY) {
     disk.exec(`INSERT INTO day_entries (date) VALUES ('${date}');
       INSERT INTO focus_snapshots (date, slot, taskId, titleAtSelection) VALUES ('${date}', 1, '${id}', '')`);
   }

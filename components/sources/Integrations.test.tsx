@@ -155,6 +155,51 @@ test.each([
   expect(google.writes()).toEqual([]);
 });
 
+test('the unlink dialog sends unsent changes first, and says when it cannot', async () => {
+  const google = await openWithGoogleInFocus();
+  await app.pick([REPORT]);
+  await app.goTo('Profile');
+  await app.press('Sign out');
+  device.online = false;
+  await app.press('Send changes first');
+  expect(app.text('1 change could not be sent just now.')).toBeOnTheScreen();
+  device.online = true;
+  await app.press('Send changes first');
+  expect(app.text(/Every change has been sent/)).toBeOnTheScreen();
+  expect(google.account.titled(REPORT).done).toBe(true);
+  await app.press('Keep a local copy');
+  expect(app.text('Sync now')).toBeNull();
+});
+
+test('Today says when a typed title gave way, and Profile puts it back', async () => {
+  const google = await openWithGoogleInFocus();
+  await app.press(`Edit ${REPORT}`);
+  await app.enter('Title', 'Mine');
+  const { id } = google.account.edit(google.account.titled(REPORT).id, { title: 'Theirs' });
+  await wait(30_000);
+  await app.press('Your edit to “Mine” was set aside');
+  await app.press('Put mine back: Mine');
+  await wait(30_000);
+  expect(google.account.tasks.get(id).title).toBe('Mine');
+  expect(app.text('Put mine back')).toBeNull();
+});
+
+test('step 3 says that a sign-in has ended, and leads to it and back', async () => {
+  const google = connectGoogle();
+  const listId = google.account.addList('Work');
+  await app.open({ tasks: SIX, draft: { step: 3 }, path: '/profile' });
+  await app.signIn();
+  await app.press('Back');
+  google.revoke();
+  google.account.addTask(listId, { title: REPORT });
+  await app.returnToApp();
+  await app.press('Google is not syncing');
+  await app.signIn();
+  await app.press('Back');
+  expect(app.checkbox(REPORT)).toBeVisible();
+  expect(app.text('Google is not syncing')).toBeNull();
+});
+
 test('step 3’s rows stay where they are when a sync lands', async () => {
   const google = connectGoogle();
   const listId = google.account.addList('Work');

@@ -16,7 +16,11 @@ export function LostTexts(): ReactNode {
     const where = lost.source === 'local' ? 'at its source' : `in ${SOURCE_NAMES[lost.source]}`;
     return (
       <Card key={lost.id}>
-        <Text kind="strong">{`“${name}” was ${lost.cause} ${where} before your edit got there.`}</Text>
+        <Text kind="strong">
+          {lost.cause === 'restored'
+            ? `The backup had an edit to “${name}” that is not ${where}.`
+            : `“${name}” was ${lost.cause} ${where} before your edit got there.`}
+        </Text>
         {lost.fields.map((field) => (
           <Stack key={field} gap={2}>
             <Text kind="label" tone="accent">{`Your ${field}`}</Text>

@@ -7,7 +7,7 @@ export type LostText = Pick<TaskContent, TextField> & {
   id: number;
   taskId: string;
   source: Source;
-  /** What happened to the task at its source. */
-  cause: 'changed' | 'deleted';
+  /** What happened to the task at its source, or else that the words are a backup's unsent ones. */
+  cause: 'changed' | 'deleted' | 'restored';
   fields: TextField[];
 };

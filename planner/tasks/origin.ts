@@ -1,5 +1,5 @@
-import type { RemoteSource, TaskContent } from './task';
-import { agreedCopy, LOCAL_LIST, placedIn, type StoredTask } from './task-edits';
+import { type RemoteSource, TASK_FIELDS, type TaskContent } from './task';
+import { agreedCopy, editTimes, LOCAL_LIST, placedIn, type StoredTask } from './task-edits';
 
 /** Where a kept copy came from. Every id is the source's own. */
 export type Origin = {
@@ -28,8 +28,14 @@ export function originOf(
 
 /** A linked task as a local one that remembers enough to rejoin its original. */
 export function keptCopy(task: StoredTask, link: Parameters<typeof originOf>[1]): StoredTask {
-  const { editedAt, unconfirmed } = task;
-  // Nothing was ever agreed about a task that is still to be sent.
-  const origin = { ...originOf(task, link), ...(task.externalId === null && { agreed: {} }) };
-  return { ...task, ...placedIn(LOCAL_LIST), editedAt, unconfirmed, origin };
+  const unsent = task.externalId === null;
+  const edited = unsent ? TASK_FIELDS : task.changedFields;
+  return {
+    ...task,
+    ...placedIn(LOCAL_LIST),
+    editedAt: editTimes(task, edited),
+    unconfirmed: task.unconfirmed,
+    // Nothing was ever agreed about a task that is still to be sent.
+    origin: { ...originOf(task, link), ...(unsent && { agreed: {} }) },
+  };
 }

@@ -88,6 +88,13 @@ export function agreedCopy(task: StoredTask): Partial<TaskContent> {
   return { ...fieldsOf(task, unchanged), ...task.agreed };
 }
 
+/** When each of these fields was last edited here. Format 1 kept one time for them all. */
+export function editTimes(task: StoredTask, fields: readonly TaskField[]): StoredTask['editedAt'] {
+  return Object.fromEntries(
+    fields.map((field) => [field, task.editedAt[field] ?? task.localUpdatedAt]),
+  );
+}
+
 export function editTask(task: StoredTask, changes: Partial<TaskContent>, now: number): StoredTask {
   if (task.deleted) throw new Refusal(TASK_REMOVED);
   const edited = { ...task, ...changes };

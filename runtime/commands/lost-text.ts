@@ -31,7 +31,7 @@ export function putBack(lost: LostText): Command {
   const text = Object.fromEntries(lost.fields.map((field) => [field, lost[field]]));
   const change = together(discard(lost), revive(lost), edit(lost.taskId, text));
   // Undo could only offer the same choice again for a task that had been deleted.
-  return lost.cause === 'changed'
+  return lost.cause !== 'deleted'
     ? change
     : { run: async (...turn) => ({ deed: (await change.run(...turn)).deed }) };
 }

@@ -7,7 +7,7 @@ import {
   type TaskContent,
   type TaskField,
 } from '@/planner/tasks/task';
-import { agreedCopy, sentAfresh, type StoredTask } from '@/planner/tasks/task-edits';
+import { agreedCopy, editTimes, sentAfresh, type StoredTask } from '@/planner/tasks/task-edits';
 
 import { alreadyCompleted } from './repeats';
 
@@ -68,7 +68,11 @@ function changedThere(task: StoredTask, remote: RemoteTask, field: TaskField): b
   return field !== 'done' && remote.updatedAt !== task.remoteUpdatedAt;
 }
 
-function loss(task: StoredTask, fields: TaskField[], cause: LostText['cause']): Merged['lost'] {
+export function loss(
+  task: StoredTask,
+  fields: TaskField[],
+  cause: LostText['cause'],
+): Merged['lost'] {
   const typed = fields.filter(
     (field): field is TextField => (field === 'title' || field === 'notes') && Boolean(task[field]),
   );
@@ -92,9 +96,9 @@ export function merge(task: StoredTask, remote: RemoteTask): Merged {
     (field) =>
       task[field] !== remote[field] && !(field === 'done' && alreadyCompleted(task, remote)),
   );
-  const editedAt = (field: TaskField): number => task.editedAt[field] ?? task.localUpdatedAt;
+  const editedAt = editTimes(task, differing);
   const outdated = differing.filter(
-    (field) => changedThere(task, remote, field) && remote.updatedAt >= editedAt(field),
+    (field) => changedThere(task, remote, field) && remote.updatedAt >= (editedAt[field] ?? 0),
   );
   const ours = differing.filter((field) => !outdated.includes(field));
   const deleted = task.pendingSync === 'delete' && !outlivesDeletion(task, remote);
@@ -107,7 +111,7 @@ export function merge(task: StoredTask, remote: RemoteTask): Merged {
       pendingSync: deleted ? 'delete' : ours.length > 0 ? 'update' : 'none',
       changedFields: ours,
       agreed: fieldsOf(remote, ours),
-      editedAt: Object.fromEntries(ours.map((field) => [field, editedAt(field)])),
+      editedAt: editTimes(task, ours),
     },
     lost: deleted ? undefined : loss(task, outdated, 'changed'),
   };

@@ -1,7 +1,9 @@
 // Finding a task again at its source, on proof alone: when in doubt, both are kept.
 import type { Origin } from '@/planner/tasks/origin';
-import { fieldsOf, TASK_FIELDS, type TaskContent } from '@/planner/tasks/task';
-import type { StoredTask } from '@/planner/tasks/task-edits';
+import { differingFields, fieldsOf, TASK_FIELDS, type TaskContent } from '@/planner/tasks/task';
+import { editTimes, type StoredTask } from '@/planner/tasks/task-edits';
+
+import { loss, merge, type Merged, type RemoteTask } from './conflict';
 
 type Candidate = TaskContent & { id: string; listId: string; createdAt: number | null };
 type Sought = Pick<Origin, 'externalId' | 'listId' | 'createdAt' | 'agreed'>;
@@ -44,19 +46,39 @@ export function originalsAmong<Task extends Candidate>(
 
 type Edits = Pick<StoredTask, 'changedFields' | 'agreed' | 'editedAt'>;
 
-/** What was changed in a kept copy since it last agreed with its source. */
+/** What was changed in a kept copy, on this device, since it last agreed with its source. */
 export function editsOf(copy: StoredTask, { agreed }: Origin): Edits {
+  const { editedAt, unconfirmed } = copy;
   const changedFields = TASK_FIELDS.filter(
     (field) =>
-      copy[field] !== agreed[field] ||
-      (copy.unconfirmed !== null && copy[field] !== copy.unconfirmed[field]),
+      field in editedAt &&
+      (copy[field] !== agreed[field] || (unconfirmed && copy[field] !== unconfirmed[field])),
   );
   const known = changedFields.filter((field) => field in agreed);
   return {
     changedFields,
     agreed: fieldsOf({ ...copy, ...agreed }, known),
-    editedAt: Object.fromEntries(
-      changedFields.map((field) => [field, copy.editedAt[field] ?? copy.localUpdatedAt]),
-    ),
+    editedAt: editTimes(copy, changedFields),
+  };
+}
+
+/** A restore sends nothing, so words that a backup had yet to send are offered to the user. */
+export function unsentInBackup(
+  copy: StoredTask,
+  { agreed }: Origin,
+  original: TaskContent,
+): Merged['lost'] {
+  const unsent = differingFields(copy, original).filter(
+    (field) => !(field in copy.editedAt) && copy[field] !== agreed[field],
+  );
+  return loss(copy, unsent, 'restored');
+}
+
+export function rejoin(copy: StoredTask, origin: Origin, original: RemoteTask): Merged {
+  const { after, lost } = merge({ ...copy, ...editsOf(copy, origin) }, original);
+  const unsent = unsentInBackup(copy, origin, original);
+  return {
+    after,
+    lost: lost ? { ...lost, fields: lost.fields.concat(unsent?.fields ?? []) } : unsent,
   };
 }

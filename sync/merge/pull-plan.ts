@@ -1,5 +1,5 @@
 import { DAY } from '@/planner/day/day';
-import { contentOf, type RemoteSource } from '@/planner/tasks/task';
+import { contentOf, type RemoteSource, TASK_FIELDS } from '@/planner/tasks/task';
 import {
   agreedCopy,
   LOCAL_LIST,
@@ -17,7 +17,7 @@ import {
   type RemoteTask,
   removedAtSource,
 } from './conflict';
-import { editsOf, type Originals, originalsAmong } from './originals';
+import { editsOf, type Originals, originalsAmong, rejoin } from './originals';
 import type { TaskListing } from '../source';
 
 /** One of the source's lists, and what this pull learned of it. */
@@ -135,13 +135,14 @@ export function planPull(
     const created =
       origin.externalId === null && !original && findCreated(copy, origin.listId, find);
     if (original) {
-      change(copy, merge({ ...joined(original), ...editsOf(copy, origin) }, original), original);
+      change(copy, rejoin(joined(original), origin, original), original);
     } else if (created) {
       change(copy, acknowledge(joined(created), contentOf(created), created), created);
     } else if (origin.externalId === null) {
       const list = lists.get(listOf(origin).id);
-      const unsent = Object.keys(origin.agreed).length === 0 && list && !list.gone;
-      const placement = placedIn(unsent ? listOf(origin) : LOCAL_LIST);
+      // One that came from a backup has no edits of this device's, and stays local.
+      const unsent = editsOf(copy, origin).changedFields.length === TASK_FIELDS.length;
+      const placement = placedIn(unsent && list && !list.gone ? listOf(origin) : LOCAL_LIST);
       if (!list || list.listing) change(copy, { after: { ...copy, ...placement } });
     }
   }

@@ -2,6 +2,10 @@ import { copyFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
+import { describeProblems } from '@/planner/sources/problem';
+import { openDatabase } from '@/storage/database';
+import { readIntegrations } from '@/storage/integrations';
+
 import { app, connectGoogle, wait } from '../app';
 import { disk } from '../disk';
 
@@ -18,7 +22,7 @@ test('format 1 opens whole: the draft, tasks, events, history and settings', asy
   expect(app.field('Add task')).toHaveDisplayValue('Buy st');
   expect(app.row('Stocktaking')).toBeVisible();
   expect(app.button(/^Review, 11:00\sAM – 12:00\sPM/)).toBeVisible();
-  await app.pick(['File the final report, Google Tasks, Due Mar 12', 'Written offline']);
+  await app.pick(['File the final report, Google Tasks, Work, Due Mar 12', 'Written offline']);
   await app.press('Finish');
   expect(app.text('The bus that waited')).toBeVisible();
 
@@ -37,17 +41,44 @@ test('format 1 opens whole: the draft, tasks, events, history and settings', asy
   expect(app.text('planner@example.com')).toBeVisible();
 });
 
-test('format 1’s unsent changes still go out', async () => {
+test('format 1’s unsent changes still go out, beside what changed at Google since', async () => {
   restore(1);
   const { account } = connectGoogle();
   const listId = account.addList('Work');
   for (const title of ['File the report', 'Old memo'])
     account.addTask(listId, { title, updatedAt: 1 });
+  account.titled('File the report').notes = 'Added at Google';
   await app.open({ path: '/profile' });
   await app.press('Sign in with Google');
   await wait();
-  expect(account.live().map(({ title }) => title)).toEqual([
-    'File the final report',
-    'Written offline',
+  expect(account.live()).toMatchObject([
+    { title: 'File the final report', notes: 'Added at Google' },
+    { title: 'Written offline' },
   ]);
+  expect(disk.everything()).not.toMatch('Old memo');
+});
+
+test.each([
+  ['Sign in again', 'signed-out'],
+  ['Sign in again, and allow access to Google Calendar.', 'scope-missing'],
+  ['Enable the Google Tasks API in your Google Cloud project.', 'api-disabled'],
+  ['“Task” was not sent. Google refused: no', 'rejected'],
+])('format 1’s error “%s” becomes a code, and reads as it did', async (sentence, code) => {
+  restore(1);
+  disk.exec(`UPDATE integrations SET lastError = '${sentence}' WHERE kind = 'google'`);
+  const { lastError } = (await (await openDatabase()).read(readIntegrations)).google;
+  expect([lastError[0].code, describeProblems(lastError, 'Google')]).toEqual([code, [sentence]]);
+});
+
+test('format 1’s deleted tasks lose their words, and past days keep their titles', async () => {
+  restore(1);
+  disk.exec(
+    `UPDATE tasks SET deleted = 1, notes = 'Private notes' WHERE title = 'Water the ferns'`,
+  );
+  await openDatabase();
+  expect(disk.query("SELECT 1 FROM tasks WHERE title = 'Water the ferns'")).toEqual([]);
+  expect(disk.everything()).not.toMatch('Private notes');
+  expect(disk.query('SELECT titleAtSelection FROM focus_snapshots')).toContainEqual({
+    titleAtSelection: 'Water the ferns',
+  });
 });

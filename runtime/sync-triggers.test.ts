@@ -1,0 +1,41 @@
+// eslint-disable-next-line no-restricted-imports -- the test plays the system's part
+import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+
+import { TODAY } from '@/test/seed';
+import { SyncedPlanner } from '@/test/synced-planner';
+
+import { createSyncTriggers } from './sync-triggers';
+
+const settle = () => jest.advanceTimersByTimeAsync(50);
+
+let planner, session, appStateListeners, stop;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  appStateListeners = [];
+  AppState.addEventListener = (_, listener) => {
+    appStateListeners.push(listener);
+    return { remove() {} };
+  };
+  planner = await SyncedPlanner.google().start('Task');
+  session = createStore(() => ({ date: TODAY }));
+  stop = createSyncTriggers(planner.database, planner.clock).watch(session);
+  await settle();
+});
+
+afterEach(() => stop());
+
+test('a new day starts a sync, in an app that was left open', async () => {
+  planner.addRemote('Added overnight');
+  session.setState({ date: '2027-03-11' });
+  await settle();
+  expect(await planner.titles()).toEqual(['Added overnight', 'Task']);
+});
+
+test('leaving the app sends waiting changes at once', async () => {
+  await planner.edit('Task', { done: true });
+  for (const listener of appStateListeners) listener('background');
+  await settle();
+  expect(planner.account.titled('Task').done).toBe(true);
+});
