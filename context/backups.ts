@@ -2,11 +2,12 @@ import { useState } from 'react';
 
 import { pickFile } from '@/device/file-picker';
 import type { RestoreSummary } from '@/planner/backup/summary';
+import { causeOf } from '@/planner/cause';
+import { Refusal } from '@/planner/refusal';
 import { previewRestore, restoreBackup } from '@/runtime/backup/restore';
 import { prepareBackup, prepareJournal } from '@/runtime/backup/save';
 import { readBackupFile } from '@/storage/backup/file';
 
-import { failureText } from './failure';
 import { useRuntime } from './runtime';
 
 /** A backup that has been read and checked, and that waits for the user's word. */
@@ -36,20 +37,27 @@ export function useBackups(): Backups {
     return work.finally(() => setWorking(null));
   }
 
-  function start(action: () => Promise<unknown>): void {
+  function start(failed: string, action: () => Promise<unknown>): void {
     if (working) return;
     setFailure(null);
-    action().catch((error: unknown) => setFailure(failureText(error)));
+    action().catch((error: unknown) =>
+      setFailure(error instanceof Refusal ? error.message : `${failed} (${causeOf(error)}).`),
+    );
   }
 
   return {
     working,
     failure,
-    save: () => start(async () => (await showing('Making the backup…', prepareBackup(runtime)))()),
+    save: () =>
+      start('The backup could not be saved', async () =>
+        (await showing('Making the backup…', prepareBackup(runtime)))(),
+      ),
     exportJournal: () =>
-      start(async () => (await showing('Writing the journal…', prepareJournal(runtime)))()),
+      start('The journal could not be saved', async () =>
+        (await showing('Writing the journal…', prepareJournal(runtime)))(),
+      ),
     choose: (onFound) =>
-      start(() =>
+      start('The file could not be opened', () =>
         pickFile((file) =>
           showing(
             'Reading the backup…',

@@ -46,6 +46,15 @@ describe('saving', () => {
     expect(text).not.toContain('PRIVATE');
   });
 
+  test('a task that could not be stored yet is in it as text', async () => {
+    const runtime = await newDevice({ draft: { step: 3, newTask: 'Buy stamps' } });
+    disk.beforeWrite = (what) => {
+      if (what.includes('INTO tasks')) throw new Error('disk is full');
+    };
+    await runtime.session.addTyped();
+    expect(JSON.parse(await save(runtime)).unfinished).toMatchObject([{ newTask: 'Buy stamps' }]);
+  });
+
   test('it has every setting but the time of the last backup', async () => {
     const { settings } = await newDevice();
     expect(settings.getState()).toEqual({ ...UNTOUCHED_SETTINGS, lastBackupAt: null });

@@ -22,7 +22,12 @@ const DATE = v.pipe(
     'Expected a date as YYYY-MM-DD',
   ),
 );
-const INSTANT = v.pipe(v.number(), v.integer(), v.minValue(-8.64e15), v.maxValue(8.64e15));
+const INSTANT = v.pipe(
+  v.number(),
+  v.integer('Expected whole milliseconds'),
+  v.minValue(-8.64e15),
+  v.maxValue(8.64e15),
+);
 const FILLED = v.pipe(v.string(), v.nonEmpty('Expected some text'));
 
 function lines<Line>(
@@ -71,7 +76,7 @@ const FINISHED_DAY = v.object({
 
 const UNFINISHED_DAY = v.pipe(
   v.looseObject({ date: DATE, ...lines(v.string()), newTask: v.string(), editedAt: INSTANT }),
-  v.transform((day) => ({ date: day.date, ...parseDraft(day) })),
+  v.transform((day) => ({ date: day.date, ...parseDraft(day), adding: [] })),
 );
 
 /** A setting that a file lacks has the value of a new planner. */
@@ -112,9 +117,17 @@ const BACKUP = v.pipe(
   }, 'A slot holds a task that is not in the file'),
 );
 
-export function backupText({ savedAt, savedOn, settings, ...contents }: Backup): string {
-  const header = { format: FORMAT, version: VERSION, savedAt, savedOn };
-  return JSON.stringify({ ...header, settings: v.parse(SETTINGS, settings), ...contents });
+export function backupText(backup: Backup): string {
+  return JSON.stringify({
+    format: FORMAT,
+    version: VERSION,
+    savedAt: backup.savedAt,
+    savedOn: backup.savedOn,
+    settings: v.parse(SETTINGS, backup.settings),
+    finished: backup.finished,
+    unfinished: backup.unfinished.map(({ adding: _adding, ...day }) => day),
+    tasks: backup.tasks,
+  });
 }
 
 function refuse(cause: string): never {

@@ -4,6 +4,7 @@ import type { PlannerDay } from '@/planner/day/day';
 import type { Drafts } from '@/planner/day/new-day';
 import { keptCopy, type Origin } from '@/planner/tasks/origin';
 import type { StoredTask } from '@/planner/tasks/task-edits';
+import { joinLines } from '@/planner/text/text';
 
 import type { Reader } from '../database';
 import { readEntries } from '../entries';
@@ -36,7 +37,10 @@ async function readUnfinishedDays(reader: Reader, drafts: Drafts): Promise<Unfin
   return dates.flatMap((date) => {
     const entry = entries.get(date);
     const draft = drafts[date] ?? entry?.draft;
-    return draft && !entry?.complete ? [{ date, ...draft }] : [];
+    if (!draft || entry?.complete) return [];
+    // Tasks that are still waiting to be stored go back to being text.
+    const newTask = joinLines([...draft.adding.map(({ text }) => text), draft.newTask]);
+    return { date, ...draft, newTask, adding: [] };
   });
 }
 
