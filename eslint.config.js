@@ -64,7 +64,11 @@ module.exports = defineConfig([
     files: ['runtime/**', 'sync/**', 'storage/**'],
     rules: { 'no-restricted-imports': ['error', { paths: ['react', 'react-native', 'zustand'] }] },
   },
-  { files: ['*.js', '**/*.mjs', 'plugins/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', '**/*.mjs', 'plugins/**', 'scripts/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['public/sw-*.js'], languageOptions: { globals: globals.serviceworker } },
   {
     files: TESTS,
     rules: {

@@ -26,6 +26,14 @@ async function visit(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 }
 
+async function checkIn(app) {
+  await app.writeLines();
+  await app.addTasks(FOUR);
+  // Each new task moves the rows below it.
+  await expect(app.checkbox(FOUR.at(-1))).toBeVisible();
+  await app.pickAndFinish();
+}
+
 /** Makes another build of it: every script of the page has a new name, and the old ones are gone. */
 function rebuild(folder) {
   const scripts = join(folder, '_expo/static/js/web');
@@ -57,9 +65,7 @@ test('after one visit, a whole morning and every route work with the server stop
   await devtools.send('Network.clearBrowserCache');
   await page.goto('/');
   await app.button('Skip').click();
-  await app.writeLines();
-  await app.addTasks(FOUR);
-  await app.pickAndFinish();
+  await checkIn(app);
   const routes = { tasks: 'Master list', calendar: 'Calendar', history: 'History' };
   for (const [path, name] of Object.entries({ ...routes, profile: 'Profile', today: 'Today' })) {
     await page.goto(`/${path}`);
@@ -87,9 +93,7 @@ test('a new build leaves a check-in alone, and takes over at the next launch', a
   await page.goto('/');
   await page.waitForFunction(() => window.updated);
   await expect(app.field('Grateful 1')).toHaveValue('Before the update');
-  await app.writeLines();
-  await app.addTasks(FOUR);
-  await app.pickAndFinish();
+  await checkIn(app);
   expect(await isNewBuild()).toBe(false);
 
   site.stop();

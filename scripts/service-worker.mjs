@@ -14,6 +14,7 @@ const { warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 4_000_000,
   dontCacheBustURLsMatching: HASHED_NAME,
   swDest: join(directory, 'sw.js'),
+  importScripts: ['sw-code-cache.js'],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   mode: 'production',

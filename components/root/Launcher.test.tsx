@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { act } from '@testing-library/react-native';
 
 import { beginLaunch } from '@/runtime/launch';
-import { app } from '@/test/app';
+import { app, wait } from '@/test/app';
 import { device } from '@/test/device';
 import { disk } from '@/test/disk';
 import { files } from '@/test/files';
@@ -55,4 +55,13 @@ test('damaged data is left alone until its files are saved and the user starts a
   await app.press('Delete everything');
   expect(app.button('Skip')).toBeVisible();
   expect(disk.everything()).not.toMatch(/years of mornings|grateful1":/);
+});
+
+test('a form that a kill interrupted opens again with its text', async () => {
+  await app.open(FINISHED_DAY);
+  await app.press('New task');
+  await app.type('Title', 'Half a thought');
+  await app.killAndReopen();
+  await wait();
+  expect(app.field('Title').props.value).toBe('Half a thought');
 });

@@ -11,15 +11,16 @@ import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { usePainted } from '@/ui/timing/painted';
 
 import { Gate } from './Gate';
-import { preloadScreens } from './lazy-screen';
+import { preloadScreens, useLoadedScreens } from './lazy-screen';
 
-function AfterFirstPaint(): null {
+function AfterFirstPaint(): ReactNode {
+  const screens = useLoadedScreens();
   const painted = usePainted();
   useEffect(() => {
     // In this order, because a newer build's copy replaces the files of this one.
     if (painted) void preloadScreens().then(keepOfflineCopy);
   }, [painted]);
-  return null;
+  return painted && screens && <screens.UnsavedForm />;
 }
 
 export function Providers(): ReactNode {
@@ -30,9 +31,9 @@ export function Providers(): ReactNode {
           <TapGuard>
             <SheetHost>
               <Gate />
+              <AfterFirstPaint />
             </SheetHost>
           </TapGuard>
-          <AfterFirstPaint />
         </KeyboardRoot>
       </GestureRoot>
     </ThemeProvider>

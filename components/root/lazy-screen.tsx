@@ -18,6 +18,11 @@ export function preloadScreens(): Promise<Screens | undefined> {
   );
 }
 
+/** Null until they have loaded. It does not load them. */
+export function useLoadedScreens(): Screens | null {
+  return useScreens((screens) => (typeof screens === 'string' ? null : screens));
+}
+
 type LazyComponent<Props> = ComponentType<Props> & {
   /** Fetches the component's code and runs it, so that its first drawing waits for neither. */
   preload(): Promise<unknown>;

@@ -16,13 +16,16 @@ async function openPool(): Promise<[FileSystemDirectoryHandle, FileSystemFileHan
   return [folder, files];
 }
 
-/** expo-sqlite fills the pool only when it is empty, so a first launch cut short leaves too few. */
-export async function topUpPool(): Promise<void> {
+/**
+ * expo-sqlite fills the pool only when it is empty, so a first launch cut short leaves too few.
+ * Resolves to whether any were added, which only a new worker would see.
+ */
+export async function topUpPool(): Promise<boolean> {
   const [folder, { length }] = await openPool();
-  if (length === 0) return;
   for (let count = length; count < POOL_SIZE; count++) {
     await folder.getFileHandle(crypto.randomUUID(), { create: true });
   }
+  return length < POOL_SIZE;
 }
 
 /** The pool's files that are in use, by the names that SQLite knows them by. */

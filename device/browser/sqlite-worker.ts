@@ -46,13 +46,14 @@ function handOver(worker: Worker): void {
 }
 
 export async function startSqlite({ worker, failure }: Starting, tries = 1): Promise<void> {
-  await topUpPool();
   worker.postMessage(FIRST_MESSAGE);
   const error = await failure;
-  if (!error) return handOver(worker);
+  // Also after a failure, which it explains if this window may store no files.
+  const grown = await topUpPool();
+  if (!error && !grown) return handOver(worker);
   worker.terminate();
   const locked = error instanceof StorageObstacle && error.obstacle === 'locked';
-  if (!locked || tries === TRIES_WHILE_LOCKED) throw error;
+  if (error && (!locked || tries >= TRIES_WHILE_LOCKED)) throw error;
   await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
   return startSqlite(createSqliteWorker(), tries + 1);
 }
