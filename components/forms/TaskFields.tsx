@@ -15,6 +15,7 @@ import { TEXT_LIMITS } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Notice } from '@/ui/Notice';
+import { useAutoFocus } from '@/ui/Overlay/auto-focus';
 import { PickerField } from '@/ui/PickerField';
 import { Cluster, Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -90,13 +91,14 @@ function ListField({ task, control }: Props): ReactNode {
 
 export function TaskFields({ onSubmit, ...props }: Props & { onSubmit(): void }): ReactNode {
   const title = useCheckedField('title', props);
+  const focus = useAutoFocus(!props.task);
   const notes = useCheckedField('notes', props);
   return (
     <>
       <LimitedField
         label="Title"
         showLabel
-        autoFocus={!props.task}
+        {...focus}
         enterKeyHint="done"
         limit={TEXT_LIMITS.title}
         value={title.field.value}

@@ -13,6 +13,7 @@ import { COLUMN, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { PastDaySheet } from './PastDaySheet';
+import { SlotMarks } from './SlotMarks';
 import { GUTTER, Screen } from '../layout/Screen';
 
 /** Entries are read in growing batches, so that ten years open as fast as a month. */
@@ -29,31 +30,37 @@ function DayRow({ row }: { row: HistoryRow }): ReactNode {
       : formatDate(locale, row.date, 'long', today);
   const done = row.kind === 'done';
   const status = done ? 'Done' : 'No check-in';
-  const words = (
-    <>
-      <Text tone={done ? 'text' : 'accent'} style={styles.dates}>
+  const headline = (
+    <View style={styles.line}>
+      <Text kind={done ? 'strong' : 'body'} tone={done ? 'text' : 'accent'} style={styles.dates}>
         {dates}
       </Text>
       <Text kind={done ? 'captionStrong' : 'caption'} tone="accent">
         {status}
       </Text>
-    </>
+    </View>
   );
   return (
     <View style={styles.place}>
       {row.kind === 'skipped' ? (
         <View accessible style={[styles.row, styles.skipped]}>
-          {words}
+          {headline}
         </View>
       ) : (
         <Tappable
           label={`${dates}, ${status}`}
           surface={done ? 'filled' : 'plain'}
           wide
-          onPress={() => sheets.open(<PastDaySheet date={row.date} title={dates} />)}
+          onPress={() => sheets.open(<PastDaySheet first={row.date} />)}
           style={[styles.row, !done && styles.unfinished]}
         >
-          {words}
+          {headline}
+          <View style={styles.glimpse}>
+            <Text tone="accent" numberOfLines={1} style={styles.gratitude}>
+              {row.gratitude}
+            </Text>
+            {done && <SlotMarks slots={row.slots} />}
+          </View>
         </Tappable>
       )}
     </View>
@@ -87,17 +94,18 @@ const useStyles = themedStyles((colors) => ({
   rows: { paddingBottom: 24 },
   place: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 4 },
   row: {
-    ...ROW,
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    columnGap: 10,
+    justifyContent: 'center',
+    gap: 2,
     minHeight: 60,
     paddingHorizontal: 18,
-    paddingVertical: 8,
+    paddingVertical: 11,
     borderRadius: RADIUS.card,
   },
   skipped: { minHeight: TARGET },
   unfinished: { borderWidth: 1, borderColor: colors.border },
+  line: { ...ROW, flexWrap: 'wrap', columnGap: 10 },
+  glimpse: { ...ROW, gap: 14 },
+  gratitude: { flex: 1 },
   dates: { flexGrow: 1, maxWidth: '100%' },
   first: { padding: 24, textAlign: 'center' },
 }));

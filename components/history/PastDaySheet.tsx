@@ -1,42 +1,101 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useFocus, useLines } from '@/context/queries';
+import { usePastDay } from '@/context/history';
+import { useLocale, useToday } from '@/context/session';
 import type { PlannerDay } from '@/planner/day/day';
+import { outcomeWords, type SlotOutcome, slotOutcome } from '@/planner/day/history';
 import { displayTitle } from '@/planner/tasks/task';
+import { formatDate } from '@/planner/text/format';
+import { announce } from '@/ui/announce';
+import { Button } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { Sheet } from '@/ui/Sheet';
-import { Section } from '@/ui/Stack';
+import { Cluster, Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { ROW } from '@/ui/theme/shapes';
 
 import { DayLines } from '../today/DayLines';
 
-/** A day as it ended. Nothing here can be changed. */
-export function PastDaySheet({ date, title }: { date: PlannerDay; title: string }): ReactNode {
-  const lines = useLines(date);
-  const cards = useFocus(date);
-  if (!lines || !cards) return null;
+type RecordProps = { title: string; outcome: SlotOutcome; dayEnded: boolean };
+
+function TaskRecord({ title, outcome, dayEnded }: RecordProps): ReactNode {
+  const { tight } = useBreakpoints();
   return (
-    <Sheet title={title}>
-      <DayLines lines={lines} />
-      {cards.length === 0 ? (
-        <Text tone="accent">This check-in was not finished. These are the words it had.</Text>
-      ) : (
-        <Section title="Focus 4">
-          {cards.map(({ slot, titleAtSelection, doneAtEndOfDay }) => (
-            <View key={slot} accessible style={styles.task}>
-              <CheckMark checked={doneAtEndOfDay} />
-              <Text style={styles.title}>{displayTitle({ title: titleAtSelection })}</Text>
-              <Text kind="caption" tone="accent">
-                {doneAtEndOfDay ? 'Completed' : 'Left open'}
-              </Text>
-            </View>
-          ))}
-        </Section>
-      )}
+    <View accessible style={styles.task}>
+      <CheckMark checked={outcome === 'done'} />
+      <View style={[styles.words, !tight && styles.inLine]}>
+        <Text style={!tight && styles.words}>{displayTitle({ title })}</Text>
+        <Text kind="caption" tone="accent">
+          {outcomeWords(outcome, dayEnded)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** A day as it ended, or as it stands. Nothing here can be changed. */
+export function PastDaySheet({ first }: { first: PlannerDay }): ReactNode {
+  const locale = useLocale();
+  const today = useToday();
+  const { tight } = useBreakpoints();
+  const [wanted, setWanted] = useState(first);
+  const day = usePastDay(wanted);
+  if (!day) return null;
+
+  const dayEnded = day.date !== today;
+  const nameOf = (date: PlannerDay): string => formatDate(locale, date, 'long', today);
+  const turnTo = (date: PlannerDay | null) => ({
+    disabled: date === null,
+    style: styles.turn,
+    onPress() {
+      if (date === null) return;
+      setWanted(date);
+      announce(nameOf(date));
+    },
+  });
+
+  // Tall, so that Previous and Next stay under the finger from one day to the next.
+  return (
+    <Sheet tall title={nameOf(day.date)}>
+      <ScrollView key={day.date} tabIndex={0} contentContainerStyle={styles.page}>
+        <DayLines lines={day.lines} />
+        {day.cards.length === 0 ? (
+          <Text tone="accent">This check-in was not finished. These are the words it had.</Text>
+        ) : (
+          <Section title="Focus 4">
+            {day.cards.map((card) => (
+              <TaskRecord
+                key={card.slot}
+                title={card.titleAtSelection}
+                outcome={slotOutcome(card)}
+                dayEnded={dayEnded}
+              />
+            ))}
+          </Section>
+        )}
+        {day.swappedOut.length > 0 && (
+          <Section title="Also finished">
+            {day.swappedOut.map((title, index) => (
+              <TaskRecord key={index} title={title} outcome="done" dayEnded={dayEnded} />
+            ))}
+          </Section>
+        )}
+      </ScrollView>
+      <Cluster style={styles.turns}>
+        <Button text="Previous" icon={tight ? undefined : 'back'} {...turnTo(day.previous)} />
+        <Button text="Next" icon={tight ? undefined : 'forward'} {...turnTo(day.next)} />
+      </Cluster>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ task: { ...ROW, gap: 12, minHeight: 32 }, title: { flex: 1 } });
+const styles = StyleSheet.create({
+  page: { gap: 18 },
+  task: { ...ROW, gap: 12, minHeight: 32 },
+  words: { flex: 1 },
+  inLine: { ...ROW, gap: 12 },
+  turns: { paddingBottom: 22 },
+  turn: { flexGrow: 1 },
+});

@@ -1,15 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
+import { ShownContext } from './auto-focus';
 import { GestureRoot } from '../GestureRoot';
 import { guardSpot } from '../TapGuard';
 import { themedStyles } from '../theme/ThemeProvider';
 
 type Props = { label: string; onClose(): void; children: ReactNode };
 
-/** Covers the app, keeps the focus, and closes on Escape, Android's Back or a tap outside. */
+/** Covers the app, keeps the focus, and closes on Escape, Back, VoiceOver's scrub or a tap outside. */
 export function Overlay({ label, onClose, children }: Props): ReactNode {
   const styles = useStyles();
+  const [shown, setShown] = useState(false);
   return (
     <Modal
       aria-label={label}
@@ -18,9 +20,10 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
+      onShow={() => setShown(true)}
     >
       {/* A Modal is its own window on Android, and needs its own root for gestures. */}
-      <GestureRoot style={styles.window}>
+      <GestureRoot style={styles.window} collapsable={false} onAccessibilityEscape={onClose}>
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
@@ -30,7 +33,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
           }}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
-        {children}
+        <ShownContext value={shown}>{children}</ShownContext>
       </GestureRoot>
     </Modal>
   );

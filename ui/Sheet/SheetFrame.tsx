@@ -1,7 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '../Keyboard';
@@ -17,30 +19,48 @@ export type SheetFrameProps = {
   children: ReactNode;
 };
 
-const TALL = { snapPoints: ['94%'], enableDynamicSizing: false };
+const TALL = { snapPoints: ['96%'], enableDynamicSizing: false };
 
-export function SheetFrame({
-  label,
-  tall,
-  swipeable,
-  onClose,
-  children,
-}: SheetFrameProps): ReactNode {
+/** Long enough for a resize to end, and for bottom-sheet to have measured it. */
+const SETTLING_TIME = 100;
+
+// bottom-sheet's own background and handle are each a stop for a screen reader.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View pointerEvents="none" style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+export function SheetFrame(props: SheetFrameProps): ReactNode {
+  const { label, tall, swipeable, onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useWindowDimensions().width - SHEET_WIDTH) / 2);
+  const aboveHomeBar = { paddingBottom: insets.bottom };
+  const sideMargin = Math.max(
+    insets.left,
+    insets.right,
+    (useWindowDimensions().width - SHEET_WIDTH) / 2,
+  );
+
+  // After a resize bottom-sheet ignores a move to the very top, which a rotation or the keyboard
+  // can call for, and leaves its last buttons off the screen.
   const sheet = useRef<BottomSheet>(null);
-  useEffect(() => {
-    // The sheet does not follow its container when that shrinks to less than its content.
-    const shown = KeyboardEvents.addListener('keyboardDidShow', () =>
-      sheet.current?.snapToIndex(0),
-    );
-    return () => shown.remove();
-  }, []);
+  const closing = useRef(false);
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const snapAgain = (): void => {
+    clearTimeout(settling.current);
+    settling.current = setTimeout(() => {
+      if (!closing.current) sheet.current?.snapToIndex(0);
+    }, SETTLING_TIME);
+  };
+  useEffect(() => () => clearTimeout(settling.current), []);
+
   return (
     <Overlay label={label} onClose={onClose}>
       <AboveKeyboard edgeToEdge>
-        <View style={styles.fill} pointerEvents="box-none">
+        <View style={styles.fill} pointerEvents="box-none" onLayout={snapAgain}>
           <BottomSheet
             ref={sheet}
             {...(tall && TALL)}
@@ -48,18 +68,22 @@ export function SheetFrame({
             accessible={false}
             enableContentPanningGesture={false}
             enablePanDownToClose={swipeable}
+            onAnimate={(_from, to) => {
+              closing.current = to === -1;
+            }}
             onClose={onClose}
             topInset={insets.top}
-            style={{ marginHorizontal }}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
+            style={{ marginHorizontal: sideMargin }}
+            backgroundComponent={Background}
+            handleComponent={Handle}
           >
             {tall ? (
-              <View style={[styles.fill, { paddingBottom: insets.bottom }]}>{children}</View>
+              <View style={[styles.fill, aboveHomeBar]}>{children}</View>
             ) : (
               <BottomSheetScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingBottom: insets.bottom }}
+                contentContainerStyle={aboveHomeBar}
+                onContentSizeChange={snapAgain}
               >
                 {children}
               </BottomSheetScrollView>
@@ -73,6 +97,17 @@ export function SheetFrame({
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  background: { backgroundColor: colors.page, borderRadius: RADIUS.sheet },
-  handle: { backgroundColor: colors.borderStrong, width: 50 },
+  background: {
+    backgroundColor: colors.page,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 50,
+    height: 4,
+    margin: 10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.borderStrong,
+  },
 }));

@@ -8,6 +8,7 @@ import {
 } from 'react';
 
 type Sheets = {
+  /** A `holdsText` sheet outlives `closeViews` for as long as it is open. */
   open(sheet: ReactNode, options?: { holdsText: boolean }): void;
   close(): void;
   /** Closes the sheet unless it holds text, so that nobody is cut off while typing. */
@@ -35,8 +36,15 @@ function createSheets(show: (sheet: ReactNode) => void): Sheets {
   let serial = 0;
   let holds = 0;
   return {
-    // The key keeps a sheet from inheriting the state of the one that it replaces.
-    open: (sheet) => show(<Fragment key={++serial}>{sheet}</Fragment>),
+    open(sheet, options) {
+      // The key keeps a sheet from inheriting the state of the one that it replaces.
+      show(
+        <Fragment key={++serial}>
+          {sheet}
+          {options?.holdsText && <Hold />}
+        </Fragment>,
+      );
+    },
     close: () => show(null),
     closeViews() {
       if (holds === 0) show(null);
@@ -54,9 +62,11 @@ export function useSheets(): Sheets {
   return sheets;
 }
 
-export function useHold(holdsText: boolean): void {
+/** While this is mounted, `closeViews` leaves the sheet open. */
+export function Hold(): null {
   const { hold } = useSheets();
-  useLayoutEffect(() => (holdsText ? hold() : undefined), [hold, holdsText]);
+  useLayoutEffect(hold, [hold]);
+  return null;
 }
 
 /** Whether a sheet is over the screen, which must then leave the focus alone. */

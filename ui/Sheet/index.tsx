@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { SheetFrame } from './SheetFrame';
-import { useHold, useSheets } from './SheetHost';
+import { Hold, useSheets } from './SheetHost';
 import { useBreakpoints } from '../theme/breakpoints';
 import { ROW } from '../theme/shapes';
 
@@ -19,18 +19,12 @@ type Props = {
   children: ReactNode;
 };
 
-export function Sheet({
-  title,
-  onClose,
-  holdsText = false,
-  tall = false,
-  children,
-}: Props): ReactNode {
+export function Sheet({ title, onClose, holdsText, tall = false, children }: Props): ReactNode {
   const { close } = useSheets();
-  useHold(holdsText);
   const { tight } = useBreakpoints();
   return (
     <SheetFrame label={title} tall={tall} swipeable={!onClose} onClose={onClose ?? close}>
+      {holdsText && <Hold />}
       <View style={[styles.content, tall && styles.tall]}>
         <View style={styles.header}>
           <Text kind={tight ? 'heading' : 'title'} tone="accent" level={2} style={styles.title}>
