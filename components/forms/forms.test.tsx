@@ -35,7 +35,7 @@ test('an untouched form ends with its day, and an edited one saves but changes n
 
 test('edited lines outlive a kill, and stay readable but unsaved once their day has ended', async () => {
   await app.open(FINISHED_DAY);
-  await app.press(/^Edit .*lines/);
+  await app.press('Edit your lines');
   await app.type('Grateful 2', 'Snow at last');
   await app.killAndReopen();
   expect(app.field('Grateful 2')).toHaveDisplayValue('Snow at last');

@@ -66,6 +66,8 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
             {...(tall && TALL)}
             // The default makes the whole sheet one element, and hides its controls from VoiceOver.
             accessible={false}
+            accessibilityLabel={null}
+            accessibilityRole={null}
             enableContentPanningGesture={false}
             enablePanDownToClose={swipeable}
             onAnimate={(_from, to) => {
