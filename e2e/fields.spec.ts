@@ -76,3 +76,21 @@ test('a reload just after Add gives one task, and no text back', async ({ app, p
     await expect(app.field('Add task')).toHaveValue('');
   }
 });
+
+test('fast typing in mid-text keeps every letter and the caret, and refused text leaves', async ({
+  app,
+  page,
+}) => {
+  await app.open({ draft: { grateful3: '()' } });
+  await expect(app.field('Grateful 3')).toBeFocused();
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.type('the quick brown fox', { delay: 5 });
+  await expect(app.field('Grateful 3')).toHaveValue('(the quick brown fox)');
+
+  const full = 'word '.repeat(4000);
+  await app.field('Grateful 1').fill(full);
+  await page.keyboard.type('xy');
+  await expect(app.field('Grateful 1')).toHaveValue(full);
+  await page.reload();
+  await expect(app.field('Grateful 3')).toHaveValue('(the quick brown fox)');
+});

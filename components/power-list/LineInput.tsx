@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useCheckIn } from '@/context/check-in';
-import { useSession, useToday } from '@/context/session';
+import { useToday } from '@/context/session';
 import { LINE_RULES, type LineField } from '@/planner/check-in/check-in';
 import { promptsFor } from '@/planner/check-in/prompts';
 import { isBlank } from '@/planner/text/text';
@@ -9,14 +8,14 @@ import { CheckMark } from '@/ui/CheckMark';
 import type { TextFieldProps } from '@/ui/TextField';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 
+import { useDraftText } from './draft-text';
 import { LimitedField } from '../forms/LimitedField';
 
 type Props = Pick<TextFieldProps, 'ref' | 'onReturn'> & { field: LineField; number?: number };
 
 /** One of the morning's four lines, saved as it is typed. */
 export function LineInput({ field, number, ...rest }: Props): ReactNode {
-  const { act } = useCheckIn();
-  const value = useSession((state) => state.draft[field]);
+  const [value, type] = useDraftText(field);
   const prompts = promptsFor(useToday());
   const { narrow } = useBreakpoints();
   return (
@@ -29,8 +28,9 @@ export function LineInput({ field, number, ...rest }: Props): ReactNode {
       limit={LINE_RULES[field].limit}
       placeholder={prompts[field]}
       enterKeyHint="next"
+      drawsLate
       value={value}
-      onChangeText={(text) => act({ kind: 'type', field, text })}
+      onChangeText={type}
     />
   );
 }

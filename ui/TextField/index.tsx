@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { type FieldKeys, fieldKeyProps } from './field-keys';
 import { GROWING, useGrowing } from './growing';
 import { usePasteCheck } from './paste-check';
+import { useShownText } from './shown-text';
 import { Notice } from '../Notice';
 import { Text, TYPE } from '../Text';
 import { CENTERED, MAX_TEXT_SCALE, RADIUS } from '../theme/shapes';
@@ -35,6 +36,8 @@ export type TextFieldProps = InputProps &
     counter?: string | null;
     /** The most code units that the field takes. */
     pasteLimit?: number;
+    /** The owner takes each keystroke at once, and passes it back through `afterKeystroke`. */
+    drawsLate?: boolean;
     ref?: Ref<TextInput>;
   };
 
@@ -49,17 +52,20 @@ export function TextField(props: TextFieldProps): ReactNode {
     invalid: marked,
     pasteLimit = PASTE_LIMIT,
     problem: ownProblem,
+    value,
+    drawsLate,
     ...input
   } = rest;
   const [refused, setRefused] = useState(false);
   const change = (text: string): void => {
-    const tooMuch = counter === undefined && text.length > Math.max(pasteLimit, input.value.length);
+    const tooMuch = counter === undefined && text.length > Math.max(pasteLimit, value.length);
     setRefused(tooMuch);
     if (!tooMuch) input.onChangeText(text);
   };
   const box = useRef<View>(null);
-  const pasteProps = usePasteCheck(box, { value: input.value, pasteLimit, change });
-  useGrowing(box, input.value, input.placeholder);
+  const pasteProps = usePasteCheck(box, { value, pasteLimit, change });
+  const shownText = useShownText(box, value, drawsLate);
+  useGrowing(box, value, input.placeholder);
   const problem = refused ? TOO_MUCH : ownProblem;
   const invalid = marked || Boolean(problem);
   const styles = useStyles();
@@ -77,6 +83,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         {before && <View style={[styles.before, large && styles.beforeLarge]}>{before}</View>}
         <TextInput
           {...input}
+          {...shownText}
           {...pasteProps}
           onChangeText={change}
           {...fieldKeyProps({ onReturn, onArrowDown })}
@@ -96,7 +103,7 @@ export function TextField(props: TextFieldProps): ReactNode {
             large ? TYPE.lead : TYPE.body,
             styles.input,
             large && styles.inputLarge,
-            !input.value && styles.prompt,
+            !value && styles.prompt,
             pasteProps.style,
           ]}
         />
