@@ -52,26 +52,22 @@ export function createLiveDate(
     return 'deciding';
   }
 
-  /** `prepare` may change the drafts once the entries of `more` dates are known. */
-  async function open(
-    more: readonly PlannerDay[] = [],
-    prepare = (own: Drafts, _: EntryState[]): Drafts => own,
-  ): Promise<void> {
+  /** Reads the live entry and decides the gate. `restored` are a backup's drafts. */
+  async function open(restored?: Drafts): Promise<void> {
     const moment = clock.moment();
     const [from, date] = [get().date, plannerDay(moment)];
     const dayBefore = addDays(date, -1);
-    const dates = [date, dayBefore, from, ...Object.keys(drafts.all()), ...more];
+    const dates = [date, dayBefore, from, ...Object.keys({ ...drafts.all(), ...restored })];
     const entries = await database.read((reader) => readEntries(reader, dates));
 
     // From here to `replace` nothing awaits, so no keystroke can fall between the two dates.
-    const before = prepare(drafts.all(), entries);
+    const before = restored ? adoptDrafts(drafts.all(), restored, entries).drafts : drafts.all();
     const { drafts: next, carried, leftAt } = draftsForDate(before, entries, date, edits.ageOf);
     const draft = next[date];
     if (draft && hasAnswers(draft)) next[date] = edits.stamp(draft, edits.ageOf(draft));
-    const noteworthy =
-      carried ||
-      (leftAt !== null && more.length === 0 && (draft || from !== date)) ||
-      (draft && from !== date);
+    // The gate tells of any change of date. A finished day tells only of words that stayed behind.
+    const turned = from !== date;
+    const noteworthy = draft ? turned || carried || (leftAt && !restored) : turned && leftAt;
     drafts.replace(next, {
       moment,
       date,
@@ -101,14 +97,14 @@ export function createLiveDate(
   }
 
   async function adopt(restored: Drafts): Promise<void> {
-    const dates = [get().date, ...Object.keys({ ...drafts.all(), ...restored })];
+    const dates = Object.keys({ ...drafts.all(), ...restored });
     await database.write(async (writer) => {
       const entries = await readEntries(writer, dates);
       for (const words of adoptDrafts(drafts.all(), restored, entries).spare) {
         await keepSpareWords(writer, words, clock.now());
       }
     });
-    await open(dates, (own, entries) => adoptDrafts(own, restored, entries).drafts);
+    await open(restored);
     await drafts.save();
   }
 
