@@ -43,3 +43,11 @@ test('a reload brings a form’s text back until it is saved', async ({ app, pag
   await app.button('New task').click();
   await expect(app.field('Title')).toHaveValue('');
 });
+
+test('each page of a sheet starts at its top', async ({ app, page }) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await app.openFinishedDay({ path: '/tasks' });
+  await app.row('Order ink').click();
+  await app.button('Move to Focus 4').click();
+  await expect(app.heading('Which slot?')).toBeInViewport();
+});

@@ -4,15 +4,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { dayCommands, useCommands } from '@/context/commands';
 import { useLocale, useToday } from '@/context/session';
 import { useSubmission } from '@/context/submission';
-import { type LinesForm, newLinesForm, useKeptForm } from '@/context/unsaved-forms';
-import {
-  LINE_FIELDS,
-  LINE_RULES,
-  lineProblem,
-  type Lines,
-  linesProblem,
-} from '@/planner/check-in/check-in';
-import type { PlannerDay } from '@/planner/day/day';
+import { type LinesForm, useKeptForm } from '@/context/unsaved-forms';
+import { LINE_FIELDS, LINE_RULES, lineProblem, linesProblem } from '@/planner/check-in/check-in';
 import { formatDate } from '@/planner/text/format';
 import { Button } from '@/ui/Button';
 import { Failure, Notice } from '@/ui/Notice';
@@ -23,7 +16,7 @@ import { ConfirmDiscard } from '../layout/Confirm';
 import { DayLines } from '../today/DayLines';
 
 /** Corrects the morning's lines, under the check-in's own rules, for as long as their day lasts. */
-export function LinesFormSheet({ form }: { form: LinesForm }): ReactNode {
+export function LinesSheet({ form }: { form: LinesForm }): ReactNode {
   const commands = useCommands();
   const locale = useLocale();
   const today = useToday();
@@ -80,9 +73,4 @@ export function LinesFormSheet({ form }: { form: LinesForm }): ReactNode {
       )}
     </Sheet>
   );
-}
-
-export function LinesSheet({ date, lines }: { date: PlannerDay; lines: Lines }): ReactNode {
-  const [form] = useState(() => newLinesForm(date, lines));
-  return <LinesFormSheet form={form} />;
 }

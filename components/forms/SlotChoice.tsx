@@ -14,7 +14,7 @@ type Props = { cards: readonly FocusCard[]; onChoose(slot: Slot): void };
 export function SlotChoice({ cards, onChoose }: Props): ReactNode {
   return (
     <Stack gap={8}>
-      <Text ref={moveFocusTo}>
+      <Text ref={moveFocusTo} style={styles.note}>
         {cards.some(isTicked)
           ? 'An open task goes back to the master list. A finished one stays in today’s record.'
           : 'The task that it replaces goes back to the master list.'}
@@ -39,7 +39,15 @@ export function SlotChoice({ cards, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  slot: { ...ROW, gap: 12, minHeight: 58, paddingHorizontal: 16, borderRadius: RADIUS.card },
+  note: { marginBottom: 8 },
+  slot: {
+    ...ROW,
+    gap: 12,
+    minHeight: 58,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: RADIUS.card,
+  },
   title: { flex: 1 },
   done: { textDecorationLine: 'line-through' },
 });

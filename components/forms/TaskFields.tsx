@@ -61,7 +61,8 @@ function DueField(props: Props): ReactNode {
           />
         )}
         <Button
-          text={value === null ? 'Set a due date' : 'Clear due date'}
+          text={value === null ? 'Set a due date' : 'Clear'}
+          label={value === null ? undefined : 'Clear due date'}
           icon={value === null ? 'calendar' : 'close'}
           surface={value === null ? 'filled' : 'plain'}
           onPress={() => onChange(value === null ? today : null)}

@@ -4,7 +4,7 @@ import { useRuntime } from '@/context/runtime';
 import { useUnsavedForm } from '@/context/unsaved-forms';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 
-import { LinesFormSheet } from './LinesSheet';
+import { LinesSheet } from './LinesSheet';
 import { TaskSheet } from './TaskSheet';
 
 /**
@@ -19,9 +19,7 @@ export function UnsavedForm(): null {
     [state, closeViews],
   );
   useUnsavedForm(({ form, task }) =>
-    open(
-      form.kind === 'task' ? <TaskSheet form={form} task={task} /> : <LinesFormSheet form={form} />,
-    ),
+    open(form.kind === 'task' ? <TaskSheet form={form} task={task} /> : <LinesSheet form={form} />),
   );
   return null;
 }

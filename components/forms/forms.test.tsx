@@ -16,6 +16,9 @@ async function returnOn(date) {
 const titles = (where) =>
   disk.query(`SELECT title FROM tasks WHERE ${where}`).map(({ title }) => title);
 
+const deletedIds = () =>
+  disk.query('SELECT id FROM tasks WHERE deleted ORDER BY id').map(({ id }) => id);
+
 test('an untouched form ends with its day, and an edited one saves but changes no slot', async () => {
   await app.open({ ...ON_THE_LIST, days: TOMORROW_TOO });
   await app.press(app.row('Order ink'));
@@ -109,9 +112,31 @@ test('deleting a synced task names its subtasks, and Undo brings them all back',
     ),
   ).toBeOnTheScreen();
   await app.press('Delete task');
-  expect(titles('deleted').sort()).toEqual([...family].sort());
+  expect(deletedIds()).toEqual([...family].sort());
   await app.press('Undo');
-  expect(titles('deleted')).toEqual([]);
+  expect(titles("listId = 'Work' AND NOT deleted").sort()).toEqual([...family].sort());
+});
+
+test('behind the gate, the form offers no slot, and only a synced task’s deletion asks first', async () => {
+  await app.open({
+    tasks: [{ title: 'Move house', listId: 'Work' }, ...SIX],
+    lists: [{ id: 'Work', source: 'google' }],
+    draft: { step: 3 },
+  });
+  const choose = async (title, option) => {
+    await app.press(`Options: ${title}`);
+    await app.press(option);
+  };
+  await choose('Order ink', 'Edit');
+  expect(app.heading('Edit task')).toBeOnTheScreen();
+  expect(app.text('Move to Focus 4')).toBeNull();
+  await app.press('Close');
+
+  await choose('Order ink', 'Delete');
+  expect(app.button('Undo')).toBeOnTheScreen();
+  await choose('Move house', 'Delete');
+  expect(app.text('“Move house” will be deleted here and in Google Tasks.')).toBeOnTheScreen();
+  expect(deletedIds()).toEqual(['Order ink']);
 });
 
 test('a new task’s title takes the focus, and a screen reader can leave the sheet', async () => {

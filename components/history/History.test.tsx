@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { app } from '@/test/app';
+import { device } from '@/test/device';
 import { FOUR, LINES, SIX, TODAY } from '@/test/seed';
 
 const outcomes = () =>
@@ -48,4 +49,15 @@ test('History tells today as it stands, and an earlier day as it ended', async (
   expect(app.button('Previous')).toBeDisabled();
   await app.press('Next');
   expect(app.heading('Wednesday, March 10')).toBeOnTheScreen();
+});
+
+test('after travel back to a date, Today and History agree about a tick', async () => {
+  const days = ['2027-03-09', TODAY].map((date) => ({ date, focus: FOUR }));
+  await app.open({ tasks: SIX, days });
+  await app.pick([FOUR[0]]);
+  device.zone = 'Pacific/Honolulu';
+  await app.returnToApp();
+  expect(app.checkbox(FOUR[0])).toBeChecked();
+  await app.goTo('History');
+  expect(marksOf('Tuesday, March 9, Done')).toEqual(['done', 'open', 'open', 'open']);
 });

@@ -9,6 +9,7 @@ import { List } from '@/ui/List';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
@@ -24,12 +25,14 @@ function DayRow({ row }: { row: HistoryRow }): ReactNode {
   const sheets = useSheets();
   const locale = useLocale();
   const today = useToday();
+  const { tight } = useBreakpoints();
   const dates =
     row.kind === 'skipped' && row.until !== row.date
       ? formatDateSpan(locale, row.date, row.until, today)
       : formatDate(locale, row.date, 'long', today);
   const done = row.kind === 'done';
   const status = done ? 'Done' : 'No check-in';
+  const marks = done && <SlotMarks slots={row.slots} />;
   const headline = (
     <View style={styles.line}>
       <Text kind={done ? 'strong' : 'body'} tone={done ? 'text' : 'accent'} style={styles.dates}>
@@ -38,6 +41,7 @@ function DayRow({ row }: { row: HistoryRow }): ReactNode {
       <Text kind={done ? 'captionStrong' : 'caption'} tone="accent">
         {status}
       </Text>
+      {tight && marks}
     </View>
   );
   return (
@@ -56,10 +60,10 @@ function DayRow({ row }: { row: HistoryRow }): ReactNode {
         >
           {headline}
           <View style={styles.glimpse}>
-            <Text tone="accent" numberOfLines={1} style={styles.gratitude}>
+            <Text tone="accent" numberOfLines={tight ? 2 : 1} style={styles.gratitude}>
               {row.gratitude}
             </Text>
-            {done && <SlotMarks slots={row.slots} />}
+            {!tight && marks}
           </View>
         </Tappable>
       )}

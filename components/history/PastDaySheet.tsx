@@ -8,8 +8,9 @@ import { outcomeWords, type SlotOutcome, slotOutcome } from '@/planner/day/histo
 import { displayTitle } from '@/planner/tasks/task';
 import { formatDate } from '@/planner/text/format';
 import { announce } from '@/ui/announce';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
+import type { IconName } from '@/ui/Icon/paths';
 import { Sheet } from '@/ui/Sheet';
 import { Cluster, Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -35,26 +36,36 @@ function TaskRecord({ title, outcome, dayEnded }: RecordProps): ReactNode {
   );
 }
 
+type TurnProps = {
+  name: string;
+  icon: IconName;
+  to: PlannerDay | null;
+  onTurn(to: PlannerDay): void;
+};
+
+function Turn({ name, icon, to, onTurn }: TurnProps): ReactNode {
+  const button = { disabled: !to, style: styles.turn, onPress: () => void (to && onTurn(to)) };
+  return useBreakpoints().tight ? (
+    <IconButton {...button} icon={icon} label={name} surface={to ? 'filled' : 'plain'} />
+  ) : (
+    <Button {...button} text={name} />
+  );
+}
+
 /** A day as it ended, or as it stands. Nothing here can be changed. */
 export function PastDaySheet({ first }: { first: PlannerDay }): ReactNode {
   const locale = useLocale();
   const today = useToday();
-  const { tight } = useBreakpoints();
   const [wanted, setWanted] = useState(first);
   const day = usePastDay(wanted);
   if (!day) return null;
 
   const dayEnded = day.date !== today;
   const nameOf = (date: PlannerDay): string => formatDate(locale, date, 'long', today);
-  const turnTo = (date: PlannerDay | null) => ({
-    disabled: date === null,
-    style: styles.turn,
-    onPress() {
-      if (date === null) return;
-      setWanted(date);
-      announce(nameOf(date));
-    },
-  });
+  const turn = (date: PlannerDay): void => {
+    setWanted(date);
+    announce(nameOf(date));
+  };
 
   // Tall, so that Previous and Next stay under the finger from one day to the next.
   return (
@@ -84,8 +95,8 @@ export function PastDaySheet({ first }: { first: PlannerDay }): ReactNode {
         )}
       </ScrollView>
       <Cluster style={styles.turns}>
-        <Button text="Previous" icon={tight ? undefined : 'back'} {...turnTo(day.previous)} />
-        <Button text="Next" icon={tight ? undefined : 'forward'} {...turnTo(day.next)} />
+        <Turn name="Previous" icon="back" to={day.previous} onTurn={turn} />
+        <Turn name="Next" icon="forward" to={day.next} onTurn={turn} />
       </Cluster>
     </Sheet>
   );
@@ -97,5 +108,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   inLine: { ...ROW, gap: 12 },
   turns: { paddingBottom: 22 },
-  turn: { flexGrow: 1 },
+  turn: { flex: 1 },
 });

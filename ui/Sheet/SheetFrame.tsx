@@ -1,6 +1,7 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '../Keyboard';
 import { Overlay } from '../Overlay';
+import { useScrollToTop } from './scroll-to-top';
 import { RADIUS, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
 
@@ -37,6 +39,7 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
   const { label, tall, swipeable, onClose, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scroller = useScrollToTop<BottomSheetScrollViewMethods>(label);
   const aboveHomeBar = { paddingBottom: insets.bottom };
   const sideMargin = Math.max(
     insets.left,
@@ -83,6 +86,7 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
               <View style={[styles.fill, aboveHomeBar]}>{children}</View>
             ) : (
               <BottomSheetScrollView
+                ref={scroller}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={aboveHomeBar}
                 onContentSizeChange={snapAgain}

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { Overlay } from '../Overlay';
 import { Slide } from '../Slide';
+import { useScrollToTop } from './scroll-to-top';
 import type { SheetFrameProps } from './SheetFrame';
 import { useBreakpoints } from '../theme/breakpoints';
 import { RADIUS, SHEET_WIDTH } from '../theme/shapes';
@@ -11,6 +12,7 @@ import { themedStyles } from '../theme/ThemeProvider';
 /** In a browser, bottom-sheet neither closes on Escape nor keeps the focus inside. */
 export function SheetFrame({ label, tall, onClose, children }: SheetFrameProps): ReactNode {
   const styles = useStyles();
+  const scroller = useScrollToTop<ScrollView>(label);
   const { wide } = useBreakpoints();
   return (
     <Overlay label={label} onClose={onClose}>
@@ -18,7 +20,7 @@ export function SheetFrame({ label, tall, onClose, children }: SheetFrameProps):
         from="below"
         style={[styles.sheet, wide ? styles.floating : styles.docked, tall && styles.tall]}
       >
-        {tall ? children : <ScrollView>{children}</ScrollView>}
+        {tall ? children : <ScrollView ref={scroller}>{children}</ScrollView>}
       </Slide>
     </Overlay>
   );
@@ -37,7 +39,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  tall: { height: 760 },
+  tall: { height: 720 },
   floating: { marginBottom: 'auto' },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 }));

@@ -6,7 +6,9 @@ import { Text } from '../Text';
 import { SheetFrame } from './SheetFrame';
 import { Hold, useSheets } from './SheetHost';
 import { useBreakpoints } from '../theme/breakpoints';
+import { FONTS } from '../theme/fonts';
 import { ROW } from '../theme/shapes';
+import { typeface } from '../theme/type-size';
 
 type Props = {
   title: string;
@@ -27,7 +29,12 @@ export function Sheet({ title, onClose, holdsText, tall = false, children }: Pro
       {holdsText && <Hold />}
       <View style={[styles.content, tall && styles.tall]}>
         <View style={styles.header}>
-          <Text kind={tight ? 'heading' : 'title'} tone="accent" level={2} style={styles.title}>
+          <Text
+            kind="title"
+            tone="accent"
+            level={2}
+            style={[styles.title, tight && styles.tightTitle]}
+          >
             {title}
           </Text>
           <IconButton icon="close" label="Close" surface="filled" onPress={onClose ?? close} />
@@ -43,4 +50,6 @@ const styles = StyleSheet.create({
   tall: { flex: 1, paddingBottom: 0 },
   header: { ...ROW, gap: 12 },
   title: { flex: 1 },
+  // Leaves room for "Wednesday," beside Close, at twice the size on the smallest phone.
+  tightTitle: typeface(FONTS.heading, 17, 22),
 });
