@@ -12,6 +12,7 @@ import { formatDate } from '@/planner/text/format';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { focusAtEnd } from '@/ui/TextField/caret';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 import { DayNote } from './DayNote';
 import { LineInput } from './LineInput';
@@ -23,10 +24,12 @@ import { Question } from '../layout/Question';
 function GratefulQuestion(): ReactNode {
   const today = useToday();
   const greeting = greetingAt(wallClock(useSession((state) => state.moment)).minutes);
+  // Where there is room, the last word is not left alone on its line.
+  const space = useBreakpoints().narrow ? ' ' : '\u00A0';
   return (
     <Question
       label={[greeting, formatDate(useLocale(), today, 'long', today)]}
-      title={'What are three things you are grateful\u00A0for?'}
+      title={`What are three things you are grateful${space}for?`}
     />
   );
 }
