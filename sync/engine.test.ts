@@ -117,7 +117,7 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     await planner.edit('Task', { notes: 'Ours' });
     planner.editRemote('Task', theirs);
     await planner.sync();
-    expect(await planner.notice('tasks')).toBe('Your edit to “Task” was set aside');
+    expect(await planner.notice('tasks')).toBe('Your edit was set aside: “Task”');
     const [lost] = await planner.lostText();
     expect(lost).toMatchObject({ cause, fields: ['notes'], notes: 'Ours' });
     await planner.run(putBack(lost));

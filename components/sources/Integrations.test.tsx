@@ -177,7 +177,9 @@ test('Today says when a typed title gave way, and Profile puts it back', async (
   await app.enter('Title', 'Mine');
   const { id } = google.account.edit(google.account.titled(REPORT).id, { title: 'Theirs' });
   await wait(30_000);
-  await app.press('Your edit to “Mine” was set aside');
+  await app.press('Your edit was set aside: “Mine”');
+  await app.press('Discard mine: Mine');
+  await app.press('Undo');
   await app.press('Put mine back: Mine');
   await wait(30_000);
   expect(google.account.tasks.get(id).title).toBe('Mine');

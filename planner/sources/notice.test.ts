@@ -18,7 +18,7 @@ test.each([
   ['calendars', [noCalendarApi, reminders], 'Google is not syncing'],
   ['tasks', [noCalendarApi, reminders], 'Apple Reminders is not syncing'],
   ['anything', [noCalendarApi, reminders], '2 sources are not syncing'],
-  ['tasks', [google('linked', stuck('A'), stuck('B'))], '“A” and 1 more did not sync'],
+  ['tasks', [google('linked', stuck('A'), stuck('B'))], 'Did not sync: “A” and 1 more'],
 ])('a screen that offers %s speaks only of what it offers: %#', (of, integrations, text) => {
   expect(syncNotice(of, integrations, [])).toBe(text);
 });

@@ -3,7 +3,10 @@ import type { LostText } from './lost-text';
 import { nameItem, type Part, type Problem } from './problem';
 import { shortTitle } from '../tasks/task';
 
-/** The one most pressing thing to say on a screen that offers these. Null when all is well. */
+/**
+ * The one most pressing thing to say on a screen that offers these, or null when all is well.
+ * Names come last, where a narrow screen may cut them.
+ */
 export function syncNotice(
   of: Part | 'anything',
   integrations: readonly Integration[],
@@ -25,11 +28,11 @@ export function syncNotice(
 
   const [edit, ...moreEdits] = of === 'calendars' ? [] : lost;
   if (moreEdits.length > 0) return `${lost.length} of your edits were set aside`;
-  if (edit) return `Your edit to “${shortTitle(edit)}” was set aside`;
+  if (edit) return `Your edit was set aside: “${shortTitle(edit)}”`;
 
   const [name, ...moreNames] = new Set(
     linked.flatMap(problemsOf).flatMap(({ item }) => (item ? [nameItem(item)] : [])),
   );
-  if (moreNames.length > 0) return `${name} and ${moreNames.length} more did not sync`;
-  return name ? `${name} did not sync` : null;
+  if (moreNames.length > 0) return `Did not sync: ${name} and ${moreNames.length} more`;
+  return name ? `Did not sync: ${name}` : null;
 }

@@ -35,7 +35,7 @@ export type Problem = {
 
 export function nameItem({ kind, name }: NonNullable<Problem['item']>): string {
   const quoted = `“${shortTitle({ title: name })}”`;
-  return kind === 'task' ? quoted : `The ${kind} ${quoted}`;
+  return kind === 'task' ? quoted : `${quoted} (${kind})`;
 }
 
 const MOST_SHOWN = 5;

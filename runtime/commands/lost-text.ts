@@ -6,13 +6,12 @@ import { changeTask } from '@/storage/tasks';
 import { type Command, together } from './command';
 import { edit } from './tasks';
 
+export function keep(lost: LostText): Command {
+  return { run: (writer) => keepLostText(writer, [lost]).then(() => ({})) };
+}
+
 export function discard(lost: LostText): Command {
-  return {
-    async run(writer) {
-      await forgetLostText(writer, lost.id);
-      return { inverse: { run: (again) => keepLostText(again, [lost]).then(() => ({})) } };
-    },
-  };
+  return { run: (writer) => forgetLostText(writer, lost.id).then(() => ({ inverse: keep(lost) })) };
 }
 
 /** A task that has been deleted comes back, and goes to its source as a new one. */

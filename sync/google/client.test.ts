@@ -165,7 +165,7 @@ test.each([
   await planner.sync();
   expect(await planner.titles()).toEqual(['One', 'Two']);
   expect(await planner.problems()).toEqual([
-    'The list “Inbox” did not sync. What Google sent could not be read.',
+    '“Inbox” (list) did not sync. What Google sent could not be read.',
   ]);
 });
 
@@ -309,9 +309,9 @@ describe.each([
   ['a reply that is no JSON', () => ({ status: 200, body: '<html>' })],
 ])('%s for one item stops nothing else', (_, failure) => {
   test.each([
-    ['task', '“Stuck” did not sync'],
-    ['list', 'The list “Stuck” did not sync'],
-    ['calendar', 'The calendar “Stuck” did not sync'],
+    ['task', 'Did not sync: “Stuck”'],
+    ['list', 'Did not sync: “Stuck” (list)'],
+    ['calendar', 'Did not sync: “Stuck” (calendar)'],
   ])('a %s', async (kind, notice) => {
     const planner = SyncedPlanner.google();
     const { account, google } = planner;
