@@ -36,6 +36,17 @@ const STEPS = fc.array(
   { minLength: 6, maxLength: 20, size: 'max' },
 );
 
+const DELETION = { side: 'local', change: 'delete', task: 0 };
+const undoAt = (at) => ({
+  fault: 'none',
+  meanwhile: { at, edit: { side: 'local', change: 'undo' } },
+});
+/** Turns that chance seldom takes. */
+const RARE = [
+  [{ side: 'remote', change: 'subtask', task: 0 }, DELETION],
+  ...[1, 2, 3, 4, 5].map((at) => [DELETION, undoAt(at)]),
+].map((steps) => [steps, false]);
+
 const SOURCES = {
   Google() {
     const planner = SyncedPlanner.google();
@@ -85,7 +96,7 @@ test.each(Object.keys(SOURCES))(
       }
       await story.end();
     });
-    await fc.assert(property, { seed: 20270310, numRuns: SEQUENCES });
+    await fc.assert(property, { seed: 20270310, numRuns: SEQUENCES, examples: RARE });
     expect.hasAssertions();
   },
 );
