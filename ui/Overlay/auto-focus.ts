@@ -5,7 +5,7 @@ export const ShownContext = createContext(true);
 
 // Android makes a Modal's window focusable only after showing it, and a field that took the focus
 // before then gets no keyboard.
-const WAITS_FOR_WINDOW = Platform.OS === 'android';
+export const WAITS_FOR_WINDOW = Platform.OS === 'android';
 const WINDOW_FOCUS_TIME = 100;
 
 type AutoFocus = { ref: RefObject<TextInput | null>; autoFocus: boolean };

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
-import { ShownContext } from './auto-focus';
+import { ShownContext, WAITS_FOR_WINDOW } from './auto-focus';
 import { GestureRoot } from '../GestureRoot';
 import { guardSpot } from '../TapGuard';
 import { themedStyles } from '../theme/ThemeProvider';
@@ -11,7 +11,7 @@ type Props = { label: string; onClose(): void; children: ReactNode };
 /** Covers the app, keeps the focus, and closes on Escape, Back, VoiceOver's scrub or a tap outside. */
 export function Overlay({ label, onClose, children }: Props): ReactNode {
   const styles = useStyles();
-  const [shown, setShown] = useState(false);
+  const [shown, setShown] = useState(!WAITS_FOR_WINDOW);
   return (
     <Modal
       aria-label={label}
