@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { dayCommands, useCommands, useShownDone } from '@/context/commands';
 import { useToday } from '@/context/session';
 import { cardTitle, type FocusCard, isTicked } from '@/planner/check-in/focus';
-import { displayTitle } from '@/planner/tasks/task';
 import { Button, IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Cluster } from '@/ui/Stack';
 import { Tappable } from '@/ui/Tappable';
+import type { TappableProps } from '@/ui/Tappable/surfaces';
 import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
@@ -20,28 +20,34 @@ import { useOpenTaskForm } from '../forms/open-task-form';
 import { SwapSheet } from '../picker/SwapSheet';
 import { TaskText, useTaskWords } from '../tasks/TaskText';
 
-type TickProps = { card: FocusCard; broad: boolean; onEdit(): void };
+const RING = <CheckMark checked={false} />;
+const TICK = <CheckMark checked />;
 
-/** All that a tick draws again before it is stored. */
-function Tick({ card, broad, onEdit }: TickProps): ReactNode {
-  const { task } = card;
+type TickProps = Pick<TappableProps, 'label' | 'onLongPress' | 'style' | 'children'> & {
+  card: FocusCard;
+};
+
+/**
+ * All that a tick draws again before it is stored. Both marks are there already, so its first frame
+ * needs no layout.
+ */
+function Tick({ card, children, ...tappable }: TickProps): ReactNode {
   const date = useToday();
   const { perform } = useCommands();
-  const { textScale } = useBreakpoints();
-  const words = useTaskWords(task);
-  const done = useShownDone(task.id, isTicked(card));
+  const done = useShownDone(card.task.id, isTicked(card));
   return (
     <Tappable
+      {...tappable}
       role="checkbox"
-      label={words.label}
       checked={done}
       wide
-      onPress={() => perform(dayCommands.tickCard(date, task.id, !done))}
-      onLongPress={onEdit}
-      style={[styles.main, broad ? styles.beside : styles.above]}
+      onPress={() => perform(dayCommands.tickCard(date, card.task.id, !done))}
     >
-      <CheckMark checked={done} />
-      <TaskText words={words} struck={done} large={broad} lines={Math.round(3 * textScale)} />
+      <View>
+        {RING}
+        <View style={done ? styles.shownTick : styles.hiddenTick}>{TICK}</View>
+      </View>
+      {children}
     </Tappable>
   );
 }
@@ -51,6 +57,8 @@ export function SlotCard({ card, handle }: { card: FocusCard; handle: ReactNode 
   const { task, slot } = card;
   const date = useToday();
   const { split, broadCards } = useColumns();
+  const { textScale } = useBreakpoints();
+  const words = useTaskWords(task);
   const sheets = useSheets();
   const openForm = useOpenTaskForm();
   const edit = (): void => openForm(task);
@@ -70,15 +78,29 @@ export function SlotCard({ card, handle }: { card: FocusCard; handle: ReactNode 
     );
   }
 
-  const tick = <Tick card={card} broad={broadCards} onEdit={edit} />;
+  const tick = (
+    <Tick
+      card={card}
+      label={words.label}
+      onLongPress={edit}
+      style={[styles.main, broadCards ? styles.beside : styles.above]}
+    >
+      <TaskText
+        words={words}
+        struck={isTicked(card)}
+        large={broadCards}
+        lines={Math.round(3 * textScale)}
+      />
+    </Tick>
+  );
   return (
     <DropTarget slot={slot} accepts={split}>
       {!broadCards && tick}
       <View style={styles.line}>
         {handle}
         {broadCards ? tick : <View style={styles.spacer} />}
-        <IconButton icon="pencil" label={`Edit ${displayTitle(task)}`} onPress={edit} />
-        <IconButton icon="swap" label={`Swap ${displayTitle(task)}`} onPress={swap} />
+        <IconButton icon="pencil" label={`Edit ${words.title}`} onPress={edit} />
+        <IconButton icon="swap" label={`Swap ${words.title}`} onPress={swap} />
       </View>
     </DropTarget>
   );
@@ -89,6 +111,8 @@ const styles = StyleSheet.create({
   main: { ...ROW, gap: 12, borderRadius: RADIUS.card - 2 },
   beside: { flex: 1, minHeight: 62, paddingHorizontal: 8, paddingVertical: 6 },
   above: { minHeight: TARGET, paddingHorizontal: 14, paddingTop: 12, paddingBottom: 2 },
+  shownTick: { position: 'absolute' },
+  hiddenTick: { position: 'absolute', opacity: 0 },
   spacer: { flex: 1 },
   removed: { justifyContent: 'space-between' },
 });
