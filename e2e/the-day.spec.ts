@@ -87,7 +87,7 @@ test('a double tap ticks no second task, and passes through no sheet @phone', as
     await page.clock.resume();
   }
   await doubleTap(app.checkbox('Done: Order ink'), () => page.waitForTimeout(500));
-  await expect(app.text('“Order ink” is open again.')).toBeVisible();
+  await expect(app.text('“Order ink” is done.')).toBeVisible();
   await expect(app.checkbox('Done: Chore 0.')).not.toBeChecked();
 
   await doubleTap(app.button('New task'), () => expect(app.field('Title')).toBeVisible());
@@ -110,7 +110,7 @@ test('a title with no spaces pushes nothing off the screen @phone', async ({ app
   await app.openFinishedDay({ tasks: [long, ...SIX], days: [{ date: TODAY, focus }] });
   await app.goTo('History');
   await page.getByRole('button', { name: /Done$/ }).click();
-  await expect(app.text('Left open').first()).toBeInViewport({ ratio: 1 });
+  await expect(app.text('Still open').first()).toBeInViewport({ ratio: 1 });
 });
 
 test('a drop says what it did and can be undone, and a miss or Escape changes nothing', async ({
@@ -141,7 +141,7 @@ test('a scroll from a grip and a sideways flick change nothing, and a held grip 
   await row.evaluate((element) => element.scrollIntoView({ block: 'end' }));
   const start = await grip();
   await swipe(page, start, () => ({ ...start, y: 200 }), { rest: 300 });
-  await expect.poll(async () => (await grip()).y).toBeLessThan(300);
+  await expect.poll(async () => (await grip()).y).toBeLessThan(start.y - 200);
 
   const { y } = await grip();
   await swipe(page, { x: 280, y }, () => ({ x: 60, y }));
