@@ -23,7 +23,7 @@ const CORRECTION = {
   values: { ...LINES, grateful2: ' Snow ' },
 };
 
-const launch = () => startRuntime(() => {});
+const launch = () => startRuntime(false);
 
 function relaunch() {
   disk.kill();
