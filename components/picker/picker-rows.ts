@@ -5,69 +5,81 @@ import { useCalendarDate, useSession } from '@/context/session';
 import type { FocusCard } from '@/planner/check-in/focus';
 import { rankTasks, sectionsInView, type View } from '@/planner/check-in/offers';
 import { prepareSearch, searchTasks } from '@/planner/search/search';
-import type { Task } from '@/planner/tasks/task';
+import type { Task, TaskList } from '@/planner/tasks/task';
 import { rowsOf, type Section, steadyRows, type TaskRow } from '@/planner/tasks/task-rows';
 
-type Source = {
-  tasks: readonly Task[] | undefined;
-  /** Their tasks are found by a search, and otherwise left out. */
-  cards: readonly FocusCard[];
-  /** Nobody is looking, so rows are free to move. */
-  covered: boolean;
+export type Offers = {
+  sections: Section[];
+  /** What a search covers, which includes the tasks of a finished day's slots. */
+  searchable: Task[];
+  /** The lists that have something to offer. */
+  lists: TaskList[];
+  justAdded: ReadonlySet<string>;
 };
 
-type PickerRows = { rows: TaskRow[]; total: number };
-
-/** What the user chose to see. While it stays the same, so does the order of the rows. */
-type Choice = { query: string; view: View; justAdded: ReadonlySet<string> };
-
-type Shown = PickerRows & { sections: Section[]; choice: Choice };
-
-export function usePickerRows(
-  { tasks, cards, covered }: Source,
-  query: string,
-  { listId, allOverdue }: View,
-): PickerRows | null {
+/** Null while the tasks load. */
+export function useOffers(
+  tasks: readonly Task[] | undefined,
+  cards: readonly FocusCard[],
+): Offers | null {
   const today = useCalendarDate();
   const lists = useLists();
   const leftUnfinished = useLeftUnfinished();
   const justAdded = useSession((state) => state.justAdded);
-  const view = useMemo(() => ({ listId, allOverdue }), [listId, allOverdue]);
-  const choice = useMemo(() => ({ query, view, justAdded }), [query, view, justAdded]);
-
-  const ranked = useMemo(() => {
-    if (!tasks || !lists || !leftUnfinished) return null;
-    const sections = rankTasks(tasks, lists, { today, justAdded, leftUnfinished });
-    const slotted = cards.map(({ task }) => task).filter(({ deleted }) => !deleted);
-    const all = ([] as Task[]).concat(...sections.map((section) => section.tasks), slotted);
-    return { sections, all };
-  }, [tasks, cards, lists, leftUnfinished, today, justAdded]);
-
-  const sections = useMemo(
-    () =>
-      ranked &&
-      (query
-        ? [{ title: '', tasks: searchTasks(ranked.all, query) }]
-        : sectionsInView(ranked.sections, view)),
-    [ranked, query, view],
-  );
 
   useEffect(() => {
     const timer = setTimeout(prepareSearch, 100, tasks ?? []);
     return () => clearTimeout(timer);
   }, [tasks]);
 
-  const [shown, setShown] = useState<Shown | null>(null);
-  if (!ranked || !sections) return null;
-  if (shown?.sections === sections) return shown;
+  return useMemo(() => {
+    if (!tasks || !lists || !leftUnfinished) return null;
+    const sections = rankTasks(tasks, lists, { today, justAdded, leftUnfinished });
+    const slotted = cards.map(({ task }) => task).filter(({ deleted }) => !deleted);
+    return {
+      sections,
+      searchable: ([] as Task[]).concat(...sections.map((section) => section.tasks), slotted),
+      lists: lists.filter(({ id }) => tasks.some(({ listId }) => listId === id)),
+      justAdded,
+    };
+  }, [tasks, cards, lists, leftUnfinished, today, justAdded]);
+}
 
+type PickerRows = { rows: TaskRow[]; total: number };
+
+/** What the user chose to see. While it stays the same, so does the order of the rows. */
+type Choice = View & { query: string; justAdded: ReadonlySet<string> };
+
+type Shown = PickerRows & { offers: Offers; choice: Choice };
+
+function nextShown(shown: Shown | null, offers: Offers, choice: Choice, covered: boolean): Shown {
+  const sections = choice.query
+    ? [{ title: '', tasks: searchTasks(offers.searchable, choice.query) }]
+    : sectionsInView(offers.sections, choice);
   const steady = !covered && shown?.choice === choice && shown.rows.length > 0;
-  const next = {
-    sections,
+  return {
+    offers,
     choice,
-    rows: steady ? steadyRows(shown.rows, sections, ranked.all) : rowsOf(sections),
+    rows: steady ? steadyRows(shown.rows, sections, offers.searchable) : rowsOf(sections),
     total: sections.reduce((sum, section) => sum + section.tasks.length, 0),
   };
+}
+
+/** While the list is `covered`, nobody is aiming at a row, so rows are free to move. */
+export function usePickerRows(
+  offers: Offers,
+  query: string,
+  { listId, allOverdue }: View,
+  covered: boolean,
+): PickerRows {
+  const { justAdded } = offers;
+  const choice = useMemo(
+    () => ({ query, listId, allOverdue, justAdded }),
+    [query, listId, allOverdue, justAdded],
+  );
+  const [shown, setShown] = useState(() => nextShown(null, offers, choice, covered));
+  if (shown.offers === offers && shown.choice === choice) return shown;
+  const next = nextShown(shown, offers, choice, covered);
   setShown(next);
   return next;
 }

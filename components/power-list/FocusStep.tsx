@@ -3,7 +3,6 @@ import { type ReactNode, useRef } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 
 import { useCheckIn, useOpenPicksOnly } from '@/context/check-in';
-import { useTasks } from '@/context/queries';
 import { useShownCalendars } from '@/context/schedule';
 import { useSession } from '@/context/session';
 import { tooFewTasksHint } from '@/planner/check-in/check-in';
@@ -45,8 +44,14 @@ function Schedule(): ReactNode {
   );
 }
 
-/** `typing` starts in the search field. Without it, no keyboard rises over the list. */
-export function FocusStep({ typing }: { typing: boolean }): ReactNode {
+type Props = {
+  /** Starts in the search field. Without it, no keyboard rises over the list. */
+  typing: boolean;
+  /** False while it is only laid out ahead, when it must not speak or take the focus. */
+  shown: boolean;
+};
+
+export function FocusStep({ typing, shown }: Props): ReactNode {
   const styles = useStyles();
   const sheets = useSheets();
   const { act, pick, addTasks, finish } = useCheckIn();
@@ -55,8 +60,9 @@ export function FocusStep({ typing }: { typing: boolean }): ReactNode {
   const adding = useSession(({ draft }) => draft.newTask !== '');
   const hasCalendar = useShownCalendars().length > 0;
   const search = useRef<TextInput>(null);
-  useOpenPicksOnly(useTasks());
-  useStepFocus(() => typing && search.current?.focus());
+  const onTop = useIsFocused();
+  useOpenPicksOnly(shown ? open : undefined);
+  useStepFocus(() => typing && search.current?.focus(), shown);
 
   // A section's rows stay put, so it may still name tasks that have since closed.
   const pickAll = (tasks: readonly Task[]): void => {
@@ -72,19 +78,19 @@ export function FocusStep({ typing }: { typing: boolean }): ReactNode {
       title={FOCUS_HEADING}
       subtitle={columns ? 'The four tasks that would make this a good day.' : undefined}
       compact={!columns}
-      takesFocus={!typing}
+      takesFocus={shown && !typing}
     />
   );
   return (
     <View style={columns ? styles.columns : styles.column}>
       <View style={styles.main}>
         <View style={[styles.picker, room && styles.lowPicker]}>
-          <DayNote />
+          {shown && <DayNote />}
           {!room && question}
           <TaskPicker
             searchRef={search}
             tasks={offered}
-            covered={!useIsFocused()}
+            covered={!onTop || !shown}
             room={room}
             onPick={pick}
             onUnpick={({ id }) => act({ kind: 'unpick', id })}
@@ -108,7 +114,7 @@ export function FocusStep({ typing }: { typing: boolean }): ReactNode {
             footer={open && <TaskIdeas open={open} />}
           />
         </View>
-        <ScreenToasts />
+        {shown && <ScreenToasts />}
       </View>
       <View style={columns ? styles.side : [styles.foot, room && styles.lowFoot]}>
         {columns && (
@@ -119,7 +125,7 @@ export function FocusStep({ typing }: { typing: boolean }): ReactNode {
             <Section title="Focus 4">
               <Slots shape="column" tasks={open} />
             </Section>
-            <Schedule />
+            {shown && <Schedule />}
           </ScrollView>
         )}
         <StepFooter step={3} hint={hint} onPress={finish} beside={room && <ArrangeButton />}>

@@ -1,5 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
 import { useSession } from '@/context/session';
@@ -16,6 +17,7 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL } from '@/ui/theme/shapes';
 
 import { ExcitementStep } from './ExcitementStep';
+import { useFirstPause } from './first-pause';
 import { FOCUS_HEADING, useFocusLayout } from './focus-layout';
 import { GratefulStep } from './GratefulStep';
 import { FlowBar } from '../layout/FlowBar';
@@ -25,6 +27,8 @@ import { lazyComponent } from '../root/lazy-screen';
 // Steps 1 and 2 should not wait for the list and all that it opens.
 const FocusStep = lazyComponent((screens) => screens.FocusStep);
 
+// `visibility` takes it out of Tab's way in a browser, and a device goes by the other two.
+const UNSEEN = { visibility: 'hidden', opacity: 0, pointerEvents: 'none' } as ViewStyle;
 const CENTERED_TEXT = { textAlign: 'center' } as const;
 
 /** The side that a step slides in from: the right going on, the left going back. */
@@ -73,6 +77,8 @@ export function PowerList(): ReactNode {
     if (step === 2) void FocusStep.preload();
   }, [step]);
 
+  // Step 3 is laid out unseen while the user thinks about step 2, so that it opens at once.
+  const laidOutAhead = useFirstPause(step > 1);
   const { headingInBar } = useFocusLayout();
   const typing = cameByReturn || hasKeysAtHand();
 
@@ -107,15 +113,22 @@ export function PowerList(): ReactNode {
           }
         />
       )}
-      <Slide key={step} from={from} style={FILL}>
-        {step === 1 && <GratefulStep />}
-        {step === 2 && <ExcitementStep onLeave={setCameByReturn} />}
-        {step === 3 && (
-          <AboveKeyboard>
-            <FocusStep typing={typing} />
-          </AboveKeyboard>
+      <View style={FILL}>
+        {step < 3 && (
+          <Slide key={step} from={from} style={FILL}>
+            {step === 1 ? <GratefulStep /> : <ExcitementStep onLeave={setCameByReturn} />}
+          </Slide>
         )}
-      </Slide>
+        {(step === 3 || laidOutAhead) && (
+          <View aria-hidden={step < 3} style={[StyleSheet.absoluteFill, step < 3 && UNSEEN]}>
+            <Slide from={step === 3 ? from : null} style={FILL}>
+              <AboveKeyboard>
+                <FocusStep typing={typing} shown={step === 3} />
+              </AboveKeyboard>
+            </Slide>
+          </View>
+        )}
+      </View>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
@@ -71,7 +71,8 @@ export function Slots({
 }): ReactNode {
   const styles = useStyles();
   const { act } = useCheckIn();
-  const picks = useSession((state) => state.draft.picks);
+  // The row under the finger answers first, and the slots follow.
+  const picks = useDeferredValue(useSession((state) => state.draft.picks));
   // A task may have been renamed since it was picked.
   const titleOf = (pick: PickedTask): string =>
     displayTitle(tasks?.find(({ id }) => id === pick.id) ?? pick);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '@/context/session';
@@ -22,8 +22,8 @@ type Props = {
 
 /** Why the last action was refused, or else what is still missing. */
 function Note({ step, hint }: Pick<Props, 'step' | 'hint'>): ReactNode {
-  const missing = useSession((state) => whatIsMissing(state.draft, step));
-  const message = useSession((state) => state.message);
+  const missing = useDeferredValue(useSession((state) => whatIsMissing(state.draft, step)));
+  const message = useSession(({ draft, message }) => (draft.step === step ? message : null));
   if (message) return <Notice text={message} centered />;
   return (
     // A device only maps this on a view.
@@ -39,7 +39,7 @@ function Note({ step, hint }: Pick<Props, 'step' | 'hint'>): ReactNode {
 /** The step's one button, and why it is disabled if it is. */
 export function StepFooter({ step, onPress, hint, beside, children }: Props): ReactNode {
   const ready = useSession((state) => whatIsMissing(state.draft, step) === null);
-  const failure = useSession((state) => state.failure);
+  const failure = useSession(({ draft, failure }) => (draft.step === step ? failure : null));
   const { short, narrow, tight } = useBreakpoints();
   const sideways = short && !narrow;
   const note = <Note step={step} hint={hint} />;

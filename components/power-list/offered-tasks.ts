@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 
+import { useWithArriving } from '@/context/check-in';
 import { useTasks } from '@/context/queries';
 import { useRecentlyDone } from '@/context/recently-done';
 import type { Task } from '@/planner/tasks/task';
 
 /** `offered` also has the tasks done today, so that one marked by mistake can be reopened. */
 export function useOfferedTasks(): { open?: Task[]; offered?: Task[] } {
-  const listed = useTasks();
+  const listed = useWithArriving(useTasks());
   const doneToday = useRecentlyDone().today;
   return useMemo(() => {
     if (!listed) return {};

@@ -7,9 +7,9 @@ import { useCoveredBySheet } from '@/ui/Sheet/SheetHost';
  * Places the focus when a step comes to the front: at first, and after Profile. It waits for an
  * open sheet. A sheet that the step itself opened gives the focus back to its own button.
  */
-export function useStepFocus(placeFocus: () => void): void {
+export function useStepFocus(placeFocus: () => void, shown = true): void {
   const covered = useCoveredBySheet();
-  const onTop = useIsFocused();
+  const onTop = useIsFocused() && shown;
   const placed = useRef(false);
   const place = useEffectEvent(placeFocus);
   useEffect(() => {

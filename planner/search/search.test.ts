@@ -68,8 +68,8 @@ test('exact matches rank above notes, and notes above loose ones', () => {
 
 test('Return takes the first result that is free, and adds what only resembles a pick', () => {
   const results = [task('Call Ann'), task('Call the bank')];
-  expect(returnTarget(results, 'call', ['Call Ann'])).toBe(1);
-  expect(returnTarget(results, 'call ann', ['Call Ann'])).toBe(0);
+  expect(returnTarget(results, 'call', ['Call Ann'])).toBe(results[1]);
+  expect(returnTarget(results, 'call ann', ['Call Ann'])).toBe(results[0]);
   expect(returnTarget([task('Print the map')], 'paint', ['Print the map'])).toBeNull();
   expect(returnTarget([], 'paint', [])).toBeNull();
 });

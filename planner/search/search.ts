@@ -73,22 +73,30 @@ export function searchTasks(tasks: readonly Task[], query: string): Task[] {
   return exact.concat(loose.sort((a, b) => b.score - a.score).map(({ task }) => task));
 }
 
+/** Return and the offer to add look no further down the results than this. */
+const LEADING = 20;
+
+/** The leading results that are open, or that a finished day already has in a slot. */
+export function pickableResults(results: readonly Task[], slotIds: readonly string[]): Task[] {
+  return results.slice(0, LEADING).filter(({ id, done }) => !done || slotIds.includes(id));
+}
+
 /**
- * The index of the result that Return picks: the first that is not picked yet. Null when Return
- * adds the query as a new task, because nothing matches it or only a pick resembles it.
+ * The result that Return picks: the first that is not picked yet. Null when Return adds the query
+ * as a new task, because nothing matches it or only a pick resembles it.
  */
 export function returnTarget(
   results: readonly Task[],
   query: string,
   pickedIds: readonly string[],
-): number | null {
+): Task | null {
   const [top] = results;
   if (!top) return null;
-  if (isExactTitle(top, query)) return 0;
-  const free = results.findIndex(({ id }) => !pickedIds.includes(id));
-  if (free >= 0) return free;
+  if (isExactTitle(top, query)) return top;
+  const free = results.find(({ id }) => !pickedIds.includes(id));
+  if (free) return free;
   const words = wordsOf(query);
-  return exactTier(folded(top), words.join(' '), words) < 0 ? null : 0;
+  return exactTier(folded(top), words.join(' '), words) < 0 ? null : top;
 }
 
 /** The words of a query that only the task's notes account for. */
