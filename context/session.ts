@@ -1,14 +1,26 @@
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { type CalendarDate, calendarDate, type Moment, type PlannerDay } from '@/planner/day/day';
 import type { Locale } from '@/planner/text/format';
 import type { SessionState } from '@/runtime/check-in/session';
+import { afterFrame } from '@/ui/timing/after-frame';
 
 import { useRuntime } from './runtime';
 
 /** Draws again only when the chosen part changes, so that a keystroke touches one field. */
 export function useSession<Part>(choose: (state: SessionState) => Part): Part {
   return useStore(useRuntime().session.state, choose);
+}
+
+/** For what can follow the frame that answers an input, such as a hint or a summary. */
+export function useSessionAfterFrame<Part>(choose: (state: SessionState) => Part): Part {
+  const { state } = useRuntime().session;
+  const subscribe = useCallback(
+    (onChange: () => void) => state.subscribe(() => afterFrame(onChange)),
+    [state],
+  );
+  return useSyncExternalStore(subscribe, () => choose(state.getState()));
 }
 
 export function useToday(): PlannerDay {

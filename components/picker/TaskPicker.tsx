@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useDeferredValue, useState } from 'react';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { useRuntime } from '@/context/runtime';
@@ -8,6 +8,7 @@ import { pickableResults, returnTarget, searchTasks } from '@/planner/search/sea
 import { type Task, titleProblem } from '@/planner/tasks/task';
 import { cleanLine } from '@/planner/text/text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { useFrameBehind } from '@/ui/timing/after-frame';
 
 import { FieldPair } from './FieldPair';
 import { useOffers } from './picker-rows';
@@ -48,7 +49,7 @@ export function TaskPicker(props: Props): ReactNode {
   const [refusal, setRefusal] = useState<string | null>(null);
   const query = cleanLine(typed);
   // A letter shows at once and its results follow, so typing never waits for rows.
-  const shownQuery = useDeferredValue(query);
+  const shownQuery = useFrameBehind(query);
   const slotIds = focusIdsOf(cards);
 
   function search(text: string): void {

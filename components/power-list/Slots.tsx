@@ -1,8 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
-import { useSession } from '@/context/session';
+import { useSessionAfterFrame } from '@/context/session';
 import type { PickedTask } from '@/planner/check-in/check-in';
 import { SLOTS } from '@/planner/check-in/focus';
 import { tellApart } from '@/planner/check-in/slot-names';
@@ -72,7 +72,7 @@ export function Slots({
   const styles = useStyles();
   const { act } = useCheckIn();
   // The row under the finger answers first, and the slots follow.
-  const picks = useDeferredValue(useSession((state) => state.draft.picks));
+  const picks = useSessionAfterFrame((state) => state.draft.picks);
   // A task may have been renamed since it was picked.
   const titleOf = (pick: PickedTask): string =>
     displayTitle(tasks?.find(({ id }) => id === pick.id) ?? pick);

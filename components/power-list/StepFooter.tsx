@@ -1,7 +1,7 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSession } from '@/context/session';
+import { useSession, useSessionAfterFrame } from '@/context/session';
 import { type Step, whatIsMissing } from '@/planner/check-in/check-in';
 import { Button } from '@/ui/Button';
 import { Failure, Notice } from '@/ui/Notice';
@@ -22,7 +22,7 @@ type Props = {
 
 /** Why the last action was refused, or else what is still missing. */
 function Note({ step, hint }: Pick<Props, 'step' | 'hint'>): ReactNode {
-  const missing = useDeferredValue(useSession((state) => whatIsMissing(state.draft, step)));
+  const missing = useSessionAfterFrame((state) => whatIsMissing(state.draft, step));
   const message = useSession(({ draft, message }) => (draft.step === step ? message : null));
   if (message) return <Notice text={message} centered />;
   return (
