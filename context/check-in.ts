@@ -9,6 +9,7 @@ import { displayTitle, type Task } from '@/planner/tasks/task';
 import { remove } from '@/runtime/commands/tasks';
 import type { Runtime } from '@/runtime/runtime';
 import { announce } from '@/ui/announce';
+import { afterFrame } from '@/ui/timing/after-frame';
 import { toastOnThisScreen } from '@/ui/Toast';
 
 import { attempt } from './failure';
@@ -28,7 +29,7 @@ type CheckIn = {
 
 /** A live region's change costs a layout, which the tap's own frame should not wait for. */
 function announceAfterFrame(text: string): void {
-  requestAnimationFrame(() => setTimeout(announce, 0, text));
+  afterFrame(() => announce(text));
 }
 
 function createCheckIn({ session, commands }: Runtime): CheckIn {

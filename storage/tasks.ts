@@ -1,9 +1,7 @@
-import { randomUUID } from 'expo-crypto';
-
 import { plannerDay, type DayMoment } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
 import type { RemoteSource, Task } from '@/planner/tasks/task';
-import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/tasks/task-edits';
+import type { StoredTask } from '@/planner/tasks/task-edits';
 
 import type { Reader, Writer } from './database';
 import { followTasks } from './day-record';
@@ -123,20 +121,6 @@ export async function orderTasks(
   );
   await writer.run('tasks', 'UPDATE tasks SET position = -position WHERE position < 0');
   writer.changedTasks(moves.map(({ id }) => id));
-}
-
-export async function addLocalTasks(
-  writer: Writer,
-  titles: readonly string[],
-  now: number,
-): Promise<Task[]> {
-  if (titles.length === 0) return [];
-  const tasks = titles.map((title) => newTask(randomUUID(), { title }, LOCAL_LIST, now));
-  await saveTasks(writer, tasks);
-  return readTasks(
-    writer,
-    tasks.map(({ id }) => id),
-  );
 }
 
 /** Applies one of the user's edits to these tasks as they are stored now. Returns them as they were. */

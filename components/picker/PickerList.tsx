@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '@/context/session';
 import { pickedIds } from '@/planner/check-in/check-in';
 import { pickableResults, returnTarget, twinOf } from '@/planner/search/search';
-import { rowKey, type TaskRow } from '@/planner/tasks/task-rows';
+import type { TaskRow } from '@/planner/tasks/task-rows';
 import { Icon } from '@/ui/Icon';
 import { List } from '@/ui/List';
 import { Tappable } from '@/ui/Tappable';
@@ -81,8 +81,8 @@ export const PickerList = memo(function PickerList(props: Props): ReactNode {
     <QueryContext value={query}>
       <List
         ref={list}
+        // No keyExtractor: rows go by index, so the tree keeps the order that is on screen.
         data={rows}
-        keyExtractor={rowKey}
         renderItem={({ item: { task, section, heading, gone }, index }) => (
           <PickerRow
             task={task}

@@ -16,6 +16,12 @@ import { counterFor, isBlank, TEXT_LIMITS } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { TextField } from '@/ui/TextField';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
+
+/** The field has half a line, and its placeholder must not wrap. */
+function placeholderFor({ ample, tight }: { ample: boolean; tight: boolean }): string {
+  return ample ? 'Add a task, or paste a list' : tight ? 'Add' : 'Add task';
+}
 
 /** Takes one task after another, or a pasted list at once. */
 export function AddTaskField(): ReactNode {
@@ -47,7 +53,7 @@ export function AddTaskField(): ReactNode {
     <TextField
       ref={field}
       label="Add task"
-      placeholder="Add a task, or paste a list"
+      placeholder={placeholderFor(useBreakpoints())}
       // Only a multiline field keeps the line breaks of a paste.
       multiline
       enterKeyHint="done"

@@ -12,11 +12,11 @@ import {
   slotRefusal,
   SLOTS,
 } from '@/planner/check-in/focus';
-import { type DayMoment, type PlannerDay, plannerDay } from '@/planner/day/day';
+import { type DayMoment, type PlannerDay } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
 import type { Reader } from '@/storage/database';
 import { followTasks } from '@/storage/day-record';
-import { correctLines } from '@/storage/entries';
+import { correctLines, requireLive } from '@/storage/entries';
 import { forgetSwappedOut, keepSwappedOut, readFocus, saveFocus } from '@/storage/focus';
 import { readTasks } from '@/storage/tasks';
 
@@ -30,8 +30,9 @@ async function readLiveFocus(
   date: PlannerDay,
   moment: DayMoment,
 ): Promise<FocusCard[]> {
-  const cards = date === plannerDay(moment) ? await readFocus(reader, date) : [];
-  if (cards.length === 0) throw new Refusal('That day has ended, and can no longer be changed.');
+  requireLive(date, moment);
+  const cards = await readFocus(reader, date);
+  if (cards.length === 0) throw new Refusal('Finish today’s check-in first.');
   return cards;
 }
 
