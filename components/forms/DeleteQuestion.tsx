@@ -11,16 +11,16 @@ import { Confirm } from '../layout/Confirm';
 
 export const DELETE_TITLE = 'Delete this task?';
 
-type Props = { task: Task; onDeleted(): void; onCancel(): void };
+type Props = { task: Task; onDeleted(): void; onCancel(): void; afterUndo?(): void };
 
 /** The subtasks that it names are deleted with the task, so that Undo brings them back too. */
-export function DeleteQuestion({ task, onDeleted, onCancel }: Props): ReactNode {
+export function DeleteQuestion({ task, onDeleted, onCancel, afterUndo }: Props): ReactNode {
   const commands = useCommands();
   const { failure, submit } = useSubmission(onDeleted);
   const subtasks = useSubtasks(task.id);
   if (!subtasks) return null;
   const ids = [task, ...subtasks].map(({ id }) => id);
-  const remove = (): void => submit(() => commands.submit(taskCommands.remove(ids)));
+  const remove = (): void => submit(() => commands.submit(taskCommands.remove(ids), afterUndo));
   return (
     <>
       {failure && <Failure text={failure.text} onRetry={failure.onRetry && remove} />}

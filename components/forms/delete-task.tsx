@@ -7,22 +7,23 @@ import { useSheets } from '@/ui/Sheet/SheetHost';
 
 import { DELETE_TITLE, DeleteQuestion } from './DeleteQuestion';
 
-function DeleteSheet({ task }: { task: Task }): ReactNode {
+function DeleteSheet(props: { task: Task; afterUndo?(): void }): ReactNode {
   const { close } = useSheets();
   return (
     <Sheet title={DELETE_TITLE}>
-      <DeleteQuestion task={task} onDeleted={close} onCancel={close} />
+      <DeleteQuestion {...props} onDeleted={close} onCancel={close} />
     </Sheet>
   );
 }
 
 /** A local task goes at once, with Undo. A synced one is asked about first. */
-export function useDeleteTask(): (task: Task) => void {
+export function useDeleteTask(): (task: Task, afterUndo?: () => void) => void {
   const sheets = useSheets();
   const commands = useCommands();
-  return (task) => {
-    if (task.source !== 'local') return sheets.open(<DeleteSheet task={task} />);
+  return (task, afterUndo) => {
+    if (task.source !== 'local')
+      return sheets.open(<DeleteSheet task={task} afterUndo={afterUndo} />);
     sheets.close();
-    void commands.perform(taskCommands.remove([task.id]));
+    void commands.perform(taskCommands.remove([task.id]), afterUndo);
   };
 }

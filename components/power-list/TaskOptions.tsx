@@ -75,7 +75,7 @@ export function TaskOptions({ task }: { task: Task }): ReactNode {
           </>
         )}
         <Tile text="Edit" icon="pencil" onPress={() => openForm(task)} />
-        <Tile text="Delete" icon="trash" danger onPress={() => deleteTask(task)} />
+        <Tile text="Delete" icon="trash" danger onPress={() => deleteTask(task, pickAgain)} />
       </Cluster>
     </Sheet>
   );
