@@ -1,5 +1,6 @@
 import { CENTERED, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { scaled } from '@/ui/theme/type-size';
 
 export const useRowStyles = themedStyles((colors) => ({
   heading: { paddingTop: 16, paddingBottom: 4, paddingHorizontal: 12 },
@@ -20,7 +21,7 @@ export const useRowStyles = themedStyles((colors) => ({
   text: { flex: 1 },
   details: { ...ROW, gap: 5 },
   // A long list or parent gives way before the due date does.
-  place: { flexShrink: 100 },
+  place: { flexShrink: 100, minWidth: scaled(32) },
   facts: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
   mark: { backgroundColor: colors.borderStrong, color: colors.text },

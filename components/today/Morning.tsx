@@ -11,6 +11,7 @@ import { DayLines } from './DayLines';
 import { FocusCards } from './FocusCards';
 import { PastGratitude } from './PastGratitude';
 import { useOpenLinesForm } from '../forms/open-lines-form';
+import { DayNote } from '../power-list/DayNote';
 import { SyncNotice } from '../sources/SyncNotice';
 
 function Lines({ date }: { date: PlannerDay }): ReactNode {
@@ -36,6 +37,7 @@ export function Morning({ date }: { date: PlannerDay }): ReactNode {
   const linesDue = useSecondRender();
   return (
     <Stack gap={20}>
+      <DayNote />
       <SyncNotice of="anything" />
       <FocusCards date={date} />
       {linesDue && <Lines date={date} />}

@@ -8,7 +8,7 @@ const IN_PARENT: CSSProperties = {
   transform: 'none',
   zIndex: 0,
 };
-const OPTIONS = { style: { width: '100%' } };
+const OPTIONS = { style: { width: '100%', height: 'auto' } };
 
 export function present(body: ReactElement, duration: number): void {
   toast.custom(() => body, { duration });
