@@ -1,5 +1,5 @@
 // Part of the service worker. Chromium compiles every function of a script that is cached during
-// install, and loading all that slows each launch by a third. Stored again, a script gets the
+// install, and loading all that slows each launch. Stored again, a script gets the
 // ordinary code cache, which holds only what a launch runs.
 addEventListener('activate', (event) => {
   async function storeScriptsAgain() {

@@ -5,7 +5,5 @@ import { loadFonts } from '@/ui/theme/load-fonts';
 /** Also true once loading has failed: the system's font is better than no screen. */
 export const useFontsSettled = create(() => false);
 
-export function beginFonts(): void {
-  const settle = (): void => useFontsSettled.setState(true, true);
-  loadFonts().then(settle, settle);
-}
+const settle = (): void => useFontsSettled.setState(true, true);
+loadFonts().then(settle, settle);
