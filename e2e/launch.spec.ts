@@ -155,3 +155,29 @@ test('damaged drafts and settings are no dead end', async ({ app, page }) => {
   }
   await expect(app.field('Grateful 1')).toBeVisible();
 });
+
+for (const [part, words] of Object.entries({ header: 'SQLite format', entry: LINES.excitement })) {
+  test(`a database with a damaged ${part} is called damaged`, async ({ app, page }) => {
+    await storePlanner(page, FINISHED_DAY);
+    // Overwrites the page that holds `text`. The pool's files start with 4,096 bytes of their own.
+    const damage = async (text) => {
+      const root = await navigator.storage.getDirectory();
+      for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+        const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
+        const content = new TextDecoder('latin1').decode(bytes);
+        if (!content.startsWith('/planner.db\0')) continue;
+        const pageSize = new DataView(bytes.buffer).getUint16(4096 + 16);
+        const found = content.indexOf(text);
+        const start = found - ((found - 4096) % pageSize);
+        const file = await handle.createWritable();
+        await file.write(bytes.fill(7, start, start + pageSize));
+        await file.close();
+      }
+    };
+    // The worker that stored it lets go of the files a moment later.
+    await expect(() => page.evaluate(damage, words)).toPass();
+    await page.goto('/');
+    await expect(app.text(/Its data is damaged/)).toBeVisible();
+    await expect(app.button('Save the raw files')).toBeVisible();
+  });
+}

@@ -7,6 +7,7 @@ import { readLocale } from '@/device/locale';
 import type { DayMoment } from '@/planner/day/day';
 import type { Locale } from '@/planner/text/format';
 import {
+  closeIfDamaged,
   closeStoredData,
   markForWipe,
   openStoredData,
@@ -49,6 +50,8 @@ export async function startRuntime(
   });
   const session = createSession(stored, drafts, { moment: clock, now: () => clock().now });
   await session.refresh();
+  // Damage further into the file first shows here. Any other failure is the check-in's to show.
+  if (session.state.getState().failure) await closeIfDamaged(stored);
   const sync = createSyncTriggers(stored.database, clock);
   const locale = createStore(readLocale);
 

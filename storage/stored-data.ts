@@ -58,6 +58,19 @@ export async function closeStoredData({ database, values }: StoredData): Promise
   await Promise.all([database.close(), values.close()]);
 }
 
+/** Throws what SQLite found wrong with the database, if anything. */
+export async function closeIfDamaged(stored: StoredData): Promise<void> {
+  try {
+    const [verdict] = await stored.database.read((reader) =>
+      reader.items<string>('SELECT json_quote(quick_check) AS item FROM pragma_quick_check(1)'),
+    );
+    if (verdict !== 'ok') throw new Error(`The database is malformed: ${verdict}`);
+  } catch (error) {
+    await closeStoredData(stored);
+    throw error;
+  }
+}
+
 /** Hands the user the files of a planner that will not open. They hold no sign-in. */
 export async function saveRawFiles(): Promise<void> {
   const files = await readRawFiles(DATABASE_FILE);

@@ -36,6 +36,10 @@ export function createSqliteWorker(): Starting {
 
 /** expo-sqlite has no way to be given a worker, so its one `new Worker` is answered with ours. */
 function handOver(worker: Worker): void {
+  // A statement that failed fails again as it is finalized, and that error would hide the cause.
+  worker.onmessage = ({ data }) => {
+    if (data.error?.message === 'Error finalizing statement') delete data.error;
+  };
   const original = window.Worker;
   window.Worker = new Proxy(original, {
     construct() {
