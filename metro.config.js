@@ -22,11 +22,15 @@ const WEB_SUBSTITUTES = [
   [/expo-router\/build\/(ExpoRoot|getRoutes)\.js/, /\/Unmatched$/],
   [/expo-router\/build\/views\/Navigator/, /\/StackClient$/, '@react-navigation/native'],
   [
-    /expo-router\/build\/|@react-navigation\/stack\//,
+    /expo-router\/build\//,
     /^react-native(-web\/dist\/index)?$/,
     require.resolve('./scripts/metro/react-native-for-router'),
   ],
-  [/react-native-web\/.*\/Animated\.js/, /\/Animated(Flat|Section)List$/],
+  [
+    /expo-router\/build\/screensFeatureFlags/,
+    /^react-native-screens$/,
+    require.resolve('react-native-screens/lib/module/flags'),
+  ],
   [/expo-sqlite\//, /^expo(\/devtools|-asset)$/],
 ];
 

@@ -1,7 +1,6 @@
-// What expo-router and the stack take from React Native. They ask for all of it at once, which in
+// What expo-router takes from React Native. It asks for all of it at once, which in
 // a browser would run every component before the first screen.
 export { default as I18nManager } from 'react-native-web/dist/exports/I18nManager';
-export { default as InteractionManager } from 'react-native-web/dist/exports/InteractionManager';
 export { default as Platform } from 'react-native-web/dist/exports/Platform';
 export { default as StatusBar } from 'react-native-web/dist/exports/StatusBar';
 export { default as StyleSheet } from 'react-native-web/dist/exports/StyleSheet';
