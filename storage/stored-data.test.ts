@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { BLANK_DRAFT } from '@/planner/check-in/check-in';
@@ -36,7 +37,9 @@ test('text stays text, and overlapping writes take turns', async () => {
   const titles = ["Robert'); DROP TABLE tasks;--", '{"a":1}', '007', '?1 \\ "👩‍👩‍👧"', 'null'];
   await Promise.all(
     titles.map((title) =>
-      database.write((writer) => storeAddition(writer, { id: title, tasks: [{ title }] }, 1)),
+      database.write((writer) =>
+        storeAddition(writer, { id: randomUUID(), tasks: [{ title }] }, 1),
+      ),
     ),
   );
   const stored = await database.read((reader) => readListedTasks(reader, false));
