@@ -20,8 +20,7 @@ type CheckIn = {
   act(action: CheckInAction): void;
   /** Returns whether the task is now among the picks. */
   pick(task: Task): boolean;
-  /** Adds the line that stands in "Add task", or else `text`, which is also picked. */
-  addTasks(text?: string): Promise<void>;
+  addAndPick(title: string): Promise<void>;
   /** Adds what stands in "Add task", as the list parser read it. */
   addList(list: PastedList): Promise<void>;
   finish(): Promise<void>;
@@ -60,7 +59,7 @@ function createCheckIn({ session, commands }: Runtime): CheckIn {
       act({ kind: 'pick', task });
       return pickedIds(session.state.getState().draft).includes(task.id);
     },
-    addTasks: (text) => tell(text === undefined ? session.addTyped() : session.addAndPick(text)),
+    addAndPick: (title) => tell(session.addAndPick(title)),
     addList: ({ tasks, headings }) => tell(session.addTyped(tasks), headings),
     async finish() {
       await session.finish();

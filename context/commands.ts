@@ -11,7 +11,7 @@ import { toastOnThisScreen } from '@/ui/Toast';
 import { attempt } from './failure';
 import { useRuntime } from './runtime';
 
-export { type Command, together } from '@/runtime/commands/command';
+export type { Command } from '@/runtime/commands/command';
 export * as dayCommands from '@/runtime/commands/day';
 export type { SlotOfDay } from '@/runtime/commands/day';
 export * as taskCommands from '@/runtime/commands/tasks';

@@ -77,7 +77,18 @@ export function createQueryCache(
   }
 
   async function patchLists(ids: readonly string[]): Promise<void> {
-    const changed = await database.read((reader) => readTasks(reader, ids)).catch(() => null);
+    // A subtask's row names its parent.
+    const subtasks = [false, true]
+      .flatMap(
+        (done) =>
+          (cache.get(tasksQuery(done).key)?.data as Task[] | undefined)?.filter(
+            ({ parent }) => parent && ids.includes(parent.id),
+          ) ?? [],
+      )
+      .map(({ id }) => id);
+    const changed = await database
+      .read((reader) => readTasks(reader, ids.concat(subtasks)))
+      .catch(() => null);
     await Promise.all(
       [false, true].map((done) => (changed ? patch(done, changed) : refresh(tasksQuery(done)))),
     );

@@ -27,12 +27,19 @@ async function tour({ app, page }, inspect) {
   await at(app.button('Design review'));
   await app.button('Design review').click();
   await app.button('Next').click();
-  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox').nth(1).click();
   await at(app.button('Finish'));
+  await app.row('Options').first().click();
+  await at(app.button('Tomorrow'));
+  await app.button('Tomorrow').click();
+  await at(app.button('Undo'));
   await app.field('Search tasks').fill('the');
   await at(app.button('Clear search'));
   await page.keyboard.type('\nthe\nthe\n\n');
   await at(app.heading('Today'));
+  await app.row('Swap').first().click();
+  await at(app.field('Search tasks'));
+  await page.keyboard.press('Escape');
   await app.button('Edit your lines').click();
   await at(app.button('Save'));
   await page.keyboard.press('Escape');
@@ -58,7 +65,10 @@ async function tour({ app, page }, inspect) {
 }
 
 for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing at WCAG 2.2 AA in the ${colorScheme} theme`, async ({ app, page }) => {
+  test(`axe finds nothing at WCAG 2.2 AA in the ${colorScheme} theme @phone`, async ({
+    app,
+    page,
+  }) => {
     test.slow();
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await tour({ app, page }, app.expectAccessible);
@@ -77,6 +87,8 @@ test('nothing sticks out at 320 points with text at 200%, and nothing moves unde
     const faults = await page.evaluate(() =>
       [...document.querySelectorAll('[dir=auto], button, [role=checkbox], [role=radio]')]
         .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+        // The list chips scroll sideways.
+        .filter((element) => !element.closest('[role=radiogroup][aria-label=Lists]'))
         .filter((element) => {
           const { left, right } = element.getBoundingClientRect();
           return left < 0 || right > innerWidth;

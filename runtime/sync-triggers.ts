@@ -16,8 +16,11 @@ export type SyncState = { online: boolean } & Partial<Record<IntegrationKind, st
 export type SyncTriggers = SyncEngine & {
   /** The network, and what each integration is doing now. */
   state: StoreApi<SyncState>;
-  /** Syncs 30 s from now. More edits join that sync, and do not put it off. */
-  afterEdit(): void;
+  /**
+   * Syncs 30 s from now. More edits join that sync, and only a deletion puts it off: once its source
+   * has been told, an Undo can no longer bring back a repeat or a subtask's place.
+   */
+  afterEdit(deletion?: boolean): void;
   /** Syncs now, and whenever there is a reason to, until the returned call. */
   watch(session: StoreApi<{ date: PlannerDay }>): () => void;
 };
@@ -49,7 +52,8 @@ export function createSyncTriggers(database: Database, clock: () => DayMoment): 
     state,
     sync,
     sendWaiting,
-    afterEdit() {
+    afterEdit(deletion) {
+      if (deletion) cancelTimer();
       timer ??= setTimeout(sync, DELAY_AFTER_EDIT);
     },
     watch(session) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { type Addition, taskIdOf } from '@/planner/check-in/additions';
-import type { SpareWords } from '@/planner/check-in/adopted-drafts';
+import { type SpareWords, spareWordsId } from '@/planner/check-in/adopted-drafts';
 import {
   type Draft,
   LINE_FIELDS,
@@ -74,12 +74,12 @@ export async function keepUnfinished(
 /** Keeps the words in a task's notes. Their id makes a second restore add nothing. */
 export async function keepSpareWords(
   writer: Writer,
-  { date, editedAt, text }: SpareWords,
+  words: SpareWords,
   now: number,
 ): Promise<void> {
-  const id = `unfinished-${date}-${editedAt}`;
+  const id = spareWordsId(words);
   if ((await readTasks(writer, [id])).length > 0) return;
-  const content = { title: `Words from an unfinished check-in, ${date}`, notes: text };
+  const content = { title: `Words from an unfinished check-in, ${words.date}`, notes: words.text };
   await saveTasks(writer, [newTask(id, content, LOCAL_LIST, now)]);
 }
 

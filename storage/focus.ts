@@ -53,6 +53,18 @@ export function readSwappedOut(reader: Reader, date: PlannerDay): Promise<string
   );
 }
 
+export async function wasSwappedOut(
+  reader: Reader,
+  date: PlannerDay,
+  taskId: string,
+): Promise<boolean> {
+  const found = await reader.items(
+    'SELECT 1 AS item FROM swapped_out WHERE date = ? AND taskId = ?',
+    [date, taskId],
+  );
+  return found.length > 0;
+}
+
 export function keepSwappedOut(writer: Writer, date: PlannerDay, card: FocusCard): Promise<void> {
   return writer.run(
     'days',

@@ -137,6 +137,13 @@ export const MIGRATIONS: readonly string[] = [
     CHECK (json_type(editedAt) = 'object');
   ALTER TABLE tasks ADD COLUMN deletionSent INTEGER NOT NULL DEFAULT 0 CHECK (deletionSent IN (0, 1));
 
+  -- The task was deleted before its day ended.
+  ALTER TABLE focus_snapshots ADD COLUMN removed INTEGER NOT NULL DEFAULT 0 CHECK (removed IN (0, 1));
+  -- Format 1 noted when only for a deletion made here, and an unlink's left the title empty.
+  UPDATE focus_snapshots SET removed = 1 FROM tasks t
+  WHERE t.id = taskId AND t.deleted AND t.source = 'local' AND t.title <> ''
+    AND date(t.localUpdatedAt / 1000, 'unixepoch', 'localtime') = focus_snapshots.date;
+
   -- A deleted task keeps its row for the slots that point to it, and its words only until its
   -- source has been told.
   CREATE TRIGGER deleted_tasks_lose_their_words AFTER UPDATE OF deleted, pendingSync ON tasks
@@ -179,12 +186,6 @@ export const MIGRATIONS: readonly string[] = [
     WHEN lastError LIKE '%The next sync tries again.' THEN json_object('code', 'unreachable')
     ELSE json_object('code', 'rejected', 'detail', lastError) END)
   WHERE lastError IS NOT NULL;
-
-  -- The task was deleted before its day ended.
-  ALTER TABLE focus_snapshots ADD COLUMN removed INTEGER NOT NULL DEFAULT 0 CHECK (removed IN (0, 1));
-  UPDATE focus_snapshots SET removed = 1 FROM tasks t
-  WHERE t.id = taskId AND t.deleted
-    AND date(t.localUpdatedAt / 1000, 'unixepoch', 'localtime') = focus_snapshots.date;
 
   -- Tasks that were finished in a slot, and then made room for another.
   CREATE TABLE swapped_out (

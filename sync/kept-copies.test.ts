@@ -71,13 +71,14 @@ describe.each(['google', 'apple'])('%s', (source) => {
 
   describe.each(['already linked', 'linked later'])('a backup’s task, when %s', (when) => {
     /** As a restore leaves it: local, under another device's id, and in today's slot. */
-    async function restored(unsent) {
+    async function restored(unsent, neverSent) {
       const planner = await start('Task');
       const task = await planner.task('Task');
       const { accountId } = await planner.status();
       const origin = originOf(task, { source, accountId, listId: planner.listId });
       if (when === 'linked later') await planner.unlink({ keep: false });
       const content = { ...contentOf(task), ...unsent };
+      if (neverSent) Object.assign(origin, { externalId: null, createdAt: null, agreed: {} });
       const copy = { ...newTask('restored', content, LOCAL_LIST, planner.now), origin };
       await planner.database.write((writer) => saveTasks(writer, [copy]));
       await planner.putInSlot('restored');
@@ -92,6 +93,13 @@ describe.each(['google', 'apple'])('%s', (source) => {
       expect(await listedTitles(planner)).toEqual(['Renamed since']);
       expect((await planner.card()).task).toMatchObject({ source, title: 'Renamed since' });
       expect(await planner.lostText()).toMatchObject([{ cause: 'restored', notes: 'Unsent' }]);
+    });
+
+    test('has no twin if the old device sent it only after the backup', async () => {
+      const planner = await restored({}, true);
+      await linkAgain(planner);
+      expect(await listedTitles(planner)).toEqual(['Task']);
+      expect(planner.account.live()).toHaveLength(1);
     });
 
     test('sends an edit made after the restore', async () => {

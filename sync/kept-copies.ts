@@ -6,7 +6,7 @@ import { readLists } from '@/storage/lists';
 import { keepLostText } from '@/storage/lost-text';
 import { readKeptCopies, readTasksOfSource, saveTasks } from '@/storage/tasks';
 
-import { editsOf, originalsAmong, unsentInBackup } from './merge/originals';
+import { editsOf, originalsAmong, soughtFor, unsentInBackup } from './merge/originals';
 import type { Run } from './run';
 
 /**
@@ -35,7 +35,7 @@ export async function absorbKeptCopies(run: Run): Promise<void> {
     const changed: StoredTask[] = [];
     const moves: { from: string; to: string }[] = [];
     for (const copy of await readKeptCopies(writer, source, accountId)) {
-      const original = copy.origin && find(copy.origin)?.task;
+      const original = copy.origin && find(soughtFor(copy, copy.origin))?.task;
       if (!copy.origin || !original) continue;
       const edits = editsOf(copy, copy.origin);
       if (edits.changedFields.length > 0) {

@@ -1,13 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import {
-  dayCommands,
-  type SlotOfDay,
-  taskCommands,
-  together,
-  useCommands,
-} from '@/context/commands';
+import { dayCommands, type SlotOfDay, taskCommands, useCommands } from '@/context/commands';
 import { useFocus } from '@/context/queries';
 import { useSession, useToday } from '@/context/session';
 import { useSubmission } from '@/context/submission';
@@ -74,9 +68,11 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
     submit(async () => {
       const changes = changesFrom(before, getValues());
       if (!task) return commands.submit(taskCommands.create(changes, form.id));
-      const edit = taskCommands.edit(task.id, changes);
+      const edit = moveTo
+        ? dayCommands.editIntoSlot(moveTo, task.id, changes)
+        : taskCommands.edit(task.id, changes);
       try {
-        await commands.submit(moveTo ? together(edit, dayCommands.swap(moveTo, task.id)) : edit);
+        await commands.submit(edit);
       } catch (error) {
         if (error instanceof Refusal && error.message === TASK_REMOVED) setTask(undefined);
         throw error;

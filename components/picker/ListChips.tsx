@@ -43,7 +43,7 @@ export function ListChips({ lists, chosen, onChoose, before }: Props): ReactNode
       contentContainerStyle={styles.line}
     >
       {before && <View style={styles.before}>{before}</View>}
-      <View role="radiogroup" aria-label="List" style={styles.line}>
+      <View role="radiogroup" aria-label="Lists" style={styles.line}>
         {[null, ...lists].map(chip)}
       </View>
     </ScrollView>

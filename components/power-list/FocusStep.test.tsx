@@ -84,3 +84,15 @@ test('with one real task, three chips and “Pick these” finish the check-in',
     [FOUR[0], ...chips].map((title) => ({ title })),
   );
 });
+
+test('a subtask’s row names its parent, also once that is renamed', async () => {
+  disk.seed({ ...ON_STEP_3, tasks: [REPORT, { title: 'Reserve a room', listId: 'Work' }] });
+  disk.exec(`UPDATE tasks SET parentExternalId = '${REPORT.title}' WHERE id = 'Reserve a room'`);
+  await app.open();
+  await app.press(`Options: ${REPORT.title}`);
+  await app.press('Edit');
+  await app.enter('Title', 'Present the report');
+  expect(
+    app.checkbox('Reserve a room, Google Tasks, Work, Part of Present the report'),
+  ).toBeVisible();
+});

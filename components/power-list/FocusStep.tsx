@@ -54,7 +54,7 @@ type Props = {
 export function FocusStep({ typing, shown }: Props): ReactNode {
   const styles = useStyles();
   const sheets = useSheets();
-  const { act, pick, addTasks, finish } = useCheckIn();
+  const { act, pick, addAndPick, finish } = useCheckIn();
   const { layout, headingInBar } = useFocusLayout();
   const { open, offered } = useOfferedTasks();
   const adding = useSession(({ draft }) => draft.newTask !== '');
@@ -97,7 +97,7 @@ export function FocusStep({ typing, shown }: Props): ReactNode {
             onPickAll={pickAll}
             onOptions={(task) => sheets.open(<TaskOptions task={task} />)}
             onAdd={(title) => {
-              void addTasks(title);
+              void addAndPick(title);
               return true;
             }}
             onReturnWithoutQuery={finish}

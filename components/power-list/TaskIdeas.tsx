@@ -10,7 +10,7 @@ import { Cluster, Section, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 function Ideas({ title, ideas }: { title: string; ideas: readonly Idea[] }): ReactNode {
-  const { addTasks } = useCheckIn();
+  const { addAndPick } = useCheckIn();
   return (
     ideas.length > 0 && (
       <Section title={title}>
@@ -20,7 +20,7 @@ function Ideas({ title, ideas }: { title: string; ideas: readonly Idea[] }): Rea
               key={idea.title}
               text={idea.title}
               icon="plus"
-              onPress={() => addTasks(idea.title)}
+              onPress={() => addAndPick(idea.title)}
             />
           ))}
         </Cluster>

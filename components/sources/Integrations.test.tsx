@@ -221,3 +221,17 @@ test('step 3’s rows stay where they are when a sync lands', async () => {
   expect(app.text(`“${REPORT}” is no longer open, so its slot is free again.`)).toBeVisible();
   expect(app.checkbox(FOUR[0])).not.toBeChecked();
 });
+
+test('an earlier edit’s sync does not send a deletion while its Undo is on offer', async () => {
+  const google = await openWithGoogleInFocus();
+  await app.pick([FOUR[1]]);
+  await wait(25_000);
+  await app.press(`Edit ${REPORT}`);
+  await app.press('Delete');
+  await app.press('Delete task');
+  await wait(9000);
+  await app.press('Undo');
+  await wait(60_000);
+  expect(google.writes()).toEqual([]);
+  expect(app.checkbox(REPORT)).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import type { Contents, DatedContents, SavedTask, SwappedOut, UnfinishedDay } from './backup';
 import { sameTasks } from './same-tasks';
-import { adoptDrafts, type SpareWords } from '../check-in/adopted-drafts';
+import { adoptDrafts, type SpareWords, spareWordsId } from '../check-in/adopted-drafts';
 import { BLANK_DRAFT, hasContent, type Lines } from '../check-in/check-in';
 import type { PlannerDay } from '../day/day';
 
@@ -78,8 +78,6 @@ export function planRestore(here: Here, backup: DatedContents): RestorePlan {
   const tasks = backup.tasks.filter(isMissing).map((task) => ({ ...task, id: idHere(task.id) }));
 
   const taken = new Set([...here.tasks, ...tasks].map(({ id }) => id));
-  const setAside = days.setAside.filter(
-    ({ date, editedAt }) => !taken.has(`unfinished-${date}-${editedAt}`),
-  );
+  const setAside = days.setAside.filter((day) => !taken.has(spareWordsId(day)));
   return { finished, unfinished, tasks, setAside };
 }

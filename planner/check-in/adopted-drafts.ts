@@ -6,18 +6,31 @@ import { cleanLine, joinLines } from '../text/text';
 /** Words that another check-in of the same date has left no room for. */
 export type SpareWords = { date: PlannerDay; editedAt: number; text: string };
 
+export function spareWordsId({ date, editedAt }: Pick<SpareWords, 'date' | 'editedAt'>): string {
+  return `unfinished-${date}-${editedAt}`;
+}
+
+function holdsLines(text: string, lines: string): boolean {
+  return `\n${text}\n`.includes(`\n${lines}\n`);
+}
+
 function wordsMissingFrom(kept: Draft, draft: Draft): string {
   const fields = [...LINE_FIELDS, 'newTask'] as const;
-  const keptText = fields.map((field) => cleanLine(kept[field])).join('\n');
-  return joinLines(
-    fields.map((field) => draft[field]).filter((text) => !keptText.includes(cleanLine(text))),
-  );
+  const keptTexts = fields.map((field) => cleanLine(kept[field]));
+  // A line that was cut short is the start of its own field. "Add task" may hold both sides' lines.
+  const isKept = (field: (typeof fields)[number]): boolean => {
+    const text = cleanLine(draft[field]);
+    return field === 'newTask'
+      ? holdsLines(kept.newTask, draft.newTask)
+      : keptTexts.includes(text) || cleanLine(kept[field]).startsWith(`${text} `);
+  };
+  return joinLines(fields.filter((field) => !isKept(field)).map((field) => draft[field]));
 }
 
 /** This device's picks and "Add task" text stay beside the words that it takes in. */
 function filledFrom(own: Draft, other: Draft): Draft {
   const { picks } = pickedIds(own).length > 0 ? own : other;
-  const newTask = own.newTask.includes(other.newTask)
+  const newTask = holdsLines(own.newTask, other.newTask)
     ? own.newTask
     : joinLines([other.newTask, own.newTask]);
   return { ...other, picks, newTask, adding: own.adding, added: own.added };

@@ -27,3 +27,8 @@ export function together(...commands: readonly Command[]): Command {
     },
   };
 }
+
+/** The same change with no inverse, such as typed words that another change's Undo must not take. */
+export function forKeeps(command: Command): Command {
+  return { run: async (writer, moment) => ({ deed: (await command.run(writer, moment)).deed }) };
+}

@@ -4,7 +4,6 @@ import { openStoredData } from '@/storage/stored-data';
 import { disk } from '@/test/disk';
 import { FINISHED_DAY, FOUR, LINES, MORNING, SIX, TODAY } from '@/test/seed';
 
-import { together } from './command';
 import * as day from './day';
 import { createCommandRunner } from './runner';
 import * as tasks from './tasks';
@@ -57,12 +56,7 @@ test.each([
   ['a new task', () => tasks.create({ title: 'New' })],
   ['deleting', () => tasks.remove([FOUR[1], 'Synced', 'Done'])],
   ['swapping out a finished task', () => day.swap(SLOT_1, SIX[4])],
-  ['a new task in a slot', () => day.createInSlot(SLOT_1, 'New')],
   ['reordering', () => day.reorder(TODAY, 1, 3)],
-  [
-    'an edit with a swap',
-    () => together(tasks.edit(SIX[4], { title: 'Renamed' }), day.swap(SLOT_1, SIX[4])),
-  ],
 ])('the inverse of %s puts everything back', async (_, command) => {
   const { run, seen } = await planner();
   await run(day.tickCard(TODAY, FOUR[0], true));
@@ -87,10 +81,7 @@ test('a done or already focused task cannot enter a slot, and a refusal changes 
   const { run, seen } = await planner();
   const before = await seen();
   await expect(run(day.swap(SLOT_1, 'Done'))).rejects.toThrow('already done');
-  const renameAndMove = together(
-    tasks.edit(FOUR[1], { title: 'Renamed' }),
-    day.swap(SLOT_1, FOUR[1]),
-  );
+  const renameAndMove = day.editIntoSlot(SLOT_1, FOUR[1], { title: 'Renamed' });
   await expect(run(renameAndMove)).rejects.toThrow('already in your Focus 4');
   expect(await seen()).toEqual(before);
 });
@@ -143,4 +134,24 @@ test('a tick shows before it is stored, and goes back if it cannot be', async ()
   expect(freshTicks.getState().get(SIX[4])).toEqual({ done: true });
   await expect(running).rejects.toThrow('full');
   expect(freshTicks.getState().size).toBe(0);
+});
+
+test.each([
+  ['a new task', () => day.createInSlot(SLOT_1, 'Typed')],
+  ['an edited task', () => day.editIntoSlot(SLOT_1, SIX[4], { title: 'Typed' })],
+])('undoing the swap of %s keeps what was typed', async (_, command) => {
+  const { run, read } = await planner();
+  await run((await run(command())).inverse);
+  expect((await read(readFocus))[0].task.id).toBe(FOUR[0]);
+  expect(disk.query("SELECT deleted FROM tasks WHERE title = 'Typed'")).toEqual([{ deleted: 0 }]);
+});
+
+test('a finished repeating task that is swapped out and back in is still finished today', async () => {
+  const { run, read } = await planner();
+  disk.exec('UPDATE focus_snapshots SET repeated = 1, doneAtEndOfDay = 1 WHERE slot = 1');
+  await run(day.swap(SLOT_1, SIX[4]));
+  const { inverse } = await run(day.swap(SLOT_1, FOUR[0]));
+  expect(isTicked((await read(readFocus))[0])).toBe(true);
+  await run(inverse);
+  expect(await read(readSwappedOut)).toEqual([FOUR[0]]);
 });

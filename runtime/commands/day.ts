@@ -14,13 +14,20 @@ import {
 } from '@/planner/check-in/focus';
 import { type DayMoment, type PlannerDay } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
+import type { TaskChanges } from '@/planner/tasks/task-form';
 import type { Reader } from '@/storage/database';
 import { followTasks } from '@/storage/day-record';
 import { correctLines, requireLive } from '@/storage/entries';
-import { forgetSwappedOut, keepSwappedOut, readFocus, saveFocus } from '@/storage/focus';
+import {
+  forgetSwappedOut,
+  keepSwappedOut,
+  readFocus,
+  saveFocus,
+  wasSwappedOut,
+} from '@/storage/focus';
 import { readTasks } from '@/storage/tasks';
 
-import { type Command, together } from './command';
+import { type Command, forKeeps, together } from './command';
 import * as tasks from './tasks';
 
 export type SlotOfDay = { date: PlannerDay; slot: Slot };
@@ -65,14 +72,21 @@ export function swap({ date, slot }: SlotOfDay, taskId: string): Command {
       if (!task) throw new Refusal(TASK_REMOVED);
       const refusal = slotRefusal(task, focusIds);
       if (refusal) throw new Refusal(refusal);
-      return exchange(date, focusIds[slot - 1] ?? '', newCard(slot, task)).run(writer, moment);
+      // An open task that was finished here earlier today is one that its source has repeated.
+      const repeated = await wasSwappedOut(writer, date, taskId);
+      const card = { ...newCard(slot, task), repeated, doneAtEndOfDay: repeated };
+      return exchange(date, focusIds[slot - 1] ?? '', card).run(writer, moment);
     },
   };
 }
 
 export function createInSlot(target: SlotOfDay, title: string): Command {
   const id = randomUUID();
-  return together(tasks.create({ title }, id), swap(target, id));
+  return together(forKeeps(tasks.create({ title }, id)), swap(target, id));
+}
+
+export function editIntoSlot(target: SlotOfDay, id: string, changes: TaskChanges): Command {
+  return together(forKeeps(tasks.edit(id, changes)), swap(target, id));
 }
 
 export function reorder(date: PlannerDay, from: Slot, to: Slot): Command {

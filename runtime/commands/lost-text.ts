@@ -3,7 +3,7 @@ import { restoreTask } from '@/planner/tasks/task-edits';
 import { forgetLostText, keepLostText } from '@/storage/lost-text';
 import { changeTask } from '@/storage/tasks';
 
-import { type Command, together } from './command';
+import { type Command, forKeeps, together } from './command';
 import { edit } from './tasks';
 
 export function keep(lost: LostText): Command {
@@ -30,7 +30,5 @@ export function putBack(lost: LostText): Command {
   const text = Object.fromEntries(lost.fields.map((field) => [field, lost[field]]));
   const change = together(discard(lost), revive(lost), edit(lost.taskId, text));
   // Undo could only offer the same choice again for a task that had been deleted.
-  return lost.cause !== 'deleted'
-    ? change
-    : { run: async (...turn) => ({ deed: (await change.run(...turn)).deed }) };
+  return lost.cause === 'deleted' ? forKeeps(change) : change;
 }

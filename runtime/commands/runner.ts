@@ -20,7 +20,7 @@ export type CommandRunner = {
 export function createCommandRunner(
   database: Database,
   clock: () => DayMoment,
-  afterEdit: () => void,
+  afterEdit: (deletion: boolean) => void,
 ): CommandRunner {
   const freshTicks = createStore<FreshTicks>(() => new Map());
 
@@ -39,7 +39,7 @@ export function createCommandRunner(
       const release = command.tick && show(command.tick);
       try {
         const receipt = await database.write((writer) => command.run(writer, clock()));
-        afterEdit();
+        afterEdit(receipt.deed?.kind === 'deleted');
         if (release) setTimeout(release, LINGER);
         return receipt;
       } catch (error) {

@@ -1,6 +1,12 @@
 // Finding a task again at its source, on proof alone: when in doubt, both are kept.
 import type { Origin } from '@/planner/tasks/origin';
-import { differingFields, fieldsOf, TASK_FIELDS, type TaskContent } from '@/planner/tasks/task';
+import {
+  contentOf,
+  differingFields,
+  fieldsOf,
+  TASK_FIELDS,
+  type TaskContent,
+} from '@/planner/tasks/task';
 import { editTimes, type StoredTask } from '@/planner/tasks/task-edits';
 
 import { loss, merge, type Merged, type RemoteTask } from './conflict';
@@ -42,6 +48,12 @@ export function originalsAmong<Task extends Candidate>(
     if (found) taken.add(found);
     return found;
   };
+}
+
+/** A backup's unsent task may since have been sent, just as it is, by the device that saved it. */
+export function soughtFor(copy: StoredTask, origin: Origin): Sought {
+  const restoredUnsent = origin.externalId === null && Object.keys(copy.editedAt).length === 0;
+  return restoredUnsent ? { ...origin, agreed: contentOf(copy) } : origin;
 }
 
 type Edits = Pick<StoredTask, 'changedFields' | 'agreed' | 'editedAt'>;

@@ -17,7 +17,7 @@ import {
   type RemoteTask,
   removedAtSource,
 } from './conflict';
-import { editsOf, type Originals, originalsAmong, rejoin } from './originals';
+import { editsOf, type Originals, originalsAmong, rejoin, soughtFor } from './originals';
 import type { TaskListing } from '../source';
 
 /** One of the source's lists, and what this pull learned of it. */
@@ -131,7 +131,7 @@ export function planPull(
       listId: listOf(remote).id,
       origin: null,
     });
-    const original = find(origin);
+    const original = find(soughtFor(copy, origin));
     const created =
       origin.externalId === null && !original && findCreated(copy, origin.listId, find);
     if (original) {

@@ -82,3 +82,27 @@ test('format 1’s deleted tasks lose their words, and past days keep their titl
     titleAtSelection: 'Water the ferns',
   });
 });
+
+test('format 1’s past days say “removed” only of a task that the user deleted on that day', async () => {
+  const noon = Date.parse('2027-03-08T12:00');
+  const tasks = [
+    'Deleted then',
+    'Deleted later',
+    { title: 'Deleted at its source', listId: 'Work' },
+    'Kept',
+  ];
+  const focus = tasks.map((task) => task.title ?? task);
+  disk.seed({
+    format: 1,
+    lists: [{ id: 'Work', source: 'google' }],
+    tasks,
+    days: [{ date: '2027-03-08', focus }],
+  });
+  disk.exec(
+    `UPDATE tasks SET deleted = id <> 'Kept', localUpdatedAt = ${noon} + (id = 'Deleted later') * 86400000`,
+  );
+  await openDatabase();
+  expect(disk.query('SELECT taskId FROM focus_snapshots WHERE removed')).toEqual([
+    { taskId: 'Deleted then' },
+  ]);
+});
