@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { lightTap } from '@/device/haptics';
-import { calendarDate } from '@/planner/day/day';
+import { plannerDay } from '@/planner/day/day';
 import { describeDeed } from '@/planner/tasks/deed';
 import { formatDue } from '@/planner/text/format';
 import type { Command } from '@/runtime/commands/command';
@@ -33,7 +33,7 @@ export function useCommands(): Commands {
     const { deed, inverse } = await commands.run(command);
     if (!deed) return;
     const text = describeDeed(deed, (due) =>
-      formatDue(locale.getState(), due, calendarDate(clock())),
+      formatDue(locale.getState(), due, plannerDay(clock())),
     );
     const undo = (change: Command): Promise<boolean> =>
       attempt(() => commands.run(change).then(afterUndo));

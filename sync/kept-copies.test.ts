@@ -86,7 +86,7 @@ describe.each(['google', 'apple'])('%s', (source) => {
     }
 
     test('has no twin, keeps its slot and sends nothing', async () => {
-      const planner = await restored({ notes: 'Unsent', done: true });
+      const planner = await restored({ notes: 'Unsent' });
       const atSource = { ...planner.editRemote('Task', { title: 'Renamed since' }) };
       await linkAgain(planner);
       expect(planner.account.live()).toEqual([atSource]);
@@ -100,6 +100,12 @@ describe.each(['google', 'apple'])('%s', (source) => {
       await linkAgain(planner);
       expect(await listedTitles(planner)).toEqual(['Task']);
       expect(planner.account.live()).toHaveLength(1);
+    });
+
+    test('keeps a tick and a date that had not been sent', async () => {
+      const planner = await restored({ done: true, due: '2027-04-01' });
+      await linkAgain(planner);
+      expect(planner.account.live()).toMatchObject([{ done: true, due: '2027-04-01' }]);
     });
 
     test('sends an edit made after the restore', async () => {

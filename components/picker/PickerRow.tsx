@@ -19,7 +19,7 @@ export type PickerControls = {
   slotOf(task: Task): number;
   titleLines: number;
   toggle(task: Task, picked: boolean): void;
-  pickAll?(tasks: readonly Task[]): void;
+  pickAll?(section: Section): void;
   openOptions?(task: Task): void;
   showAllOverdue(): void;
   focusRow(index: number, direction: 1 | -1): void;

@@ -19,7 +19,7 @@ function actionFor(section: Section, { pickAll, showAllOverdue }: PickerControls
     return { text, label: `${text} overdue`, onPress: showAllOverdue };
   }
   return pickAll && (kind === 'added' || kind === 'unfinished')
-    ? { text: 'Pick these', label: `Pick these: ${title}`, onPress: () => pickAll(tasks) }
+    ? { text: 'Pick these', label: `Pick these: ${title}`, onPress: () => pickAll(section) }
     : null;
 }
 

@@ -6,6 +6,7 @@ import { pickedIds } from '@/planner/check-in/check-in';
 import { type FocusCard, focusIdsOf } from '@/planner/check-in/focus';
 import { pickableResults, returnTarget, searchTasks } from '@/planner/search/search';
 import { type Task, titleProblem } from '@/planner/tasks/task';
+import type { Section } from '@/planner/tasks/task-rows';
 import { cleanLine } from '@/planner/text/text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { useFrameBehind } from '@/ui/timing/after-frame';
@@ -30,7 +31,7 @@ type Props = PickerListProps & {
   onPick(task: Task): boolean;
   onAdd(title: string): boolean;
   onUnpick?(task: Task): void;
-  onPickAll?(tasks: readonly Task[]): void;
+  onPickAll?(section: Section): void;
   onOptions?(task: Task): void;
   onReturnWithoutQuery?(): void;
 };
@@ -42,7 +43,7 @@ export function TaskPicker(props: Props): ReactNode {
   const { searchRef, beside, onPick, onAdd, onUnpick, onPickAll, onOptions } = props;
   const cards = props.cards ?? NO_CARDS;
   const { session } = useRuntime();
-  const { narrow } = useBreakpoints();
+  const { narrow, tight } = useBreakpoints();
   const offers = useOffers(props.tasks, cards);
   const rowFocus = useRowFocus(searchRef);
   const [typed, setTyped] = useState('');
@@ -83,7 +84,7 @@ export function TaskPicker(props: Props): ReactNode {
           <SearchField
             ref={searchRef}
             autoFocus={props.autoFocus}
-            placeholder={narrow && beside ? 'Search' : 'Search tasks'}
+            placeholder={narrow && beside ? (tight ? 'Find' : 'Search') : 'Search tasks'}
             value={typed}
             problem={refusal}
             onChange={search}

@@ -96,3 +96,20 @@ test('a subtask’s row names its parent, also once that is renamed', async () =
     app.checkbox('Reserve a room, Google Tasks, Work, Part of Present the report'),
   ).toBeVisible();
 });
+
+test('“Pick these” goes in typed order and passes over what was put off, and Undo returns a pick to its own slot', async () => {
+  await app.open({ draft: { step: 3 } });
+  for (const title of SIX.slice(0, 5)) await app.enter('Add task', title);
+  await app.press(`Options: ${SIX[1]}`);
+  await app.press('Next week');
+  await app.press(app.row('Pick these'));
+  [SIX[0], SIX[2], SIX[3], SIX[4]].forEach((title, index) =>
+    expect(app.button(`Slot ${index + 1}: ${title}. Clear`)).toBeVisible(),
+  );
+
+  await app.press(`Options: ${SIX[3]}`);
+  await app.press('Already done');
+  await app.press(app.row('Slot 1'));
+  await app.press('Undo');
+  expect(app.button(`Slot 3: ${SIX[3]}. Clear`)).toBeVisible();
+});

@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 
 import { useCheckIn, useOpenPicksOnly } from '@/context/check-in';
+import { useRuntime } from '@/context/runtime';
 import { useShownCalendars } from '@/context/schedule';
 import { useSession } from '@/context/session';
 import { tooFewTasksHint } from '@/planner/check-in/check-in';
-import type { Task } from '@/planner/tasks/task';
+import type { Section as TaskSection } from '@/planner/tasks/task-rows';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Section } from '@/ui/Stack';
 import { COLUMN } from '@/ui/theme/shapes';
@@ -64,10 +65,16 @@ export function FocusStep({ typing, shown }: Props): ReactNode {
   useOpenPicksOnly(shown ? open : undefined);
   useStepFocus(() => typing && search.current?.focus(), shown);
 
+  const [putOff] = useState(() => new Set<string>());
+  const { session } = useRuntime();
   // A section's rows stay put, so it may still name tasks that have since closed.
-  const pickAll = (tasks: readonly Task[]): void => {
+  const pickAll = ({ kind, tasks }: TaskSection): void => {
     const current = new Map(open?.map((task) => [task.id, task]));
-    act({ kind: 'pickAll', tasks: tasks.flatMap(({ id }) => current.get(id) ?? []) });
+    // Added tasks are listed newest first, and picked as they were typed.
+    const ids =
+      kind === 'added' ? [...session.state.getState().justAdded] : tasks.map(({ id }) => id);
+    const wanted = ids.filter((id) => !putOff.has(id));
+    act({ kind: 'pickAll', tasks: wanted.flatMap((id) => current.get(id) ?? []) });
   };
 
   const columns = layout === 'columns';
@@ -95,7 +102,7 @@ export function FocusStep({ typing, shown }: Props): ReactNode {
             onPick={pick}
             onUnpick={({ id }) => act({ kind: 'unpick', id })}
             onPickAll={pickAll}
-            onOptions={(task) => sheets.open(<TaskOptions task={task} />)}
+            onOptions={(task) => sheets.open(<TaskOptions task={task} putOff={putOff} />)}
             onAdd={(title) => {
               void addAndPick(title);
               return true;

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
 import { type Command, taskCommands, useCommands } from '@/context/commands';
-import { useSession, useToday } from '@/context/session';
-import { pickedIds } from '@/planner/check-in/check-in';
+import { useLocale, useSession, useToday } from '@/context/session';
 import { addDays } from '@/planner/day/day';
 import { SOURCE_NAMES, type Task } from '@/planner/tasks/task';
+import { formatDate } from '@/planner/text/format';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
@@ -20,8 +20,14 @@ import { useDeleteTask } from '../forms/delete-task';
 import { useOpenTaskForm } from '../forms/open-task-form';
 import { SOURCE_ICONS, useTaskWords } from '../tasks/TaskText';
 
+type Props = {
+  task: Task;
+  /** The tasks that were put off this morning, which "Pick these" passes over. */
+  putOff: Set<string>;
+};
+
 /** Dealing with a task on the spot, without leaving the check-in. */
-export function TaskOptions({ task }: { task: Task }): ReactNode {
+export function TaskOptions({ task, putOff }: Props): ReactNode {
   const { close } = useSheets();
   const { perform } = useCommands();
   const { act } = useCheckIn();
@@ -29,17 +35,31 @@ export function TaskOptions({ task }: { task: Task }): ReactNode {
   const deleteTask = useDeleteTask();
   const words = useTaskWords(task);
   const today = useToday();
-  const picked = useSession(({ draft }) => pickedIds(draft).includes(task.id));
-  const pickAgain = (): void => void (picked && act({ kind: 'pick', task }));
+  const slot = useSession(({ draft }) => draft.picks.findIndex((pick) => pick?.id === task.id) + 1);
+  const locale = useLocale();
+  const pickAgain = (): void => void (slot > 0 && act({ kind: 'pick', task, slot }));
 
   /** A task that is done or put off is not one of today's four. Undo gives it its place back. */
   async function setAside(command: Command): Promise<void> {
+    const takeBack = (): void => {
+      putOff.delete(task.id);
+      pickAgain();
+    };
     close();
-    if (picked) act({ kind: 'unpick', id: task.id });
-    if (!(await perform(command, pickAgain))) pickAgain();
+    if (slot > 0) act({ kind: 'unpick', id: task.id });
+    if (!(await perform(command, takeBack))) takeBack();
   }
-  const postponeBy = (days: number) => (): Promise<void> =>
-    setAside(taskCommands.postpone(task.id, addDays(today, days)));
+
+  const inDays = (days: number): { detail: string; onPress(): void } => {
+    const due = addDays(today, days);
+    return {
+      detail: formatDate(locale, due, 'short', due),
+      onPress() {
+        putOff.add(task.id);
+        void setAside(taskCommands.postpone(task.id, due));
+      },
+    };
+  };
 
   return (
     <Sheet title={words.title}>
@@ -70,8 +90,8 @@ export function TaskOptions({ task }: { task: Task }): ReactNode {
               icon="checkCircle"
               onPress={() => setAside(taskCommands.tick(task.id, true))}
             />
-            <Tile text="Tomorrow" icon="tomorrow" onPress={postponeBy(1)} />
-            <Tile text="Next week" icon="calendar" onPress={postponeBy(7)} />
+            <Tile text="Tomorrow" icon="tomorrow" {...inDays(1)} />
+            <Tile text="Next week" icon="calendar" {...inDays(7)} />
           </>
         )}
         <Tile text="Edit" icon="pencil" onPress={() => openForm(task)} />

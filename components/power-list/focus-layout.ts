@@ -14,7 +14,7 @@ export function useFocusLayout(): { layout: FocusLayout; headingInBar: boolean }
   if (wide && !short) return { layout: 'columns', headingInBar: false };
   const lowest = keyboard || (narrow && height < 540);
   const layout = lowest ? 'lowest' : height / textScale < 760 ? 'low' : 'stacked';
-  return { layout, headingInBar: layout !== 'stacked' && textScale < 1.15 };
+  return { layout, headingInBar: layout !== 'stacked' && (textScale < 1.15 || !narrow) };
 }
 
 export const FOCUS_HEADING = 'Choose your Focus 4';

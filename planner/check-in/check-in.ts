@@ -52,7 +52,8 @@ export const BLANK_DRAFT: Draft = {
 
 export type CheckInAction =
   | { kind: 'type'; field: LineField | 'newTask'; text: string }
-  | { kind: 'pick'; task: Task }
+  // `slot` is the one that it had before, and gets again if that is still free.
+  | { kind: 'pick'; task: Task; slot?: number }
   // Fills the free slots in order, passing over tasks that cannot enter one.
   | { kind: 'pickAll'; tasks: readonly Task[] }
   | { kind: 'unpick'; id: string }
@@ -163,10 +164,10 @@ export function droppedPicksNote(picks: readonly PickedTask[]): string {
 
 export const SLOTS_FULL = 'You have four. Deselect one first.';
 
-function pick(draft: Draft, task: Task): Outcome {
+function pick(draft: Draft, task: Task, slot = 0): Outcome {
   const refusal = slotRefusal(task, pickedIds(draft));
   if (refusal) return { draft, refusal };
-  const free = draft.picks.indexOf(null);
+  const free = draft.picks[slot - 1] === null ? slot - 1 : draft.picks.indexOf(null);
   if (free < 0) return { draft, refusal: SLOTS_FULL };
   const picks = draft.picks.map((taken, index) =>
     index === free ? { id: task.id, title: task.title } : taken,
@@ -201,7 +202,7 @@ export function applyAction(draft: Draft, action: CheckInAction): Outcome {
     case 'type':
       return { draft: { ...draft, [action.field]: action.text } };
     case 'pick':
-      return pick(draft, action.task);
+      return pick(draft, action.task, action.slot);
     case 'pickAll':
       return pickAll(draft, action.tasks);
     case 'reorder':

@@ -27,3 +27,9 @@ test('a long run of problems is cut short', () => {
   const problems = Array.from({ length: 300 }, (_, index) => stuck(`${index}`));
   expect(describeProblems(problems, 'Google').slice(5)).toEqual(['And 295 more.']);
 });
+
+test('an edit that was set aside does not hide what did not sync', () => {
+  expect(syncNotice('tasks', [google('linked', stuck('A'))], [{ title: 'B' }])).toBe(
+    'Your edit was set aside. Did not sync: “A”',
+  );
+});

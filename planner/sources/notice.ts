@@ -26,13 +26,17 @@ export function syncNotice(
   if (alsoStopped.length > 0) return `${alsoStopped.length + 1} sources are not syncing`;
   if (stopped) return `${INTEGRATIONS[stopped.kind].name} is not syncing`;
 
-  const [edit, ...moreEdits] = of === 'calendars' ? [] : lost;
-  if (moreEdits.length > 0) return `${lost.length} of your edits were set aside`;
-  if (edit) return `Your edit was set aside: “${shortTitle(edit)}”`;
-
   const [name, ...moreNames] = new Set(
     linked.flatMap(problemsOf).flatMap(({ item }) => (item ? [nameItem(item)] : [])),
   );
-  if (moreNames.length > 0) return `Did not sync: ${name} and ${moreNames.length} more`;
-  return name ? `Did not sync: ${name}` : null;
+  const unsynced = moreNames.length > 0 ? `${name} and ${moreNames.length} more` : name;
+  const [edit, ...moreEdits] = of === 'calendars' ? [] : lost;
+  if (!edit) return unsynced ? `Did not sync: ${unsynced}` : null;
+
+  const setAside =
+    moreEdits.length > 0
+      ? `${lost.length} of your edits were set aside`
+      : 'Your edit was set aside';
+  if (unsynced) return `${setAside}. Did not sync: ${unsynced}`;
+  return moreEdits.length > 0 ? setAside : `${setAside}: “${shortTitle(edit)}”`;
 }

@@ -6,6 +6,7 @@ import {
   fieldsOf,
   TASK_FIELDS,
   type TaskContent,
+  type TaskField,
 } from '@/planner/tasks/task';
 import { editTimes, type StoredTask } from '@/planner/tasks/task-edits';
 
@@ -58,12 +59,15 @@ export function soughtFor(copy: StoredTask, origin: Origin): Sought {
 
 type Edits = Pick<StoredTask, 'changedFields' | 'agreed' | 'editedAt'>;
 
-/** What was changed in a kept copy, on this device, since it last agreed with its source. */
+/** What was changed in a kept copy since it last agreed with its source. */
 export function editsOf(copy: StoredTask, { agreed }: Origin): Edits {
   const { editedAt, unconfirmed } = copy;
+  // A backup's unsent words are offered instead, since they could replace newer ones.
+  const isUnsentMark = (field: TaskField): boolean =>
+    (field === 'done' || field === 'due') && field in agreed;
   const changedFields = TASK_FIELDS.filter(
     (field) =>
-      field in editedAt &&
+      (field in editedAt || isUnsentMark(field)) &&
       (copy[field] !== agreed[field] || (unconfirmed && copy[field] !== unconfirmed[field])),
   );
   const known = changedFields.filter((field) => field in agreed);

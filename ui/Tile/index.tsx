@@ -8,17 +8,27 @@ import { Text } from '../Text';
 import { CENTERED, RADIUS } from '../theme/shapes';
 import { scaled } from '../theme/type-size';
 
-type Props = { text: string; icon: IconName; danger?: boolean; onPress(): void };
+type Props = { text: string; detail?: string; icon: IconName; danger?: boolean; onPress(): void };
 
 /** One of a few actions side by side, each an icon over its name. */
-export function Tile({ text, icon, danger, onPress }: Props): ReactNode {
+export function Tile({ text, detail, icon, danger, onPress }: Props): ReactNode {
   const tone = danger ? 'danger' : 'accent';
   return (
-    <Tappable surface={danger ? 'danger' : 'filled'} onPress={onPress} style={styles.tile}>
+    <Tappable
+      label={text}
+      surface={danger ? 'danger' : 'filled'}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <Icon name={icon} size={26} tone={tone} />
       <Text kind="captionStrong" tone={tone} style={styles.text}>
         {text}
       </Text>
+      {detail && (
+        <Text kind="caption" tone={tone} style={styles.text}>
+          {detail}
+        </Text>
+      )}
     </Tappable>
   );
 }
@@ -28,7 +38,7 @@ const styles = StyleSheet.create({
     ...CENTERED,
     flexGrow: 1,
     flexBasis: '30%',
-    gap: 4,
+    gap: 2,
     minWidth: scaled(84),
     minHeight: 80,
     padding: 6,
