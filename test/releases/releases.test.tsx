@@ -8,6 +8,7 @@ import { readIntegrations } from '@/storage/integrations';
 
 import { app, connectGoogle, wait } from '../app';
 import { disk } from '../disk';
+import { eventKit } from '../event-kit';
 
 // Each folder here is what a release left on a device. None may ever be edited or made again.
 function restore(format) {
@@ -104,5 +105,39 @@ test('format 1’s past days say “removed” only of a task that the user dele
   await openDatabase();
   expect(disk.query('SELECT taskId FROM focus_snapshots WHERE removed')).toEqual([
     { taskId: 'Deleted then' },
+  ]);
+});
+
+test('format 2 opens whole: the form, the draft, history, settings and all that sync remembers', async () => {
+  restore(2);
+  const { account } = connectGoogle();
+  const listId = account.addList('Work');
+  account.addTask(listId, { title: 'File the report', due: '2027-03-12', updatedAt: 1 });
+  account.addTask(listId, { title: 'Their memo' });
+  eventKit.account.addTask(eventKit.account.addList('Home'), { title: 'Descale the kettle' });
+  await app.open();
+  expect(app.field('Notes')).toHaveDisplayValue('Ask about the fee');
+  await app.press('Save');
+  expect(app.button('Slot 1: 東京 tickets 🚄. Clear')).toBeVisible();
+  expect(app.field('Add task')).toHaveDisplayValue('Buy st');
+  expect(app.row('Pick these: Just added')).toBeVisible();
+  await app.press('Pick these: Unfinished last time');
+  await app.press('Finish');
+
+  await app.goTo('History');
+  await app.press('Tuesday, March 9, Done');
+  for (const text of ['Also finished', 'Water the ferns', 'Removed', 'The bus that waited']) {
+    expect(app.text(text)).toBeOnTheScreen();
+  }
+  await app.press('Close');
+
+  await app.goTo('Profile');
+  expect(screen.getByRole('radio', { name: /^3:00/ })).toBeChecked();
+  expect(app.button(/^Put mine back/)).toBeVisible();
+  await app.press('Sign in with Google');
+  await app.press('Link Apple Reminders');
+  expect(account.titled('File the final report')).toBeDefined();
+  expect(disk.query("SELECT source FROM tasks WHERE title = 'Descale the kettle'")).toEqual([
+    { source: 'apple' },
   ]);
 });
