@@ -16,6 +16,13 @@ async function openPool(): Promise<[FileSystemDirectoryHandle, FileSystemFileHan
   return [folder, files];
 }
 
+export function isPoolWhole(): Promise<boolean> {
+  return openPool().then(
+    ([, files]) => files.length >= POOL_SIZE,
+    () => false,
+  );
+}
+
 /**
  * expo-sqlite fills the pool only when it is empty, so a first launch cut short leaves too few.
  * Resolves to whether any were added, which only a new worker would see.

@@ -1,5 +1,5 @@
 // expo-sqlite would start its worker at the first query, and wait for ever if that failed.
-import { topUpPool } from './file-pool';
+import { isPoolWhole, topUpPool } from './file-pool';
 import { StorageObstacle } from '../storage-obstacle';
 
 // Chromium lets a closed page's busy worker hold the files for two seconds more.
@@ -9,7 +9,7 @@ const PAUSE_MS = 500;
 // It deletes nothing, and makes the worker load SQLite and take the files.
 const FIRST_MESSAGE = { id: -1, type: 'deleteDatabase', data: { databasePath: ':memory:' } };
 
-type Starting = { worker: Worker; failure: Promise<Error | null> };
+type Starting = { worker: Worker; failure: Promise<Error | null>; poolWhole: Promise<boolean> };
 
 function explain(error: Error): Error {
   const text = String(error);
@@ -19,7 +19,7 @@ function explain(error: Error): Error {
   return error;
 }
 
-/** The worker begins to load, and touches no file yet. */
+/** The worker begins to load, and takes no file yet. */
 export function createSqliteWorker(): Starting {
   const worker = new Worker(
     new URL('../../node_modules/expo-sqlite/web/worker', window.location.href),
@@ -31,7 +31,7 @@ export function createSqliteWorker(): Starting {
       resolve(new StorageObstacle('engine'));
     };
   });
-  return { worker, failure };
+  return { worker, failure, poolWhole: isPoolWhole() };
 }
 
 /** expo-sqlite has no way to be given a worker, so its one `new Worker` is answered with ours. */
@@ -49,11 +49,14 @@ function handOver(worker: Worker): void {
   });
 }
 
-export async function startSqlite({ worker, failure }: Starting, tries = 1): Promise<void> {
+export async function startSqlite(
+  { worker, failure, poolWhole }: Starting,
+  tries = 1,
+): Promise<void> {
   worker.postMessage(FIRST_MESSAGE);
   const error = await failure;
   // Also after a failure, which it explains if this window may store no files.
-  const grown = await topUpPool();
+  const grown = !(await poolWhole) && (await topUpPool());
   if (!error && !grown) return handOver(worker);
   worker.terminate();
   const locked = error instanceof StorageObstacle && error.obstacle === 'locked';
