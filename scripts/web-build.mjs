@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 
 import { CONTENT_SECURITY_POLICY } from './content-security-policy.mjs';
-import { ensureInstalled, ENV, EXPO, ROOT, run } from './project.mjs';
+import { ensureInstalled, EXPO, ROOT, run } from './project.mjs';
 
 export const DIST = join(ROOT, 'dist');
 const STAMP = join(DIST, '.source-hash');
@@ -32,16 +32,10 @@ function sourceHash() {
   return hash.digest('hex');
 }
 
-/**
- * @param {string} directory
- * @param {Record<string, string>} [env]
- */
-export function exportWeb(directory, env) {
-  run(process.execPath, [EXPO, 'export', '--platform', 'web', '--output-dir', directory], {
-    env: { ...ENV, ...env },
-  });
+function exportWeb() {
+  run(process.execPath, [EXPO, 'export', '--platform', 'web', '--output-dir', DIST]);
   // In the page, so that it holds on any server. The development server needs a looser one.
-  const page = join(directory, 'index.html');
+  const page = join(DIST, 'index.html');
   const policy = `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />`;
   writeFileSync(page, readFileSync(page, 'utf8').replace('<title>', `${policy}\n    <title>`));
 }
@@ -49,7 +43,7 @@ export function exportWeb(directory, env) {
 export function buildWeb() {
   ensureInstalled();
   const hash = sourceHash();
-  exportWeb(DIST);
+  exportWeb();
   if (filesUnder(DIST).some((file) => file.includes('__common'))) {
     throw new Error('Two lazy modules share code, which would load first: see lazy-screen.tsx.');
   }
