@@ -72,8 +72,7 @@ const config: ExpoConfig = {
   plugins: [
     // First, because mods run last to first and this one undoes expo-notifications' work.
     './plugins/without-push',
-    // The benchmark builds its baseline from other routes.
-    ['expo-router', { root: process.env.ROUTES_ROOT ?? 'app', sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -10,8 +10,8 @@ const SCRIPTS = '_expo/static/js/web';
  * Runs SQL on the browser's own files through the app's SQLite worker, with the app closed.
  * With `holdFiles`, the worker keeps them until the page closes.
  */
-export async function runSql(page, scripts, { holdFiles = false } = {}) {
-  const worker = readdirSync(`dist/${SCRIPTS}`).find((name) => name.startsWith('worker-'));
+export async function runSql(page, scripts, { holdFiles = false, dist = 'dist' } = {}) {
+  const worker = readdirSync(`${dist}/${SCRIPTS}`).find((name) => name.startsWith('worker-'));
   await page.goto('/first-paint.js');
   await page.evaluate(
     async ([url, entries, hold]) => {
@@ -34,13 +34,17 @@ export async function runSql(page, scripts, { holdFiles = false } = {}) {
 }
 
 /** Stores a planner as if it had been used before. */
-export function storePlanner(page, data) {
+export function storePlanner(page, data, build) {
   const rows = Object.entries(storedValues(data)).map(([key, value]) => ({ key, value }));
-  return runSql(page, {
-    'planner.db': plannerSql(data),
-    'values.db': `CREATE TABLE storage (key TEXT PRIMARY KEY NOT NULL, value TEXT);
+  return runSql(
+    page,
+    {
+      'planner.db': plannerSql(data),
+      'values.db': `CREATE TABLE storage (key TEXT PRIMARY KEY NOT NULL, value TEXT);
       ${insertSql('storage', rows)} PRAGMA user_version = 1;`,
-  });
+    },
+    build,
+  );
 }
 
 /** Every byte that this origin has stored, as text. */

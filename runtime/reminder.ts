@@ -37,7 +37,7 @@ async function schedule(runtime: Runtime): Promise<ReminderProblem> {
 }
 
 /** Makes the system agree with the setting, in the database's queue so that none follows a wipe. */
-export async function applyReminder(runtime: Runtime, ask: boolean): Promise<void> {
+async function applyReminder(runtime: Runtime, ask: boolean): Promise<void> {
   if (ask && wanted(runtime)) await reminder?.isAllowed(true);
   const problem = await runtime.database
     .exclusively(() =>

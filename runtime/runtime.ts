@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readClock, watchClock } from '@/device/clock';
+import { readClock, readInstant, watchClock } from '@/device/clock';
 import { deleteTemporaryFiles } from '@/device/files';
 import { onForeground } from '@/device/foreground';
 import { readLocale } from '@/device/locale';
@@ -14,6 +14,7 @@ import {
   type StoredData,
 } from '@/storage/stored-data';
 
+import { finishRestore } from './backup/finish-restore';
 import { type CheckInSession, createSession } from './check-in/session';
 import { type CommandRunner, createCommandRunner } from './commands/runner';
 import { watchReminder } from './reminder';
@@ -48,8 +49,10 @@ export async function startRuntime(
     ...readClock(),
     dayStartHour: settings.getState().dayStartHour,
   });
-  const session = createSession(stored, drafts, { moment: clock, now: () => clock().now });
+  const session = createSession(stored, drafts, { moment: clock, now: readInstant });
   await session.refresh();
+  // The gate does not wait for it, and what cannot be stored now waits for the next launch.
+  finishRestore({ database: stored.database, settings, session }).catch(() => {});
   // Damage further into the file first shows here. Any other failure is the check-in's to show.
   if (session.state.getState().failure) await closeIfDamaged(stored);
   const sync = createSyncTriggers(stored.database, clock);

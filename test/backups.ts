@@ -1,5 +1,4 @@
 import { pickFile } from '@/device/file-picker';
-import { finishRestore } from '@/runtime/backup/finish-restore';
 import { restoreBackup } from '@/runtime/backup/restore';
 import { prepareBackup } from '@/runtime/backup/save';
 import { startRuntime } from '@/runtime/runtime';
@@ -20,7 +19,6 @@ export async function relaunch() {
   await settle();
   Object.assign(disk, { dead: false, beforeWrite: () => {} });
   const runtime = await startRuntime();
-  await finishRestore(runtime);
   await settle();
   return runtime;
 }

@@ -3,7 +3,6 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useLaunch } from '@/context/launch';
 import { RuntimeProvider } from '@/context/RuntimeProvider';
-import { TapGuard } from '@/ui/TapGuard';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 
 import { ErrorBoundary } from './ErrorBoundary';
@@ -35,9 +34,7 @@ export function Launcher(): ReactNode {
   return (
     <ThemeProvider>
       {launch.phase === 'failed' ? (
-        <TapGuard>
-          <LaunchFailure launch={launch} />
-        </TapGuard>
+        <LaunchFailure launch={launch} />
       ) : (
         <Interruption
           title="Your planner is open in another tab"

@@ -6,7 +6,6 @@ import { keepOfflineCopy } from '@/device/offline-copy';
 import { GestureRoot } from '@/ui/GestureRoot';
 import { KeyboardRoot } from '@/ui/Keyboard';
 import { SheetHost } from '@/ui/Sheet/SheetHost';
-import { TapGuard } from '@/ui/TapGuard';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { usePainted } from '@/ui/timing/painted';
 
@@ -28,12 +27,10 @@ export function Providers(): ReactNode {
     <ThemeProvider preference={useSetting('theme')}>
       <GestureRoot style={styles.fill}>
         <KeyboardRoot>
-          <TapGuard>
-            <SheetHost>
-              <Gate />
-              <AfterFirstPaint />
-            </SheetHost>
-          </TapGuard>
+          <SheetHost>
+            <Gate />
+            <AfterFirstPaint />
+          </SheetHost>
         </KeyboardRoot>
       </GestureRoot>
     </ThemeProvider>

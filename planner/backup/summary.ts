@@ -22,7 +22,7 @@ export function tally({ finished, unfinished, tasks }: Contents): Tally {
 }
 
 /** "2 check-ins, 1 unfinished check-in and 6 tasks", or null for nothing. */
-export function tallyText(counts: Tally & { settings?: number }): string | null {
+function tallyText(counts: Tally & { settings?: number }): string | null {
   const parts = Object.entries({
     'check-in': counts.finished,
     'unfinished check-in': counts.unfinished,

@@ -76,7 +76,7 @@ function firstWords(line: string): string {
   return `“${shortTitle({ title: line.trimStart().slice(0, 1000) })}”`;
 }
 
-export function titlesProblem(titles: readonly string[]): string | null {
+function titlesProblem(titles: readonly string[]): string | null {
   const long = titles.find((title) => excessOver(title, TEXT_LIMITS.title) > 0);
   if (long === undefined) return null;
   const name = titles.length > 1 ? firstWords(long) : 'The new task';

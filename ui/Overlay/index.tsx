@@ -3,7 +3,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 
 import { ShownContext, WAITS_FOR_WINDOW } from './auto-focus';
 import { GestureRoot } from '../GestureRoot';
-import { guardSpot } from '../TapGuard';
+import { acceptTap } from '../TapGuard';
 import { themedStyles } from '../theme/ThemeProvider';
 
 type Props = { label: string; onClose(): void; children: ReactNode };
@@ -27,10 +27,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={({ nativeEvent }) => {
-            guardSpot(nativeEvent);
-            onClose();
-          }}
+          onResponderRelease={({ nativeEvent }) => acceptTap(nativeEvent) && onClose()}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
         <ShownContext value={shown}>{children}</ShownContext>

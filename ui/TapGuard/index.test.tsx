@@ -1,23 +1,26 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
-import { TapGuard } from './index';
 import { Button } from '../Button';
 
-const at = (pageX, pageY) => ({ nativeEvent: { pageX, pageY } });
-
-test('on a device, a second tap is taken only soon after the first and near it', () => {
+test('on a device, a second tap is ignored only soon after the first and near it, on any control', () => {
   jest.useFakeTimers();
+  const pressed = [];
+  const button = (text) => <Button text={text} onPress={() => pressed.push(text)} />;
   render(
-    <TapGuard>
-      <Button text="Go" onPress={() => {}} />
-    </TapGuard>,
+    <>
+      {button('First')}
+      {button('Second')}
+    </>,
   );
-  const takes = screen.UNSAFE_getAllByType(View)[0].props.onStartShouldSetResponderCapture;
-  expect(takes(at(100, 100))).toBe(false);
-  fireEvent.press(screen.getByRole('button'), at(100, 100));
+  const tap = (name, pageX, pageY) =>
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX, pageY } });
+  tap('First', 100, 100);
   jest.advanceTimersByTime(500);
-  expect([takes(at(110, 95)), takes(at(100, 150))]).toEqual([true, false]);
-  jest.advanceTimersByTime(150);
-  expect(takes(at(100, 100))).toBe(false);
+  tap('First', 100, 100);
+  tap('Second', 110, 95);
+  expect(pressed).toEqual(['First']);
+  tap('Second', 100, 150);
+  jest.advanceTimersByTime(650);
+  tap('Second', 100, 150);
+  expect(pressed).toEqual(['First', 'Second', 'Second']);
 });

@@ -3,7 +3,7 @@ import { Animated, Pressable, useAnimatedValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { PRESSED_SCALE, type TappableProps, usePressedSurfaces, useSurfaces } from './surfaces';
-import { guardSpot } from '../TapGuard';
+import { acceptTap } from '../TapGuard';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -33,8 +33,7 @@ export function Tappable(props: TappableProps): ReactNode {
       disabled={props.disabled}
       onPress={(event) => {
         // A screen reader's or a keyboard's press has no place.
-        if (event?.nativeEvent?.pageX !== undefined) guardSpot(event.nativeEvent);
-        onPress();
+        if (event?.nativeEvent?.pageX === undefined || acceptTap(event.nativeEvent)) onPress();
       }}
       onLongPress={onLongPress && (() => onLongPress())}
       onPressIn={() => press(true)}

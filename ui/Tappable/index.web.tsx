@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { awaitLongPress } from './long-press';
 import { POINTER_STYLES } from './pointer-styles';
 import { type TappableProps, useSurfaces } from './surfaces';
-import { guardSpot } from '../TapGuard';
+import { acceptTap } from '../TapGuard';
 import { useScheme } from '../theme/ThemeProvider';
 
 const ARROWS: Record<string, 1 | -1> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
@@ -35,8 +35,7 @@ export function Tappable(props: TappableProps): ReactNode {
       event.preventDefault();
       if (disabled) return;
       // A key's or a screen reader's click has no place.
-      if (event.detail > 0) guardSpot(event);
-      onPress();
+      if (event.detail === 0 || acceptTap(event)) onPress();
     },
     onPointerDown:
       onLongPress &&

@@ -24,7 +24,8 @@ export const POINTER_STYLES = `
   @media (hover: hover) { ${rules('hover', ':hover')} }
   ${rules('pressed', ':active')}
   @media (prefers-reduced-motion: no-preference) {
-    [data-press] { transition: transform 200ms cubic-bezier(0.3, 1.5, 0.6, 1) }
+    /* A wide control has shrunk so little that springing back would only delay its answer. */
+    [data-press=normal], [data-press=wide]:active { transition: transform 200ms cubic-bezier(0.3, 1.5, 0.6, 1) }
     [data-press=normal]${LIVE}:active { transform: scale(${PRESSED_SCALE.normal}) }
     [data-press=wide]${LIVE}:active { transform: scale(${PRESSED_SCALE.wide}) }
   }`;

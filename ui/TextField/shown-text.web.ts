@@ -1,6 +1,8 @@
 import { type RefObject, useLayoutEffect, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import { afterFrame } from '../timing/after-frame';
+
 /** A longer text may be refused, and must then leave the field again. */
 const NEVER_REFUSED = 1000;
 
@@ -27,5 +29,5 @@ export function useShownText(
 /** Draws a `drawsLate` field's owner once the letter is on screen. */
 export function afterKeystroke(text: string, draw: () => void): void {
   if (text.length > NEVER_REFUSED) draw();
-  else requestAnimationFrame(() => setTimeout(draw));
+  else afterFrame(draw);
 }
