@@ -17,15 +17,16 @@ function rules(state: 'hover' | 'pressed', pseudoClass: string): string {
     .join('');
 }
 
-/** A browser's hover and press, in CSS, so that neither makes React draw again. */
+/**
+ * A browser's hover and press, in CSS, so that neither makes React draw again. A wide control only
+ * changes colour: its slight shrinking would need a layer, and that delays a pick by a quarter.
+ */
 export const POINTER_STYLES = `
   [data-press] { user-select: none; -webkit-user-select: none; -webkit-touch-callout: none; touch-action: manipulation }
   [data-press]${LIVE} { cursor: pointer }
   @media (hover: hover) { ${rules('hover', ':hover')} }
   ${rules('pressed', ':active')}
   @media (prefers-reduced-motion: no-preference) {
-    /* A wide control has shrunk so little that springing back would only delay its answer. */
-    [data-press=normal], [data-press=wide]:active { transition: transform 200ms cubic-bezier(0.3, 1.5, 0.6, 1) }
+    [data-press=normal] { transition: transform 200ms cubic-bezier(0.3, 1.5, 0.6, 1) }
     [data-press=normal]${LIVE}:active { transform: scale(${PRESSED_SCALE.normal}) }
-    [data-press=wide]${LIVE}:active { transform: scale(${PRESSED_SCALE.wide}) }
   }`;
