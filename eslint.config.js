@@ -7,7 +7,7 @@ const LAYERS = {
   app: ['components', 'context', 'ui'],
   components: ['context', 'ui', 'planner', 'device'],
   ui: ['device'],
-  context: ['runtime', 'sync', 'storage', 'planner', 'device', 'ui'],
+  context: ['runtime', 'storage', 'planner', 'device', 'ui'],
   runtime: ['sync', 'storage', 'planner', 'device'],
   sync: ['storage', 'planner', 'device'],
   storage: ['planner', 'device'],

@@ -68,16 +68,8 @@
         clip-path: inset(50%);
       }
       @media (prefers-reduced-motion: no-preference) {
-        [data-springy] {
-          transition: transform 200ms cubic-bezier(0.3, 1.5, 0.6, 1);
-        }
         [data-slide-from] {
           animation: slide-in 260ms cubic-bezier(0.2, 0.8, 0.3, 1);
-        }
-      }
-      @media (prefers-reduced-motion: reduce) {
-        [data-springy] {
-          transform: none !important;
         }
       }
       [data-slide-from='right'] {

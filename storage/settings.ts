@@ -4,11 +4,18 @@ import type { KeyValues } from './key-values';
 
 const KEY = 'settings';
 
+/** What each setting may be, here and in a backup. */
+export const CHOICES = {
+  theme: v.picklist(['system', 'light', 'dark']),
+  reminderTime: v.nullable(v.pipe(v.string(), v.isoTime())),
+  dayStartHour: v.picklist([0, 1, 2, 3, 4]),
+};
+
 const FIELDS = v.object({
-  theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
-  reminderTime: v.fallback(v.nullable(v.pipe(v.string(), v.isoTime())), null),
+  theme: v.fallback(CHOICES.theme, 'system'),
+  reminderTime: v.fallback(CHOICES.reminderTime, null),
   onboarded: v.fallback(v.boolean(), false),
-  dayStartHour: v.fallback(v.picklist([0, 1, 2, 3, 4]), 0),
+  dayStartHour: v.fallback(CHOICES.dayStartHour, 0),
   showPastGratitude: v.fallback(v.boolean(), true),
   lastBackupAt: v.fallback(v.nullable(v.number()), null),
   googleClientId: v.fallback(v.string(), ''),
@@ -16,8 +23,10 @@ const FIELDS = v.object({
 
 export type Settings = v.InferOutput<typeof FIELDS>;
 
+export const DEFAULT_SETTINGS: Settings = v.getFallbacks(FIELDS);
+
 export function loadSettings(values: KeyValues): Promise<Settings> {
-  return values.load(KEY, v.fallback(FIELDS, v.getFallbacks(FIELDS)));
+  return values.load(KEY, v.fallback(FIELDS, DEFAULT_SETTINGS));
 }
 
 export function saveSettings(values: KeyValues, settings: Settings): Promise<void> {

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 
 import { useCheckIn, useOpenPicksOnly } from '@/context/check-in';
@@ -33,7 +33,7 @@ import { TaskPicker } from '../picker/TaskPicker';
 import { SyncNotice } from '../sources/SyncNotice';
 
 /** Under the slots, and a frame after the rows, which should not wait for it. */
-function Schedule(): ReactNode {
+const Schedule = memo(function Schedule(): ReactNode {
   const hasCalendar = useShownCalendars().length > 0;
   return (
     usePainted() &&
@@ -43,7 +43,7 @@ function Schedule(): ReactNode {
       </Section>
     )
   );
-}
+});
 
 type Props = {
   /** Starts in the search field. Without it, no keyboard rises over the list. */

@@ -9,7 +9,7 @@ import { utcMidnight } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
 
 import { parseDraft } from '../drafts';
-import type { Settings } from '../settings';
+import { CHOICES, DEFAULT_SETTINGS, type Settings } from '../settings';
 
 const FORMAT = 'mindful-daily-planner-backup';
 const VERSION = 1;
@@ -81,12 +81,12 @@ const UNFINISHED_DAY = v.pipe(
 
 /** A setting that a file lacks has the value of a new planner. */
 const SETTINGS = v.object({
-  theme: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
-  reminderTime: v.optional(v.nullable(v.pipe(v.string(), v.isoTime())), null),
-  onboarded: v.optional(v.boolean(), false),
-  dayStartHour: v.optional(v.picklist([0, 1, 2, 3, 4]), 0),
-  showPastGratitude: v.optional(v.boolean(), true),
-  googleClientId: v.optional(v.string(), ''),
+  theme: v.optional(CHOICES.theme, DEFAULT_SETTINGS.theme),
+  reminderTime: v.optional(CHOICES.reminderTime, DEFAULT_SETTINGS.reminderTime),
+  onboarded: v.optional(v.boolean(), DEFAULT_SETTINGS.onboarded),
+  dayStartHour: v.optional(CHOICES.dayStartHour, DEFAULT_SETTINGS.dayStartHour),
+  showPastGratitude: v.optional(v.boolean(), DEFAULT_SETTINGS.showPastGratitude),
+  googleClientId: v.optional(v.string(), DEFAULT_SETTINGS.googleClientId),
 });
 
 export type SavedSettings = Pick<Settings, keyof typeof SETTINGS.entries>;

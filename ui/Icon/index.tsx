@@ -1,24 +1,14 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { ICON_PATHS, type IconName } from './paths';
-import type { ColorRole } from '../theme/palette';
-import { useColors } from '../theme/ThemeProvider';
-
-export type IconProps = { name: IconName; size?: number; tone?: ColorRole; weight?: number };
+import { ICON_SIZE, type IconProps, useStroke } from './stroke';
 
 /** Always decoration: the control around it carries the name. */
-export function Icon({ name, size = 22, tone = 'accent', weight = 1.8 }: IconProps): ReactNode {
+export function Icon(props: IconProps): ReactNode {
+  const { size = ICON_SIZE } = props;
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
-      <Path
-        d={ICON_PATHS[name]}
-        fill="none"
-        stroke={useColors()[tone]}
-        strokeWidth={weight}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <Path {...useStroke(props)} />
     </Svg>
   );
 }

@@ -1,23 +1,16 @@
 import type { ReactNode } from 'react';
 
-import type { IconProps } from './index';
-import { ICON_PATHS } from './paths';
-import { useColors } from '../theme/ThemeProvider';
+import { ICON_SIZE, type IconProps, useStroke } from './stroke';
 
-const RIGID = { flexShrink: 0 };
+// A clip for each icon would slow every frame of a list, and no path leaves its box.
+const RIGID = { flexShrink: 0, overflow: 'visible' };
 
 /** react-native-svg's layer over the browser's own SVG costs more than the rest of a row. */
-export function Icon({ name, size = 22, tone = 'accent', weight = 1.8 }: IconProps): ReactNode {
+export function Icon(props: IconProps): ReactNode {
+  const { size = ICON_SIZE } = props;
   return (
     <svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={RIGID}>
-      <path
-        d={ICON_PATHS[name]}
-        fill="none"
-        stroke={useColors()[tone]}
-        strokeWidth={weight}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <path {...useStroke(props)} />
     </svg>
   );
 }
