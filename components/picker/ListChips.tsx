@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { listLabel, type TaskList } from '@/planner/tasks/task';
 import { Chip } from '@/ui/Button';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { scaled } from '@/ui/theme/type-size';
 
 import { SOURCE_ICONS } from '../tasks/TaskText';
 
@@ -55,7 +56,7 @@ const useStyles = themedStyles((colors) => ({
   before: { maxWidth: 210 },
   chip: {
     gap: 6,
-    maxWidth: 240,
+    maxWidth: scaled(240),
     paddingHorizontal: 12,
     borderWidth: 1,
     borderColor: colors.border,

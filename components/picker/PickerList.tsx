@@ -10,6 +10,7 @@ import { Icon } from '@/ui/Icon';
 import { List } from '@/ui/List';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 import { ListChips } from './ListChips';
 import { type Offers, usePickerRows } from './picker-rows';
@@ -40,6 +41,7 @@ type Props = PickerListProps & {
 export const PickerList = memo(function PickerList(props: Props): ReactNode {
   const { offers, query, slotIds, actions, room, covered = false, onAdd } = props;
   const rowStyles = useRowStyles();
+  const { tight } = useBreakpoints();
   const [chosenList, setChosenList] = useState<string | null>(null);
   const [allOverdue, setAllOverdue] = useState(false);
   const listId = offers.lists.some(({ id }) => id === chosenList) ? chosenList : null;
@@ -59,7 +61,7 @@ export const PickerList = memo(function PickerList(props: Props): ReactNode {
 
   const controls: PickerControls = {
     ...actions,
-    titleLines: room ? 2 : 3,
+    titleLines: room && !tight ? 2 : 3,
     slotOf: ({ id }) => slotIds.indexOf(id) + 1,
     showAllOverdue: () => setAllOverdue(true),
   };

@@ -12,6 +12,7 @@ import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Section } from '@/ui/Stack';
 import { COLUMN } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { scaled } from '@/ui/theme/type-size';
 import { usePainted } from '@/ui/timing/painted';
 
 import { AddTaskField } from './AddTaskField';
@@ -146,7 +147,7 @@ export function FocusStep({ typing, shown }: Props): ReactNode {
 const LOW_GUTTER = 10;
 
 const useStyles = themedStyles((colors) => ({
-  column: { ...COLUMN, flex: 1 },
+  column: { ...COLUMN, maxWidth: scaled(COLUMN.maxWidth), flex: 1 },
   columns: { ...COLUMN, maxWidth: 1120, flex: 1, flexDirection: 'row', gap: 8 },
   main: { flex: 3 },
   picker: { flex: 1, gap: 12, paddingHorizontal: GUTTER },

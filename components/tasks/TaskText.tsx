@@ -126,8 +126,15 @@ export function TaskText({
           </Text>
         )}
       </View>
-      {!hasDetails && noteMark}
-      {!hasDetails && badge}
+      {!hasDetails &&
+        (noteMark ? (
+          <View style={styles.marks}>
+            {badge}
+            {noteMark}
+          </View>
+        ) : (
+          badge
+        ))}
     </>
   );
 }

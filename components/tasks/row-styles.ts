@@ -20,6 +20,8 @@ export const useRowStyles = themedStyles((colors) => ({
   side: { ...CENTERED, minWidth: TARGET, minHeight: TARGET, borderRadius: RADIUS.pill },
   text: { flex: 1 },
   details: { ...ROW, gap: 5 },
+  // One over the other, so that they leave the title its width.
+  marks: { gap: 3 },
   // A long list or parent gives way before the due date does.
   place: { flexShrink: 100, minWidth: scaled(32) },
   facts: { flexShrink: 1 },
