@@ -67,3 +67,14 @@ test('a file that cannot be restored is refused with its cause', async ({ app, p
     await expect(app.button('Restore')).toBeHidden();
   }
 });
+
+test('a backup that takes a while says that it is being made', async ({ app, page }) => {
+  await app.openFinishedDay({ path: '/profile' });
+  await expect(app.button('Save a backup')).toBeVisible();
+  await page.evaluate(() => {
+    // From here on, SQLite does not answer.
+    Worker.prototype.postMessage = () => {};
+  });
+  await app.button('Save a backup').click();
+  await expect(app.text('Making the backup…')).toBeVisible();
+});
