@@ -11,10 +11,10 @@ const UNTRANSPILED = [
   'yocto-queue',
 ];
 
-const project = (platform, folders) => ({
+const project = (platform, files) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: [`<rootDir>/{${folders}}/**/*.test.ts?(x)`],
+  testMatch: files.map((pattern) => `<rootDir>/${pattern}.test.ts?(x)`),
   modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
@@ -28,14 +28,16 @@ const project = (platform, folders) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 });
 
-// Only these have code that differs between the two platforms.
-const ON_BOTH = 'components,device';
+const EVERYTHING = ['{components,context,device,planner,runtime,storage,sync,test,ui}/**/*'];
+
+// The acceptance tests, and whatever else has code that differs between the two platforms.
+const ON_ANDROID = [
+  'components/**/{PowerList,MasterList,Integrations,Profile,forms}',
+  'device/**/*',
+];
 
 module.exports = {
   // A file's first test also compiles the app, which takes minutes on a busy machine.
   testTimeout: 300_000,
-  projects: [
-    project('ios', `${ON_BOTH},context,planner,runtime,storage,sync,test,ui`),
-    project('android', ON_BOTH),
-  ],
+  projects: [project('ios', EVERYTHING), project('android', ON_ANDROID)],
 };

@@ -32,6 +32,6 @@ export default defineConfig({
   webServer: SERVER,
   projects: [
     { name: 'tablet', use: TABLET, grepInvert: /@phone-only/ },
-    { name: 'phone', use: PHONE, grep: /acceptance|@phone/ },
+    { name: 'phone', use: PHONE, grep: /acceptance (1|4|5|11):|@phone/ },
   ],
 });

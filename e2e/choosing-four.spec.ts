@@ -130,3 +130,18 @@ test('a phone has the day’s schedule in one line, which opens the timeline @ph
   await app.row('Schedule: 4 events').click();
   await expect(app.row('Design review')).toBeVisible();
 });
+
+test('on a phone, search and Add task share a line, and the one in use has it @phone-only', async ({
+  app,
+  page,
+}) => {
+  await app.open({ tasks: SIX, draft: { step: 3 } });
+  await app.field('Search tasks').fill('ink');
+  await expect(app.button('Clear search')).toBeInViewport({ ratio: 1 });
+  await expect(app.field('Add task')).not.toBeInViewport({ ratio: 0.5 });
+  const { x, y } = await app.field('Add task').boundingBox();
+  await page.mouse.click(x + 20, y + 20);
+  await page.keyboard.type('Buy stamps');
+  await expect(app.field('Add task')).toHaveValue('Buy stamps');
+  await expect(app.field('Add task')).toBeInViewport({ ratio: 1 });
+});

@@ -53,7 +53,7 @@ export function plannerOn(page) {
       for (const title of titles) {
         await app.field('Add task').fill(title);
         await app.field('Add task').press('Enter');
-        await expect(app.checkbox(title)).toBeVisible();
+        await expect(app.checkbox(title).first()).toBeVisible();
       }
     },
 

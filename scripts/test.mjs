@@ -95,9 +95,12 @@ async function runPlaywright(/** @type {Record<string, string>} */ env) {
   );
 }
 
-async function checkBuilds() {
+async function checkBrowserBuild() {
   await check('Browser build', ['scripts/build.mjs', '--if-needed']);
   checkSize('JavaScript in dist/', DIST, /\.js$/, 3.5);
+}
+
+async function checkNativeBuilds() {
   // Hermes' compiler, which catches what a device could not run, has no build for Linux on Arm.
   const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   for (const platform of ['ios', 'android']) {
@@ -118,10 +121,10 @@ ensureInstalled();
 const browser = ensureChromium();
 mkdirSync(join(ROOT, '.cache'), { recursive: true });
 
-// Jest runs on a fake clock, so it can share the machine with the builds. The browser tests
+// Jest runs on a fake clock, so it can share the machine with the build. The browser tests
 // spend much of their time waiting, which leaves room for checks that use one core.
-await Promise.all([runJest(), checkBuilds()]);
-await Promise.all([runPlaywright(browser), checkSource()]);
+await Promise.all([runJest(), checkBrowserBuild()]);
+await Promise.all([runPlaywright(browser), checkSource().then(checkNativeBuilds)]);
 
 if (failedChecks.length > 0) console.log(`\nChecks that failed:\n  ${failedChecks.join('\n  ')}`);
 console.log(`\n${tests.passed} passed, ${tests.failed} failed`);

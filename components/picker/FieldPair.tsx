@@ -1,22 +1,30 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/ui/theme/shapes';
 import { scaled } from '@/ui/theme/type-size';
 
-type Props = { first: ReactNode; second: ReactNode; wider: 'first' | 'second' | null };
+type Side = 'first' | 'second';
+
+type Props = { first: ReactNode; second: ReactNode; wider: Side | null };
 
 /** Two fields on one line. While one needs the width, the other is cut down to its icon. */
 export function FieldPair({ first, second, wider }: Props): ReactNode {
-  const half = (field: ReactNode, folded: boolean): ReactNode => (
-    <View style={folded ? styles.folded : styles.open}>
-      <View style={folded && styles.behind}>{field}</View>
-    </View>
-  );
+  // A tap on the icon opens that field instead.
+  const [lastFocused, setLastFocused] = useState<Side | null>(null);
+  const open = wider && (lastFocused ?? wider);
+  const half = (side: Side, field: ReactNode): ReactNode => {
+    const folded = open !== null && open !== side;
+    return (
+      <View onFocus={() => setLastFocused(side)} style={folded ? styles.folded : styles.open}>
+        <View style={folded && styles.behind}>{field}</View>
+      </View>
+    );
+  };
   return (
     <View style={styles.pair}>
-      {half(first, wider === 'second')}
-      {second && half(second, wider === 'first')}
+      {half('first', first)}
+      {second && half('second', second)}
     </View>
   );
 }

@@ -11,8 +11,6 @@ Object.assign(patch.style, {
   touchAction: 'manipulation',
 });
 patch.hidden = true;
-// The focus stays wherever the first tap put it.
-patch.onmousedown = (event) => event.preventDefault();
 document.body.append(patch);
 
 // An observer first reports once a frame is drawn, so the tap's own frame does none of this work.
@@ -43,3 +41,14 @@ export function uncover(): void {
   place = null;
   patch.hidden = true;
 }
+
+// The focus stays wherever the first tap put it, also if the second comes before that frame.
+addEventListener(
+  'mousedown',
+  (event) => {
+    if (!place) return;
+    place();
+    if (document.elementFromPoint(event.clientX, event.clientY) === patch) event.preventDefault();
+  },
+  true,
+);

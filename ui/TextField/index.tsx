@@ -103,6 +103,7 @@ export function TextField(props: TextFieldProps): ReactNode {
             large ? TYPE.lead : TYPE.body,
             styles.input,
             large && styles.inputLarge,
+            Boolean(before) && styles.overIcon,
             !value && styles.prompt,
             pasteProps.style,
           ]}
@@ -142,6 +143,7 @@ const useStyles = themedStyles((colors) => ({
     minWidth: 34,
     paddingLeft: 12,
     marginRight: -4,
+    pointerEvents: 'none',
   },
   beforeLarge: { height: scaled(28), marginTop: 15, paddingLeft: 14 },
   input: {
@@ -155,6 +157,8 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: 11,
     color: colors.text,
   },
+  // So that a tap on the icon is a tap on the field.
+  overIcon: { marginLeft: -30, paddingLeft: 44 },
   prompt: SLANTED,
   inputLarge: { paddingTop: 15, paddingBottom: 15 },
   under: { flexDirection: 'row', gap: 12, paddingHorizontal: 4 },
