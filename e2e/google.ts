@@ -2,12 +2,12 @@ import { GoogleServer } from '@/test/google-server';
 
 /** Answers for Google inside the browser, so that no request leaves it. */
 export async function routeGoogle(context, server = new GoogleServer()) {
-  const google = Object.assign(server, { reachable: true, consents: true });
+  const google = Object.assign(server, { reachable: true, consents: true, cutsOff: true });
   await context.route('https://accounts.google.com/**', (route) => {
     const target = JSON.stringify(google.consent(route.request().url()));
     return route.fulfill({
       // It cuts the sign-in window off from the planner's, as Google's own page may.
-      headers: { 'cross-origin-opener-policy': 'same-origin' },
+      headers: google.cutsOff ? { 'cross-origin-opener-policy': 'same-origin' } : {},
       contentType: 'text/html',
       body: google.consents ? `<script>location.replace(${target})</script>` : 'Choose an account',
     });

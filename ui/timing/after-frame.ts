@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Runs `work` once the next frame is on screen, unless the returned call comes first. */
 export function afterFrame(work: () => void): () => void {
@@ -14,7 +14,7 @@ export function afterFrame(work: () => void): () => void {
 export function useFrameBehind<Value>(value: Value): Value {
   const [shown, setShown] = useState(value);
   useEffect(() => {
-    if (shown !== value) return afterFrame(() => startTransition(() => setShown(value)));
+    if (shown !== value) return afterFrame(() => setShown(value));
   }, [shown, value]);
   return shown;
 }
