@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useMinutesInto, useSchedule } from '@/context/schedule';
-import { useCalendarDate, useLocale, useToday } from '@/context/session';
-import { eventsOf, nextEvent } from '@/planner/calendar/calendar';
+import { useLocale } from '@/context/session';
+import { eventsOf } from '@/planner/calendar/calendar';
 import { counted, formatDate } from '@/planner/text/format';
 import { Icon } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
@@ -14,15 +13,13 @@ import { FILL, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 
 import { useEventWords } from './event-words';
 import { Timeline } from './Timeline';
+import { useTodaySchedule } from './today-schedule';
 
 /** Today's schedule in one line, which opens the timeline. Nothing, with no calendar. */
 export function ScheduleLine(): ReactNode {
   const sheets = useSheets();
   const locale = useLocale();
-  const date = useCalendarDate();
-  const lateAtNight = useToday() !== date;
-  const schedule = useSchedule(date);
-  const next = nextEvent(schedule, useMinutesInto(date) ?? 0);
+  const { date, lateAtNight, schedule, next } = useTodaySchedule();
   const { briefest } = useEventWords();
   const { length } = eventsOf(schedule);
   if (length === 0 && !schedule.note) return null;

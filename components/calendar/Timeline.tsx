@@ -1,9 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useMinutesInto, useSchedule } from '@/context/schedule';
-import { useCalendarDate, useLocale, useToday } from '@/context/session';
-import { eventsOf, nextEvent } from '@/planner/calendar/calendar';
+import { useLocale } from '@/context/session';
+import { eventsOf } from '@/planner/calendar/calendar';
 import { formatDate } from '@/planner/text/format';
 import { Dot } from '@/ui/Dot';
 import { useSheets } from '@/ui/Sheet/SheetHost';
@@ -16,6 +15,7 @@ import { themedStyles } from '@/ui/theme/ThemeProvider';
 import { useEventWords } from './event-words';
 import { EventSheet } from './EventSheet';
 import { NowMark } from './NowMark';
+import { useTodaySchedule } from './today-schedule';
 import { UpdatedNote } from './UpdatedNote';
 
 /** Today's events in order, along a line. */
@@ -23,10 +23,7 @@ export function Timeline(): ReactNode {
   const styles = useStyles();
   const sheets = useSheets();
   const locale = useLocale();
-  const date = useCalendarDate();
-  const lateAtNight = useToday() !== date;
-  const schedule = useSchedule(date);
-  const next = nextEvent(schedule, useMinutesInto(date) ?? 0);
+  const { date, lateAtNight, schedule, next } = useTodaySchedule();
   const events = eventsOf(schedule);
   const { brief } = useEventWords();
   return (
