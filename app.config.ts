@@ -72,7 +72,7 @@ const config: ExpoConfig = {
   plugins: [
     // First, because mods run last to first and this one undoes expo-notifications' work.
     './plugins/without-push',
-    ['expo-router', { sitemap: false }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {

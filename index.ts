@@ -1,3 +1,4 @@
-// First, or Fast Refresh does not work in a browser.
-import '@expo/metro-runtime';
-import './components/root/start';
+/* eslint-disable @typescript-eslint/no-require-imports */
+// First, or Fast Refresh does not work in a browser. An import would make tsc check its JavaScript.
+require('@expo/metro-runtime');
+require('./app/start');

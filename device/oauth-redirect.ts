@@ -20,7 +20,7 @@ export function showSignInPage(
   return request.promptAsync(endpoints);
 }
 
-/** A device has one window, and app/+native-intent.ts keeps Google's answer from the router. */
+/** A device has one window, and expo-auth-session takes Google's answer in it. */
 export function isSignInWindow(): boolean {
   return false;
 }

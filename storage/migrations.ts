@@ -1,5 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import { FORMAT_3 } from './format-3';
+
 const isDate = (column: string): string => `${column} IS date(${column}, '+0 days')`;
 
 /**
@@ -196,6 +198,7 @@ export const MIGRATIONS: readonly string[] = [
     UNIQUE (date, taskId)
   ) STRICT;
   `,
+  FORMAT_3,
 ];
 
 /** All steps run in one transaction, so one that fails leaves the data as it was. */

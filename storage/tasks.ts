@@ -1,5 +1,6 @@
-import { plannerDay, type DayMoment } from '@/planner/day/day';
+import { type DayMoment, plannerDay } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
+import { FIELD_NAMES, TASK_FIELDS } from '@/planner/tasks/fields';
 import type { RemoteSource, Task } from '@/planner/tasks/task';
 import type { StoredTask } from '@/planner/tasks/task-edits';
 
@@ -7,25 +8,56 @@ import type { Reader, Writer } from './database';
 import { followTasks } from './day-record';
 import { columns, EACH, flag } from './sql';
 
+type Columns = Record<string, 'plain' | 'flag' | 'json'>;
+
+const SHOWN_COLUMNS: Columns = {
+  ...Object.fromEntries(FIELD_NAMES.map((name) => [name, TASK_FIELDS[name].column])),
+  id: 'plain',
+  doneAt: 'plain',
+  source: 'plain',
+  listId: 'plain',
+  deleted: 'flag',
+};
+
+const SYNC_COLUMNS: Columns = {
+  externalId: 'plain',
+  remoteCreatedAt: 'plain',
+  remoteUpdatedAt: 'plain',
+  localUpdatedAt: 'plain',
+  pendingSync: 'plain',
+  parentExternalId: 'plain',
+  deletionSent: 'flag',
+  changedFields: 'json',
+  agreed: 'json',
+  editedAt: 'json',
+  unconfirmed: 'json',
+  origin: 'json',
+};
+
+/** Arguments for json_object that read these columns of `tasks t`. */
+function properties(kinds: Columns): string {
+  const read = {
+    plain: (name: string) => columns('t', name),
+    flag: (name: string) => flag(name, `t.${name}`),
+    json: (name: string) => `'${name}', json(t.${name})`,
+  };
+  return Object.entries(kinds)
+    .map(([name, kind]) => read[kind](name))
+    .join();
+}
+
 /** A `Task` from `tasks t` joined to `task_lists l`. */
-export const TASK = `json_object(${columns('t', 'id title notes due doneAt source listId position')},
+export const TASK = `json_object(${properties(SHOWN_COLUMNS)}, 'position', t.position,
   'listName', l.name,
   'parent', json((SELECT json_object(${columns('p', 'id title')}) FROM tasks p
     WHERE p.source = t.source AND p.externalId = t.parentExternalId AND NOT p.deleted)),
-  ${flag('done', 't.done')}, ${flag('deleted', 't.deleted')}, ${flag('hidden', 'NOT l.enabled')})`;
+  ${flag('hidden', 'NOT l.enabled')})`;
 
 const TASKS = `SELECT ${TASK} AS item FROM tasks t JOIN task_lists l ON l.id = t.listId`;
 
-const PLAIN_COLUMNS =
-  'id title notes due doneAt source externalId listId remoteCreatedAt remoteUpdatedAt ' +
-  'localUpdatedAt pendingSync parentExternalId';
-const FLAG_COLUMNS = ['done', 'deleted', 'deletionSent'];
-const JSON_COLUMNS = ['changedFields', 'agreed', 'editedAt', 'unconfirmed', 'origin'];
-const STORED_COLUMNS = [...PLAIN_COLUMNS.split(' '), ...FLAG_COLUMNS, ...JSON_COLUMNS];
-
-const STORED_TASKS = `SELECT json_object(${columns('t', PLAIN_COLUMNS)},
-  ${FLAG_COLUMNS.map((name) => flag(name, name)).join()},
-  ${JSON_COLUMNS.map((name) => `'${name}', json(${name})`).join()}) AS item FROM tasks t`;
+const STORED_COLUMNS = Object.keys({ ...SHOWN_COLUMNS, ...SYNC_COLUMNS });
+const STORED_TASKS = `SELECT json_object(${properties(SHOWN_COLUMNS)}, ${properties(SYNC_COLUMNS)})
+  AS item FROM tasks t`;
 
 /** Every open task, or every done one, of the lists that are switched on, top first. */
 export function readListedTasks(reader: Reader, done: boolean): Promise<Task[]> {

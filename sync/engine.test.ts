@@ -1,5 +1,5 @@
 import { isTicked } from '@/planner/check-in/focus';
-import { contentOf } from '@/planner/tasks/task';
+import { contentOf } from '@/planner/tasks/fields';
 import { tickCard } from '@/runtime/commands/day';
 import { discard, putBack } from '@/runtime/commands/lost-text';
 import { create, remove } from '@/runtime/commands/tasks';

@@ -1,5 +1,5 @@
+import { contentOf } from '@/planner/tasks/fields';
 import { originOf } from '@/planner/tasks/origin';
-import { contentOf } from '@/planner/tasks/task';
 import { LOCAL_LIST, newTask } from '@/planner/tasks/task-edits';
 import { edit, remove } from '@/runtime/commands/tasks';
 import { enableCalendar, readCalendars } from '@/storage/calendar';

@@ -1,5 +1,5 @@
 import { plannerDay } from '@/planner/day/day';
-import { contentOf, fieldsOf } from '@/planner/tasks/task';
+import { contentOf, fieldsOf } from '@/planner/tasks/fields';
 import { deleteTask, type StoredTask } from '@/planner/tasks/task-edits';
 import { followTasks, handOverSlots } from '@/storage/day-record';
 import { readLists } from '@/storage/lists';

@@ -2,10 +2,10 @@ import type { Problem } from '@/planner/sources/problem';
 import {
   contentOf,
   fieldsOf,
-  TASK_FIELDS,
+  SYNCED_FIELDS,
+  type SyncedField,
   type TaskContent,
-  type TaskField,
-} from '@/planner/tasks/task';
+} from '@/planner/tasks/fields';
 import type { StoredTask } from '@/planner/tasks/task-edits';
 import { readLists, readProgress } from '@/storage/lists';
 import { readStoredSubtasks, readStoredTasks } from '@/storage/tasks';
@@ -97,7 +97,7 @@ async function pushChange(
   push: Push,
   { id, externalId }: StoredTask,
   listId: string,
-  fields: readonly TaskField[],
+  fields: readonly SyncedField[],
 ): Promise<void> {
   const remote = externalId === null ? null : await push.service.getTask(listId, externalId);
   if (!remote) return;
@@ -123,7 +123,7 @@ async function pushTask(push: Push, task: StoredTask, listId: string): Promise<v
     return;
   }
   try {
-    await pushChange(push, task, listId, TASK_FIELDS);
+    await pushChange(push, task, listId, SYNCED_FIELDS);
   } catch (error) {
     if (!failedWith(error, 'rejected') || task.deleted || task.changedFields.length < 2)
       throw error;

@@ -2,7 +2,7 @@ import type { DateRange, EventDetails } from '@/planner/calendar/calendar';
 import { causeOf } from '@/planner/cause';
 import type { IntegrationKind } from '@/planner/sources/integration';
 import type { Problem } from '@/planner/sources/problem';
-import type { TaskContent } from '@/planner/tasks/task';
+import type { TaskContent } from '@/planner/tasks/fields';
 
 import type { RemoteTask } from './merge/conflict';
 

@@ -1,9 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { AppState, Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, Linking, Platform } from 'react-native';
 
+import { App } from '@/app/App';
 import { endLaunch } from '@/runtime/launch';
 
 import { device } from './device';
@@ -11,11 +10,6 @@ import { disk } from './disk';
 import { GoogleServer } from './google-server';
 import { startingWith } from './names';
 import { FOUR, LINES, MORNING } from './seed';
-
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path) => `planner://${path}`,
-}));
 
 const SIZES = { tablet: [1180, 820], phone: [390, 844] };
 
@@ -52,7 +46,8 @@ export const app = {
     if (Object.keys(data).length > 0) disk.seed(data);
     const [width, height] = SIZES[size];
     Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
-    render(<ExpoRoot context={getMockContext('./app')} location={path} />, {
+    Linking.getInitialURL = async () => `mindful-daily-planner:/${path}`;
+    render(<App />, {
       unstable_validateStringsRenderedWithinText: true,
     });
     await wait();

@@ -4,12 +4,14 @@ import { MIGRATIONS } from '@/storage/migrations';
 
 function literal(value) {
   if (value === null || value === undefined) return 'NULL';
+  if (typeof value === 'object') return literal(JSON.stringify(value));
   return typeof value === 'string' ? `'${value.replaceAll("'", "''")}'` : String(Number(value));
 }
 
 export function insertSql(table, rows) {
   if (rows.length === 0) return '';
-  const names = Object.keys(rows[0]);
+  // A column that no row has is left out, since an earlier format may lack it.
+  const names = Object.keys(rows[0]).filter((name) => rows.some((row) => row[name] !== undefined));
   const values = rows.map((row) => `(${names.map((name) => literal(row[name])).join()})`);
   return `INSERT INTO ${table} (${names.join()}) VALUES ${values.join()};`;
 }
@@ -35,18 +37,33 @@ function seedSql({ lists = [], tasks = [], days = [], events = [], today }) {
   const sourceOf = (listId) => lists.find(({ id }) => id === listId)?.source ?? 'local';
   const rows = tasks
     .map((task) => (typeof task === 'string' ? { title: task } : task))
-    .map(({ title, id = title, listId = 'local', notes, due, done = false }) => ({
-      id,
-      title,
-      notes,
-      due,
-      done,
-      doneAt: done ? 1 : null,
-      source: sourceOf(listId),
-      externalId: listId === 'local' ? null : id,
-      listId,
-      localUpdatedAt: 1,
-    }));
+    .map(
+      ({
+        title,
+        id = title,
+        listId = 'local',
+        notes,
+        due,
+        done = false,
+        putOff,
+        repeat,
+        addedAt,
+      }) => ({
+        id,
+        putOff,
+        repeat,
+        addedAt,
+        title,
+        notes,
+        due,
+        done,
+        doneAt: done ? 1 : null,
+        source: sourceOf(listId),
+        externalId: sourceOf(listId) === 'local' ? null : id,
+        listId,
+        localUpdatedAt: 1,
+      }),
+    );
   const titles = new Map(rows.map(({ id, title }) => [id, title]));
   const calendar = events.length > 0 && {
     id: 'calendar',
@@ -66,7 +83,7 @@ function seedSql({ lists = [], tasks = [], days = [], events = [], today }) {
       lists.map(({ id, source, name = id, enabled = true }) => ({
         id,
         source,
-        externalId: id,
+        externalId: source === 'local' ? null : id,
         name,
         enabled,
       })),

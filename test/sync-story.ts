@@ -1,6 +1,6 @@
 import { isTicked } from '@/planner/check-in/focus';
 import { addDays } from '@/planner/day/day';
-import { contentOf, TASK_FIELDS } from '@/planner/tasks/task';
+import { contentOf, SYNCED_FIELDS } from '@/planner/tasks/fields';
 import { tickCard } from '@/runtime/commands/day';
 import { edit, remove } from '@/runtime/commands/tasks';
 
@@ -220,7 +220,7 @@ export class Story {
     else counts(0, Number(last !== edits.at(-1) || this.mayStay.has(name)));
     if (deletions.some(({ side }) => side === 'local')) return;
 
-    for (const field of TASK_FIELDS) {
+    for (const field of SYNCED_FIELDS) {
       const history = edits.filter(({ changes }) => field in changes);
       const typed = history.findLast(({ side }) => side === 'local')?.changes[field];
       if (typed && (field === 'title' || field === 'notes') && !this.arrived.has(typed)) {

@@ -1,13 +1,13 @@
+import { INITIAL_VALUES } from '@/planner/tasks/fields';
+
 let position = 0;
 
 /** A task as screens see it. Its id is its title. */
 export function task(title, fields) {
   return {
+    ...INITIAL_VALUES,
     id: title,
     title,
-    notes: null,
-    due: null,
-    done: false,
     source: 'local',
     listId: 'local',
     listName: 'My list',

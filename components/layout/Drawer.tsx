@@ -8,10 +8,11 @@ import { Slide } from '@/ui/Slide';
 import { RADIUS } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
+import type { RouteName } from './navigation';
 import { Sidebar } from './Sidebar';
 
 /** The sidebar, for a window too narrow to keep it in view. */
-export function Drawer(): ReactNode {
+export function Drawer({ route }: { route: RouteName }): ReactNode {
   const styles = useStyles();
   const { close } = useSheets();
   const { top, bottom, left } = useSafeAreaInsets();
@@ -21,7 +22,7 @@ export function Drawer(): ReactNode {
         from="left"
         style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
       >
-        <Sidebar onLeave={close} />
+        <Sidebar route={route} onLeave={close} />
         <IconButton icon="close" label="Close" onPress={close} style={[styles.close, { top }]} />
       </Slide>
     </Overlay>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN, ROW } from '@/ui/theme/shapes';
 
 import { Drawer } from './Drawer';
+import { returnTo, type RouteName } from './navigation';
 import { ScreenToasts } from './ScreenToasts';
 
 /** The space between a screen's content and its edge. */
@@ -29,10 +30,8 @@ type Props = {
 };
 
 function BackToGate(): ReactNode {
-  const gate = useSetting('onboarded') ? '/power-list' : '/welcome';
-  return (
-    <IconButton icon="back" label="Back" surface="filled" onPress={() => router.dismissTo(gate)} />
-  );
+  const gate = useSetting('onboarded') ? 'power-list' : 'welcome';
+  return <IconButton icon="back" label="Back" surface="filled" onPress={() => returnTo(gate)} />;
 }
 
 export function Screen({
@@ -46,6 +45,7 @@ export function Screen({
   const { wide, short } = useBreakpoints();
   const sheets = useSheets();
   const behindGate = useSession((state) => state.gate !== 'open');
+  const route = useRoute().name as RouteName;
   const roomy = wide && !short;
   return (
     <View style={styles.fill}>
@@ -56,10 +56,15 @@ export function Screen({
             icon="menu"
             label="Menu"
             surface="filled"
-            onPress={() => sheets.open(<Drawer />)}
+            onPress={() => sheets.open(<Drawer route={route} />)}
           />
         )}
         <View style={styles.fill}>
+          {subtitle && (
+            <Text kind="label" tone="quiet">
+              {subtitle}
+            </Text>
+          )}
           <Text
             ref={takesFocus ? moveFocusTo : undefined}
             kind={roomy ? 'display' : short ? 'heading' : 'title'}
@@ -68,11 +73,6 @@ export function Screen({
           >
             {title}
           </Text>
-          {subtitle && (
-            <Text kind={roomy ? 'body' : 'caption'} tone="accent">
-              {subtitle}
-            </Text>
-          )}
         </View>
         {action}
       </View>

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useToday } from '@/context/session';

@@ -8,14 +8,12 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { RADIUS } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
-import { Sidebar } from './Sidebar';
-
 const CARD_INSET = 10;
 
-type Props = { withSidebar: boolean; children: ReactNode };
+type Props = { sidebar: ReactNode; children: ReactNode };
 
 /** Keeps every screen clear of the system's bars, in an inset card where there is room. */
-export function Shell({ withSidebar, children }: Props): ReactNode {
+export function Shell({ sidebar, children }: Props): ReactNode {
   const styles = useStyles();
   const { wide } = useBreakpoints();
   const online = useOnline();
@@ -28,7 +26,7 @@ export function Shell({ withSidebar, children }: Props): ReactNode {
   };
   return (
     <View style={[styles.window, wide && styles.backdrop, padding]}>
-      {wide && withSidebar && <Sidebar />}
+      {wide && sidebar}
       <View role="main" style={[styles.content, wide && styles.card]}>
         {children}
         {/* At the foot, where it moves no row under the finger. */}

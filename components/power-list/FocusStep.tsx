@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 
@@ -15,6 +15,13 @@ import { themedStyles } from '@/ui/theme/ThemeProvider';
 import { scaled } from '@/ui/theme/type-size';
 import { usePainted } from '@/ui/timing/painted';
 
+import { ScheduleLine } from '../calendar/ScheduleLine';
+import { Timeline } from '../calendar/Timeline';
+import { Question } from '../layout/Question';
+import { GUTTER } from '../layout/Screen';
+import { ScreenToasts } from '../layout/ScreenToasts';
+import { TaskPicker } from '../picker/TaskPicker';
+import { SyncNotice } from '../sources/SyncNotice';
 import { AddTaskField } from './AddTaskField';
 import { ArrangeButton } from './ArrangeButton';
 import { DayNote } from './DayNote';
@@ -25,13 +32,6 @@ import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
 import { TaskIdeas } from './TaskIdeas';
 import { TaskOptions } from './TaskOptions';
-import { ScheduleLine } from '../calendar/ScheduleLine';
-import { Timeline } from '../calendar/Timeline';
-import { Question } from '../layout/Question';
-import { GUTTER } from '../layout/Screen';
-import { ScreenToasts } from '../layout/ScreenToasts';
-import { TaskPicker } from '../picker/TaskPicker';
-import { SyncNotice } from '../sources/SyncNotice';
 
 /** Under the slots, and a frame after the rows, which should not wait for it. */
 const Schedule = memo(function Schedule(): ReactNode {

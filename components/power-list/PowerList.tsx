@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -16,13 +16,14 @@ import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL } from '@/ui/theme/shapes';
 
+import { FlowBar } from '../layout/FlowBar';
+import { Interruption } from '../layout/Interruption';
+import { openProfile } from '../layout/navigation';
+import { lazyComponent } from '../root/lazy-screen';
 import { ExcitementStep } from './ExcitementStep';
 import { useFirstPause } from './first-pause';
 import { FOCUS_HEADING, useFocusLayout } from './focus-layout';
 import { GratefulStep } from './GratefulStep';
-import { FlowBar } from '../layout/FlowBar';
-import { Interruption } from '../layout/Interruption';
-import { lazyComponent } from '../root/lazy-screen';
 
 // Steps 1 and 2 should not wait for the list and all that it opens.
 const FocusStep = lazyComponent((screens) => screens.FocusStep);
@@ -104,12 +105,7 @@ export function PowerList(): ReactNode {
           }
           onBack={step > 1 ? () => act({ kind: 'back', from: step }) : undefined}
           action={
-            <IconButton
-              icon="person"
-              label="Profile"
-              surface="filled"
-              onPress={() => router.navigate('/profile')}
-            />
+            <IconButton icon="person" label="Profile" surface="filled" onPress={openProfile} />
           }
         />
       )}

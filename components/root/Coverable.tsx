@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 

@@ -5,16 +5,16 @@ import { useLaunch } from '@/context/launch';
 import { RuntimeProvider } from '@/context/RuntimeProvider';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 
+import { Interruption } from '../layout/Interruption';
 import { ErrorBoundary } from './ErrorBoundary';
 import { useFontsSettled } from './fonts';
 import { LaunchFailure } from './LaunchFailure';
 import { Providers } from './Providers';
-import { Interruption } from '../layout/Interruption';
 
 // The splash screen stays until the theme and the gate are known, so that neither flashes.
 void preventAutoHideAsync();
 
-export function Launcher(): ReactNode {
+export function Launcher({ children }: { children: ReactNode }): ReactNode {
   const launch = useLaunch();
   const ready = useFontsSettled() && launch.phase !== 'loading';
   useEffect(() => {
@@ -26,7 +26,7 @@ export function Launcher(): ReactNode {
     return (
       <ErrorBoundary key={launch.serial}>
         <RuntimeProvider runtime={launch.runtime}>
-          <Providers />
+          <Providers>{children}</Providers>
         </RuntimeProvider>
       </ErrorBoundary>
     );

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useSetting } from '@/context/settings';
 import { keepOfflineCopy } from '@/device/offline-copy';
@@ -9,8 +10,13 @@ import { SheetHost } from '@/ui/Sheet/SheetHost';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { usePainted } from '@/ui/timing/painted';
 
-import { Gate } from './Gate';
 import { preloadScreens, useLoadedScreens } from './lazy-screen';
+
+// A browser reports its insets only after the first render, which would otherwise draw nothing.
+const NO_INSETS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 function AfterFirstPaint(): ReactNode {
   const screens = useLoadedScreens();
@@ -22,16 +28,18 @@ function AfterFirstPaint(): ReactNode {
   return painted && screens && <screens.UnsavedForm />;
 }
 
-export function Providers(): ReactNode {
+export function Providers({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeProvider preference={useSetting('theme')}>
       <GestureRoot style={styles.fill}>
-        <KeyboardRoot>
-          <SheetHost>
-            <Gate />
-            <AfterFirstPaint />
-          </SheetHost>
-        </KeyboardRoot>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
+          <KeyboardRoot>
+            <SheetHost>
+              {children}
+              <AfterFirstPaint />
+            </SheetHost>
+          </KeyboardRoot>
+        </SafeAreaProvider>
       </GestureRoot>
     </ThemeProvider>
   );

@@ -1,4 +1,3 @@
-import { Slot } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { beginLaunch } from '@/context/launch';
@@ -8,7 +7,9 @@ import { Launcher } from './Launcher';
 
 if (!isSignInWindow()) beginLaunch();
 
+type Props = { planner: ReactNode; signInPage: ReactNode };
+
 /** The window that Google's answer lands in stands outside the gate, and opens no database. */
-export function Root(): ReactNode {
-  return isSignInWindow() ? <Slot /> : <Launcher />;
+export function Root({ planner, signInPage }: Props): ReactNode {
+  return isSignInWindow() ? signInPage : <Launcher>{planner}</Launcher>;
 }

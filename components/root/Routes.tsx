@@ -1,19 +1,5 @@
-// The only import of the stack. From SDK 56, expo-router has its own copy and refuses this one.
-import type { ParamListBase, StackNavigationState } from '@react-navigation/native';
-import {
-  createStackNavigator,
-  type StackNavigationEventMap,
-  type StackNavigationOptions,
-} from '@react-navigation/stack';
-import { withLayoutContext } from 'expo-router';
+import { createStackNavigator } from '@react-navigation/stack';
 
-export { DefaultTheme, ThemeProvider as RouteTheme } from '@react-navigation/native';
+import type { RouteParams } from '../layout/navigation';
 
-const { Navigator } = createStackNavigator();
-
-export const Routes = withLayoutContext<
-  StackNavigationOptions,
-  typeof Navigator,
-  StackNavigationState<ParamListBase>,
-  StackNavigationEventMap
->(Navigator);
+export const Routes = createStackNavigator<RouteParams>();

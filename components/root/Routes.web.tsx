@@ -1,11 +1,16 @@
 // With no headers, gestures or animation, the stack's cards would draw just this, and take a
 // fifth of a browser's launch to do it. The routes and their order are still its router's.
-import { StackRouter, useNavigationBuilder, useTheme } from '@react-navigation/native';
-import { withLayoutContext } from 'expo-router';
+import {
+  createNavigatorFactory,
+  StackRouter,
+  useNavigationBuilder,
+  useTheme,
+} from '@react-navigation/native';
+import type { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export { DefaultTheme, ThemeProvider as RouteTheme } from '@react-navigation/native';
+import type { RouteParams } from '../layout/navigation';
 
 function Navigator(props: Parameters<typeof useNavigationBuilder>[1]): ReactNode {
   const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
@@ -27,6 +32,8 @@ function Navigator(props: Parameters<typeof useNavigationBuilder>[1]): ReactNode
   );
 }
 
-export const Routes = withLayoutContext(Navigator);
+export const Routes = createNavigatorFactory(Navigator)() as ReturnType<
+  typeof createStackNavigator<RouteParams>
+>;
 
 const styles = StyleSheet.create({ stack: { flex: 1, overflow: 'hidden' } });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,12 +9,14 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { FIT, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 
+import { openProfile } from '../layout/navigation';
+
 /** A source that is not syncing must not look healthy from here. Profile has the cause and cure. */
 export function SyncNotice({ of }: { of: 'tasks' | 'calendars' | 'anything' }): ReactNode {
   const text = syncNotice(of, Object.values(useIntegrations() ?? {}), useLostText());
   return (
     text !== null && (
-      <Tappable style={styles.line} onPress={() => router.push('/profile')}>
+      <Tappable style={styles.line} onPress={openProfile}>
         <Icon name="sync" size={16} tone="danger" />
         <Text kind="caption" tone="danger" numberOfLines={2} style={styles.text}>
           {text}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useChangeSettings } from '@/context/settings';
@@ -10,11 +9,12 @@ import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL, FIT } from '@/ui/theme/shapes';
 
-import { AppName } from './AppName';
-import { PanelPoints, type Point } from './PanelPoints';
 import { FlowBar } from '../layout/FlowBar';
 import { FlowPage } from '../layout/FlowPage';
+import { openProfile } from '../layout/navigation';
 import { Question } from '../layout/Question';
+import { AppName } from './AppName';
+import { PanelPoints, type Point } from './PanelPoints';
 
 type Panel = { title: string; subtitle: string; points: Point[] };
 
@@ -94,7 +94,7 @@ export function Welcome(): ReactNode {
               icon="link"
               surface="filled"
               style={FIT}
-              onPress={() => router.push('/profile')}
+              onPress={openProfile}
             />
             <Text kind="caption" tone="accent">
               This opens Profile, where you can bring in your Apple or Google tasks and calendars,

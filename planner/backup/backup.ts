@@ -1,7 +1,7 @@
 import type { Draft, Lines } from '../check-in/check-in';
 import type { PlannerDay } from '../day/day';
-import type { Origin } from '../tasks/origin';
-import type { TaskContent } from '../tasks/task';
+import type { TaskContent } from '../tasks/fields';
+import type { Origin } from '../tasks/task-edits';
 
 export type SavedTask = Omit<TaskContent, 'done'> & {
   id: string;

@@ -1,8 +1,9 @@
 // Tasks on their way from "Add task" into the list. The draft holds them until they are stored.
-import { type Draft, withoutPicks } from './check-in';
+import { INITIAL_VALUES } from '../tasks/fields';
 import type { NewTask } from '../tasks/pasted-list';
 import { LOCAL_LIST_ID, type Task } from '../tasks/task';
 import { joinLines } from '../text/text';
+import { type Draft, withoutPicks } from './check-in';
 
 /** `text` is what was typed or pasted, and `id` makes storing it a second time add nothing. */
 export type Addition = { id: string; text: string; tasks: NewTask[] };
@@ -26,9 +27,9 @@ export function batchOf({ id, tasks }: Addition): Batch {
 /** The tasks as the list will show them once they are stored. */
 export function tasksOf({ id, tasks }: Addition): Task[] {
   return tasks.map((task, index) => ({
+    ...INITIAL_VALUES,
     ...task,
     id: taskIdOf(id, index),
-    due: null,
     source: 'local',
     listId: LOCAL_LIST_ID,
     listName: 'My list',

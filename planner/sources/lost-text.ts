@@ -1,4 +1,5 @@
-import type { Source, TaskContent } from '../tasks/task';
+import type { TaskContent } from '../tasks/fields';
+import type { Source } from '../tasks/task';
 
 export type TextField = 'title' | 'notes';
 

@@ -1,5 +1,4 @@
 // What "Add task" must know of its text without parsing it. Lists are read in list-parser.ts.
-import { shortTitle, type TaskContent } from './task';
 import { counted, formatCount } from '../text/format';
 import {
   cleanLine,
@@ -9,6 +8,8 @@ import {
   lengthProblem,
   TEXT_LIMITS,
 } from '../text/text';
+import type { TaskContent } from './fields';
+import { shortTitle } from './task';
 
 export type NewTask = Omit<TaskContent, 'due'>;
 

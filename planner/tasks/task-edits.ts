@@ -1,18 +1,32 @@
 import { Refusal, TASK_REMOVED } from '../refusal';
-import type { Origin } from './origin';
 import {
   differingFields,
+  editedFields,
+  type FieldName,
   fieldsOf,
-  LOCAL_LIST_ID,
-  type Source,
-  TASK_FIELDS,
+  INITIAL_VALUES,
+  SYNCED_FIELDS,
+  type SyncedField,
   type TaskContent,
-  type TaskField,
-  type TaskList,
-} from './task';
+  type TaskEdits,
+  type TaskValues,
+} from './fields';
+import { LOCAL_LIST_ID, type RemoteSource, type Source, type TaskList } from './task';
+
+/** Where a kept copy came from. Every id is the source's own. */
+export type Origin = {
+  source: RemoteSource;
+  accountId: string | null;
+  listId: string;
+  /** Null for a task that had not reached its source yet. */
+  externalId: string | null;
+  createdAt: number | null;
+  /** What the source held when the two last agreed, as far as that is known. */
+  agreed: Partial<TaskContent>;
+};
 
 /** A task as it is stored, with what sync has to remember about it. */
-export type StoredTask = TaskContent & {
+export type StoredTask = TaskValues & {
   id: string;
   doneAt: number | null;
   source: Source;
@@ -22,10 +36,10 @@ export type StoredTask = TaskContent & {
   remoteUpdatedAt: number | null;
   localUpdatedAt: number;
   pendingSync: 'none' | 'create' | 'update' | 'delete';
-  changedFields: TaskField[];
+  changedFields: SyncedField[];
   /** What the source last held in each changed field. Format 1 did not keep that. */
   agreed: Partial<TaskContent>;
-  editedAt: Partial<Record<TaskField, number>>;
+  editedAt: Partial<Record<SyncedField, number>>;
   /** What the source holds if the last push arrived. Set until a reply settles that. */
   unconfirmed: (TaskContent & { at: number }) | null;
   /** A deletion went out and may have arrived, whether or not it has been undone here since. */
@@ -39,10 +53,7 @@ export type TargetList = Pick<TaskList, 'id' | 'source'>;
 
 export const LOCAL_LIST: TargetList = { id: LOCAL_LIST_ID, source: 'local' };
 
-type Placement = Omit<
-  StoredTask,
-  keyof TaskContent | 'id' | 'doneAt' | 'localUpdatedAt' | 'deleted'
->;
+type Placement = Omit<StoredTask, FieldName | 'id' | 'doneAt' | 'localUpdatedAt' | 'deleted'>;
 
 /** The state of a task that has just entered a list, and that no source has seen. */
 export function placedIn(list: TargetList): Placement {
@@ -65,15 +76,13 @@ export function placedIn(list: TargetList): Placement {
 
 export function newTask(
   id: string,
-  content: Partial<TaskContent> & { title: string },
+  content: Partial<TaskValues> & { title: string },
   list: TargetList,
   now: number,
 ): StoredTask {
   return {
     id,
-    notes: null,
-    due: null,
-    done: false,
+    ...INITIAL_VALUES,
     ...content,
     doneAt: content.done ? now : null,
     localUpdatedAt: now,
@@ -84,22 +93,26 @@ export function newTask(
 
 /** The task as it was when both sides last agreed, as far as that is known. */
 export function agreedCopy(task: StoredTask): Partial<TaskContent> {
-  const unchanged = TASK_FIELDS.filter((field) => !task.changedFields.includes(field));
+  const unchanged = SYNCED_FIELDS.filter((field) => !task.changedFields.includes(field));
   return { ...fieldsOf(task, unchanged), ...task.agreed };
 }
 
 /** When each of these fields was last edited here. Format 1 kept one time for them all. */
-export function editTimes(task: StoredTask, fields: readonly TaskField[]): StoredTask['editedAt'] {
+export function editTimes(
+  task: StoredTask,
+  fields: readonly SyncedField[],
+): StoredTask['editedAt'] {
   return Object.fromEntries(
     fields.map((field) => [field, task.editedAt[field] ?? task.localUpdatedAt]),
   );
 }
 
-export function editTask(task: StoredTask, changes: Partial<TaskContent>, now: number): StoredTask {
+export function editTask(task: StoredTask, changes: TaskEdits, now: number): StoredTask {
   if (task.deleted) throw new Refusal(TASK_REMOVED);
   const edited = { ...task, ...changes };
   const fields = differingFields(task, edited);
-  if (fields.length === 0) return task;
+  // What stays on this device must not make the task look newer to a sync.
+  if (fields.length === 0) return editedFields(task, edited).length === 0 ? task : edited;
   const firstChanged = fields.filter((field) => !task.changedFields.includes(field));
   return {
     ...edited,
@@ -117,7 +130,9 @@ export function editTask(task: StoredTask, changes: Partial<TaskContent>, now: n
 export function moveTask(task: StoredTask, list: TargetList): StoredTask {
   if (list.id === task.listId) return task;
   if (task.source !== 'local') throw new Refusal('A synced task stays in its list.');
-  return { ...task, ...placedIn(list) };
+  // A kept copy can still rejoin its original from another local list.
+  if (list.source === 'local') return { ...task, listId: list.id };
+  return { ...task, ...placedIn(list), repeat: null };
 }
 
 export function deleteTask(task: StoredTask, now: number): StoredTask {

@@ -1,6 +1,7 @@
-import { LOCAL_LIST_ID, type Task, type TaskContent, titleProblem } from './task';
 import type { CalendarDate } from '../day/day';
 import { cleanLine, lengthProblem, TEXT_LIMITS, trim } from '../text/text';
+import type { TaskContent } from './fields';
+import { LOCAL_LIST_ID, type Task, titleProblem } from './task';
 
 export type TaskFormValues = {
   title: string;

@@ -1,7 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { CalendarDate } from '../day/day';
 import { cleanLine, isBlank, lengthProblem, TEXT_LIMITS } from '../text/text';
+import type { TaskValues } from './fields';
 
 export type RemoteSource = 'apple' | 'google';
 export type Source = 'local' | RemoteSource;
@@ -27,18 +27,8 @@ export function listLabel({ name, source }: TaskList): string {
   return source === 'local' ? name : `${name} · ${SOURCE_NAMES[source]}`;
 }
 
-/** The fields that a user edits and that a source stores. */
-export type TaskContent = {
-  title: string;
-  notes: string | null;
-  due: CalendarDate | null;
-  done: boolean;
-};
-
-export type TaskField = keyof TaskContent;
-
 /** A task as screens see it. `hidden` means that its list is switched off. */
-export type Task = TaskContent & {
+export type Task = TaskValues & {
   id: string;
   source: Source;
   listId: string;
@@ -51,20 +41,6 @@ export type Task = TaskContent & {
   /** Higher is newer, and nearer the top. */
   position: number;
 };
-
-export const TASK_FIELDS: readonly TaskField[] = ['title', 'notes', 'due', 'done'];
-
-export function differingFields(a: TaskContent, b: TaskContent): TaskField[] {
-  return TASK_FIELDS.filter((field) => a[field] !== b[field]);
-}
-
-export function fieldsOf(task: TaskContent, fields: readonly TaskField[]): Partial<TaskContent> {
-  return Object.fromEntries(fields.map((field) => [field, task[field]]));
-}
-
-export function contentOf({ title, notes, due, done }: TaskContent): TaskContent {
-  return { title, notes, due, done };
-}
 
 export function isListed(task: Task): boolean {
   return !task.deleted && !task.hidden;

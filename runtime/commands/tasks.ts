@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import type { CalendarDate } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
-import { fieldsOf, LOCAL_LIST_ID, TASK_FIELDS, type TaskContent } from '@/planner/tasks/task';
+import { fieldsOf, SYNCED_FIELDS, type TaskContent } from '@/planner/tasks/fields';
+import { LOCAL_LIST_ID } from '@/planner/tasks/task';
 import {
   deleteTask,
   editTask,
@@ -34,7 +35,7 @@ function check(changes: TaskChanges): void {
 function revert(before: StoredTask, changes: Partial<TaskContent>): Command {
   const fields = fieldsOf(
     before,
-    TASK_FIELDS.filter((field) => field in changes),
+    SYNCED_FIELDS.filter((field) => field in changes),
   );
   return {
     ...('done' in fields && { tick: { id: before.id, done: before.done } }),

@@ -5,7 +5,7 @@ import type { PickedFile } from '@/device/file-picker';
 import type { DatedContents } from '@/planner/backup/backup';
 import { causeOf } from '@/planner/cause';
 import { SLOTS } from '@/planner/check-in/focus';
-import { utcMidnight } from '@/planner/day/day';
+import { DATE_SCHEMA, INSTANT_SCHEMA } from '@/planner/day/schemas';
 import { Refusal } from '@/planner/refusal';
 
 import { parseDraft } from '../drafts';
@@ -15,19 +15,6 @@ const FORMAT = 'mindful-daily-planner-backup';
 const VERSION = 1;
 const MAX_MEGABYTES = 100;
 
-const DATE = v.pipe(
-  v.string(),
-  v.check(
-    (date) => utcMidnight(date).toJSON()?.slice(0, 10) === date,
-    'Expected a date as YYYY-MM-DD',
-  ),
-);
-const INSTANT = v.pipe(
-  v.number(),
-  v.integer('Expected whole milliseconds'),
-  v.minValue(-8.64e15),
-  v.maxValue(8.64e15),
-);
 const FILLED = v.pipe(v.string(), v.nonEmpty('Expected some text'));
 
 function lines<Line>(
@@ -40,13 +27,13 @@ function allDiffer(values: readonly string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-const CONTENT = { title: v.string(), notes: v.nullable(v.string()), due: v.nullable(DATE) };
+const CONTENT = { title: v.string(), notes: v.nullable(v.string()), due: v.nullable(DATE_SCHEMA) };
 
 const TASK = v.object({
   id: FILLED,
   ...CONTENT,
-  doneAt: v.nullable(INSTANT),
-  updatedAt: INSTANT,
+  doneAt: v.nullable(INSTANT_SCHEMA),
+  updatedAt: INSTANT_SCHEMA,
   deleted: v.boolean(),
   origin: v.nullable(
     v.object({
@@ -54,7 +41,7 @@ const TASK = v.object({
       accountId: v.nullable(v.string()),
       listId: v.string(),
       externalId: v.nullable(v.string()),
-      createdAt: v.nullable(INSTANT),
+      createdAt: v.nullable(INSTANT_SCHEMA),
       agreed: v.partial(v.object({ ...CONTENT, done: v.boolean() })),
     }),
   ),
@@ -63,9 +50,9 @@ const TASK = v.object({
 const HELD = { taskId: FILLED, title: v.string(), repeated: v.boolean() };
 
 const FINISHED_DAY = v.object({
-  date: DATE,
+  date: DATE_SCHEMA,
   ...lines(FILLED),
-  finishedAt: INSTANT,
+  finishedAt: INSTANT_SCHEMA,
   slots: v.pipe(
     v.array(v.object({ ...HELD, done: v.boolean(), removed: v.boolean() })),
     v.length(SLOTS.length),
@@ -75,7 +62,12 @@ const FINISHED_DAY = v.object({
 });
 
 const UNFINISHED_DAY = v.pipe(
-  v.looseObject({ date: DATE, ...lines(v.string()), newTask: v.string(), editedAt: INSTANT }),
+  v.looseObject({
+    date: DATE_SCHEMA,
+    ...lines(v.string()),
+    newTask: v.string(),
+    editedAt: INSTANT_SCHEMA,
+  }),
   v.transform((day) => ({ date: day.date, ...parseDraft(day), adding: [] })),
 );
 
@@ -99,8 +91,8 @@ const HEADER = v.object({ format: v.literal(FORMAT), version: v.optional(v.unkno
 const BACKUP = v.pipe(
   v.object({
     version: v.literal(VERSION),
-    savedAt: INSTANT,
-    savedOn: DATE,
+    savedAt: INSTANT_SCHEMA,
+    savedOn: DATE_SCHEMA,
     settings: SETTINGS,
     finished: v.array(FINISHED_DAY),
     unfinished: v.array(UNFINISHED_DAY),

@@ -2,8 +2,8 @@ import type { Contents, FinishedDay, SavedTask, UnfinishedDay } from '@/planner/
 import { LINE_FIELDS } from '@/planner/check-in/check-in';
 import type { PlannerDay } from '@/planner/day/day';
 import type { Drafts } from '@/planner/day/new-day';
-import { keptCopy, type Origin } from '@/planner/tasks/origin';
-import type { StoredTask } from '@/planner/tasks/task-edits';
+import { keptCopy } from '@/planner/tasks/origin';
+import type { Origin, StoredTask } from '@/planner/tasks/task-edits';
 import { joinLines } from '@/planner/text/text';
 
 import type { Reader } from '../database';

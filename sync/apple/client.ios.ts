@@ -1,12 +1,12 @@
-// From SDK 56 these functions move to expo-calendar/legacy, so no other file imports the package.
-import * as Calendar from 'expo-calendar';
-import { ExpoCalendarReminder } from 'expo-calendar/next';
+// The package's root has the `…Async` functions too, but there they throw.
+import { ExpoCalendarReminder } from 'expo-calendar';
+import * as Calendar from 'expo-calendar/legacy';
 
 import { readClock } from '@/device/clock';
 import { hasGregorianCalendar } from '@/device/system-calendar';
 import { instantsOf } from '@/planner/calendar/calendar';
-import { type CalendarDate, calendarDate } from '@/planner/day/day';
-import type { TaskContent } from '@/planner/tasks/task';
+import { calendarDate, type CalendarDate } from '@/planner/day/day';
+import type { TaskContent } from '@/planner/tasks/fields';
 
 import type { RemoteTask } from '../merge/conflict';
 import {

@@ -1,8 +1,8 @@
-import type { Alarm, AlarmLocation, Reminder } from 'expo-calendar';
+import type { Alarm, AlarmLocation, Reminder } from 'expo-calendar/legacy';
 
 import {
-  type CalendarDate,
   calendarDate,
+  type CalendarDate,
   DAY,
   daysBetween,
   MINUTE,

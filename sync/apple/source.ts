@@ -1,5 +1,5 @@
 import type { DateRange } from '@/planner/calendar/calendar';
-import type { TaskContent } from '@/planner/tasks/task';
+import type { TaskContent } from '@/planner/tasks/fields';
 
 import type { RemoteTask } from '../merge/conflict';
 import {

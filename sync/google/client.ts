@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { instantsOf } from '@/planner/calendar/calendar';
 import { utcMidnight } from '@/planner/day/day';
-import type { TaskContent } from '@/planner/tasks/task';
+import type { TaskContent } from '@/planner/tasks/fields';
 
 import type { RemoteTask } from '../merge/conflict';
 import {
@@ -13,7 +13,16 @@ import {
   type TaskService,
 } from '../source';
 import { CALENDAR_API, type GoogleApi, TASKS_API } from './endpoints';
-import { CALENDAR, EVENT, EVENT_FIELDS, NAME, PAGE, TASK, TASK_FIELDS, TASK_LIST } from './replies';
+import {
+  CALENDAR,
+  EVENT,
+  EVENT_FIELD_MASK,
+  NAME,
+  PAGE,
+  TASK,
+  TASK_FIELD_MASK,
+  TASK_LIST,
+} from './replies';
 import type { GoogleRequest } from './request';
 
 export type GoogleClient = TaskService & EventService;
@@ -86,7 +95,11 @@ export function createGoogleClient(request: GoogleRequest): GoogleClient {
     filter: Record<string, string>,
     onPage?: (count: number) => void,
   ): Promise<Listing<RemoteTask>> {
-    const query = { maxResults: '100', ...filter, fields: `nextPageToken,items(${TASK_FIELDS})` };
+    const query = {
+      maxResults: '100',
+      ...filter,
+      fields: `nextPageToken,items(${TASK_FIELD_MASK})`,
+    };
     const listing = await listAll(TASKS_API, ['lists', listId, 'tasks'], query, TASK, onPage);
     return { ...listing, items: listing.items.map((task) => ({ ...task, listId })) };
   }
@@ -154,7 +167,7 @@ export function createGoogleClient(request: GoogleRequest): GoogleClient {
         maxResults: '2500',
         // Past this many, Google lists the user alone.
         maxAttendees: '1',
-        fields: `nextPageToken,items(${EVENT_FIELDS})`,
+        fields: `nextPageToken,items(${EVENT_FIELD_MASK})`,
       };
       return listAll(CALENDAR_API, ['calendars', calendarId, 'events'], query, EVENT);
     },

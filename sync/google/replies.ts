@@ -47,7 +47,8 @@ export const TASK_LIST = v.pipe(
   v.transform(({ id, title }): RemoteList => ({ id, name: title || 'Untitled list' })),
 );
 
-export const TASK_FIELDS = 'id,title,notes,due,status,completed,updated,deleted,parent,position';
+export const TASK_FIELD_MASK =
+  'id,title,notes,due,status,completed,updated,deleted,parent,position';
 
 export const TASK = v.pipe(
   v.object({
@@ -105,7 +106,7 @@ function toEvent(
   return { id, title: summary || UNTITLED_EVENT, location: location || null, time };
 }
 
-export const EVENT_FIELDS =
+export const EVENT_FIELD_MASK =
   'id,status,summary,location,start,end,eventType,attendees(self,responseStatus)';
 
 const DECLINED = v.object({ self: v.literal(true), responseStatus: v.literal('declined') });

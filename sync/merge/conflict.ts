@@ -3,10 +3,10 @@ import type { LostText, TextField } from '@/planner/sources/lost-text';
 import {
   contentOf,
   fieldsOf,
-  TASK_FIELDS,
+  SYNCED_FIELDS,
+  type SyncedField,
   type TaskContent,
-  type TaskField,
-} from '@/planner/tasks/task';
+} from '@/planner/tasks/fields';
 import { agreedCopy, editTimes, sentAfresh, type StoredTask } from '@/planner/tasks/task-edits';
 
 import { alreadyCompleted } from './repeats';
@@ -53,14 +53,14 @@ export function adopt(task: StoredTask, remote: RemoteTask): StoredTask {
 }
 
 /** An edit that was taken back before it went out is no edit. */
-function editedHere(task: StoredTask): TaskField[] {
+function editedHere(task: StoredTask): SyncedField[] {
   return task.changedFields.filter(
     (field) => task.unconfirmed !== null || task[field] !== task.agreed[field],
   );
 }
 
 /** By someone else: our own push changes the source too. */
-function changedThere(task: StoredTask, remote: RemoteTask, field: TaskField): boolean {
+function changedThere(task: StoredTask, remote: RemoteTask, field: SyncedField): boolean {
   if (remote[field] === task.unconfirmed?.[field]) return false;
   const agreed = agreedCopy(task)[field];
   if (agreed !== undefined) return remote[field] !== agreed;
@@ -70,7 +70,7 @@ function changedThere(task: StoredTask, remote: RemoteTask, field: TaskField): b
 
 export function loss(
   task: StoredTask,
-  fields: TaskField[],
+  fields: SyncedField[],
   cause: LostText['cause'],
 ): Merged['lost'] {
   const typed = fields.filter(
@@ -82,7 +82,7 @@ export function loss(
 /** A task that was changed at its source after it was deleted here is still wanted. */
 function outlivesDeletion(task: StoredTask, remote: RemoteTask): boolean {
   const changed =
-    TASK_FIELDS.some((field) => changedThere(task, remote, field)) ||
+    SYNCED_FIELDS.some((field) => changedThere(task, remote, field)) ||
     task.parentExternalId !== (remote.parentId ?? null);
   return changed && remote.updatedAt >= task.localUpdatedAt;
 }
@@ -123,10 +123,10 @@ export function acknowledge(
   sent: Partial<TaskContent>,
   remote: RemoteTask,
 ): Merged {
-  const changedFields = TASK_FIELDS.filter((field) =>
+  const changedFields = SYNCED_FIELDS.filter((field) =>
     field in sent ? task[field] !== sent[field] : task.changedFields.includes(field),
   );
-  const sentFields = TASK_FIELDS.filter((field) => field in sent);
+  const sentFields = SYNCED_FIELDS.filter((field) => field in sent);
   const agreed = { ...task.agreed, ...fieldsOf(remote, sentFields) };
   return merge({ ...task, changedFields, agreed }, remote);
 }

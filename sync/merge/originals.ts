@@ -1,14 +1,13 @@
 // Finding a task again at its source, on proof alone: when in doubt, both are kept.
-import type { Origin } from '@/planner/tasks/origin';
 import {
   contentOf,
   differingFields,
   fieldsOf,
-  TASK_FIELDS,
+  SYNCED_FIELDS,
+  type SyncedField,
   type TaskContent,
-  type TaskField,
-} from '@/planner/tasks/task';
-import { editTimes, type StoredTask } from '@/planner/tasks/task-edits';
+} from '@/planner/tasks/fields';
+import { editTimes, type Origin, type StoredTask } from '@/planner/tasks/task-edits';
 
 import { loss, merge, type Merged, type RemoteTask } from './conflict';
 
@@ -20,7 +19,7 @@ const byBirth = (createdAt: number | null, title?: string): string =>
   JSON.stringify(['born', createdAt, title]);
 
 const byContent = (listId: string, content: Partial<TaskContent>): string =>
-  JSON.stringify(['holds', listId, TASK_FIELDS.map((field) => content[field])]);
+  JSON.stringify(['holds', listId, SYNCED_FIELDS.map((field) => content[field])]);
 
 export type Originals<Task> = (
   sought: Sought,
@@ -63,9 +62,9 @@ type Edits = Pick<StoredTask, 'changedFields' | 'agreed' | 'editedAt'>;
 export function editsOf(copy: StoredTask, { agreed }: Origin): Edits {
   const { editedAt, unconfirmed } = copy;
   // A backup's unsent words are offered instead, since they could replace newer ones.
-  const isUnsentMark = (field: TaskField): boolean =>
+  const isUnsentMark = (field: SyncedField): boolean =>
     (field === 'done' || field === 'due') && field in agreed;
-  const changedFields = TASK_FIELDS.filter(
+  const changedFields = SYNCED_FIELDS.filter(
     (field) =>
       (field in editedAt || isUnsentMark(field)) &&
       (copy[field] !== agreed[field] || (unconfirmed && copy[field] !== unconfirmed[field])),

@@ -1,5 +1,6 @@
 import { DAY } from '@/planner/day/day';
-import { contentOf, type RemoteSource, TASK_FIELDS } from '@/planner/tasks/task';
+import { contentOf, SYNCED_FIELDS } from '@/planner/tasks/fields';
+import type { RemoteSource } from '@/planner/tasks/task';
 import {
   agreedCopy,
   LOCAL_LIST,
@@ -9,6 +10,7 @@ import {
   type TargetList,
 } from '@/planner/tasks/task-edits';
 
+import type { TaskListing } from '../source';
 import {
   acknowledge,
   adopt,
@@ -18,7 +20,6 @@ import {
   removedAtSource,
 } from './conflict';
 import { editsOf, type Originals, originalsAmong, rejoin, soughtFor } from './originals';
-import type { TaskListing } from '../source';
 
 /** One of the source's lists, and what this pull learned of it. */
 export type PulledList = {
@@ -94,20 +95,20 @@ export function planPull(
   });
 
   // A task that changed lists can show in both, deleted in the one that it left.
-  const strangers = new Map<string, RemoteTask>();
+  const unmatched = new Map<string, RemoteTask>();
   for (const remote of pulled.lists.flatMap(({ listing }) => listing?.items ?? [])) {
-    if (!remote.deleted || !strangers.has(remote.id)) strangers.set(remote.id, remote);
+    if (!remote.deleted || !unmatched.has(remote.id)) unmatched.set(remote.id, remote);
   }
 
   const change = (before: StoredTask, merged: Merged, remote?: RemoteTask): void => {
-    if (remote) strangers.delete(remote.id);
+    if (remote) unmatched.delete(remote.id);
     plan.changes.push({ ...merged, before, remote });
   };
   const remove = (task: StoredTask): void => {
     if (!isSpent(task) && !mayHaveMoved(task, pulled)) change(task, removedAtSource(task));
   };
   const claim = (task: StoredTask, remote: RemoteTask): void => {
-    strangers.delete(remote.id);
+    unmatched.delete(remote.id);
     if (remote.deleted) return remove(task);
     const followed = follow(task, remote, listOf(remote).id);
     if (followed) plan.changes.push(followed);
@@ -115,12 +116,12 @@ export function planPull(
 
   const unlisted: [StoredTask, PulledList][] = [];
   for (const task of stored) {
-    const remote = task.externalId === null ? undefined : strangers.get(task.externalId);
+    const remote = task.externalId === null ? undefined : unmatched.get(task.externalId);
     const list = lists.get(task.listId);
     if (remote) claim(task, remote);
     else if (list?.listing && !isSpent(task)) unlisted.push([task, list]);
   }
-  const find = originalsAmong([...strangers.values()].filter(({ deleted }) => !deleted));
+  const find = originalsAmong([...unmatched.values()].filter(({ deleted }) => !deleted));
 
   for (const copy of kept) {
     const { origin } = copy;
@@ -141,7 +142,7 @@ export function planPull(
     } else if (origin.externalId === null) {
       const list = lists.get(listOf(origin).id);
       // One that came from a backup has no edits of this device's, and stays local.
-      const unsent = editsOf(copy, origin).changedFields.length === TASK_FIELDS.length;
+      const unsent = editsOf(copy, origin).changedFields.length === SYNCED_FIELDS.length;
       const placement = placedIn(unsent && list && !list.gone ? listOf(origin) : LOCAL_LIST);
       if (!list || list.listing) change(copy, { after: { ...copy, ...placement } });
     }
@@ -177,7 +178,7 @@ export function planPull(
     }
   }
 
-  for (const remote of strangers.values()) {
+  for (const remote of unmatched.values()) {
     if (remote.deleted) continue;
     const blank = newTask(newId(), { title: remote.title }, listOf(remote), now);
     plan.changes.push({ before: null, after: adopt(blank, remote), remote });

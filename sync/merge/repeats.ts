@@ -1,5 +1,5 @@
 // Completing a repeating task reopens it with its next date. Google does not say which tasks repeat.
-import type { TaskContent } from '@/planner/tasks/task';
+import type { TaskContent } from '@/planner/tasks/fields';
 import { agreedCopy, type StoredTask } from '@/planner/tasks/task-edits';
 
 type Remote = TaskContent & { repeats: boolean };

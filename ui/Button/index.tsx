@@ -8,7 +8,7 @@ import { Text, type TextTone } from '../Text';
 import { CENTERED, RADIUS, TARGET } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
 
-type Common = Pick<TappableProps, 'onPress' | 'disabled' | 'surface' | 'style' | 'ref'>;
+type Common = Pick<TappableProps, 'onPress' | 'disabled' | 'surface' | 'style' | 'ref' | 'pages'>;
 
 type Props = Common & {
   text: string;
@@ -22,24 +22,33 @@ const TONES: Partial<Record<Surface, TextTone>> = { primary: 'onPrimary', danger
 
 export function Button({ text, icon, size = 'regular', style, ...rest }: Props): ReactNode {
   const styles = useStyles();
-  const surface = rest.disabled || !rest.surface ? 'filled' : rest.surface;
-  const tone = TONES[surface] ?? 'accent';
+  const surface = rest.disabled ? 'plain' : (rest.surface ?? 'filled');
+  const tone = rest.disabled ? 'quiet' : (TONES[surface] ?? 'accent');
   const flow = size !== 'regular';
   return (
     <Tappable
       {...rest}
-      surface={rest.disabled && !flow ? 'plain' : surface}
-      style={[styles.pill, styles[size], rest.disabled && !flow && styles.dormant, style]}
+      surface={surface}
+      style={[styles.pill, styles[size], rest.disabled && styles.disabled, style]}
     >
       {icon && !flow && <Icon name={icon} size={20} tone={tone} />}
-      <Text
-        kind={flow ? 'action' : rest.disabled ? 'body' : 'strong'}
-        tone={tone}
-        style={styles.text}
-      >
+      <Text kind={flow ? 'action' : 'strong'} tone={tone} style={styles.text}>
         {text}
       </Text>
-      {icon && flow && <Icon name={icon} tone={tone} weight={2.4} />}
+      {icon && flow && !rest.disabled && <Icon name={icon} tone={tone} weight={2.4} />}
+    </Tappable>
+  );
+}
+
+/** An action in words alone, beside a heading or under a field. */
+export function TextButton({ text, icon, style, ...rest }: Omit<Props, 'size'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable {...rest} style={[styles.link, style]}>
+      {icon && <Icon name={icon} size={18} />}
+      <Text kind="captionStrong" tone="accent" style={styles.text}>
+        {text}
+      </Text>
     </Tappable>
   );
 }
@@ -79,7 +88,16 @@ const useStyles = themedStyles((colors) => ({
   regular: { minHeight: TARGET, paddingHorizontal: 18, paddingVertical: 6 },
   flow: { minHeight: 70, paddingHorizontal: 24 },
   flowShort: { minHeight: 50, paddingHorizontal: 20 },
-  dormant: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
+  disabled: { borderWidth: 1.5, borderColor: colors.quietBorder },
+  link: {
+    ...CENTERED,
+    flexDirection: 'row',
+    gap: 6,
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.chip,
+  },
   text: { flexShrink: 1, textAlign: 'center' },
   round: { ...CENTERED, width: 45, height: 45, borderRadius: RADIUS.pill },
   chip: {

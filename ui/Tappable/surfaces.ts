@@ -17,6 +17,10 @@ export type TappableProps = {
   surface?: Surface;
   /** Wide things shrink less when pressed, or their ends would leap. */
   wide?: boolean;
+  /** It pages or steps, so even the quickest second tap counts. */
+  pages?: boolean;
+  /** What it acts on. A list's row that is reused for another task is then another control. */
+  subject?: string;
   onPress(): void;
   onLongPress?(): void;
   /** Only the browser reports these keys. */

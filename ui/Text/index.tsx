@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { FONTS } from '../theme/fonts';
 import { MAX_TEXT_SCALE } from '../theme/shapes';
@@ -22,7 +22,7 @@ export const TYPE = StyleSheet.create({
 // Without this, a browser lets one long word push its row off the screen.
 const { SHRINKABLE } = StyleSheet.create({ SHRINKABLE: { minWidth: 0 } });
 
-export type TextTone = 'text' | 'accent' | 'danger' | 'onPrimary';
+export type TextTone = 'text' | 'accent' | 'quiet' | 'danger' | 'onPrimary';
 
 type Props = TextProps & {
   kind?: keyof typeof TYPE;
@@ -55,6 +55,7 @@ export function SectionLabel({ children }: { children: string }): ReactNode {
 const useTones = themedStyles((colors) => ({
   text: { color: colors.text },
   accent: { color: colors.accent },
+  quiet: { color: colors.quiet },
   danger: { color: colors.danger },
   onPrimary: { color: colors.onPrimary },
 }));

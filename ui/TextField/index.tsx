@@ -1,16 +1,16 @@
 import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { type FieldKeys, fieldKeyProps } from './field-keys';
-import { GROWING, useGrowing } from './growing';
-import { usePasteCheck } from './paste-check';
-import { useShownText } from './shown-text';
 import { Notice } from '../Notice';
 import { Text, TYPE } from '../Text';
 import { CENTERED, MAX_TEXT_SCALE, RADIUS } from '../theme/shapes';
 import { SLANTED } from '../theme/slanted';
 import { themedStyles, useColors, useScheme } from '../theme/ThemeProvider';
 import { scaled } from '../theme/type-size';
+import { fieldKeyProps, type FieldKeys } from './field-keys';
+import { GROWING, useGrowing } from './growing';
+import { usePasteCheck } from './paste-check';
+import { useShownText } from './shown-text';
 
 // No field's limit is a `maxLength`, which cuts emoji in half and breaks input-method composition.
 type InputProps = Pick<
@@ -94,7 +94,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           disableFullscreenUI
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          placeholderTextColor={colors.prompt}
+          placeholderTextColor={colors.quiet}
           selectionColor={colors.borderStrong}
           cursorColor={colors.text}
           onFocus={() => setFocused(true)}

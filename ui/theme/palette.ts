@@ -19,8 +19,9 @@ function roles(scale: typeof mint, greys: typeof sage, errors: typeof red, scrim
     // In the light theme this reaches 4.5:1 on steps 1 to 4 only.
     accent: scale.mint11,
     text: scale.mint12,
-    // Mint's own grey, so that a placeholder is not taken for typed text.
-    prompt: greys.sage11,
+    // Mint's own grey, for dates, lists, hints and placeholders, so that the user's words stand out.
+    quiet: greys.sage11,
+    quietBorder: greys.sage7,
     danger: errors.red11,
     dangerFill: errors.red2,
     dangerBorder: errors.red7,

@@ -1,7 +1,7 @@
-/* eslint-disable @typescript-eslint/no-require-imports */
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+
 // Once the script has run. Libraries throw and catch as they load, and for an error thrown under
 // the script's top level, V8 parses all of the script again to find the line.
-queueMicrotask(() => {
-  require('./Root');
-  require('expo-router/entry');
-});
+queueMicrotask(() => registerRootComponent(App));
