@@ -1,13 +1,17 @@
+import { useState } from 'react';
+
 import {
   type CalendarSource,
   type DaySchedule,
   isLoaded,
   scheduleOf,
 } from '@/planner/calendar/calendar';
-import { type CalendarDate, wallClock } from '@/planner/day/day';
+import { type Suggestion, suggestionsFor } from '@/planner/check-in/suggestions';
+import { type CalendarDate, type Moment, type PlannerDay, wallClock } from '@/planner/day/day';
 
 import { useCalendars, useEvents } from './queries';
-import { useSession, useZone } from './session';
+import { useRuntime } from './runtime';
+import { useSession, useToday, useZone } from './session';
 
 export function useShownCalendars(): CalendarSource[] {
   return useCalendars()?.filter((calendar) => calendar.enabled) ?? [];
@@ -38,4 +42,23 @@ export function useSchedule(date: CalendarDate): DaySchedule & { note: string | 
   const busy = schedule.allDay.length + schedule.timed.length > 0;
   const note = calendars.length === 0 || busy ? null : loaded ? 'No events' : 'Not loaded';
   return { ...schedule, note };
+}
+
+/** Step 2's chips. Once shown, each keeps its place, and what a sync brings goes after them. */
+export function useSuggestions(): Suggestion[] {
+  const { state } = useRuntime().session;
+  const today = useToday();
+  const events = useEvents();
+  const opening = (): { today: PlannerDay; moment: Moment; chips: Suggestion[] } => ({
+    today,
+    moment: state.getState().moment,
+    chips: [],
+  });
+  const [shown, setShown] = useState(opening);
+  const added = (events ? suggestionsFor(shown.today, events, shown.moment) : []).filter(
+    ({ text }) => !shown.chips.some((chip) => chip.text === text),
+  );
+  if (shown.today !== today) setShown(opening);
+  else if (added.length > 0) setShown({ ...shown, chips: [...shown.chips, ...added] });
+  return shown.chips;
 }

@@ -1,4 +1,9 @@
-import type { CalendarEvent, CalendarSource, EventDetails } from '@/planner/calendar/calendar';
+import {
+  type CalendarEvent,
+  type CalendarSource,
+  type EventDetails,
+  mergeCopies,
+} from '@/planner/calendar/calendar';
 import type { RemoteSource } from '@/planner/tasks/task';
 
 import type { Reader, Writer } from './database';
@@ -13,16 +18,17 @@ export function readCalendars(reader: Reader): Promise<CalendarSource[]> {
 }
 
 /** The cached events of the calendars that are switched on. */
-export function readEvents(reader: Reader): Promise<CalendarEvent[]> {
-  return reader.items(
+export async function readEvents(reader: Reader): Promise<CalendarEvent[]> {
+  const events = await reader.items<CalendarEvent>(
     `SELECT json_object('id', c.id || ' ' || e.id, ${columns('e', 'title location')},
        'calendarName', c.name, 'color', c.color,
        'time', json(iif(allDay,
          json_object('allDay', json('true'), 'first', firstDate, 'last', lastDate),
          json_object('allDay', json('false'), 'start', startsAt, 'end', endsAt)))) AS item
      FROM event_cache e JOIN calendar_sources c ON c.id = e.calendarSourceId
-     WHERE c.enabled ORDER BY e.title`,
+     WHERE c.enabled ORDER BY e.title, c.rowid`,
   );
+  return mergeCopies(events);
 }
 
 /** Makes these the source's calendars. A known one's switch stays as the user left it. */

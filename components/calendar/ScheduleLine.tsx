@@ -19,14 +19,13 @@ import { useTodaySchedule } from './today-schedule';
 export function ScheduleLine(): ReactNode {
   const sheets = useSheets();
   const locale = useLocale();
-  const { date, lateAtNight, schedule, next } = useTodaySchedule();
+  const { date, lateAtNight, schedule, shown, next, bookedWords } = useTodaySchedule();
   const { briefest } = useEventWords();
-  const { length } = eventsOf(schedule);
-  if (length === 0 && !schedule.note) return null;
+  if (!shown) return null;
 
   const summary = [
     lateAtNight && formatDate(locale, date, 'short', date),
-    schedule.note ?? counted(length, 'event'),
+    schedule.note ?? bookedWords ?? counted(eventsOf(schedule).length, 'event'),
     next && `next ${briefest(next.time, date)} ${next.title}`,
   ]
     .filter(Boolean)

@@ -1,76 +1,87 @@
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/session';
-import { eventsOf } from '@/planner/calendar/calendar';
+import { type CalendarEvent, eventsOf } from '@/planner/calendar/calendar';
+import type { CalendarDate } from '@/planner/day/day';
 import { formatDate } from '@/planner/text/format';
 import { Dot } from '@/ui/Dot';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Stack } from '@/ui/Stack';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { RADIUS } from '@/ui/theme/shapes';
-import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { FILL, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 
 import { useEventWords } from './event-words';
 import { EventSheet } from './EventSheet';
-import { NowMark } from './NowMark';
+import { NowMark, TIME_COLUMN } from './NowMark';
 import { useTodaySchedule } from './today-schedule';
 import { UpdatedNote } from './UpdatedNote';
 
-/** Today's events in order, along a line. */
-export function Timeline(): ReactNode {
-  const styles = useStyles();
+function EventLine({ event, date }: { event: CalendarEvent; date: CalendarDate }): ReactNode {
   const sheets = useSheets();
+  const { brief, briefest } = useEventWords();
+  const { tight } = useBreakpoints();
+  return (
+    <Tappable
+      label={`${event.title}, ${brief(event.time, date)}`}
+      wide
+      onPress={() => sheets.open(<EventSheet event={event} />)}
+      style={[styles.event, tight && styles.wrapped]}
+    >
+      <Text kind="caption" tone="quiet" style={!tight && styles.time}>
+        {briefest(event.time, date)}
+      </Text>
+      <Dot color={event.color} />
+      <Text numberOfLines={1} style={tight ? styles.ownLine : FILL}>
+        {event.title}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** Today's events in order, one line each. `folded` leaves out those that have ended. */
+export function Timeline({ folded }: { folded?: boolean }): ReactNode {
   const locale = useLocale();
-  const { date, lateAtNight, schedule, next } = useTodaySchedule();
-  const events = eventsOf(schedule);
-  const { brief } = useEventWords();
+  const { date, lateAtNight, schedule, shown, next, ended } = useTodaySchedule();
+  const events = eventsOf(schedule).filter((event) => !folded || !ended.includes(event));
+  if (!shown) return null;
   return (
     <Stack gap={4}>
-      {lateAtNight && (events.length > 0 || schedule.note) && (
-        <Text kind="captionStrong" tone="accent">
+      {lateAtNight && (
+        <Text kind="captionStrong" tone="quiet">
           {formatDate(locale, date, 'long', date)}
         </Text>
       )}
-      {schedule.note && <Text tone="accent">{schedule.note}</Text>}
-      <View>
-        {events.map((event, index) => (
-          <Fragment key={event.id}>
-            {event === next && <NowMark style={styles.now} />}
-            <Tappable
-              label={`${event.title}, ${brief(event.time, date)}`}
-              wide
-              onPress={() => sheets.open(<EventSheet event={event} />)}
-              style={styles.event}
-            >
-              <View style={styles.rail}>
-                <View style={[styles.lead, index > 0 && styles.line]} />
-                <Dot color={event.color} />
-                <View style={[styles.tail, index < events.length - 1 && styles.line]} />
-              </View>
-              <View style={styles.text}>
-                <Text kind="caption" tone="accent">
-                  {brief(event.time, date)}
-                </Text>
-                <Text numberOfLines={2}>{event.title}</Text>
-              </View>
-            </Tappable>
-          </Fragment>
-        ))}
-        {!next && schedule.timed.length > 0 && <NowMark style={styles.now} />}
-      </View>
+      {events.length === 0 ? (
+        <Text tone="quiet">{schedule.note ?? 'No more events'}</Text>
+      ) : (
+        <View>
+          {events.map((event) => (
+            <Fragment key={event.id}>
+              {event === next && <NowMark />}
+              <EventLine event={event} date={date} />
+            </Fragment>
+          ))}
+          {!next && schedule.timed.length > 0 && <NowMark />}
+        </View>
+      )}
       <UpdatedNote />
     </Stack>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  event: { flexDirection: 'row', gap: 22, paddingHorizontal: 8, borderRadius: RADIUS.chip },
-  now: { paddingHorizontal: 8 },
-  rail: { alignItems: 'center' },
-  lead: { width: 2, height: 10 },
-  tail: { width: 2, flex: 1 },
-  line: { backgroundColor: colors.border },
-  text: { flex: 1, paddingVertical: 5 },
-}));
+const styles = StyleSheet.create({
+  event: {
+    ...ROW,
+    columnGap: 10,
+    minHeight: TARGET,
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.chip,
+  },
+  wrapped: { flexWrap: 'wrap', paddingVertical: 6 },
+  time: TIME_COLUMN,
+  ownLine: { width: '100%' },
+});

@@ -25,7 +25,7 @@ export function UpdatedNote(): ReactNode {
   const text = missing ? NO_CALENDAR[missing].text : at !== null && `Updated ${stamp(at)}`;
   if (!text) return null;
   return (
-    <Text kind="caption" tone="accent">
+    <Text kind="caption" tone="quiet">
       {text}
     </Text>
   );

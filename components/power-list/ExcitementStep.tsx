@@ -2,25 +2,23 @@ import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
-import { useSchedule } from '@/context/schedule';
-import { useCalendarDate, useSession, useToday } from '@/context/session';
-import { suggestionsFor } from '@/planner/check-in/suggestions';
+import { useSuggestions } from '@/context/schedule';
+import { useSession } from '@/context/session';
 import { isBlank } from '@/planner/text/text';
 import { Chip } from '@/ui/Button';
 import { Cluster } from '@/ui/Stack';
 import { focusAtEnd } from '@/ui/TextField/caret';
 
+import { FlowPage } from '../layout/FlowPage';
+import { Question } from '../layout/Question';
+import { SyncNotice } from '../sources/SyncNotice';
 import { DayNote } from './DayNote';
 import { LineInput } from './LineInput';
 import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
-import { FlowPage } from '../layout/FlowPage';
-import { Question } from '../layout/Question';
-import { SyncNotice } from '../sources/SyncNotice';
 
 function Suggestions({ onChoose }: { onChoose(text: string): void }): ReactNode {
-  const now = useSession((state) => state.moment.now);
-  const suggestions = suggestionsFor(useToday(), useSchedule(useCalendarDate()), now);
+  const suggestions = useSuggestions();
   // A chip never replaces the user's own words.
   const filled = useSession((state) => !isBlank(state.draft.excitement));
   return (

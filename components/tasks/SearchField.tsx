@@ -9,11 +9,17 @@ type Props = Pick<
   TextFieldProps,
   'ref' | 'autoFocus' | 'placeholder' | 'problem' | 'onReturn' | 'onArrowDown'
 > & {
+  label?: string;
   value: string;
   onChange(text: string): void;
 };
 
-export function SearchField({ onChange, problem, ...field }: Props): ReactNode {
+export function SearchField({
+  label = 'Search tasks',
+  onChange,
+  problem,
+  ...field
+}: Props): ReactNode {
   const [refusal, setRefusal] = useState<string | null>(null);
   const change = (text: string): void => {
     const refused = pasteRefusal(text, TEXT_LIMITS.title);
@@ -23,9 +29,9 @@ export function SearchField({ onChange, problem, ...field }: Props): ReactNode {
   const filled = field.value !== '';
   return (
     <TextField
-      placeholder="Search tasks"
+      placeholder={label}
       {...field}
-      label="Search tasks"
+      label={label}
       verbatim
       enterKeyHint={field.onReturn ? 'go' : 'search'}
       problem={refusal ?? problem}

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRATEFUL_FIELDS, type Lines } from '@/planner/check-in/check-in';
-import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/Icon/paths';
-import { Section } from '@/ui/Stack';
+import { Section, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { scaled } from '@/ui/theme/type-size';
 
@@ -26,7 +25,7 @@ function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
 export function DayLines({ lines, action }: { lines: Lines; action?: ReactNode }): ReactNode {
   const gratitudes = GRATEFUL_FIELDS.filter((field) => lines[field]);
   return (
-    <Card style={styles.card}>
+    <Stack gap={24}>
       {gratitudes.length > 0 && (
         <Section title="Grateful for" action={action}>
           {gratitudes.map((field) => (
@@ -39,12 +38,11 @@ export function DayLines({ lines, action }: { lines: Lines; action?: ReactNode }
           <Line icon="sparkle" text={lines.excitement} />
         </Section>
       )}
-    </Card>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 16 },
   line: { flexDirection: 'row', gap: 10 },
   icon: { paddingTop: scaled(3) },
   text: { flex: 1 },

@@ -1,27 +1,40 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { usePastGratitude } from '@/context/past-gratitude';
 import { useLocale } from '@/context/session';
 import type { PlannerDay } from '@/planner/day/day';
 import { formatDate } from '@/planner/text/format';
-import { Stack } from '@/ui/Stack';
+import { useSheets } from '@/ui/Sheet/SheetHost';
+import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme/ThemeProvider';
 
-/** One line from an earlier morning. */
+import { PastDaySheet } from '../history/PastDaySheet';
+
+/** One line from an earlier morning, which opens that day. */
 export function PastGratitude({ today }: { today: PlannerDay }): ReactNode {
+  const styles = useStyles();
+  const sheets = useSheets();
   const past = usePastGratitude(today);
   const locale = useLocale();
   if (!past) return null;
-  const date = formatDate(locale, past.date, past.ago ? 'short' : 'long', today);
+  const when = past.ago
+    ? `A ${past.ago} ago`
+    : `On ${formatDate(locale, past.date, 'short', today)}`;
   return (
-    <Stack gap={2} style={styles.quote}>
-      <Text kind="caption" tone="accent">
-        {past.ago ? `A ${past.ago} ago, on ${date},` : `On ${date},`} you were grateful for
+    <Tappable
+      wide
+      onPress={() => sheets.open(<PastDaySheet first={past.date} />)}
+      style={styles.quote}
+    >
+      <Text kind="caption" tone="quiet">
+        {when} you were grateful for
       </Text>
-      <Text selectable>{past.text}</Text>
-    </Stack>
+      <Text>{past.text}</Text>
+    </Tappable>
   );
 }
 
-const styles = StyleSheet.create({ quote: { paddingHorizontal: 19 } });
+const useStyles = themedStyles((colors) => ({
+  quote: { gap: 2, paddingHorizontal: 14, borderLeftWidth: 2, borderColor: colors.borderStrong },
+}));

@@ -91,7 +91,7 @@ test('the list leads with what is due today, and a gratitude comes back until it
   const rows = screen.getAllByRole('checkbox', { name: /^Done: / });
   expect(rows[0]).toHaveAccessibleName('Done: Pay the rent');
   expect(screen.getAllByText(/^Then \d/)).toHaveLength(1);
-  expect(app.text('A week ago, on Mar 3, you were grateful for')).toBeVisible();
+  expect(app.text('On Mar 3 you were grateful for')).toBeVisible();
 
   await app.goTo('Profile');
   await app.press(screen.getByRole('switch', { name: /gratitude/i }));

@@ -1,8 +1,8 @@
-import type { FinishedDay, SavedSlot } from './backup';
 import { GRATEFUL_FIELDS } from '../check-in/check-in';
 import { displayTitle } from '../tasks/task';
 import { formatDate, type Locale } from '../text/format';
 import { cleanLine } from '../text/text';
+import type { FinishedDay, SavedSlot } from './backup';
 
 // Markup anywhere, what would open a block, and what common viewers turn into a link or an emoji.
 const MARKUP = /[\\`*_[\]<>&~|#$^={}@]|^[-+]|%(?=%)|:(?=[^\s\d])/g;
@@ -24,7 +24,7 @@ function dayBlocks(day: FinishedDay, locale: Locale): string[] {
     `## ${formatDate(locale, day.date, 'long', LONG_AGO)}`,
     '**Grateful for**',
     GRATEFUL_FIELDS.map((field) => `- ${asText(day[field])}`).join('\n'),
-    '**Excited about**',
+    '**Looking forward to**',
     asText(day.excitement),
     '**Focus 4**',
     [

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import { addDays, type CalendarDate, MINUTES_IN_DAY, startOfDay, wallClock } from '../day/day';
 import type { RemoteSource } from '../tasks/task';
 
@@ -53,6 +55,30 @@ export function updatedAt(calendars: readonly CalendarSource[]): number | null {
   return times.length > 0 ? Math.min(...times) : null;
 }
 
+/** An invitation is often on two calendars, and Apple's often mirror Google's. */
+function isSameEvent(a: EventDetails, b: EventDetails): boolean {
+  const samePlace = a.location === null || b.location === null || a.location === b.location;
+  return a.title === b.title && samePlace && dequal(a.time, b.time);
+}
+
+/** Each event once, with the names of all the calendars that it is on. */
+export function mergeCopies(events: readonly CalendarEvent[]): CalendarEvent[] {
+  const byStart = new Map<string | number, CalendarEvent[]>();
+  for (const event of events) {
+    const start = event.time.allDay ? event.time.first : event.time.start;
+    const others = byStart.get(start) ?? [];
+    const original = others.find((other) => isSameEvent(other, event));
+    if (!original) byStart.set(start, [...others, { ...event }]);
+    else {
+      original.location ??= event.location;
+      if (!original.calendarName.split(', ').includes(event.calendarName)) {
+        original.calendarName += `, ${event.calendarName}`;
+      }
+    }
+  }
+  return [...byStart.values()].flat();
+}
+
 /**
  * An event across midnight belongs to both days. One that ends at midnight does not. On a day that
  * it fills, it is an all-day event.
@@ -102,6 +128,17 @@ export function timesOn(
 /** The first event that starts after `minutes` on the wall clock. */
 export function nextEvent({ timed }: DaySchedule, minutes: number): CalendarEvent | undefined {
   return timed.find(({ from }) => from > minutes)?.event;
+}
+
+/** The minutes that hold at least one timed event. */
+export function bookedMinutes({ timed }: DaySchedule): number {
+  let total = 0;
+  let reached = 0;
+  for (const { from, to } of timed) {
+    total += Math.max(0, to - Math.max(from, reached));
+    reached = Math.max(reached, to);
+  }
+  return total;
 }
 
 export type PlacedEvent = TimedEvent & { lane: number; lanes: number };

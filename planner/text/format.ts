@@ -62,6 +62,12 @@ export function formatHour(locale: Locale, hour: number): string {
   return formatTime(locale, { now: hour * 60 * MINUTE, zone: 'UTC' });
 }
 
+/** Such as "2 h 45 min". */
+export function formatDuration(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return [hours > 0 && `${hours} h`, rest > 0 && `${rest} min`].filter(Boolean).join(' ');
+}
+
 export function formatDue(locale: Locale, due: IsoDate, today: IsoDate): string {
   const nearby = ['Was due yesterday', 'Due today', 'Due tomorrow'][daysBetween(today, due) + 1];
   return nearby ?? `${due < today ? 'Was due' : 'Due'} ${formatDate(locale, due, 'short', today)}`;

@@ -274,7 +274,7 @@ describe('the journal', () => {
 - Rain on the skylight
 - The bus that waited
 
-**Excited about**
+**Looking forward to**
 
 Swimming after work
 
