@@ -1,12 +1,12 @@
+import type { Task } from '../tasks/task';
 import { fold } from './fold';
 import { looseMatcher } from './loose-match';
-import type { Task } from '../tasks/task';
 
 /** With a screenful of exact matches, loose ones would never be seen. */
 const ENOUGH_EXACT = 20;
 
 /** `place` is the task's list and parent. */
-type Folded = { title: string; place: string; notes: string };
+export type Folded = { title: string; place: string; notes: string };
 const foldedTasks = new WeakMap<Task, Folded>();
 
 function folded(task: Task): Folded {
@@ -55,22 +55,30 @@ function exactTier({ title, place, notes }: Folded, phrase: string, words: strin
   return tier;
 }
 
-/** Exact matches first, then loose ones. Equal matches keep the order of `tasks`. */
-export function searchTasks(tasks: readonly Task[], query: string): Task[] {
+/** Exact matches first, then loose ones. Equal matches keep the order of `items`. */
+export function search<Item>(
+  items: readonly Item[],
+  query: string,
+  textOf: (item: Item) => Folded,
+): Item[] {
   const words = wordsOf(query);
   const phrase = words.join(' ');
-  const tiers: Task[][] = [[], [], [], [], [], [], []];
-  const others: Task[] = [];
-  for (const task of tasks) (tiers[exactTier(folded(task), phrase, words)] ?? others).push(task);
-  const exact = ([] as Task[]).concat(...tiers);
+  const tiers: Item[][] = [[], [], [], [], [], [], []];
+  const others: Item[] = [];
+  for (const item of items) (tiers[exactTier(textOf(item), phrase, words)] ?? others).push(item);
+  const exact = ([] as Item[]).concat(...tiers);
   if (exact.length >= ENOUGH_EXACT) return exact;
 
   const resembles = looseMatcher(words);
-  const loose = others.flatMap((task) => {
-    const match = resembles(folded(task).title);
-    return match ? [{ task, score: match.score }] : [];
+  const loose = others.flatMap((item) => {
+    const match = resembles(textOf(item).title);
+    return match ? [{ item, score: match.score }] : [];
   });
-  return exact.concat(loose.sort((a, b) => b.score - a.score).map(({ task }) => task));
+  return exact.concat(loose.sort((a, b) => b.score - a.score).map(({ item }) => item));
+}
+
+export function searchTasks(tasks: readonly Task[], query: string): Task[] {
+  return search(tasks, query, folded);
 }
 
 /** Return and the offer to add look no further down the results than this. */
