@@ -6,6 +6,8 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   '@gorhom',
   'sonner-native',
+  'standard-navigation',
+  'marked',
   'p-limit',
   'p-timeout',
   'yocto-queue',
@@ -21,6 +23,7 @@ const project = (platform, files) => ({
     // The source, as Metro takes it. The CommonJS build's worklets capture all of React Native.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/scripts/jest-transform.js', { platform }] },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED.join('|')})/)`,
     'node_modules/react-native-reanimated/plugin/',
