@@ -1,9 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 import { startingWith } from '@/test/names';
 import { FINISHED_DAY, FOUR, LINES, MORNING } from '@/test/seed';
 
+import { makeClicksDeliberate } from './deliberate-clicks';
 import { routeGoogle } from './google';
 import { storePlanner } from './stored-data';
 
@@ -11,6 +12,7 @@ export { expect };
 
 /** The app as a person drives it, by the names that a screen reader would say. */
 export function plannerOn(page) {
+  makeClicksDeliberate(page);
   const app = {
     field: (name) => page.getByRole('textbox', { name, exact: true }),
     button: (name) => page.getByRole('button', { name, exact: true }),

@@ -29,7 +29,7 @@ export function FlowBar({ step, onBack, action, heading }: Props): ReactNode {
       ]}
     >
       <View style={styles.side}>
-        {onBack && <IconButton icon="back" label="Back" surface="filled" onPress={onBack} />}
+        {onBack && <IconButton icon="back" label="Back" surface="filled" pages onPress={onBack} />}
       </View>
       <View style={[styles.progress, Boolean(heading) && styles.underHeading]}>
         {heading}

@@ -7,6 +7,7 @@ import { keepOfflineCopy } from '@/device/offline-copy';
 import { GestureRoot } from '@/ui/GestureRoot';
 import { KeyboardRoot } from '@/ui/Keyboard';
 import { SheetHost } from '@/ui/Sheet/SheetHost';
+import { TapGuardRoot } from '@/ui/TapGuard/TapGuardRoot';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
 import { usePainted } from '@/ui/timing/painted';
 
@@ -34,10 +35,12 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
       <GestureRoot style={styles.fill}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
           <KeyboardRoot>
-            <SheetHost>
-              {children}
-              <AfterFirstPaint />
-            </SheetHost>
+            <TapGuardRoot>
+              <SheetHost>
+                {children}
+                <AfterFirstPaint />
+              </SheetHost>
+            </TapGuardRoot>
           </KeyboardRoot>
         </SafeAreaProvider>
       </GestureRoot>

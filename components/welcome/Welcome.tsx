@@ -78,6 +78,7 @@ export function Welcome(): ReactNode {
           footer={
             <Button
               text="Next"
+              pages
               icon="forward"
               size={short ? 'flowShort' : 'flow'}
               surface="primary"

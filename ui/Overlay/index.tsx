@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 
-import { ShownContext, WAITS_FOR_WINDOW } from './auto-focus';
 import { GestureRoot } from '../GestureRoot';
-import { acceptTap } from '../TapGuard';
+import { useGuardedPress } from '../TapGuard';
 import { themedStyles } from '../theme/ThemeProvider';
+import { ShownContext, WAITS_FOR_WINDOW } from './auto-focus';
 
 type Props = { label: string; onClose(): void; children: ReactNode };
 
@@ -12,6 +12,12 @@ type Props = { label: string; onClose(): void; children: ReactNode };
 export function Overlay({ label, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const [shown, setShown] = useState(!WAITS_FOR_WINDOW);
+  const close = useGuardedPress({ onPress: onClose });
+  // Not a `Pressable`, which a browser's Modal would give the focus to.
+  const scrimProps = Platform.select<object>({
+    web: { onClick: close },
+    default: { onStartShouldSetResponder: () => true, onResponderRelease: close },
+  });
   return (
     <Modal
       aria-label={label}
@@ -24,12 +30,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
     >
       {/* A Modal is its own window on Android, and needs its own root for gestures. */}
       <GestureRoot style={styles.window} collapsable={false} onAccessibilityEscape={onClose}>
-        <View
-          aria-hidden
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={({ nativeEvent }) => acceptTap(nativeEvent) && onClose()}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
+        <View aria-hidden {...scrimProps} style={[StyleSheet.absoluteFill, styles.scrim]} />
         <ShownContext value={shown}>{children}</ShownContext>
       </GestureRoot>
     </Modal>

@@ -1,51 +1,65 @@
 import { type ReactNode, useState } from 'react';
-import { Animated, Pressable, useAnimatedValue } from 'react-native';
+import {
+  Animated,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useGuardedPress } from '../TapGuard';
 import { PRESSED_SCALE, type TappableProps, usePressedSurfaces, useSurfaces } from './surfaces';
-import { acceptTap } from '../TapGuard';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** Everything that can be pressed is one of these. */
-export function Tappable(props: TappableProps): ReactNode {
-  const { role = 'button', surface = 'plain', onPress, onLongPress, ref } = props;
-  const surfaces = useSurfaces();
-  const pressedSurfaces = usePressedSurfaces();
-  const stillness = useReducedMotion();
-  const scale = useAnimatedValue(1);
-  const [pressed, setPressed] = useState(false);
-
-  const press = (down: boolean): void => {
-    setPressed(down);
-    if (stillness) return;
-    const toValue = down ? PRESSED_SCALE[props.wide ? 'wide' : 'normal'] : 1;
+function SpringPressable(props: PressableProps & { style: StyleProp<ViewStyle> }): ReactNode {
+  const [scale] = useState(() => new Animated.Value(1));
+  const springTo = (toValue: number): void =>
     Animated.spring(scale, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
-  };
-
   return (
     <AnimatedPressable
+      {...props}
+      onPressIn={(event) => {
+        props.onPressIn?.(event);
+        springTo(PRESSED_SCALE);
+      }}
+      onPressOut={(event) => {
+        props.onPressOut?.(event);
+        springTo(1);
+      }}
+      style={[props.style, { transform: [{ scale }] }]}
+    />
+  );
+}
+
+/** Everything that can be pressed is one of these. */
+export function Tappable(props: TappableProps): ReactNode {
+  const { role = 'button', surface = 'plain', onLongPress, ref } = props;
+  const surfaces = useSurfaces();
+  const pressedSurfaces = usePressedSurfaces();
+  const [pressed, setPressed] = useState(false);
+  const press = useGuardedPress(props);
+  // A list mounts its controls by the dozen, so they only change colour.
+  const still = useReducedMotion() || props.wide || props.subject !== undefined;
+  const Control = still ? Pressable : SpringPressable;
+
+  return (
+    <Control
       ref={ref}
       role={role}
       aria-label={props.label}
       aria-checked={props.checked}
       aria-selected={props.current}
+      aria-expanded={props.expanded}
       disabled={props.disabled}
-      onPress={(event) => {
-        // A screen reader's or a keyboard's press has no place.
-        if (event?.nativeEvent?.pageX === undefined || acceptTap(event.nativeEvent)) onPress();
-      }}
+      onPress={press}
       onLongPress={onLongPress && (() => onLongPress())}
-      onPressIn={() => press(true)}
-      onPressOut={() => press(false)}
-      style={[
-        props.style,
-        surfaces[surface],
-        pressed && pressedSurfaces[surface],
-        { transform: [{ scale }] },
-      ]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[props.style, surfaces[surface], pressed && pressedSurfaces[surface]]}
     >
       {props.children}
-    </AnimatedPressable>
+    </Control>
   );
 }

@@ -1,11 +1,11 @@
 import type { KeyboardEvent, MouseEvent, PointerEvent, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useGuardedPress } from '../TapGuard';
+import { useScheme } from '../theme/ThemeProvider';
 import { awaitLongPress } from './long-press';
 import { POINTER_STYLES } from './pointer-styles';
 import { type TappableProps, useSurfaces } from './surfaces';
-import { acceptTap } from '../TapGuard';
-import { useScheme } from '../theme/ThemeProvider';
 
 const ARROWS: Record<string, 1 | -1> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 
@@ -26,6 +26,7 @@ export function Tappable(props: TappableProps): ReactNode {
   } = props;
   const surfaces = useSurfaces();
   const scheme = useScheme();
+  const press = useGuardedPress(props);
 
   const browserProps = {
     href: props.href,
@@ -33,9 +34,7 @@ export function Tappable(props: TappableProps): ReactNode {
     dataSet: { surface: `${scheme} ${surface}`, press: props.wide ? 'wide' : 'normal' },
     onClick(event: MouseEvent) {
       event.preventDefault();
-      if (disabled) return;
-      // A key's or a screen reader's click has no place.
-      if (event.detail === 0 || acceptTap(event)) onPress();
+      if (!disabled) press(event);
     },
     onPointerDown:
       onLongPress &&
@@ -59,6 +58,7 @@ export function Tappable(props: TappableProps): ReactNode {
       role={role}
       aria-label={props.label}
       aria-checked={props.checked}
+      aria-expanded={props.expanded}
       aria-disabled={disabled}
       tabIndex={disabled ? -1 : 0}
       style={[props.style, surfaces[surface]]}

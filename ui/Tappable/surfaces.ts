@@ -12,10 +12,11 @@ export type TappableProps = {
   label?: string;
   checked?: boolean;
   current?: boolean;
+  expanded?: boolean;
   disabled?: boolean;
   href?: string;
   surface?: Surface;
-  /** Wide things shrink less when pressed, or their ends would leap. */
+  /** Wide things do not shrink when pressed, or their ends would leap. */
   wide?: boolean;
   /** It pages or steps, so even the quickest second tap counts. */
   pages?: boolean;
@@ -31,7 +32,7 @@ export type TappableProps = {
   children: ReactNode;
 };
 
-export const PRESSED_SCALE = { normal: 0.95, wide: 0.985 };
+export const PRESSED_SCALE = 0.95;
 
 type Look = Pick<ViewStyle, 'backgroundColor' | 'borderColor' | 'borderWidth'>;
 

@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Notice } from '../Notice';
+import { GUARDED_FIELD } from '../TapGuard/field';
 import { Text, TYPE } from '../Text';
 import { CENTERED, MAX_TEXT_SCALE, RADIUS } from '../theme/shapes';
 import { SLANTED } from '../theme/slanted';
@@ -85,6 +86,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           {...input}
           {...shownText}
           {...pasteProps}
+          {...GUARDED_FIELD}
           onChangeText={change}
           {...fieldKeyProps({ onReturn, onArrowDown })}
           {...(verbatim && { autoCapitalize: 'none', autoCorrect: false })}
