@@ -20,6 +20,8 @@ const project = (platform, files) => ({
   modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // Jest's resolver misreads the patterns in chrono's `exports`.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
     // The source, as Metro takes it. The CommonJS build's worklets capture all of React Native.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
