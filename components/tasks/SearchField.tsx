@@ -7,7 +7,7 @@ import { TextField, type TextFieldProps } from '@/ui/TextField';
 
 type Props = Pick<
   TextFieldProps,
-  'ref' | 'autoFocus' | 'placeholder' | 'problem' | 'onReturn' | 'onArrowDown' | 'onFocus'
+  'ref' | 'autoFocus' | 'placeholder' | 'problem' | 'onReturn' | 'onArrowDown'
 > & {
   label?: string;
   value: string;
