@@ -25,6 +25,15 @@ test.each([
   ['Straße fegen', 'strasse'],
   ['Łódź trip', 'lodz'],
   ['Mum’s present', "mum's"],
+  ['اتصل بأمل', 'امل'],
+  ['ايمان', 'إيمان'],
+  ['مستشفى', 'مستشفي'],
+  ['خرید کتاب', 'خريد كتاب'],
+  ['مدرسة', 'مدرسه'],
+  ['خانۀ مادر', 'خانه'],
+  ['مـــحمد', 'محمد'],
+  ['فاتورة ٤٥٦', '۴۵۶'],
+  ['قبض ۱۴۰۵', '1405'],
   ['Proofread', 'ofre'],
   ['Learn C++ (again)', 'c++ ('],
   ['Call the dentist', '  dentist   call '],
@@ -79,6 +88,12 @@ test('a match is marked in the title as it was written', () => {
     ({ matched }) => matched,
   );
   expect(marked).toEqual([{ text: 'Café'.normalize('NFD'), matched: true }]);
+});
+
+test('a match is marked whole through stretched and variant Arabic letters', () => {
+  expect(markMatches('إلى أمـــل غداً', 'امل').filter(({ matched }) => matched)).toEqual([
+    { text: 'أمـــل', matched: true },
+  ]);
 });
 
 test('marking never loses or changes a character', () => {
