@@ -21,6 +21,15 @@ test.each([
   '१) Milk\n२) Mum\n३) Tax',
   '① Milk\n② Mum\n③ Tax',
   'a) Milk\n---\nb) Mum\nc) Tax',
+  '1️⃣ Milk\n2️⃣ Mum\n3\u20E3Tax',
+  '9️⃣ Milk\n🔟 Mum\n1️⃣1️⃣ Tax',
+  ' 1.\u2060 \u2060Milk\n 2.\u2060 \u2060_Mum_\n 3.\u2060 \u2060*Tax*',
+  '•\u2060  \u2060Milk\n-\u2060 \u2060Mum\n\u200F- [ ]\u200B Tax',
+  '**1. Milk**\n2. ***Mum***\n**3.** `Tax`',
+  '- [/] __Milk__\n* [>] *Mum*\n+ [?] Tax',
+  '```text\nMilk\nMum\nTax\n```',
+  '| Task |\r\n|:--|\r\n| Milk |\r\n| Mum |\r\nTax',
+  'Shop\n====\nMilk\nMum\n====\nTax',
   'A. Milk\nB. Mum\nC. Tax',
   'i. Milk\nii. Mum\niii. Tax',
   'III. Milk\nIV. Mum\nV. Tax',
@@ -48,11 +57,17 @@ test.each([
   [['1．5 kg Mehl', '2．5 kg Zucker']],
   [['1.5 kg flour', '2.5 l milk', '2 eggs', '3 lemons']],
   [['1.1 release notes', 'Call Ann']],
-  [['-5 degrees', '2027 goals', '*urgent*', '#3 bus', 'o clock', '10:30 dentist']],
+  [['-5 degrees', '2027 goals', '#3 bus', 'o clock', '10:30 dentist']],
   [['A. Smith call back', 'I owe Tom', 'E. coli test']],
   [['"Dune" back to the library', '"Emma"', 'Buy a 5" nail']],
   [['"Unclosed quote', 'Second line']],
   [['3. Oktober planen']],
+  [['2*3*4', '2 * 3 * 4', '2**3**4', '(a+b)*(c+d)*(e)', 'Delete *.js,*.ts', '3~5 or 8~9 days']],
+  [['Rename snake_case_name', 'Fix __init__.py', 'Call rows[0](x)', '[1] Read', '[WIP] Draft']],
+  [['Explain <b> and </b>', 'Type &amp; or &#38;', 'Ann <ann@example.com>', 'It`s Bo`s']],
+  [['C:\\Users\\_ann_\\*.txt', '\\\\server\\share\\[old]', 'D:\\.cache\\']],
+  [['https://example.com/_a_/*b*?c=1&amp;d=~e~', 'See www.example.com/a_b_c']],
+  [['3️⃣ lemons', '6️⃣ eggs']],
 ])('what belongs to a title stays: %j', (lines) => {
   expect(titles(lines.join('\n'))).toEqual(lines);
 });
@@ -78,6 +93,59 @@ test('a ticked line is a done task, a heading is none, and the message counts ea
     'Cook false',
   ]);
   expect(describePaste(list)).toBe('Added 2 tasks and 3 done tasks. Left out 2 headings.');
+});
+
+test('a cancelled line makes no task, and is counted', () => {
+  expect(describePaste(parseList('- [-] Eggs\n- [/] Milk\n1. [-] Dust\n2. [x] Cook'))).toBe(
+    'Added 1 task and 1 done task. Left out 2 cancelled tasks.',
+  );
+  expect(describePaste(parseList('# Shop\n- [-] Eggs'))).toBe(
+    'Added no tasks. Left out 1 heading and 1 cancelled task.',
+  );
+});
+
+test.each([
+  [
+    '- Read [the **guide**](https://a.example/b_(c)?d&e "Guide") first',
+    'Read the guide first',
+    'https://a.example/b_(c)?d&e',
+  ],
+  [
+    '[x](https://a.example) or [y](https://b.example)',
+    'x or y',
+    'https://a.example\nhttps://b.example',
+  ],
+  ['[https://a.example](https://a.example)', 'https://a.example', null],
+  ['![](https://a.example/cat.png)', 'https://a.example/cat.png', null],
+  ['これは**大事**な[本](https://a.example/本)', 'これは大事な本', 'https://a.example/本'],
+])(
+  'a link leaves its words in the title and its address in the notes: %j',
+  (line, title, notes) => {
+    const task = { title, notes, done: false };
+    expect(parseList(line).tasks).toEqual([task]);
+    expect(parseList(`${line}\n${line}`).tasks).toEqual([task, task]);
+  },
+);
+
+test.each([
+  '| Task | Who |\n|---|:-:|\n| **Paint** | Ann \\| Bo |\n| - | - |\n| [x] Sand | [Shop](https://a.example) |',
+  'Task | Who\n--- | ---\nPaint | Ann \\| Bo\n[x] | Sand | [Shop](https://a.example)',
+])('a Markdown table gives a task for each row under its heading: %j', (text) => {
+  expect(parseList(text)).toEqual({
+    tasks: [
+      { title: 'Paint', notes: 'Ann | Bo', done: false },
+      { title: 'Sand', notes: 'Shop\nhttps://a.example', done: true },
+    ],
+    headings: 1,
+    cancelled: 0,
+  });
+});
+
+test('a line with thousands of marks is taken as it is', () => {
+  const lines = ['*', '[', '*a _', '[a]('].map(
+    (mark) => `x ${mark.repeat(2000)}x${mark.repeat(2000)}`,
+  );
+  expect(titles(lines.join('\n'))).toEqual(lines);
 });
 
 test('a quoted cell stays one task', () => {

@@ -16,7 +16,8 @@ type Marker = {
 // "1．5 kg" has a full-width decimal point, so a digit must not follow a mark that has no space.
 const MARKER =
   /^([(（]?)(\p{Nd}{1,4}(?:\.\p{Nd}{1,3}){0,5}|[a-z]|[ivxlc]{2,7})(?:([.)]+)(?:\s+|$)|([．、）])(?:\s+|(?!\p{Nd}))|(?=\s))\s*/iu;
-const CIRCLED = /^[①-⑳]\s*/u;
+// Circled numbers and keycaps.
+const ENCLOSED = /^(?:[①-⑳🔟]|(?:\d\uFE0F?\u20E3){1,3})[.)]?\s*/u;
 const DIGIT = /\p{Nd}/u;
 const ROMAN: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 
@@ -54,15 +55,19 @@ function readingsOf(count: string, style: string): Reading[] {
   ].filter(({ value }) => value > 0);
 }
 
+function enclosedValue(marker: string): number {
+  return Number(marker.replace('🔟', '10').normalize('NFKC').replace(/\D/g, ''));
+}
+
 function markerOf({ text: line, indented }: Line): Marker | null {
-  const circled = CIRCLED.exec(line)?.[0];
-  const [whole = circled, open = '', count = '', spaced, wide] = MARKER.exec(line) ?? [];
+  const enclosed = ENCLOSED.exec(line)?.[0];
+  const [whole = enclosed, open = '', count = '', spaced, wide] = MARKER.exec(line) ?? [];
   if (!whole) return null;
   const close = spaced ?? wide ?? '';
   // Without a closing mark only an outline's "1.2" counts.
-  if (!circled && !close && !count.includes('.')) return null;
-  const readings = circled
-    ? [{ series: '①', value: line.charCodeAt(0) - '①'.charCodeAt(0) + 1 }]
+  if (!enclosed && !close && !count.includes('.')) return null;
+  const readings = enclosed
+    ? [{ series: '①', value: enclosedValue(enclosed) }]
     : readingsOf(count, open + close);
   return {
     length: whole.length,

@@ -13,8 +13,10 @@ import { shortTitle } from './task';
 
 export type NewTask = Omit<TaskContent, 'due'>;
 
-/** What a text held. Headings are counted, and make no task. */
-export type PastedList = { tasks: NewTask[]; headings: number };
+export type LineKind = 'open' | 'done' | 'cancelled' | 'heading';
+
+/** What a text held. Headings and cancelled lines are counted, and make no task. */
+export type PastedList = { tasks: NewTask[]; headings: number; cancelled?: number };
 
 export const MAX_LINES = 5000;
 export const MAX_CODE_UNITS = 1_000_000;
@@ -25,19 +27,22 @@ export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // private-use characters, or a letter that a tab sets off.
 const BULLET =
   /^(?:[•◦▪▫‣⁃●○■◆◇❖➢➤►▶・\uF000-\uF0FF]\uFE0F?\s*|[-*+–—·](?:\s+|$)|[o§ØüvÞ](?:\t| {2}|\u00A0{2})\s*|>\s+(?=[-*+]\s))/u;
-const CHECKBOX = /^(?:\[( ?|[xX✓✔])\](?:\s+|$)|(?:[□☐⬜]|([☑☒✓✔✅]))\uFE0F?\s*)/u;
+// "[1]" is a reference, and no checkbox.
+const CHECKBOX = /^(?:\[([^\]\d]?)\uFE0F?\](?:\s+|$)|([□☐⬜☑☒✓✔✅])\uFE0F?\s*)/u;
+const TICK = /[x☑☒✓✔✅]/i;
 
 /** A line that has no indent, without its bullets and its checkbox. */
-export function withoutMarks(line: string): { text: string; done: boolean } {
+export function withoutMarks(line: string): { text: string; kind: LineKind } {
   const text = line.replace(BULLET, '').replace(BULLET, '');
-  const [box = '', inBrackets, tick] = CHECKBOX.exec(text) ?? [];
-  return { text: text.slice(box.length), done: Boolean(tick ?? inBrackets?.trim()) };
+  const [box = '', inBrackets = '', mark = inBrackets] = CHECKBOX.exec(text) ?? [];
+  const unticked = mark === '-' ? 'cancelled' : 'open';
+  return { text: text.slice(box.length), kind: TICK.test(mark) ? 'done' : unticked };
 }
 
-/** The task in one typed line, if it holds one. */
+/** The task in one typed line, if it holds one. Nobody types a line to have it left out. */
 export function typedTasks(line: string): NewTask[] {
-  const { text, done } = withoutMarks(cleanLine(line));
-  return isBlank(text) ? [] : [{ title: text, notes: null, done }];
+  const { text, kind } = withoutMarks(cleanLine(line));
+  return isBlank(text) ? [] : [{ title: text, notes: null, done: kind === 'done' }];
 }
 
 function filledLines(text: string): string[] {
@@ -95,11 +100,17 @@ export function tasksProblem(tasks: readonly NewTask[]): string | null {
   );
 }
 
+function countsOf(kinds: Record<string, number>): string {
+  return Object.entries(kinds)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => counted(count, noun))
+    .join(' and ');
+}
+
 /** Counts each kind of line that a paste held. */
-export function describePaste({ tasks, headings }: PastedList): string {
+export function describePaste({ tasks, headings, cancelled = 0 }: PastedList): string {
   const done = tasks.filter((task) => task.done).length;
-  const open = tasks.length - done;
-  const kinds = [open > 0 && counted(open, 'task'), done > 0 && counted(done, 'done task')];
-  const added = `Added ${kinds.filter(Boolean).join(' and ')}.`;
-  return headings > 0 ? `${added} Left out ${counted(headings, 'heading')}.` : added;
+  const added = `Added ${countsOf({ task: tasks.length - done, 'done task': done }) || 'no tasks'}.`;
+  const leftOut = countsOf({ heading: headings, 'cancelled task': cancelled });
+  return leftOut ? `${added} Left out ${leftOut}.` : added;
 }
