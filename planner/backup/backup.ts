@@ -1,10 +1,27 @@
 import type { Draft, Lines } from '../check-in/check-in';
 import type { PlannerDay } from '../day/day';
-import type { TaskContent } from '../tasks/fields';
+import {
+  contentOf,
+  FIELD_NAMES,
+  type FieldName,
+  type TaskContent,
+  type TaskValues,
+} from '../tasks/fields';
 import type { Origin } from '../tasks/task-edits';
 
-export type SavedTask = Omit<TaskContent, 'done'> & {
+/** `doneAt` says whether a task is done, and a restored task is no news. */
+const LEFT_OUT = ['done', 'addedAt'] as const;
+export type SavedField = Exclude<FieldName, (typeof LEFT_OUT)[number]>;
+export const SAVED_FIELDS = FIELD_NAMES.filter((name): name is SavedField =>
+  LEFT_OUT.every((other) => other !== name),
+);
+
+export type SavedList = { id: string; name: string };
+
+export type SavedTask = Pick<TaskValues, SavedField> & {
   id: string;
+  /** A local list. Linked tasks are saved as kept copies in My list. */
+  listId: string;
   /** Null while it is open. */
   doneAt: number | null;
   updatedAt: number;
@@ -12,6 +29,10 @@ export type SavedTask = Omit<TaskContent, 'done'> & {
   deleted: boolean;
   origin: Origin | null;
 };
+
+export function savedContent(task: SavedTask): TaskContent {
+  return contentOf({ ...task, done: task.doneAt !== null });
+}
 
 export type SwappedOut = { taskId: string; title: string; repeated: boolean };
 export type SavedSlot = SwappedOut & { done: boolean; removed: boolean };
@@ -29,6 +50,8 @@ export type UnfinishedDay = Draft & { date: PlannerDay };
 export type Contents = {
   finished: FinishedDay[];
   unfinished: UnfinishedDay[];
+  /** The local lists besides My list. */
+  lists: SavedList[];
   tasks: SavedTask[];
 };
 

@@ -1,15 +1,12 @@
-import type { Contents, DatedContents, SavedTask, SwappedOut, UnfinishedDay } from './backup';
-import { sameTasks } from './same-tasks';
 import { adoptDrafts, type SpareWords, spareWordsId } from '../check-in/adopted-drafts';
 import { BLANK_DRAFT, hasContent, type Lines } from '../check-in/check-in';
 import type { PlannerDay } from '../day/day';
+import type { Contents, DatedContents, SavedList, SwappedOut, UnfinishedDay } from './backup';
+import { type Known, missingTasks } from './missing-tasks';
+import { sameTasks } from './same-tasks';
 
 /** This device's side. Its tasks include the deleted ones. */
-export type Here = Contents & {
-  today: PlannerDay;
-  /** Tasks whose deletion is still on its way to their source. */
-  beingDeleted: ReadonlySet<string>;
-};
+export type Here = Contents & Pick<Known, 'beingDeleted'> & { today: PlannerDay };
 
 /** What a restore adds, under this device's task ids. */
 export type RestorePlan = Contents & {
@@ -28,7 +25,7 @@ function spareWords(day: UnfinishedDay, kept: Lines): SpareWords[] {
 }
 
 /** A date has one check-in: a finished one before an unfinished one, and then this device's. */
-function daysToAdd(here: Here, backup: DatedContents): Omit<RestorePlan, 'tasks'> {
+function daysToAdd(here: Here, backup: DatedContents): Omit<RestorePlan, 'tasks' | 'lists'> {
   const finishedHere = byDate(here.finished);
   const unfinishedHere = byDate(here.unfinished);
   const finished = backup.finished.filter(({ date }) => !finishedHere.has(date));
@@ -50,15 +47,23 @@ function daysToAdd(here: Here, backup: DatedContents): Omit<RestorePlan, 'tasks'
   return { finished, unfinished, setAside };
 }
 
+/** This device's list with the same id, or else with the same name. */
+function sameList(here: readonly SavedList[], saved: SavedList): SavedList | undefined {
+  return (
+    here.find(({ id }) => id === saved.id) ??
+    here.find(({ name }) => name.toLowerCase() === saved.name.toLowerCase())
+  );
+}
+
 export function planRestore(here: Here, backup: DatedContents): RestorePlan {
   const matches = sameTasks(here.tasks, backup.tasks);
-  const idHere = (id: string): string => matches.get(id)?.id ?? id;
+  const days = daysToAdd(here, backup);
+  const { idHere, ...missing } = missingTasks({ ...here, matches }, backup.tasks, days.finished);
   const withIdHere = <Held extends SwappedOut>(held: Held): Held => ({
     ...held,
     taskId: idHere(held.taskId),
   });
 
-  const days = daysToAdd(here, backup);
   const finished = days.finished.map((day) => ({
     ...day,
     slots: day.slots.map(withIdHere),
@@ -69,15 +74,14 @@ export function planRestore(here: Here, backup: DatedContents): RestorePlan {
     picks: day.picks.map((pick) => pick && { ...pick, id: idHere(pick.id) }),
   }));
 
-  const inSlots = new Set(finished.flatMap(({ slots }) => slots.map(({ taskId }) => taskId)));
-  const isMissing = (task: SavedTask): boolean => {
-    const own = matches.get(task.id);
-    if (task.deleted) return !own && inSlots.has(task.id);
-    return !own || (own.deleted && !here.beingDeleted.has(own.id));
-  };
-  const tasks = backup.tasks.filter(isMissing).map((task) => ({ ...task, id: idHere(task.id) }));
+  const listIds = new Map(backup.lists.map((list) => [list.id, sameList(here.lists, list)?.id]));
+  const lists = backup.lists.filter(({ id }) => !listIds.get(id));
+  const tasks = missing.tasks.map((task) => ({
+    ...task,
+    listId: listIds.get(task.listId) ?? task.listId,
+  }));
 
   const taken = new Set([...here.tasks, ...tasks].map(({ id }) => id));
   const setAside = days.setAside.filter((day) => !taken.has(spareWordsId(day)));
-  return { finished, unfinished, tasks, setAside };
+  return { finished, unfinished, lists, tasks, setAside };
 }

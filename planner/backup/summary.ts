@@ -1,8 +1,8 @@
-import type { Contents } from './backup';
 import { hasContent } from '../check-in/check-in';
 import { counted } from '../text/format';
+import type { Contents } from './backup';
 
-export type Tally = { finished: number; unfinished: number; tasks: number };
+export type Tally = { finished: number; unfinished: number; lists: number; tasks: number };
 
 /** What a backup holds, and what restoring it does. */
 export type RestoreSummary = {
@@ -13,10 +13,11 @@ export type RestoreSummary = {
   setAside: number;
 };
 
-export function tally({ finished, unfinished, tasks }: Contents): Tally {
+export function tally({ finished, unfinished, lists, tasks }: Contents): Tally {
   return {
     finished: finished.length,
     unfinished: unfinished.filter(hasContent).length,
+    lists: lists.length,
     tasks: tasks.filter(({ deleted }) => !deleted).length,
   };
 }
@@ -27,6 +28,7 @@ function tallyText(counts: Tally & { settings?: number }): string | null {
     'check-in': counts.finished,
     'unfinished check-in': counts.unfinished,
     task: counts.tasks,
+    list: counts.lists,
     setting: counts.settings,
   }).flatMap(([noun, count]) => (count ? counted(count, noun) : []));
   return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ') || null;

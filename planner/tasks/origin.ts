@@ -18,6 +18,7 @@ export function originOf(
     externalId: task.externalId,
     createdAt: task.remoteCreatedAt,
     agreed: agreedCopy(task),
+    updatedAt: task.remoteUpdatedAt,
   };
 }
 
@@ -31,6 +32,9 @@ export function keptCopy(task: StoredTask, link: Parameters<typeof originOf>[1])
     editedAt: editTimes(task, edited),
     unconfirmed: task.unconfirmed,
     // Nothing was ever agreed about a task that is still to be sent.
-    origin: { ...originOf(task, link), ...(unsent && { agreed: {} }) },
+    origin: {
+      ...originOf(task, link),
+      ...(unsent && { agreed: {}, updatedAt: task.unconfirmed?.at ?? task.localUpdatedAt }),
+    },
   };
 }

@@ -23,6 +23,15 @@ export type Origin = {
   createdAt: number | null;
   /** What the source held when the two last agreed, as far as that is known. */
   agreed: Partial<TaskContent>;
+  /** When the source had last touched it by then. For an unsent task, the earliest it can have. */
+  updatedAt: number | null;
+  /**
+   * A backup's unsent task, which the device that saved it may have sent since, under one of
+   * `titles`. `namesakes` are the source's other tasks with such a title.
+   */
+  maybeSent?: { titles: string[]; namesakes: string[] };
+  /** The source no longer has the original. The user is asked once whether the copy stays. */
+  orphan?: 'undecided' | 'kept';
 };
 
 /** A task as it is stored, with what sync has to remember about it. */

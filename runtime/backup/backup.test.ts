@@ -118,6 +118,7 @@ describe('restoring', () => {
       externalId: 'remote',
       createdAt: null,
       agreed: { notes: null, due: null, done: false },
+      updatedAt: null,
     });
   });
 
@@ -207,6 +208,63 @@ describe('restoring', () => {
   });
 });
 
+describe('lists and repeats', () => {
+  const repeat = { every: 'day', weekdays: [], from: TODAY };
+  /** A series whose last turn is open. */
+  const turns = (count, sql = '') => ({
+    tasks: [
+      ...Array.from({ length: count }, (_, back) => ({
+        id: `turn ${count - back}`,
+        title: 'Stretch',
+        repeat,
+        done: back > 0,
+      })),
+      ...FOUR,
+    ],
+    sql: `UPDATE tasks SET seriesId = 'turn 1' WHERE id > 'turn 1'; ${sql}`,
+  });
+  const idsWhere = (where) => disk.query(`SELECT id FROM tasks WHERE ${where}`).map(({ id }) => id);
+  const occurrences = () => idsWhere('repeat NOT NULL AND NOT done AND NOT deleted');
+
+  test('a list with the same id or name here is the same list, and its tasks are no news', async () => {
+    const local = (id, name) => ({ id, name, source: 'local' });
+    const lists = [local('a', 'Home'), local('b', 'Garden'), local('c', 'Choir')];
+    const tasks = lists.map(({ id }) => ({ title: id, listId: id, addedAt: MORNING }));
+    const text = await backupOf({ lists, tasks });
+    const runtime = await newDevice({ lists: [local('a', 'House'), local('x', 'garden')] });
+    expect(restoredText(await restore(runtime, text))).toBe('Restored 3 tasks and 1 list.');
+    expect(
+      disk.query(
+        'SELECT name, addedAt FROM tasks JOIN task_lists l ON l.id = listId ORDER BY title',
+      ),
+    ).toEqual(['House', 'garden', 'Choir'].map((name) => ({ name, addedAt: null })));
+  });
+
+  test.each([
+    [['turn 3', FOUR[0]], 'turn 1'],
+    [['turn 3', 'turn 1'], 'turn 3'],
+  ])('a series keeps one open occurrence when a restored day holds %j', async (held, inSlot) => {
+    const days = [{ date: TODAY, focus: [...held, ...FOUR.slice(2)] }];
+    const text = await backupOf({ ...turns(3), days });
+    await restore(await newDevice(turns(1)), text);
+    expect(occurrences()).toEqual(['turn 1']);
+    expect(disk.query('SELECT taskId, removed FROM focus_snapshots WHERE slot = 1')).toEqual([
+      { taskId: inSlot, removed: 0 },
+    ]);
+  });
+
+  test.each([
+    ['went on', ''],
+    ['went on and was deleted', "UPDATE tasks SET deleted = 1 WHERE id = 'turn 3'"],
+    ['lost all its turns', 'UPDATE tasks SET deleted = 1 WHERE repeat NOT NULL'],
+  ])('a series that %s since the backup stands where it had got to', async (_, sql) => {
+    const text = await backupOf(turns(1));
+    await restore(await newDevice(turns(3, sql)), text);
+    expect(occurrences()).toEqual(['turn 3']);
+    expect(idsWhere("title = 'Stretch' AND NOT done")).toEqual(['turn 3']);
+  });
+});
+
 describe('reading a file', () => {
   const edited = (edit) => (text) => {
     const json = JSON.parse(text);
@@ -226,11 +284,12 @@ describe('reading a file', () => {
     ['is not a backup', () => '# Journal'],
     ['is not a backup', () => '{"version":1,"tasks":[]}'],
     ['is not a backup', () => 'null'],
-    ['from a newer version', edited((json) => Object.assign(json, { version: 2, tasks: 0 }))],
+    ['from a newer version', edited((json) => Object.assign(json, { version: 3, tasks: 0 }))],
     ['damaged at finished.0.date', edited((json) => (json.finished[0].date = '2027-02-30'))],
     ['damaged at finished.0.slots', edited((json) => json.finished[0].slots.pop())],
     ['damaged at tasks.1.title', edited((json) => delete json.tasks[1].title)],
     ['not in the file', edited((json) => json.tasks.shift())],
+    ['in a list that is not', edited((json) => (json.tasks[0].listId = 'other'))],
     ['Two tasks have one id', edited((json) => json.tasks.push(json.tasks[0]))],
     ['Two check-ins have one date', edited((json) => json.finished.push(json.finished[0]))],
   ])('a file is refused with its cause: %s', async (cause, spoil) => {

@@ -11,6 +11,7 @@ import { previewRestore, restoreBackup } from './restore';
 const IDS = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'];
 const DATES = [-3, -2, -1, 0, 1].map((days) => addDays(TODAY, days));
 const LISTS = [
+  { id: 'home', source: 'local' },
   { id: 'work', source: 'google' },
   { id: 'off', source: 'apple', enabled: false },
 ];
@@ -32,7 +33,9 @@ const TASK = fc.record({
   due: fc.option(fc.constantFrom(...DATES)),
   done: fc.boolean(),
   deleted: fc.constantFrom(false, false, false, true),
-  listId: fc.constantFrom('local', 'local', 'work', 'off'),
+  listId: fc.constantFrom('local', 'home', 'work', 'off'),
+  putOff: fc.constantFrom(null, { until: 'someday', despiteDue: TODAY }),
+  repeat: fc.constantFrom(null, { every: 'week', weekdays: [1, 4], from: TODAY }),
   shared: fc.boolean(),
 });
 
@@ -61,6 +64,7 @@ const LIFE = fc.record({
 function plannerOf(life, side) {
   const tasks = life.tasks.map((task, at) => ({
     ...task,
+    repeat: task.listId === 'home' ? task.repeat : null,
     id: IDS[at] + (task.shared ? '' : side),
   }));
   const sql = tasks.map(
@@ -105,8 +109,8 @@ function stateOf({ session, settings }) {
     gate,
     draft,
     settings: { ...settings.getState(), lastBackupAt: null },
-    tasks: disk.query(`SELECT id, title, notes, due, done, doneAt, localUpdatedAt FROM tasks
-      WHERE NOT deleted ORDER BY position`),
+    tasks: disk.query(`SELECT id, title, notes, due, done, doneAt, localUpdatedAt, putOff,
+      repeat, listId = 'home' AS atHome FROM tasks      WHERE NOT deleted ORDER BY position`),
     entries: disk
       .query(`SELECT * FROM day_entries WHERE date <> '${TODAY}' OR status = 'complete'`)
       .map((entry) => {

@@ -2,17 +2,20 @@
 import * as v from 'valibot';
 
 import type { PickedFile } from '@/device/file-picker';
-import type { DatedContents } from '@/planner/backup/backup';
+import { type DatedContents, SAVED_FIELDS, type SavedTask } from '@/planner/backup/backup';
+import { markUnsent } from '@/planner/backup/unsent';
 import { causeOf } from '@/planner/cause';
 import { SLOTS } from '@/planner/check-in/focus';
 import { DATE_SCHEMA, INSTANT_SCHEMA } from '@/planner/day/schemas';
 import { Refusal } from '@/planner/refusal';
+import { type FieldName, SYNCED_FIELDS, TASK_FIELDS } from '@/planner/tasks/fields';
+import { LOCAL_LIST_ID } from '@/planner/tasks/task';
 
 import { parseDraft } from '../drafts';
 import { CHOICES, DEFAULT_SETTINGS, type Settings } from '../settings';
 
 const FORMAT = 'mindful-daily-planner-backup';
-const VERSION = 1;
+const VERSION = 2;
 const MAX_MEGABYTES = 100;
 
 const FILLED = v.pipe(v.string(), v.nonEmpty('Expected some text'));
@@ -27,25 +30,47 @@ function allDiffer(values: readonly string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-const CONTENT = { title: v.string(), notes: v.nullable(v.string()), due: v.nullable(DATE_SCHEMA) };
+type Entries = { [Name in FieldName]: (typeof TASK_FIELDS)[Name]['schema'] };
+
+function entries<Name extends FieldName>(
+  names: readonly Name[],
+  schemaOf: (field: { schema: v.GenericSchema; initial: unknown }) => v.GenericSchema,
+): Pick<Entries, Name> {
+  return Object.fromEntries(names.map((name) => [name, schemaOf(TASK_FIELDS[name])])) as Entries;
+}
+
+const ORIGIN = v.object({
+  source: v.picklist(['apple', 'google']),
+  accountId: v.nullable(v.string()),
+  listId: v.string(),
+  externalId: v.nullable(v.string()),
+  createdAt: v.nullable(INSTANT_SCHEMA),
+  agreed: v.partial(v.object(entries(SYNCED_FIELDS, ({ schema }) => schema))),
+  updatedAt: v.nullish(INSTANT_SCHEMA, null),
+  maybeSent: v.optional(v.object({ titles: v.array(v.string()), namesakes: v.array(v.string()) })),
+  orphan: v.optional(v.picklist(['undecided', 'kept'])),
+});
 
 const TASK = v.object({
   id: FILLED,
-  ...CONTENT,
+  // A file that is older than a field lacks it.
+  ...entries(SAVED_FIELDS, ({ schema, initial }) => v.optional(schema, initial)),
+  title: TASK_FIELDS.title.schema,
+  listId: v.optional(FILLED, LOCAL_LIST_ID),
   doneAt: v.nullable(INSTANT_SCHEMA),
   updatedAt: INSTANT_SCHEMA,
   deleted: v.boolean(),
-  origin: v.nullable(
-    v.object({
-      source: v.picklist(['apple', 'google']),
-      accountId: v.nullable(v.string()),
-      listId: v.string(),
-      externalId: v.nullable(v.string()),
-      createdAt: v.nullable(INSTANT_SCHEMA),
-      agreed: v.partial(v.object({ ...CONTENT, done: v.boolean() })),
-    }),
-  ),
+  origin: v.nullable(ORIGIN),
 });
+
+/** Version 1 did not note when a source last touched a task. The last edit here stands in. */
+function fromVersion1(tasks: readonly SavedTask[]): SavedTask[] {
+  return markUnsent(
+    tasks.map((task) =>
+      task.origin ? { ...task, origin: { ...task.origin, updatedAt: task.updatedAt } } : task,
+    ),
+  );
+}
 
 const HELD = { taskId: FILLED, title: v.string(), repeated: v.boolean() };
 
@@ -90,14 +115,23 @@ const HEADER = v.object({ format: v.literal(FORMAT), version: v.optional(v.unkno
 
 const BACKUP = v.pipe(
   v.object({
-    version: v.literal(VERSION),
+    version: v.picklist([1, VERSION]),
     savedAt: INSTANT_SCHEMA,
     savedOn: DATE_SCHEMA,
     settings: SETTINGS,
     finished: v.array(FINISHED_DAY),
     unfinished: v.array(UNFINISHED_DAY),
+    lists: v.optional(v.array(v.object({ id: FILLED, name: FILLED })), []),
     tasks: v.array(TASK),
   }),
+  v.check(
+    ({ lists }) => allDiffer([LOCAL_LIST_ID, ...lists.map(({ id }) => id)]),
+    'Two lists have one id',
+  ),
+  v.check(({ lists, tasks }) => {
+    const ids = new Set([LOCAL_LIST_ID, ...lists.map(({ id }) => id)]);
+    return tasks.every(({ listId }) => ids.has(listId));
+  }, 'A task is in a list that is not in the file'),
   v.check(({ tasks }) => allDiffer(tasks.map(({ id }) => id)), 'Two tasks have one id'),
   v.check(
     ({ finished, unfinished }) => allDiffer([...finished, ...unfinished].map(({ date }) => date)),
@@ -107,6 +141,7 @@ const BACKUP = v.pipe(
     const ids = new Set(tasks.map(({ id }) => id));
     return finished.every(({ slots }) => slots.every(({ taskId }) => ids.has(taskId)));
   }, 'A slot holds a task that is not in the file'),
+  v.transform((file) => (file.version === 1 ? { ...file, tasks: fromVersion1(file.tasks) } : file)),
 );
 
 export function backupText(backup: Backup): string {
@@ -118,6 +153,7 @@ export function backupText(backup: Backup): string {
     settings: v.parse(SETTINGS, backup.settings),
     finished: backup.finished,
     unfinished: backup.unfinished.map(({ adding: _adding, ...day }) => day),
+    lists: backup.lists,
     tasks: backup.tasks,
   });
 }

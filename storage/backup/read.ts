@@ -1,8 +1,17 @@
-import type { Contents, FinishedDay, SavedTask, UnfinishedDay } from '@/planner/backup/backup';
+import {
+  type Contents,
+  type FinishedDay,
+  SAVED_FIELDS,
+  type SavedTask,
+  type UnfinishedDay,
+} from '@/planner/backup/backup';
+import { markUnsent } from '@/planner/backup/unsent';
 import { LINE_FIELDS } from '@/planner/check-in/check-in';
 import type { PlannerDay } from '@/planner/day/day';
 import type { Drafts } from '@/planner/day/new-day';
+import { fieldsOf } from '@/planner/tasks/fields';
 import { keptCopy } from '@/planner/tasks/origin';
+import { LOCAL_LIST_ID, type TaskList } from '@/planner/tasks/task';
 import type { Origin, StoredTask } from '@/planner/tasks/task-edits';
 import { joinLines } from '@/planner/text/text';
 
@@ -44,12 +53,12 @@ async function readUnfinishedDays(reader: Reader, drafts: Drafts): Promise<Unfin
   });
 }
 
-async function readSavedTasks(reader: Reader): Promise<SavedTask[]> {
+async function readSavedTasks(reader: Reader, lists: readonly TaskList[]): Promise<SavedTask[]> {
   const ids = await reader.items<string>(
     'SELECT json_quote(id) AS item FROM tasks ORDER BY position DESC',
   );
   const stored = new Map((await readStoredTasks(reader, ids)).map((task) => [task.id, task]));
-  const listIds = new Map((await readLists(reader)).map(({ id, externalId }) => [id, externalId]));
+  const listIds = new Map(lists.map(({ id, externalId }) => [id, externalId]));
   const { google, apple_tasks: apple } = await readIntegrations(reader);
 
   function originNow(task: StoredTask): Origin | null {
@@ -59,23 +68,39 @@ async function readSavedTasks(reader: Reader): Promise<SavedTask[]> {
     return keptCopy(task, { source, accountId, listId: listIds.get(task.listId) ?? '' }).origin;
   }
 
-  return ids.flatMap((id) => {
-    const task = stored.get(id);
-    if (!task) return [];
-    const { title, notes, due, doneAt, localUpdatedAt: updatedAt, deleted } = task;
+  function savedOrigin(task: StoredTask): Origin | null {
     const origin = originNow(task);
-    const saved = { id, title, notes, due, doneAt, updatedAt, deleted, origin };
-    if (!deleted) return saved;
-    return { ...saved, title: '', notes: null, origin: origin && { ...origin, agreed: {} } };
+    if (!origin) return null;
+    if (task.deleted) return { ...origin, agreed: {} };
+    // A create whose reply is still owed may have arrived, under the title that it had then.
+    return origin.externalId === null && task.unconfirmed
+      ? { ...origin, maybeSent: { titles: [task.unconfirmed.title], namesakes: [] } }
+      : origin;
+  }
+
+  const saved = (task: StoredTask): SavedTask => ({
+    id: task.id,
+    ...fieldsOf(task, SAVED_FIELDS),
+    ...(task.deleted && { title: '', notes: null }),
+    listId: task.source === 'local' ? task.listId : LOCAL_LIST_ID,
+    doneAt: task.doneAt,
+    updatedAt: task.localUpdatedAt,
+    deleted: task.deleted,
+    origin: savedOrigin(task),
   });
+  return markUnsent(ids.flatMap((id) => stored.get(id) ?? []).map(saved));
 }
 
 /** Everything, with deleted tasks too. */
 export async function readContents(reader: Reader, drafts: Drafts): Promise<Contents> {
+  const lists = await readLists(reader);
   return {
     finished: await readFinishedDays(reader),
     unfinished: await readUnfinishedDays(reader, drafts),
-    tasks: await readSavedTasks(reader),
+    lists: lists
+      .filter(({ id, source }) => source === 'local' && id !== LOCAL_LIST_ID)
+      .map(({ id, name }) => ({ id, name })),
+    tasks: await readSavedTasks(reader, lists),
   };
 }
 

@@ -1,9 +1,17 @@
-import type { Contents, FinishedDay, SavedTask, SwappedOut } from '@/planner/backup/backup';
+import {
+  type Contents,
+  type FinishedDay,
+  SAVED_FIELDS,
+  type SavedTask,
+  type SwappedOut,
+} from '@/planner/backup/backup';
 import { LINE_FIELDS, type Lines } from '@/planner/check-in/check-in';
 import type { PlannerDay } from '@/planner/day/day';
-import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/tasks/task-edits';
+import { fieldsOf } from '@/planner/tasks/fields';
+import { newTask, type StoredTask } from '@/planner/tasks/task-edits';
 
 import type { Topic, Writer } from '../database';
+import { saveLists } from '../lists';
 import { EACH } from '../sql';
 import { saveTasks } from '../tasks';
 
@@ -25,10 +33,16 @@ function insert(
 }
 
 function asLocalTask(saved: SavedTask): StoredTask {
-  const { id, title, notes, due, doneAt, updatedAt, origin } = saved;
-  const content = { title, notes, due, done: doneAt !== null };
-  return { ...newTask(id, content, LOCAL_LIST, updatedAt), doneAt, origin };
+  const { id, listId, doneAt, updatedAt, deleted, origin } = saved;
+  const values = { ...fieldsOf(saved, SAVED_FIELDS), done: doneAt !== null, addedAt: null };
+  const task = newTask(id, values, { id: listId, source: 'local' }, updatedAt);
+  return { ...task, doneAt, deleted, origin };
 }
+
+const TASK_COLUMNS = [
+  ...SAVED_FIELDS,
+  ...(['id', 'source', 'listId', 'done', 'doneAt', 'localUpdatedAt', 'deleted', 'origin'] as const),
+];
 
 /** New tasks go on top. One that was deleted here returns to its old place. */
 async function addTasks(writer: Writer, tasks: readonly SavedTask[]): Promise<void> {
@@ -41,20 +55,8 @@ async function addTasks(writer: Writer, tasks: readonly SavedTask[]): Promise<vo
     writer,
     'tasks',
     'tasks',
-    'source, listId, id, title, notes, due, done, doneAt, localUpdatedAt, deleted, origin',
-    fresh.map((task) => [
-      LOCAL_LIST.source,
-      LOCAL_LIST.id,
-      task.id,
-      task.title,
-      task.notes,
-      task.due,
-      task.doneAt !== null,
-      task.doneAt,
-      task.updatedAt,
-      task.deleted,
-      task.origin,
-    ]),
+    TASK_COLUMNS.join(),
+    fresh.map(asLocalTask).map((task) => TASK_COLUMNS.map((name) => task[name])),
   );
   writer.changedTasks(fresh.map(({ id }) => id));
 }
@@ -122,6 +124,11 @@ async function addFinishedDays(writer: Writer, days: readonly FinishedDay[]): Pr
 
 /** Tasks arrive as local ones, so nothing is sent to a source. No date may be complete already. */
 export async function addContents(writer: Writer, contents: Contents): Promise<void> {
+  const local = { source: 'local', externalId: null, enabled: true, gone: false } as const;
+  await saveLists(
+    writer,
+    contents.lists.map((list) => ({ ...list, ...local })),
+  );
   await addTasks(writer, contents.tasks);
   await saveEntries(writer, contents.unfinished);
   await addFinishedDays(writer, contents.finished);

@@ -1,0 +1,25 @@
+// What a backup holds that had not reached its source when it was saved.
+import { savedContent, type SavedTask } from './backup';
+
+/** Notes on each task that was still to be sent how to know it, should its device send it later. */
+export function markUnsent(tasks: readonly SavedTask[]): SavedTask[] {
+  const sentIds = new Map<string, string[]>();
+  for (const { title, origin } of tasks) {
+    if (!origin?.externalId) continue;
+    for (const known of new Set([title, origin.agreed.title ?? title])) {
+      if (!sentIds.has(known)) sentIds.set(known, []);
+      sentIds.get(known)?.push(origin.externalId);
+    }
+  }
+  return tasks.map((task) => {
+    const { origin } = task;
+    if (!origin || origin.externalId !== null || task.deleted) return task;
+    const titles = [...new Set([...(origin.maybeSent?.titles ?? []), task.title])];
+    const others = titles.flatMap((title) => sentIds.get(title) ?? []);
+    const namesakes = [...new Set([...(origin.maybeSent?.namesakes ?? []), ...others])];
+    return {
+      ...task,
+      origin: { ...origin, agreed: savedContent(task), maybeSent: { titles, namesakes } },
+    };
+  });
+}
