@@ -65,7 +65,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: ['react', 'react-native', 'zustand'] }] },
   },
   {
-    files: ['*.js', '**/*.mjs', 'plugins/**', 'scripts/**'],
+    files: ['*.js', '**/*.mjs', 'e2e/**/*.js', 'plugins/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['public/sw-*.js'], languageOptions: { globals: globals.serviceworker } },

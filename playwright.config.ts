@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
@@ -17,7 +18,11 @@ export const BROWSER = {
   launchOptions: { executablePath: process.env.CHROMIUM_PATH },
 };
 
-export const SERVER = { command: `node e2e/serve.mjs dist ${PORT}`, port: PORT };
+const server = (folder, port) => ({ command: `node e2e/serve.mjs ${folder} ${port}`, port });
+export const SERVER = server('dist', PORT);
+
+/** Written by `node scripts/build.mjs --tablet-twins`. */
+const TWINS = { dist: '.cache/tablet-twins', port: PORT + 1 };
 
 export default defineConfig({
   testDir: 'e2e',
@@ -29,9 +34,19 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: [['list'], ['json', { outputFile: '.cache/playwright.json' }]],
   use: BROWSER,
-  webServer: SERVER,
+  // Either build is enough to run its own projects.
+  webServer: [
+    ...(existsSync('dist') ? [SERVER] : []),
+    ...(existsSync(TWINS.dist) ? [server(TWINS.dist, TWINS.port)] : []),
+  ],
   projects: [
-    { name: 'tablet', use: TABLET, grepInvert: /@phone-only/ },
-    { name: 'phone', use: PHONE, grep: /acceptance (1|4|5|11):|@phone/ },
+    { name: 'tablet', use: TABLET, grepInvert: /@phone-only|@twins-only/ },
+    { name: 'phone', use: PHONE, grep: /acceptance (1|4|5|11):|@phone/, grepInvert: /@twins-only/ },
+    {
+      name: 'tablet-twins',
+      use: { ...TABLET, hasTouch: true, baseURL: `http://localhost:${TWINS.port}` },
+      grep: /acceptance [1-4]:|@twins/,
+      metadata: { dist: TWINS.dist },
+    },
   ],
 });

@@ -1,16 +1,18 @@
 import { readdirSync } from 'node:fs';
 
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { insertSql, plannerSql, storedValues } from '@/test/seed';
 
 const SCRIPTS = '_expo/static/js/web';
 
+const buildInUse = () => test.info().project.metadata.dist ?? 'dist';
+
 /**
  * Runs SQL on the browser's own files through the app's SQLite worker, with the app closed.
  * With `holdFiles`, the worker keeps them until the page closes.
  */
-export async function runSql(page, scripts, { holdFiles = false, dist = 'dist' } = {}) {
+export async function runSql(page, scripts, { holdFiles = false, dist = buildInUse() } = {}) {
   const worker = readdirSync(`${dist}/${SCRIPTS}`).find((name) => name.startsWith('worker-'));
   await page.goto('/first-paint.js');
   await page.evaluate(

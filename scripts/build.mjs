@@ -1,4 +1,5 @@
-import { buildWeb, ensureBuilt } from './web-build.mjs';
+import { buildWeb, DIST, ensureBuilt, TABLET_TWINS } from './web-build.mjs';
 
-if (process.argv.includes('--if-needed')) ensureBuilt();
-else buildWeb();
+const folder = process.argv.includes('--tablet-twins') ? TABLET_TWINS : DIST;
+if (process.argv.includes('--if-needed')) ensureBuilt(folder);
+else buildWeb(folder);

@@ -4,9 +4,10 @@ import { existsSync, mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
+import { filesUnder } from './app-files.js';
 import { ensureChromium, PLAYWRIGHT } from './chromium.mjs';
 import { ensureInstalled, ENV, EXPO, ROOT } from './project.mjs';
-import { DIST, filesUnder } from './web-build.mjs';
+import { DIST } from './web-build.mjs';
 
 const MEGABYTE = 1_000_000;
 const tests = { passed: 0, failed: 0 };
@@ -95,9 +96,14 @@ async function runPlaywright(/** @type {Record<string, string>} */ env) {
   );
 }
 
-async function checkBrowserBuild() {
+async function checkBrowserBuilds() {
   await check('Browser build', ['scripts/build.mjs', '--if-needed']);
   checkSize('JavaScript in dist/', DIST, /\.js$/, 3.5);
+  await check('Browser build with the tablet’s twins', [
+    'scripts/build.mjs',
+    '--tablet-twins',
+    '--if-needed',
+  ]);
 }
 
 async function checkNativeBuilds() {
@@ -123,7 +129,7 @@ mkdirSync(join(ROOT, '.cache'), { recursive: true });
 
 // Jest runs on a fake clock, so it can share the machine with the build. The browser tests
 // spend much of their time waiting, which leaves room for checks that use one core.
-await Promise.all([runJest(), checkBrowserBuild()]);
+await Promise.all([runJest(), checkBrowserBuilds()]);
 await Promise.all([runPlaywright(browser), checkSource().then(checkNativeBuilds)]);
 
 if (failedChecks.length > 0) console.log(`\nChecks that failed:\n  ${failedChecks.join('\n  ')}`);

@@ -1,8 +1,9 @@
 const { createHash } = require('node:crypto');
-const { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { existsSync, mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
-const SOURCES = ['components', 'context', 'device', 'planner', 'runtime', 'storage', 'sync', 'ui'];
+const { appFiles } = require('../app-files');
+
 const EXPORT_LIST = /^export \{([^}]*)\};\s*$/m;
 
 /**
@@ -14,12 +15,10 @@ const EXPORT_LIST = /^export \{([^}]*)\};\s*$/m;
  * @returns {string} the copy's path
  */
 function withUsedExports(root, library, file) {
-  const importers = SOURCES.flatMap((folder) =>
-    readdirSync(join(root, folder), { recursive: true, encoding: 'utf8' })
-      .filter((name) => /\.tsx?$/.test(name))
-      .map((name) => readFileSync(join(root, folder, name), 'utf8'))
-      .filter((text) => text.includes(`from '${library}'`)),
-  );
+  const importers = appFiles()
+    .filter((path) => /\.[jt]sx?$/.test(path))
+    .map((path) => readFileSync(path, 'utf8'))
+    .filter((text) => text.includes(`from '${library}'`));
   const words = new Set(importers.join().match(/\w+/g));
   const code = readFileSync(join(root, 'node_modules', library, file), 'utf8').replace(
     EXPORT_LIST,
