@@ -24,6 +24,9 @@ test.each([
   ['Mow at the weekend', 'Mow', '2027-01-09'],
   ['Call May on May 3', 'Call May', '2027-05-03'],
   ['Party Friday, 5th of March', 'Party', '2027-03-05'],
+  ['Party March the 5th', 'Party', '2027-03-05'],
+  ['Party next Weds', 'Party', '2027-01-13'],
+  ['Party 3 days from now', 'Party', '2027-01-09'],
   ['Tax Jan 6', 'Tax', WEDNESDAY],
   ['Tax Oct 15', 'Tax', '2027-10-15'],
   ['Passport 2028-02-29', 'Passport', '2028-02-29'],
@@ -62,6 +65,14 @@ test.each([
   ['every Feb 29', '2027-02-28', 'year', []],
 ])('%j repeats from %s', (words, due, every, weekdays) => {
   expect(read(`Bins ${words}`)).toMatchObject({ title: 'Bins', due, repeat: { every, weekdays } });
+});
+
+test.each([
+  ['this weekend', '2027-01-10', '2027-01-10'],
+  ['next month', '2027-01-31', '2027-02-28'],
+  ['in a month', '2027-01-31', '2027-02-28'],
+])('%j, typed on %s, is %s', (words, today, due) => {
+  expect(read(`Mow ${words}`, { today })?.due).toBe(due);
 });
 
 test('the 31st stays the 31st when it is typed in February', () => {
@@ -123,7 +134,12 @@ test.each(
       'Receipt Jan 3',
       'Receipt 5 March 2020',
     ],
-    'a day that does not exist': ['Pay on 30 February', 'Pay on 13/13', 'Pay on the 32nd'],
+    'a day that does not exist': [
+      'Pay on 30 February',
+      'Pay on 13/13',
+      'Pay on Friday the 13th',
+      'Pay on the 32nd',
+    ],
     'more than one day': [
       'Trip 3-5 March',
       'Trip 3 - 5 March',
@@ -136,6 +152,9 @@ test.each(
       'Water every 3 days starting tomorrow',
       'Water every other day',
       'Pills twice daily',
+      'Pills every morning and evening',
+      'Pay every 1st and 15th',
+      'Pay on the 1st and 15th of every month',
       'Pills every day for 10 days',
       'Run daily except Sunday',
       'Club first Monday of every month',

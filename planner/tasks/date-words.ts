@@ -28,21 +28,26 @@ function dayOffer(text: string, today: PlannerDay, locale: Locale): DateOffer | 
   return due ? { title: titleWithout(phrase), due, repeat: null } : null;
 }
 
+/** A day of the series. The 31st stays the 31st, though its first occurrence may be a 28th. */
+function dayOfSeries(
+  { every, weekdays, day }: RepeatWords,
+  start: IsoDate,
+  startWords: string,
+  locale: Locale,
+): IsoDate | null {
+  if (every === 'month') return monthlyOn(day ?? startWords, start)?.from ?? start;
+  if (day) return dayMeant(`${day} ${LEAP_YEAR}`, `${LEAP_YEAR}-01-01`, locale);
+  return firstOccurrence({ every: 'week', weekdays, from: start }, start);
+}
+
 function repeatOffer(found: RepeatWords, today: PlannerDay, locale: Locale): DateOffer | null {
   if (!isStorable(found)) return null;
-  const { every, weekdays, day } = found;
+  const { every, weekdays } = found;
   const rest = titleWithout(found.phrase);
   const named = findDay(rest);
   const start = named ? dayMeant(named.words, today, locale) : today;
   if (!start) return null;
-
-  // The 31st stays the 31st, though its first occurrence may be a 28th.
-  const monthly = every === 'month' ? monthlyOn(day ?? named?.words ?? '', start) : null;
-  const from =
-    monthly?.from ??
-    (day
-      ? dayMeant(`${day} ${LEAP_YEAR}`, `${LEAP_YEAR}-01-01`, locale)
-      : firstOccurrence({ every: 'week', weekdays, from: start }, start));
+  const from = dayOfSeries(found, start, named?.words ?? '', locale);
   if (!from) return null;
   const repeat = { every, weekdays: every === 'week' ? weekdays : [], from };
   return { title: named ? titleWithout(named) : rest, due: firstOccurrence(repeat, start), repeat };

@@ -1,6 +1,6 @@
 // chrono finds dates in "sun cream" and "for 20 minutes". So the words are chosen here, and chrono
 // only says which day they mean.
-import { casual, GB } from 'chrono-node/en';
+import { casual, Chrono, GB, type Parser } from 'chrono-node/en';
 
 import type { Repeat } from './fields';
 import {
@@ -12,9 +12,17 @@ import {
   phrasePattern,
   phrasesIn,
   WEEKDAY,
+  weekdaysIn,
 } from './phrases';
 import { firstOccurrence } from './recurrence';
-import { addDays, daysBetween, type IsoDate, type PlannerDay, utcDate } from '../day/day';
+import {
+  addDays,
+  daysBetween,
+  type IsoDate,
+  type PlannerDay,
+  utcDate,
+  utcMidnight,
+} from '../day/day';
 import type { Locale } from '../text/format';
 
 const COUNT = '(?:\\d{1,3}|a|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)';
@@ -101,27 +109,54 @@ function writesDayFirst({ tag }: Locale): boolean {
   return dayFirst;
 }
 
-/** chrono reads "next week on Friday" as two days, and takes "this morning" to be over by noon. */
-function inChronoWords(words: string): string {
-  return words.replace(/^next week,? (.+)/, '$1 next week').replace('this morning', 'today');
+/** The patterns for "3 days ago" and "3 days later" would stall a keystroke while they compile. */
+function withoutSlowParsers({ parsers, refiners }: Chrono): Chrono {
+  const context = { option: {} } as Parameters<Parser['pattern']>[0];
+  const quick = parsers.filter(
+    (parser) => !/\b(?:ago|later)\b/.test(parser.pattern(context).source),
+  );
+  return new Chrono({ parsers: quick, refiners });
 }
 
-/** Null for a day that is past, or that no calendar has. */
-export function dayMeant(words: string, today: PlannerDay, locale: Locale): IsoDate | null {
-  const monthly = monthlyOn(words, today);
-  if (monthly) return firstOccurrence(monthly, today);
-  const reader = /\d[-./]\d/.test(words) && writesDayFirst(locale) ? GB : casual;
+const MONTH_FIRST = withoutSlowParsers(casual);
+const DAY_FIRST = withoutSlowParsers(GB);
+
+/** Words that chrono would miss or misread, as it knows them. */
+function inChronoWords(words: string): string {
+  return words
+    .replace(/^next week,? (.+)/, '$1 next week')
+    .replace(/(.+) from \w+$/, 'in $1')
+    .replace('this morning', 'today')
+    .replace('weds', 'wed')
+    .replace(/the (?=\d)/, '');
+}
+
+function chronoDay(words: string, today: IsoDate, locale: Locale): IsoDate | null {
+  const reader = /\d[-./]\d/.test(words) && writesDayFirst(locale) ? DAY_FIRST : MONTH_FIRST;
   // chrono reads its reference in the process's zone, so it gets noon in that zone.
-  const [found] = reader.parse(inChronoWords(words), new Date(`${today}T12:00:00`), {
-    forwardDate: true,
-  });
-  if (!found) return null;
-  const { start } = found;
-  const part = (name: 'year' | 'month' | 'day'): number => start.get(name) ?? 0;
+  const noon = new Date(`${today}T12:00:00`);
+  const start = reader.parse(inChronoWords(words), noon, { forwardDate: true })[0]?.start;
   // Of "30 February", chrono would read the month alone.
-  if (/\d/.test(words) && !start.isCertain('day') && !start.tags().has('result/relativeDate'))
+  if (
+    !start ||
+    (/\d/.test(words) && !start.isCertain('day') && !start.tags().has('result/relativeDate'))
+  )
     return null;
+  const part = (name: 'year' | 'month' | 'day'): number => start.get(name) ?? 0;
   const day = utcDate(new Date(Date.UTC(part('year'), part('month') - 1, part('day'))));
   const justGone = !start.isCertain('year') && daysBetween(today, day) > FURTHEST_WITHOUT_YEAR;
   return day < today || justGone ? null : day;
+}
+
+/** Null for a day that is past, that no calendar has, or that is not the weekday named with it. */
+export function dayMeant(words: string, today: PlannerDay, locale: Locale): IsoDate | null {
+  const from = words.endsWith('from tomorrow') ? addDays(today, 1) : today;
+  const days: Repeat | null = /^(?:this|the) weekend/.test(words)
+    ? { every: 'week', weekdays: weekdaysIn(words), from }
+    : monthlyOn(words, today);
+  const day = days ? firstOccurrence(days, from) : chronoDay(words, from, locale);
+  const weekdays = weekdaysIn(words);
+  return day && (weekdays.length === 0 || weekdays.includes(utcMidnight(day).getUTCDay()))
+    ? day
+    : null;
 }

@@ -16,6 +16,7 @@ export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
 export const ORDINAL = '(?:3[01]|[12]\\d|0?[1-9])(?:st|nd|rd|th)';
 
+const WEEK = [/\bsun|weekend/, /\bmon(?!th)/, /\btue/, /\bwed/, /\bthu/, /\bfri/, /\bsat|weekend/];
 const OPENING = /(?:^|[\s(,])$/;
 const CLOSING = /^[.,;:!?)…]*(?:\s|$)/;
 const CLAUSE_END =
@@ -41,6 +42,11 @@ export function phrasesIn(text: string, pattern: RegExp): Phrase[] {
       after: text.slice(index + whole.length),
     }))
     .filter(({ before, after }) => OPENING.test(before.slice(-1)) && CLOSING.test(after));
+}
+
+/** Sunday is 0. */
+export function weekdaysIn(words: string): number[] {
+  return WEEK.flatMap((name, weekday) => (name.test(words) ? [weekday] : []));
 }
 
 /** Looks at the last few words alone, since a pattern that ends in `$` is tried at every letter. */

@@ -9,6 +9,7 @@ import {
   phrasePattern,
   phrasesIn,
   WEEKDAY,
+  weekdaysIn,
 } from './phrases';
 
 export type RepeatWords = Omit<Repeat, 'from'> & {
@@ -58,14 +59,13 @@ const RHYTHM = new RegExp(
 );
 /** "Twice daily", "the last Friday of every month". */
 const NARROWED_BEFORE =
-  /\b(?:twice|times|\dx|of|not|semi|bi|(?:first|second|third|fourth|last|\d\w\w) \w+day)$/i;
+  /\b(?:twice|times|\dx|of|not|semi|bi|\d\w\w and|(?:first|second|third|fourth|last|\d\w\w) \w+day)$/i;
 /** An end, an exception, or a day such as "the second Tuesday". */
 const NARROWED_AFTER = new RegExp(
-  `\\b(?:until|till|except|but|ending|for\\s+(?:the\\s+next\\s+)?\\w+\\s+(?:day|week|month|year)s?|(?:in|during|through)\\s+${MONTH}|(?:to|through|or|first|second|third|fourth|last|${ORDINAL})\\s+(?:${WEEKDAY}|weekday))\\b`,
+  `\\b(?:until|till|except|but|ending|for\\s+(?:the\\s+next\\s+)?\\w+\\s+(?:day|week|month|year)s?|and\\s+(?:the\\s+)?(?:${ORDINAL}|evening|night)|(?:in|during|through)\\s+${MONTH}|(?:to|through|or|first|second|third|fourth|last|${ORDINAL})\\s+(?:${WEEKDAY}|weekday))\\b`,
   'i',
 );
 const NAMED_DAY_OF_YEAR = new RegExp(`(?:${DAY_OF_YEAR})$`);
-const WEEK = [/\bsun|weekend/, /\bmon(?!th)/, /\btue/, /\bwed/, /\bthu/, /\bfri/, /\bsat|weekend/];
 
 /** Whether a line speaks of any rhythm, such as "every 3 days". */
 export function namesRhythm(text: string): boolean {
@@ -88,8 +88,7 @@ export function findRepeat(text: string): RepeatWords | null {
   const phrase = phrasesIn(text, REPEAT_PHRASE).reverse().find(saysHowOften);
   const every = phrase && KINDS.find(({ pattern }) => pattern.test(phrase.words))?.every;
   if (!phrase || !every) return null;
-  const weekdays = WEEK.flatMap((name, weekday) => (name.test(phrase.words) ? [weekday] : []));
-  return { phrase, every, weekdays, day: dayIn(every, phrase.words) };
+  return { phrase, every, weekdays: weekdaysIn(phrase.words), day: dayIn(every, phrase.words) };
 }
 
 /** False where the line says more about its repeat than a task can hold. */
