@@ -1,4 +1,6 @@
 // What "Add task" must know of its text without parsing it. Lists are read in list-parser.ts.
+import type { TaskContent } from './fields';
+import { shortTitle } from './task';
 import { counted, formatCount } from '../text/format';
 import {
   cleanLine,
@@ -8,8 +10,6 @@ import {
   lengthProblem,
   TEXT_LIMITS,
 } from '../text/text';
-import type { TaskContent } from './fields';
-import { shortTitle } from './task';
 
 export type NewTask = Omit<TaskContent, 'due'>;
 
