@@ -3,6 +3,7 @@ import type { IntegrationKind } from '@/planner/sources/integration';
 import type { RemoteSource } from '@/planner/tasks/task';
 import { enableCalendar } from '@/storage/calendar';
 import type { Writer } from '@/storage/database';
+import { decideOrphans } from '@/storage/kept-copies';
 import { enableList } from '@/storage/lists';
 import { readPendingIds } from '@/storage/tasks';
 import { appleClient } from '@/sync/apple/client';
@@ -18,6 +19,7 @@ export type IntegrationActions = {
   linkApple(kind: AppleKind): Promise<void>;
   linkGoogle(credentials: GoogleCredentials): Promise<void>;
   unlink(kind: IntegrationKind, keepTasks: boolean): Promise<void>;
+  decideOrphans(ids: readonly string[], keep: boolean): Promise<void>;
   countUnsent(source: RemoteSource): Promise<number>;
   sendWaiting(): Promise<void>;
   enableList(id: string, enabled: boolean): Promise<void>;
@@ -39,6 +41,8 @@ export function integrationActions({ database, sync, clock }: Runtime): Integrat
     linkApple: (kind) => thenSync(linkApple(database, kind)),
     linkGoogle: (credentials) => thenSync(linkGoogle(database, sync, credentials)),
     unlink: (kind, keepTasks) => unlink(database, sync, kind, keepTasks, plannerDay(clock())),
+    decideOrphans: (ids, keep) =>
+      database.write((writer) => decideOrphans(writer, ids, keep, clock())),
     countUnsent: async (source) =>
       (await database.read((reader) => readPendingIds(reader, source))).length,
     sendWaiting: sync.sendWaiting,

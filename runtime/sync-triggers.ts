@@ -5,9 +5,10 @@ import { watchNetwork } from '@/device/network';
 import type { DayMoment, PlannerDay } from '@/planner/day/day';
 import type { IntegrationKind } from '@/planner/sources/integration';
 import type { Database } from '@/storage/database';
-import { connect } from '@/sync/connect';
+import { createConnect } from '@/sync/connect';
 import { createSyncEngine, type SyncEngine } from '@/sync/engine';
 import { forgetUnusedTokens } from '@/sync/linking';
+import { createRetries } from '@/sync/retries';
 
 const DELAY_AFTER_EDIT = 30_000;
 
@@ -31,6 +32,9 @@ export function createSyncTriggers(database: Database, clock: () => DayMoment): 
   let engine: SyncEngine | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  // Offline, it is the network's return that starts the next sync.
+  const retries = createRetries((kind) => state.getState().online && void started().sync(kind));
+
   const cancelTimer = (): void => {
     clearTimeout(timer);
     timer = undefined;
@@ -38,9 +42,10 @@ export function createSyncTriggers(database: Database, clock: () => DayMoment): 
   const started = (): SyncEngine =>
     (engine ??= createSyncEngine({
       database,
-      connect,
+      connect: createConnect(),
       clock,
       onProgress: (kind, text) => state.setState({ [kind]: text }),
+      onSynced: retries.after,
     }));
   const sync = (): Promise<void> => {
     cancelTimer();
@@ -74,6 +79,7 @@ export function createSyncTriggers(database: Database, clock: () => DayMoment): 
     },
     stop(kind) {
       if (kind === undefined) cancelTimer();
+      retries.cancel(kind);
       engine?.stop(kind);
     },
   };

@@ -21,10 +21,13 @@ export async function followTasks(writer: Writer, today: PlannerDay): Promise<vo
   );
 }
 
-/** A task has been done, or open, from the day `since`. */
-export type Tick = { id: string; done: boolean; since: PlannerDay };
+/** A task has been done, or open, from the instant `at`, which fell on the day `since`. */
+export type Tick = { id: string; done: boolean; at: number; since: PlannerDay };
 
-/** Carries a source's ticks into the slots. Days before `since` stay as they ended. */
+/**
+ * Carries a source's ticks into the slots. Days that had ended by then stay as they were: those
+ * before `since`, and, whatever the zone and the day's start are now, those before a check-in.
+ */
 export async function recordTicks(
   writer: Writer,
   ticks: readonly Tick[],
@@ -35,8 +38,10 @@ export async function recordTicks(
     'days',
     `UPDATE focus_snapshots SET doneAtEndOfDay = tick.value ->> 'done'
      FROM json_each(?1) tick
-     WHERE taskId = tick.value ->> 'id' AND NOT repeated
-       AND date BETWEEN min(tick.value ->> 'since', ?2) AND ?2`,
+     WHERE taskId = tick.value ->> 'id' AND NOT repeated AND NOT removed
+       AND date BETWEEN min(tick.value ->> 'since', ?2) AND ?2
+       AND NOT EXISTS (SELECT 1 FROM day_entries later WHERE later.date > focus_snapshots.date
+         AND later.date <= ?2 AND later.completedAt <= tick.value ->> 'at')`,
     [JSON.stringify(ticks), today],
   );
 }

@@ -15,17 +15,17 @@ export async function readIntegrations(reader: Reader): Promise<Integrations> {
   return Object.fromEntries(rows.map((row) => [row.kind, row])) as Integrations;
 }
 
-export async function updateIntegration(
+export function updateIntegration(
   writer: Writer,
   kind: IntegrationKind,
   changes: Partial<Integration>,
 ): Promise<void> {
-  const next = { ...(await readIntegrations(writer))[kind], ...changes };
-  const lastError = next.lastError && JSON.stringify(next.lastError);
-  await writer.run(
+  const names = Object.keys(changes);
+  const values = names.map((name) => `?1 ->> '${name}'`).join();
+  return writer.run(
     'integrations',
-    `UPDATE integrations
-     SET (status, accountId, accountLabel, lastSyncAt, lastError) = (?, ?, ?, ?, ?) WHERE kind = ?`,
-    [next.status, next.accountId, next.accountLabel, next.lastSyncAt, lastError, kind],
+    `UPDATE integrations SET (${names.join()}) = (${values})
+     WHERE kind = ?2 AND (${names.join()}) IS NOT (${values})`,
+    [JSON.stringify(changes), kind],
   );
 }

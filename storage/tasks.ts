@@ -81,19 +81,6 @@ export function readTasksOfSource(reader: Reader, source: RemoteSource): Promise
   return reader.items(`${STORED_TASKS} WHERE source = ?`, [source]);
 }
 
-/** The local tasks that came from this account, and that have not rejoined their originals. */
-export function readKeptCopies(
-  reader: Reader,
-  source: RemoteSource,
-  accountId: string | null,
-): Promise<StoredTask[]> {
-  return reader.items(
-    `${STORED_TASKS} WHERE source = 'local' AND NOT deleted
-       AND origin ->> 'source' = ? AND origin ->> 'accountId' IS ?`,
-    [source, accountId],
-  );
-}
-
 /** Deleted ones too. */
 export function readStoredSubtasks(reader: Reader, parent: StoredTask): Promise<StoredTask[]> {
   return reader.items(`${STORED_TASKS} WHERE source = ? AND parentExternalId = ?`, [

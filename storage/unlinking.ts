@@ -1,7 +1,6 @@
 import type { PlannerDay } from '@/planner/day/day';
 import { type IntegrationKind, INTEGRATIONS } from '@/planner/sources/integration';
 import { keptCopy } from '@/planner/tasks/origin';
-import type { RemoteSource } from '@/planner/tasks/task';
 import { LOCAL_LIST, placedIn, type StoredTask } from '@/planner/tasks/task-edits';
 
 import { saveCalendars } from './calendar';
@@ -9,11 +8,10 @@ import type { Reader, Writer } from './database';
 import { followTasks } from './day-record';
 import { readFocus } from './focus';
 import { readIntegrations, updateIntegration } from './integrations';
+import type { Account } from './kept-copies';
 import { readLists } from './lists';
 import { EACH } from './sql';
 import { readTasksOfSource, saveTasks } from './tasks';
-
-type Account = { source: RemoteSource; accountId: string | null };
 
 /** How an account's lists and calendars were switched when it was unlinked, by the source's ids. */
 export async function readPastSwitches(
@@ -50,17 +48,28 @@ async function releaseTasks(
   const { source } = account;
   const lists = new Map((await readLists(writer)).map((list) => [list.id, list]));
   const inFocus = (await readFocus(writer, today)).map(({ task }) => task.id);
-  const release = (task: StoredTask): StoredTask => {
-    const list = lists.get(task.listId);
-    const wanted = list?.enabled || inFocus.includes(task.id) || task.pendingSync !== 'none';
-    return keep && wanted && !task.deleted
-      ? keptCopy(task, { ...account, listId: list?.externalId ?? '' })
-      : { ...task, ...placedIn(LOCAL_LIST), deleted: true };
+  const copyOf = (task: StoredTask): StoredTask =>
+    keptCopy(task, { ...account, listId: lists.get(task.listId)?.externalId ?? '' });
+  const stays = (task: StoredTask): boolean => {
+    const onlyHere = task.externalId === null || task.deletionSent;
+    const wanted =
+      lists.get(task.listId)?.enabled || inFocus.includes(task.id) || task.pendingSync !== 'none';
+    return !task.deleted && (onlyHere || (keep && wanted));
   };
-  const released = (await readTasksOfSource(writer, source)).map(release);
+  const tasks = await readTasksOfSource(writer, source);
+  const released = tasks.map((task) =>
+    stays(task) ? copyOf(task) : { ...task, ...placedIn(LOCAL_LIST), deleted: true },
+  );
   const dropped = JSON.stringify(released.filter((task) => task.deleted).map(({ id }) => id));
 
   await saveTasks(writer, released);
+  // Today's slots keep the source's ids, without any words, to find their tasks again.
+  for (const task of tasks.filter(({ id, deleted }) => inFocus.includes(id) && !deleted)) {
+    await writer.run('tasks', 'UPDATE tasks SET origin = ? WHERE id = ? AND deleted', [
+      JSON.stringify({ ...copyOf(task).origin, agreed: {} }),
+      task.id,
+    ]);
+  }
   if (!keep) {
     await writer.run('integrations', `DELETE FROM lost_text WHERE taskId IN ${EACH}`, [dropped]);
   }
@@ -77,7 +86,8 @@ async function releaseTasks(
 
 /**
  * `keepTasks` turns the source's tasks into local ones, with their ids, slots and unsent edits. Of
- * a list that is switched off, only focus tasks and those with unsent edits are kept.
+ * a list that is switched off, only focus tasks and those with unsent edits are kept. A task that
+ * the source may not have is always kept.
  */
 export async function unlinkIntegration(
   writer: Writer,

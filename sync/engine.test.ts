@@ -6,10 +6,11 @@ import { create, remove } from '@/runtime/commands/tasks';
 import { readEvents } from '@/storage/calendar';
 import { readFocus } from '@/storage/focus';
 import { readListedTasks } from '@/storage/tasks';
+import { device } from '@/test/device';
 import { disk } from '@/test/disk';
 import { fakeAppleClient, localGoogleClient } from '@/test/local-clients';
 import { RemoteAccount } from '@/test/remote-account';
-import { TODAY } from '@/test/seed';
+import { insertSql, LINES, TODAY } from '@/test/seed';
 import { SyncedPlanner } from '@/test/synced-planner';
 import { titlesOf } from '@/test/tasks';
 
@@ -238,12 +239,16 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
     expect(titlesOf(planner.account.live())).toEqual(['Accepted', 'Refused']);
   });
 
-  test('a sync with no changes rewrites no task', async () => {
+  test('a sync with no changes stores nothing but its time', async () => {
     const planner = await start('One', { title: 'Two', done: true, due: TODAY, notes: 'A note' });
     const changed = new Set();
     planner.database.onChange(({ topics }) => topics.forEach((topic) => changed.add(topic)));
+    const writes = [];
+    disk.beforeWrite = (sql) => writes.push(sql);
+    planner.now += 1000;
     await planner.sync();
     expect([...changed]).toEqual(['integrations']);
+    expect(writes.join()).not.toMatch(/task/);
   });
 
   test('a repeating task stays ticked today, and is completed once', async () => {
@@ -274,6 +279,40 @@ describe.each(['google', 'apple_tasks'])('%s', (kind) => {
       { done: 0 },
       { done: 1 },
     ]);
+  });
+
+  test('a tick that came after the next check-in stays out of a day, wherever the day now ends', async () => {
+    const planner = await start('Task');
+    await planner.putInFocus('Task', '2027-03-09');
+    disk.exec(`DROP TRIGGER entries_start_as_drafts;
+      ${insertSql('day_entries', [{ date: TODAY, ...LINES, status: 'complete', completedAt: planner.now }])}`);
+    planner.editRemote('Task', { done: true });
+    device.zone = 'Pacific/Honolulu';
+    planner.now += 86_400_000;
+    await planner.sync();
+    expect(await planner.card('2027-03-09')).toMatchObject({
+      doneAtEndOfDay: false,
+      task: { done: true },
+    });
+  });
+
+  test.each([
+    ['is sent where the source has none', null, '2027-04-01', []],
+    [
+      'is offered where the source has another',
+      TODAY,
+      TODAY,
+      [{ fields: ['due'], due: '2027-04-01' }],
+    ],
+  ])('an unsent date from format 1 %s', async (_, theirs, due, offered) => {
+    const planner = await start({ title: 'Task', due: theirs });
+    await planner.edit('Task', { due: '2027-04-01' });
+    // Format 1 kept neither.
+    disk.exec("UPDATE tasks SET agreed = '{}', editedAt = '{}'");
+    planner.editRemote('Task', { notes: 'Theirs' });
+    await planner.sync();
+    expect(planner.account.live()).toMatchObject([{ due, notes: 'Theirs' }]);
+    expect(await planner.lostText()).toMatchObject(offered);
   });
 
   test('a task that changes lists at its source keeps its id and its unsent edit', async () => {

@@ -4,22 +4,21 @@ import {
   type IntegrationKind,
   INTEGRATIONS,
 } from '@/planner/sources/integration';
-import type { Part, Problem, ProblemCode } from '@/planner/sources/problem';
+import { isPassing, type Part, type Problem } from '@/planner/sources/problem';
 import { forgetEvents } from '@/storage/calendar';
 import type { Database } from '@/storage/database';
 import { readIntegrations, updateIntegration } from '@/storage/integrations';
 import { readPendingIds } from '@/storage/tasks';
 
 import { refreshEvents } from './events';
-import { absorbKeptCopies } from './kept-copies';
 import { pullTasks } from './pull';
 import { pushTasks } from './push';
 import type { Run, TaskRun } from './run';
 import { type Connect, problemOf } from './source';
 
 export type SyncEngine = {
-  /** Syncs every linked integration. It never rejects: failures show in Profile. */
-  sync(): Promise<void>;
+  /** Syncs one integration, or every linked one. It never rejects: failures show in Profile. */
+  sync(kind?: IntegrationKind): Promise<void>;
   /** The same, but only for those that have changes waiting. */
   sendWaiting(): Promise<void>;
   /** Drops whatever is under way for an integration, or for all, replies included. */
@@ -32,12 +31,11 @@ type Parts = {
   clock(): DayMoment;
   /** `text` is null once the integration is idle. */
   onProgress(kind: IntegrationKind, text: string | null): void;
+  /** Not called for a sync that was stopped. */
+  onSynced?(kind: IntegrationKind, problems: readonly Problem[]): void;
 };
 
 const KINDS = Object.keys(INTEGRATIONS) as IntegrationKind[];
-
-/** These pass by themselves, so they leave the status alone. */
-const PASSING: readonly ProblemCode[] = ['unreachable', 'rate-limited', 'server-trouble'];
 
 async function syncTasks(run: TaskRun): Promise<void> {
   const readPending = (): Promise<string[]> =>
@@ -45,6 +43,7 @@ async function syncTasks(run: TaskRun): Promise<void> {
   const failed = await pushTasks(run, await readPending());
   const unblocked = await pullTasks(run, new Set(failed.keys()));
   const failedLater = await pushTasks(run, unblocked);
+  if (failed.size + failedLater.size === 0) return;
   // The pull may have shown that a write arrived after all.
   for (const id of await readPending()) {
     const problem = failedLater.get(id) ?? failed.get(id);
@@ -55,10 +54,16 @@ async function syncTasks(run: TaskRun): Promise<void> {
 /** `stops` are the problems that ended a part of the sync. */
 function statusAfter(stops: readonly Problem[]): Integration['status'] {
   if (stops.some(({ code }) => code === 'no-permission')) return 'needs_permission';
-  return stops.every(({ code }) => PASSING.includes(code)) ? 'linked' : 'error';
+  return stops.every(isPassing) ? 'linked' : 'error';
 }
 
-export function createSyncEngine({ database, connect, clock, onProgress }: Parts): SyncEngine {
+export function createSyncEngine({
+  database,
+  connect,
+  clock,
+  onProgress,
+  onSynced,
+}: Parts): SyncEngine {
   const active = new Map<
     IntegrationKind,
     { done: Promise<void>; stopper: AbortController; again: boolean }
@@ -98,7 +103,6 @@ export function createSyncEngine({ database, connect, clock, onProgress }: Parts
 
     await Promise.all([
       syncPart('tasks', async (run) => {
-        await absorbKeptCopies(run);
         const { tasks } = await connected();
         if (tasks) await syncTasks({ ...run, service: tasks });
       }),
@@ -107,17 +111,18 @@ export function createSyncEngine({ database, connect, clock, onProgress }: Parts
         if (events) await refreshEvents(run, events);
       }),
     ]);
+    const problems = [...stops, ...skipped];
     await write(async (writer) => {
       const { calendars } = INTEGRATIONS[kind];
       const next = statusAfter(stops);
       if (calendars && next === 'needs_permission') await forgetEvents(writer, calendars);
-      const problems = [...stops, ...skipped];
       await updateIntegration(writer, kind, {
         status: next,
         lastError: problems.length > 0 ? problems : null,
         ...(stops.length === 0 && { lastSyncAt: clock().now }),
       });
     });
+    if (!signal.aborted) onSynced?.(kind, problems);
   }
 
   /** One run at a time. A trigger during a run asks for one more, since it may bring new edits. */
@@ -143,8 +148,8 @@ export function createSyncEngine({ database, connect, clock, onProgress }: Parts
   }
 
   return {
-    async sync() {
-      await Promise.all(KINDS.map(syncKind));
+    async sync(kind) {
+      await Promise.all((kind ? [kind] : KINDS).map(syncKind));
     },
     async sendWaiting() {
       await Promise.allSettled(

@@ -3,11 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { type CalendarSource, fetchWindow } from '@/planner/calendar/calendar';
 import { calendarDate } from '@/planner/day/day';
 import { readCalendars, replaceEvents, saveCalendars } from '@/storage/calendar';
+import { readEventDigests, saveEventDigest } from '@/storage/sync-state';
 import { readPastSwitches } from '@/storage/unlinking';
 
 import { rematch } from './merge/rematch';
-import { blameItem, type Run } from './run';
-import type { EventService, RemoteEvent } from './source';
+import { blameItem, type Run, sideBySide } from './run';
+import { digestOf, type EventService, type RemoteEvent } from './source';
+
+type Fetched = { calendar: CalendarSource; events?: { items: RemoteEvent[]; digest: string } };
 
 /** Replaces the cache once every calendar has been tried. One that failed keeps its events. */
 export async function refreshEvents(run: Run, service: EventService): Promise<void> {
@@ -15,39 +18,57 @@ export async function refreshEvents(run: Run, service: EventService): Promise<vo
   const { source } = run;
   const moment = run.clock();
   const dates = fetchWindow(calendarDate(moment));
-  const listed = await service.listCalendars();
-  const stored = (await run.read(readCalendars)).filter((calendar) => calendar.source === source);
-  const switches = await run.read((reader) => readPastSwitches(reader, run));
 
-  const events = new Map<string, RemoteEvent[]>();
-  const calendars: CalendarSource[] = [];
-  for (const { remote, known } of rematch(source, stored, listed).pairs) {
-    const { id = randomUUID(), fetched = null } = known ?? {};
-    const enabled = known?.enabled ?? switches.get(remote.id) ?? remote.selected ?? true;
+  async function fetchEvents(calendar: CalendarSource): Promise<Fetched> {
+    if (!calendar.enabled) return { calendar };
     try {
-      if (enabled) {
-        const { items, unreadable } = await service.listEvents(remote.id, dates, moment.zone);
-        events.set(id, items);
-        for (const name of unreadable) {
-          run.report({ code: 'malformed', item: { kind: 'event', name } });
-        }
-      }
+      const { items, unreadable } = await service.listEvents(
+        calendar.externalId,
+        dates,
+        moment.zone,
+      );
+      for (const name of unreadable)
+        run.report({ code: 'malformed', item: { kind: 'event', name } });
+      return {
+        calendar: { ...calendar, fetched: { ...dates, at: moment.now } },
+        events: { items, digest: await digestOf(items) },
+      };
     } catch (error) {
-      const item = { kind: 'calendar', name: remote.name } as const;
+      const item = { kind: 'calendar', name: calendar.name } as const;
       run.report(await blameItem(run, item, error, () => service.listCalendars()));
+      return { calendar };
     }
-    calendars.push({
-      ...remote,
-      id,
-      source,
-      externalId: remote.id,
-      enabled,
-      fetched: events.has(id) ? { ...dates, at: moment.now } : fetched,
-    });
   }
 
+  const [listed, all] = await Promise.all([service.listCalendars(), run.read(readCalendars)]);
+  const stored = all.filter((calendar) => calendar.source === source);
+  if (listed.length === 0 && stored.length === 0) return;
+  const { pairs } = rematch(source, stored, listed);
+  const switches = pairs.every(({ known }) => known)
+    ? undefined
+    : await run.read((reader) => readPastSwitches(reader, run));
+  const fetched = await sideBySide(pairs, ({ remote, known }) =>
+    fetchEvents({
+      ...remote,
+      id: known?.id ?? randomUUID(),
+      source,
+      externalId: remote.id,
+      enabled: known?.enabled ?? switches?.get(remote.id) ?? remote.selected ?? true,
+      fetched: known?.fetched ?? null,
+    }),
+  );
+
   await run.write(async (writer) => {
-    await saveCalendars(writer, source, calendars);
-    for (const [id, items] of events) await replaceEvents(writer, id, items, moment.now);
+    const digests = await readEventDigests(writer);
+    await saveCalendars(
+      writer,
+      source,
+      fetched.map(({ calendar }) => calendar),
+    );
+    for (const { calendar, events } of fetched) {
+      if (!events || events.digest === digests.get(calendar.id)) continue;
+      await replaceEvents(writer, calendar.id, events.items, moment.now);
+      await saveEventDigest(writer, calendar.id, events.digest);
+    }
   });
 }

@@ -7,7 +7,7 @@ import {
   type TaskContent,
 } from '@/planner/tasks/fields';
 import type { StoredTask } from '@/planner/tasks/task-edits';
-import { readLists, readProgress } from '@/storage/lists';
+import { readSyncedLists } from '@/storage/sync-state';
 import { readStoredSubtasks, readStoredTasks } from '@/storage/tasks';
 
 import {
@@ -147,8 +147,7 @@ export async function pushTasks(
 ): Promise<Map<string, Problem>> {
   const failed = new Map<string, Problem>();
   if (ids.length === 0) return failed;
-  const lists = await run.read(readLists);
-  const progress = await run.read(readProgress);
+  const lists = await run.read((reader) => readSyncedLists(reader, run.source));
   const probe = (): Promise<unknown> => run.service.listTaskLists();
   const listings = new Map<string, Promise<TaskListing>>();
   let reached: Promise<unknown> | undefined;
@@ -156,8 +155,9 @@ export async function pushTasks(
     ...run,
     reach: () => (reached ??= probe()),
     listing(task, listId) {
+      const since = lists.find(({ id }) => id === task.listId)?.readUntil ?? undefined;
       const listing =
-        listings.get(listId) ?? run.service.listTasks(listId, progress.get(task.listId));
+        listings.get(listId) ?? run.service.listTasks(listId, since).then(({ parse }) => parse());
       listings.set(listId, listing);
       return listing;
     },

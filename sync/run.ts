@@ -1,5 +1,6 @@
 import { type DayMoment, plannerDay, type PlannerDay } from '@/planner/day/day';
 import type { Problem } from '@/planner/sources/problem';
+import { contentOf } from '@/planner/tasks/fields';
 import type { RemoteSource } from '@/planner/tasks/task';
 import type { Database, Writer } from '@/storage/database';
 import {
@@ -12,7 +13,7 @@ import {
 import { keepLostText } from '@/storage/lost-text';
 import { saveTasks } from '@/storage/tasks';
 
-import type { TaskChange } from './merge/pull-plan';
+import type { TaskChange } from './merge/conflict';
 import { completedAtSource, reopenedAsRepeat } from './merge/repeats';
 import { failedWith, problemOf, type TaskService } from './source';
 
@@ -40,13 +41,23 @@ export async function blameItem(
   probe: () => Promise<unknown>,
 ): Promise<Problem> {
   const cause = problemOf(error);
-  const lockedOut = cause.code === 'signed-out' || cause.code === 'no-permission';
+  const lockedOut = ['signed-out', 'admin-blocked', 'no-permission'].includes(cause.code);
   if (lockedOut || run.signal.aborted) throw error;
   if (failedWith(error, 'unreachable', 'denied', 'malformed')) await probe();
   return { ...cause, item };
 }
 
-/** Stores what a source changed, keeps the text that gave way, and carries ticks into the slots. */
+/** Ends only when all the work has, so that none outlives a sync that fails. */
+export async function sideBySide<Item, Result>(
+  items: readonly Item[],
+  work: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const started = items.map(work);
+  await Promise.allSettled(started);
+  return Promise.all(started);
+}
+
+/** Stores what a source changed, keeps the edits that gave way, and carries ticks into the slots. */
 export async function saveRemoteChanges(
   writer: Writer,
   changes: readonly TaskChange[],
@@ -63,9 +74,7 @@ export async function saveRemoteChanges(
   await keepLostText(
     writer,
     changes.flatMap(({ before, lost }) =>
-      before && lost
-        ? [{ ...lost, taskId: before.id, title: before.title, notes: before.notes }]
-        : [],
+      before && lost ? [{ ...lost, taskId: before.id, ...contentOf(before) }] : [],
     ),
   );
 
@@ -78,7 +87,10 @@ export async function saveRemoteChanges(
     } else if (before.done !== after.done && reopenedAsRepeat(before, remote)) {
       repeated.push(after.id);
     } else if (before.done !== after.done) {
-      ticks.push({ id: after.id, done: after.done, since: dayOf(after.doneAt ?? moment.now) });
+      // A tick that was taken back here says nothing about the days on which the task stood open.
+      const stands = after.doneAt !== null && after.doneAt > (before.editedAt.done ?? 0);
+      const at = (stands && after.doneAt) || moment.now;
+      ticks.push({ id: after.id, done: after.done, at, since: dayOf(at) });
     }
   }
   await recordTicks(writer, ticks, today);

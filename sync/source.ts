@@ -1,3 +1,5 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+
 import type { DateRange, EventDetails } from '@/planner/calendar/calendar';
 import { causeOf } from '@/planner/cause';
 import type { IntegrationKind } from '@/planner/sources/integration';
@@ -21,12 +23,29 @@ export type TaskListing = Listing<RemoteTask> & {
   until?: number;
 };
 
+/** A list as it came. It is parsed only if something in it, or in another list, has changed. */
+export type FetchedTasks = {
+  /** Stays the same for as long as the open tasks do. */
+  digest: string;
+  /** The source reports changes that the digest may not show. */
+  changed?: boolean;
+  parse(): TaskListing;
+};
+
+export function digestOf(answer: unknown): Promise<string> {
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(answer));
+}
+
 export type TaskService = {
   /** Tasks can have subtasks, which are deleted with them. */
   nests?: boolean;
   listTaskLists(): Promise<RemoteList[]>;
-  /** Every open task, and at least those done or deleted from `since` on, or an error. */
-  listTasks(listId: string, since?: number, onPage?: (count: number) => void): Promise<TaskListing>;
+  /** Every open task, and at least those done or deleted from `since` on. `onPage` counts a page's. */
+  listTasks(
+    listId: string,
+    since?: number,
+    onPage?: (count: number) => void,
+  ): Promise<FetchedTasks>;
   /** Null when the source says that it has no such task, or has deleted it. */
   getTask(listId: string, id: string): Promise<RemoteTask | null>;
   createTask(listId: string, content: TaskContent): Promise<RemoteTask>;

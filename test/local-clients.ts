@@ -1,5 +1,5 @@
 import { instantsOf } from '@/planner/calendar/calendar';
-import { SyncError } from '@/sync/source';
+import { digestOf, SyncError } from '@/sync/source';
 
 const notFound = () => new SyncError('not-found', 'Not found.');
 
@@ -22,13 +22,10 @@ function eventsIn(account, calendarId, dates, zone) {
 
 /** A `GoogleClient` with no HTTP under it. */
 export function localGoogleClient(account, fault) {
-  return withFaults(
+  const client = withFaults(
     {
       listTaskLists: () => [...account.lists.values()],
-      listTasks: (listId) => ({
-        items: [...account.tasks.values()].filter((task) => task.listId === listId),
-        unreadable: [],
-      }),
+      listTasks: (listId) => [...account.tasks.values()].filter((task) => task.listId === listId),
       getTask: (listId, id) =>
         account.live().find((task) => task.id === id && task.listId === listId) ?? null,
       createTask(listId, content) {
@@ -42,6 +39,13 @@ export function localGoogleClient(account, fault) {
     },
     fault,
   );
+  return {
+    ...client,
+    async listTasks(listId) {
+      const items = await client.listTasks(listId);
+      return { digest: await digestOf(items), parse: () => ({ items, unreadable: [] }) };
+    },
+  };
 }
 
 /** An `AppleClient` with no EventKit under it. */

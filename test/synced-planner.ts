@@ -4,13 +4,18 @@ import { INTEGRATIONS } from '@/planner/sources/integration';
 import { syncNotice } from '@/planner/sources/notice';
 import { describeProblems } from '@/planner/sources/problem';
 import { deleteTask, editTask, newTask } from '@/planner/tasks/task-edits';
+import { restoreBackup } from '@/runtime/backup/restore';
+import { startRuntime } from '@/runtime/runtime';
+import { backupText, readBackupFile } from '@/storage/backup/file';
+import { readContents } from '@/storage/backup/read';
 import { openDatabase } from '@/storage/database';
 import { readFocus } from '@/storage/focus';
 import { readIntegrations, updateIntegration } from '@/storage/integrations';
+import { readOrphans } from '@/storage/kept-copies';
 import { enableList, readLists } from '@/storage/lists';
 import { readLostText } from '@/storage/lost-text';
 import { changeTask, readListedTasks, readTasksOfSource, saveTasks } from '@/storage/tasks';
-import { connect as connectForReal } from '@/sync/connect';
+import { createConnect } from '@/sync/connect';
 import { createSyncEngine } from '@/sync/engine';
 import { unlink } from '@/sync/linking';
 
@@ -25,7 +30,7 @@ export class SyncedPlanner {
   now = MORNING;
   clock = () => ({ now: this.now, zone: device.zone, dayStartHour: 0 });
 
-  constructor(kind, account, connect = connectForReal) {
+  constructor(kind, account, connect = createConnect()) {
     Object.assign(this, { kind, account, connect, source: kind === 'google' ? 'google' : 'apple' });
     account.now = () => (this.now += 1000);
     this.listId = account.addList('Inbox');
@@ -74,6 +79,31 @@ export class SyncedPlanner {
     for (const [key, value] of secrets) disk.secrets.set(key, value);
   }
 
+  /** With whatever is still waiting to be sent, as when the source is out of reach. */
+  async backup() {
+    const contents = await this.database.read((reader) => readContents(reader, {}));
+    return backupText({ ...contents, savedAt: this.now, savedOn: TODAY, settings: {} });
+  }
+
+  /** From here on this is another device, with nothing stored but the tokens for `link`. */
+  async replaceDevice() {
+    const secrets = [...disk.secrets];
+    disk.reset({ inMemory: true });
+    disk.secrets = new Map(secrets);
+    await this.open();
+  }
+
+  async restore(text) {
+    const backup = await readBackupFile({ size: text.length, text: async () => text });
+    const runtime = await startRuntime();
+    await restoreBackup({ ...runtime, clock: this.clock }, backup);
+    await runtime.close();
+  }
+
+  orphans() {
+    return this.database.read(readOrphans);
+  }
+
   run(command) {
     this.now += 1000;
     return this.database.write((writer) => command.run(writer, this.clock()));
@@ -95,7 +125,7 @@ export class SyncedPlanner {
 
   /** What a screen that offers tasks, calendars or anything says. */
   async notice(of = 'anything') {
-    return syncNotice(of, [await this.status()], await this.lostText());
+    return syncNotice(of, [await this.status()], await this.lostText(), await this.orphans());
   }
 
   async switchList(name, enabled) {

@@ -8,6 +8,9 @@ import type { FinishedDay, SavedSlot } from './backup';
 const MARKUP = /[\\`*_[\]<>&~|#$^={}@]|^[-+]|%(?=%)|:(?=[^\s\d])/g;
 const NUMBER_OR_WWW = /(^\d+(?=[.)](?: |$))|www(?=\.))/gi;
 
+const TITLE = '# Journal';
+const GRATEFUL = '**Grateful for**';
+
 // Seen from here every date has its year, as it should in a file that is kept.
 const LONG_AGO = '1970-01-01';
 
@@ -22,7 +25,7 @@ function taskLine(task: Pick<SavedSlot, 'title' | 'done'>, note: string | false)
 function dayBlocks(day: FinishedDay, locale: Locale): string[] {
   return [
     `## ${formatDate(locale, day.date, 'long', LONG_AGO)}`,
-    '**Grateful for**',
+    GRATEFUL,
     GRATEFUL_FIELDS.map((field) => `- ${asText(day[field])}`).join('\n'),
     '**Looking forward to**',
     asText(day.excitement),
@@ -35,5 +38,9 @@ function dayBlocks(day: FinishedDay, locale: Locale): string[] {
 }
 
 export function journalMarkdown(days: readonly FinishedDay[], locale: Locale): string {
-  return `${['# Journal', ...days.flatMap((day) => dayBlocks(day, locale))].join('\n\n')}\n`;
+  return `${[TITLE, ...days.flatMap((day) => dayBlocks(day, locale))].join('\n\n')}\n`;
+}
+
+export function isJournal(text: string): boolean {
+  return text.startsWith(TITLE) && text.includes(GRATEFUL);
 }

@@ -1,17 +1,40 @@
 import { adoptDrafts, type SpareWords, spareWordsId } from '../check-in/adopted-drafts';
-import { BLANK_DRAFT, hasContent, type Lines } from '../check-in/check-in';
+import { BLANK_DRAFT, hasContent, LINE_FIELDS, type Lines } from '../check-in/check-in';
 import type { PlannerDay } from '../day/day';
-import type { Contents, DatedContents, SavedList, SwappedOut, UnfinishedDay } from './backup';
+import type { LostText } from '../sources/lost-text';
+import { differingFields } from '../tasks/fields';
+import {
+  type Contents,
+  type DatedContents,
+  type FinishedDay,
+  savedContent,
+  type SavedList,
+  type SavedTask,
+  type SwappedOut,
+  type UnfinishedDay,
+} from './backup';
 import { type Known, missingTasks } from './missing-tasks';
 import { sameTasks } from './same-tasks';
+import { unsentFields } from './unsent';
 
 /** This device's side. Its tasks include the deleted ones. */
 export type Here = Contents & Pick<Known, 'beingDeleted'> & { today: PlannerDay };
+
+/** A date on which each side finished a check-in, with different words. */
+export type Clash = { date: PlannerDay; own: FinishedDay; saved: FinishedDay };
 
 /** What a restore adds, under this device's task ids. */
 export type RestorePlan = Contents & {
   /** Each becomes a task's notes. */
   setAside: SpareWords[];
+  /** Newest first. */
+  clashes: Clash[];
+  /** This device's check-ins that make way for the backup's. */
+  replaced: FinishedDay[];
+  /** Those of `tasks` that had been deleted here. */
+  returning: SavedTask[];
+  /** Edits that the backup had yet to send, to tasks that this device has. */
+  offers: Omit<LostText, 'id' | 'source'>[];
 };
 
 function byDate<Day extends { date: PlannerDay }>(days: readonly Day[]): Map<PlannerDay, Day> {
@@ -24,8 +47,22 @@ function spareWords(day: UnfinishedDay, kept: Lines): SpareWords[] {
   return adoptDrafts({}, { [day.date]: day }, [entry]).spare;
 }
 
+function clashesOf(here: Here, backup: Contents): Clash[] {
+  const finishedHere = byDate(here.finished);
+  return backup.finished
+    .flatMap((saved) => {
+      const own = finishedHere.get(saved.date);
+      const differs = own && LINE_FIELDS.some((field) => own[field] !== saved[field]);
+      return differs ? { date: saved.date, own, saved } : [];
+    })
+    .reverse();
+}
+
 /** A date has one check-in: a finished one before an unfinished one, and then this device's. */
-function daysToAdd(here: Here, backup: DatedContents): Omit<RestorePlan, 'tasks' | 'lists'> {
+function daysToAdd(
+  here: Here,
+  backup: DatedContents,
+): Pick<RestorePlan, 'finished' | 'unfinished' | 'setAside'> {
   const finishedHere = byDate(here.finished);
   const unfinishedHere = byDate(here.unfinished);
   const finished = backup.finished.filter(({ date }) => !finishedHere.has(date));
@@ -55,9 +92,27 @@ function sameList(here: readonly SavedList[], saved: SavedList): SavedList | und
   );
 }
 
-export function planRestore(here: Here, backup: DatedContents): RestorePlan {
+function offerOf(saved: SavedTask, own: SavedTask | undefined): RestorePlan['offers'] {
+  if (!own?.origin || !saved.origin || own.deleted || saved.deleted) return [];
+  // This device made that edit, or has been through it.
+  if (own.id === saved.id && own.updatedAt >= saved.updatedAt) return [];
+  const content = savedContent(saved);
+  const differing = differingFields(content, savedContent(own));
+  const fields = unsentFields(content, saved.origin).filter((field) => differing.includes(field));
+  return fields.length > 0 ? [{ ...content, taskId: own.id, cause: 'restored', fields }] : [];
+}
+
+/** On the dates in `preferred`, the backup's check-in replaces one that clashes with it. */
+export function planRestore(
+  here: Here,
+  backup: DatedContents,
+  preferred: readonly PlannerDay[],
+): RestorePlan {
   const matches = sameTasks(here.tasks, backup.tasks);
-  const days = daysToAdd(here, backup);
+  const clashes = clashesOf(here, backup);
+  const replaced = clashes.filter(({ date }) => preferred.includes(date)).map(({ own }) => own);
+  const staying = here.finished.filter((day) => !replaced.includes(day));
+  const days = daysToAdd({ ...here, finished: staying }, backup);
   const { idHere, ...missing } = missingTasks({ ...here, matches }, backup.tasks, days.finished);
   const withIdHere = <Held extends SwappedOut>(held: Held): Held => ({
     ...held,
@@ -83,5 +138,8 @@ export function planRestore(here: Here, backup: DatedContents): RestorePlan {
 
   const taken = new Set([...here.tasks, ...tasks].map(({ id }) => id));
   const setAside = days.setAside.filter((day) => !taken.has(spareWordsId(day)));
-  return { finished, unfinished, lists, tasks, setAside };
+  const deletedHere = new Set(here.tasks.filter(({ deleted }) => deleted).map(({ id }) => id));
+  const returning = tasks.filter(({ id }) => deletedHere.has(id));
+  const offers = backup.tasks.flatMap((task) => offerOf(task, matches.get(task.id)));
+  return { finished, unfinished, lists, tasks, setAside, clashes, replaced, returning, offers };
 }

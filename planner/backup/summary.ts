@@ -1,6 +1,8 @@
 import { hasContent } from '../check-in/check-in';
+import { someTitles } from '../tasks/some-titles';
 import { counted } from '../text/format';
 import type { Contents } from './backup';
+import type { Clash } from './restore-plan';
 
 export type Tally = { finished: number; unfinished: number; lists: number; tasks: number };
 
@@ -8,8 +10,10 @@ export type Tally = { finished: number; unfinished: number; lists: number; tasks
 export type RestoreSummary = {
   holds: Tally;
   adds: Tally & { settings: number };
-  /** Dates that are finished on both sides. */
-  shared: number;
+  clashes: Clash[];
+  /** The titles of the tasks that were deleted here, and that come back. */
+  returning: string[];
+  offers: number;
   setAside: number;
 };
 
@@ -35,18 +39,32 @@ function tallyText(counts: Tally & { settings?: number }): string | null {
 }
 
 /** What the user is told before they agree. */
-export function restoreNotes({ holds, adds, shared, setAside }: RestoreSummary): string[] {
+export function restoreNotes({
+  holds,
+  adds,
+  clashes,
+  returning,
+  offers,
+  setAside,
+}: RestoreSummary): string[] {
   const added = tallyText(adds);
   return [
     `It holds ${tallyText(holds) ?? 'no check-ins or tasks'}.`,
-    added ? `Restoring adds ${added}. Nothing is deleted.` : 'Nothing in it is missing here.',
-    shared > 0 && `Both have a check-in on ${counted(shared, 'date')}, where this device’s stays.`,
+    added
+      ? `Restoring adds ${added}. Nothing is deleted.`
+      : clashes.length === 0 && 'Nothing in it is missing here.',
+    returning.length > 0 &&
+      `${counted(returning.length, 'task')} that you deleted will come back: ${someTitles(returning)}.`,
+    offers > 0 && `It has ${counted(offers, 'unsent edit')}, which Profile will offer to put back.`,
     setAside > 0 &&
       `The words of ${counted(setAside, 'unfinished check-in')} have no room on their date, and will be kept in a task’s notes.`,
   ].filter((note) => note !== false);
 }
 
-export function restoredText({ adds, setAside }: RestoreSummary): string {
+export function restoredText({ adds, setAside, offers }: RestoreSummary): string {
   const added = tallyText({ ...adds, tasks: adds.tasks + setAside });
-  return added ? `Restored ${added}.` : 'Nothing was missing, so nothing has changed.';
+  if (added) return `Restored ${added}.`;
+  return offers > 0
+    ? `Profile has the backup’s ${counted(offers, 'unsent edit')}.`
+    : 'Nothing was missing, so nothing has changed.';
 }

@@ -1,4 +1,6 @@
 // What a backup holds that had not reached its source when it was saved.
+import { SYNCED_FIELDS, type SyncedField, type TaskContent } from '../tasks/fields';
+import type { Origin } from '../tasks/task-edits';
 import { savedContent, type SavedTask } from './backup';
 
 /** Notes on each task that was still to be sent how to know it, should its device send it later. */
@@ -22,4 +24,11 @@ export function markUnsent(tasks: readonly SavedTask[]): SavedTask[] {
       origin: { ...origin, agreed: savedContent(task), maybeSent: { titles, namesakes } },
     };
   });
+}
+
+/** The fields of a backup's task that its source had not been sent. */
+export function unsentFields(saved: TaskContent, origin: Origin): SyncedField[] {
+  return SYNCED_FIELDS.filter((field) =>
+    origin.maybeSent ? Boolean(saved[field]) : saved[field] !== origin.agreed[field],
+  );
 }

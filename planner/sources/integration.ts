@@ -1,5 +1,5 @@
-import type { Problem } from './problem';
 import type { RemoteSource } from '../tasks/task';
+import type { Problem } from './problem';
 
 export type IntegrationKind = 'apple_tasks' | 'apple_calendar' | 'google';
 
@@ -24,11 +24,15 @@ export const INTEGRATIONS: Record<IntegrationKind, Provides> = {
 
 export const SIGN_IN_AGAIN = 'Sign in again';
 
+export const ADMIN_BLOCKED =
+  'Your Google Workspace administrator has blocked this client. Ask them to allow it, then sign in again.';
+
 export function askForScope(apiName: string): string {
   return `${SIGN_IN_AGAIN}, and allow access to ${apiName}.`;
 }
 
 export function needsSignIn({ status, lastError }: Integration): boolean {
-  const cured = ({ code }: Problem): boolean => code === 'signed-out' || code === 'scope-missing';
+  const cured = ({ code }: Problem): boolean =>
+    ['signed-out', 'admin-blocked', 'scope-missing'].includes(code);
   return status === 'off' || (lastError?.some(cured) ?? false);
 }

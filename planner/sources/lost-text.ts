@@ -1,14 +1,12 @@
-import type { TaskContent } from '../tasks/fields';
+import type { SyncedField, TaskContent } from '../tasks/fields';
 import type { Source } from '../tasks/task';
 
-export type TextField = 'title' | 'notes';
-
-/** Words typed here that gave way to the source. They wait until the user decides about them. */
-export type LostText = Pick<TaskContent, TextField> & {
+/** An edit that gave way to the source. It waits until the user decides about it. */
+export type LostText = TaskContent & {
   id: number;
   taskId: string;
   source: Source;
-  /** What happened to the task at its source, or else that the words are a backup's unsent ones. */
+  /** What happened to the task at its source, or else that the edit is a backup's unsent one. */
   cause: 'changed' | 'deleted' | 'restored';
-  fields: TextField[];
+  fields: SyncedField[];
 };

@@ -1,7 +1,8 @@
+import { shortTitle } from '../tasks/task';
 import { type Integration, INTEGRATIONS } from './integration';
 import type { LostText } from './lost-text';
+import { type Orphan, orphansText } from './orphans';
 import { nameItem, type Part, type Problem } from './problem';
-import { shortTitle } from '../tasks/task';
 
 /**
  * The one most pressing thing to say on a screen that offers these, or null when all is well.
@@ -11,6 +12,7 @@ export function syncNotice(
   of: Part | 'anything',
   integrations: readonly Integration[],
   lost: readonly LostText[],
+  orphans: readonly Orphan[] = [],
 ): string | null {
   const problemsOf = ({ lastError }: Integration): Problem[] =>
     lastError?.filter(({ part = of }) => of === 'anything' || part === of) ?? [];
@@ -31,7 +33,8 @@ export function syncNotice(
   );
   const unsynced = moreNames.length > 0 ? `${name} and ${moreNames.length} more` : name;
   const [edit, ...moreEdits] = of === 'calendars' ? [] : lost;
-  if (!edit) return unsynced ? `Did not sync: ${unsynced}` : null;
+  if (!edit && unsynced) return `Did not sync: ${unsynced}`;
+  if (!edit) return of !== 'calendars' && orphans.length > 0 ? orphansText(orphans) : null;
 
   const setAside =
     moreEdits.length > 0

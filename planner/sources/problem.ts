@@ -1,5 +1,5 @@
-import { askForScope, SIGN_IN_AGAIN } from './integration';
 import { shortTitle } from '../tasks/task';
+import { ADMIN_BLOCKED, askForScope, SIGN_IN_AGAIN } from './integration';
 
 export type Part = 'tasks' | 'calendars';
 
@@ -8,6 +8,7 @@ const TRIES_AGAIN = 'The next sync tries again.';
 /** Each cause in words, given the source's name and the problem's detail. */
 const CAUSES = {
   'signed-out': () => SIGN_IN_AGAIN,
+  'admin-blocked': () => ADMIN_BLOCKED,
   'scope-missing': (_, api) => askForScope(api),
   'api-disabled': (_, api) => `Enable the ${api} API in your Google Cloud project.`,
   'no-permission': () => 'Access is switched off in Settings.',
@@ -32,6 +33,11 @@ export type Problem = {
   /** The one thing that did not sync. Without one, the whole part stopped. */
   item?: { kind: 'task' | 'list' | 'calendar' | 'event'; name: string };
 };
+
+/** It may be over by the next try, with nothing done about it. */
+export function isPassing({ code }: Problem): boolean {
+  return code === 'unreachable' || code === 'rate-limited' || code === 'server-trouble';
+}
 
 export function nameItem({ kind, name }: NonNullable<Problem['item']>): string {
   const quoted = `“${shortTitle({ title: name })}”`;

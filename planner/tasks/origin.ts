@@ -9,10 +9,7 @@ import {
 } from './task-edits';
 
 /** The origin that a linked task has once it is a kept copy. */
-export function originOf(
-  task: StoredTask,
-  link: Pick<Origin, 'source' | 'accountId' | 'listId'>,
-): Origin {
+function originOf(task: StoredTask, link: Pick<Origin, 'source' | 'accountId' | 'listId'>): Origin {
   return {
     ...link,
     externalId: task.externalId,

@@ -1,18 +1,19 @@
 import { planRestore, type RestorePlan } from '@/planner/backup/restore-plan';
 import { type RestoreSummary, tally } from '@/planner/backup/summary';
-import { plannerDay } from '@/planner/day/day';
+import { plannerDay, type PlannerDay } from '@/planner/day/day';
 import type { Drafts } from '@/planner/day/new-day';
 import { type Backup, type SavedSettings, UNTOUCHED_SETTINGS } from '@/storage/backup/file';
 import { readBeingDeleted, readContents } from '@/storage/backup/read';
 import { leaveRemainder, type Remainder } from '@/storage/backup/remainder';
-import { addContents } from '@/storage/backup/write';
+import { addContents, setDaysAside } from '@/storage/backup/write';
 import type { Reader } from '@/storage/database';
 import { followTasks } from '@/storage/day-record';
 import { keepSpareWords } from '@/storage/entries';
+import { keepLostText } from '@/storage/lost-text';
 
-import { finishRestore } from './finish-restore';
 import { setReminder } from '../reminder';
 import type { Runtime } from '../runtime';
+import { finishRestore } from './finish-restore';
 
 /** A setting that was changed on this device stays. */
 function settingsToTake(here: SavedSettings, saved: SavedSettings): Partial<SavedSettings> {
@@ -26,12 +27,13 @@ async function compare(
   runtime: Runtime,
   reader: Reader,
   backup: Backup,
+  preferred: readonly PlannerDay[] = [],
 ): Promise<{ plan: RestorePlan; remainder: Remainder; summary: RestoreSummary }> {
   const today = plannerDay(runtime.clock());
   const drafts = runtime.session.drafts();
   const contents = await readContents(reader, drafts);
   const beingDeleted = await readBeingDeleted(reader);
-  const plan = planRestore({ ...contents, today, beingDeleted }, backup);
+  const plan = planRestore({ ...contents, today, beingDeleted }, backup, preferred);
   const settings = settingsToTake(runtime.settings.getState(), backup.settings);
   // On any other date, the entry is all there is.
   const live: Drafts = Object.fromEntries(
@@ -46,7 +48,9 @@ async function compare(
     summary: {
       holds: tally(backup),
       adds: { ...tally(plan), settings: chosen.length },
-      shared: backup.finished.length - plan.finished.length,
+      clashes: plan.clashes,
+      returning: plan.returning.map(({ title }) => title),
+      offers: plan.offers.length,
       setAside: plan.setAside.length,
     },
   };
@@ -56,13 +60,20 @@ export async function previewRestore(runtime: Runtime, backup: Backup): Promise<
   return (await runtime.database.read((reader) => compare(runtime, reader, backup))).summary;
 }
 
-export async function restoreBackup(runtime: Runtime, backup: Backup): Promise<RestoreSummary> {
+/** `preferred` are the clashing dates on which the user chose the backup's check-in. */
+export async function restoreBackup(
+  runtime: Runtime,
+  backup: Backup,
+  preferred: readonly PlannerDay[] = [],
+): Promise<RestoreSummary> {
   // An earlier try may have failed halfway.
   await finishRestore(runtime);
   const { summary, remainder } = await runtime.database.write(async (writer) => {
-    const found = await compare(runtime, writer, backup);
+    const found = await compare(runtime, writer, backup, preferred);
     const moment = runtime.clock();
+    await setDaysAside(writer, found.plan.replaced, moment.now);
     await addContents(writer, found.plan);
+    await keepLostText(writer, found.plan.offers);
     for (const words of found.plan.setAside) await keepSpareWords(writer, words, moment.now);
     await followTasks(writer, plannerDay(moment));
     await leaveRemainder(writer, found.remainder);

@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import { saveFile } from '@/device/files';
 import { journalMarkdown } from '@/planner/backup/journal';
 import { plannerDay } from '@/planner/day/day';
@@ -10,8 +12,13 @@ import type { Runtime } from '../runtime';
 /** Hands a file that is ready to the user, who may take any time over the share sheet. */
 export type HandOver = () => Promise<void>;
 
+/** Short of the five seconds for which a browser still takes a download for the user's own. */
+const SENDING_LIMIT = 3000;
+
 export async function prepareBackup(runtime: Runtime): Promise<HandOver> {
-  const { database, session, settings } = runtime;
+  const { database, session, settings, sync } = runtime;
+  // What has been sent leaves a later restore nothing to guess.
+  await pTimeout(sync.sendWaiting(), { milliseconds: SENDING_LIMIT, message: false });
   const moment = runtime.clock();
   const savedOn = plannerDay(moment);
   const contents = await database.read((reader) => readContents(reader, session.drafts()));

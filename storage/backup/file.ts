@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import type { PickedFile } from '@/device/file-picker';
 import { type DatedContents, SAVED_FIELDS, type SavedTask } from '@/planner/backup/backup';
+import { isJournal } from '@/planner/backup/journal';
 import { markUnsent } from '@/planner/backup/unsent';
 import { causeOf } from '@/planner/cause';
 import { SLOTS } from '@/planner/check-in/focus';
@@ -168,6 +169,11 @@ function parseJson(text: string): unknown {
   // Trimming also drops a byte-order mark.
   const json = text.trim();
   if (json === '') refuse('This file is empty.');
+  if (isJournal(json)) {
+    refuse(
+      'This is your exported journal, which is only for reading. Choose the file whose name starts with “mindful-planner-backup”.',
+    );
+  }
   try {
     return JSON.parse(json);
   } catch {

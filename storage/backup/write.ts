@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import {
   type Contents,
   type FinishedDay,
@@ -8,7 +10,8 @@ import {
 import { LINE_FIELDS, type Lines } from '@/planner/check-in/check-in';
 import type { PlannerDay } from '@/planner/day/day';
 import { fieldsOf } from '@/planner/tasks/fields';
-import { newTask, type StoredTask } from '@/planner/tasks/task-edits';
+import { LOCAL_LIST, newTask, type StoredTask } from '@/planner/tasks/task-edits';
+import { joinLines } from '@/planner/text/text';
 
 import type { Topic, Writer } from '../database';
 import { saveLists } from '../lists';
@@ -132,4 +135,25 @@ export async function addContents(writer: Writer, contents: Contents): Promise<v
   await addTasks(writer, contents.tasks);
   await saveEntries(writer, contents.unfinished);
   await addFinishedDays(writer, contents.finished);
+}
+
+/** Takes these check-ins out, and keeps the words of each in a task's notes. */
+export async function setDaysAside(
+  writer: Writer,
+  days: readonly FinishedDay[],
+  now: number,
+): Promise<void> {
+  if (days.length === 0) return;
+  const dates = JSON.stringify(days.map(({ date }) => date));
+  for (const table of ['focus_snapshots', 'swapped_out', 'day_entries']) {
+    await writer.run('days', `DELETE FROM ${table} WHERE date IN ${EACH}`, [dates]);
+  }
+  await saveTasks(
+    writer,
+    days.map((day) => {
+      const title = `Words from a replaced check-in, ${day.date}`;
+      const notes = joinLines(LINE_FIELDS.map((field) => day[field]));
+      return newTask(randomUUID(), { title, notes }, LOCAL_LIST, now);
+    }),
+  );
 }

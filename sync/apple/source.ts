@@ -3,6 +3,7 @@ import type { TaskContent } from '@/planner/tasks/fields';
 
 import type { RemoteTask } from '../merge/conflict';
 import {
+  digestOf,
   nullIfNotFound,
   type RemoteCalendar,
   type RemoteEvent,
@@ -63,7 +64,10 @@ export async function connectApple(
   return {
     tasks: {
       listTaskLists: () => client.listCalendars('reminder'),
-      listTasks: async (listId) => ({ items: await client.listReminders(listId), unreadable: [] }),
+      async listTasks(listId) {
+        const items = await client.listReminders(listId);
+        return { digest: await digestOf(items), parse: () => ({ items, unreadable: [] }) };
+      },
       getTask: (_listId, id) => client.getReminder(id).catch(nullIfNotFound),
       createTask: (listId, content) => save({ listId }, content),
       updateTask: save,

@@ -1,4 +1,5 @@
 import { isTicked } from '@/planner/check-in/focus';
+import { needsSignIn } from '@/planner/sources/integration';
 import { withChanges } from '@/planner/tasks/task';
 import { create } from '@/runtime/commands/tasks';
 import { readCalendars, readEvents } from '@/storage/calendar';
@@ -138,6 +139,22 @@ test('a refresh that cannot get through is no sign-out', async () => {
   );
   await planner.sync();
   expect([(await planner.status()).status, disk.secrets.size]).toEqual(['linked', 3]);
+});
+
+test('a client that an administrator has blocked says so at every sync, and keeps its queue', async () => {
+  const planner = await SyncedPlanner.google().start('Task');
+  await planner.edit('Task', { done: true });
+  planner.google.accessTokens.clear();
+  answerWith(
+    planner.google,
+    ({ url }) => url.pathname === '/token',
+    () => ({ status: 400, body: { error: 'admin_policy_enforced' } }),
+  );
+  await planner.sync();
+  await planner.sync();
+  expect(await planner.problems()).toEqual([expect.stringMatching('administrator has blocked')]);
+  expect(needsSignIn(await planner.status())).toBe(true);
+  expect((await planner.task('Task')).pendingSync).toBe('update');
 });
 
 test('a request that is never answered times out', async () => {
@@ -289,6 +306,45 @@ describe('cost', () => {
         tasks.find(({ title }) => title === name),
       ),
     ).toMatchObject([{ due: TODAY }, { done: true }, undefined, { done: false }, { done: true }]);
+  });
+
+  test('the pages of last time are asked for at once, and only those that are named count', async () => {
+    const planner = SyncedPlanner.google();
+    const { google } = planner;
+    google.pageLimit = 1;
+    await planner.start(...many(3));
+    const held = [];
+    answerWith(
+      google,
+      isTaskListing,
+      (answer) => new Promise((resolve) => held.push(() => resolve(answer()))),
+    );
+    const syncing = planner.sync();
+    await new Promise(setImmediate);
+    expect(held).toHaveLength(3 + 1);
+    answerWith(google, () => false);
+    google.pageLimit = 2;
+    Object.assign(planner.account.titled('2'), { title: 'Changed quietly' });
+    held.forEach((release) => release());
+    await syncing;
+    expect(await planner.titles()).toEqual(['0', '1', 'Changed quietly']);
+  });
+
+  test('pages whose tokens never repeat are not asked for ahead a second time', async () => {
+    const planner = SyncedPlanner.google();
+    const { google } = planner;
+    google.pageLimit = 1;
+    let zeros = '';
+    answerWith(google, isTaskListing, (answer) => {
+      const reply = answer();
+      reply.body.nextPageToken &&= (zeros += '0') + reply.body.nextPageToken;
+      return reply;
+    });
+    await planner.start(...many(3));
+    await planner.sync();
+    google.requests = [];
+    await planner.sync();
+    expect(google.requests.filter(isTaskListing)).toHaveLength(3 + 1);
   });
 
   test('a deleted list of 300 tasks costs three requests, and then none', async () => {

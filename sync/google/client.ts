@@ -6,19 +6,21 @@ import type { TaskContent } from '@/planner/tasks/fields';
 
 import type { RemoteTask } from '../merge/conflict';
 import {
+  digestOf,
   type EventService,
   type Listing,
   nullIfNotFound,
-  SyncError,
+  type TaskListing,
   type TaskService,
 } from '../source';
 import { CALENDAR_API, type GoogleApi, TASKS_API } from './endpoints';
+import { type Bookmark, type Listed, malformed, readPages } from './pages';
 import {
   CALENDAR,
   EVENT,
   EVENT_FIELD_MASK,
   NAME,
-  PAGE,
+  OPEN_TASK,
   TASK,
   TASK_FIELD_MASK,
   TASK_LIST,
@@ -27,9 +29,8 @@ import type { GoogleRequest } from './request';
 
 export type GoogleClient = TaskService & EventService;
 
-function malformed(api: GoogleApi): SyncError {
-  return new SyncError('malformed', `${api.name} sent a reply that could not be read.`);
-}
+/** Each list's bookmark, by its id. They outlast a client, which serves one sync. */
+export type Bookmarks = Map<string, Bookmark>;
 
 function toBody({ title, notes, due, done }: Partial<TaskContent>): object {
   return {
@@ -55,31 +56,59 @@ function justAfter(tasks: readonly RemoteTask[], since: number): number {
   return tasks.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt + 1), since);
 }
 
-export function createGoogleClient(request: GoogleRequest): GoogleClient {
+function parseEach<Item>(
+  replies: readonly unknown[],
+  schema: v.GenericSchema<unknown, Item | null>,
+): Listing<Item> {
+  const listing: Listing<Item> = { items: [], unreadable: [] };
+  for (const reply of replies) {
+    const parsed = v.safeParse(schema, reply);
+    if (!parsed.success) listing.unreadable.push(v.parse(NAME, reply));
+    else if (parsed.output !== null) listing.items.push(parsed.output);
+  }
+  return listing;
+}
+
+function parseTasks(listId: string, replies: readonly unknown[]): Listing<RemoteTask> {
+  const listing = parseEach(replies, TASK);
+  return { ...listing, items: listing.items.map((task) => ({ ...task, listId })) };
+}
+
+/** The two were read side by side, so either may have the later copy of a task. */
+function withChanges(
+  open: Listing<RemoteTask>,
+  changed: Listing<RemoteTask>,
+  since: number,
+): TaskListing {
+  const latest = new Map(open.items.map((task) => [task.id, task]));
+  for (const task of changed.items) {
+    if (task.updatedAt >= (latest.get(task.id)?.updatedAt ?? 0)) latest.set(task.id, task);
+  }
+  return {
+    items: [...latest.values()],
+    unreadable: [...new Set([...open.unreadable, ...changed.unreadable])],
+    partial: true,
+    until: justAfter(changed.items, since),
+  };
+}
+
+// showAssigned stays off: deleting an assigned task also deletes it in Docs or Chat.
+function tasksWhere(listId: string, filter: Record<string, string>): Listed {
+  const query = { maxResults: '100', ...filter, fields: `nextPageToken,items(${TASK_FIELD_MASK})` };
+  return { api: TASKS_API, path: ['lists', listId, 'tasks'], query };
+}
+
+export function createGoogleClient(
+  request: GoogleRequest,
+  bookmarks: Bookmarks = new Map(),
+): GoogleClient {
   async function listAll<Item>(
     api: GoogleApi,
     path: string[],
     query: Record<string, string>,
     schema: v.GenericSchema<unknown, Item | null>,
-    onPage?: (count: number) => void,
   ): Promise<Listing<Item>> {
-    const listing: Listing<Item> = { items: [], unreadable: [] };
-    const seenTokens = new Set<string>();
-    for (let paging = {}; ;) {
-      const page = v.safeParse(PAGE, await request(api, path, { query: { ...query, ...paging } }));
-      if (!page.success) throw malformed(api);
-      for (const item of page.output.items) {
-        const parsed = v.safeParse(schema, item);
-        if (!parsed.success) listing.unreadable.push(v.parse(NAME, item));
-        else if (parsed.output !== null) listing.items.push(parsed.output);
-      }
-      onPage?.(listing.items.length);
-      const pageToken = page.output.nextPageToken;
-      if (!pageToken) return listing;
-      if (seenTokens.has(pageToken)) throw malformed(api);
-      seenTokens.add(pageToken);
-      paging = { pageToken };
-    }
+    return parseEach(await readPages(request, { api, path, query }), schema);
   }
 
   /** Skipping a list or a calendar would look like its deletion, so all must be readable. */
@@ -87,21 +116,6 @@ export function createGoogleClient(request: GoogleRequest): GoogleClient {
     const { items, unreadable } = await listAll(...query);
     if (unreadable.length > 0) throw malformed(query[0]);
     return items;
-  }
-
-  // showAssigned stays off: deleting an assigned task also deletes it in Docs or Chat.
-  async function listTasksWhere(
-    listId: string,
-    filter: Record<string, string>,
-    onPage?: (count: number) => void,
-  ): Promise<Listing<RemoteTask>> {
-    const query = {
-      maxResults: '100',
-      ...filter,
-      fields: `nextPageToken,items(${TASK_FIELD_MASK})`,
-    };
-    const listing = await listAll(TASKS_API, ['lists', listId, 'tasks'], query, TASK, onPage);
-    return { ...listing, items: listing.items.map((task) => ({ ...task, listId })) };
   }
 
   return {
@@ -112,19 +126,30 @@ export function createGoogleClient(request: GoogleRequest): GoogleClient {
 
     async listTasks(listId, since, onPage) {
       if (since === undefined) {
-        const whole = await listTasksWhere(listId, EVERY_STATE, onPage);
-        return { ...whole, until: justAfter(whole.items, 0) };
+        const bookmark: Bookmark = {};
+        const all = await readPages(request, tasksWhere(listId, EVERY_STATE), bookmark, onPage);
+        const whole = parseTasks(listId, all);
+        const open = all.filter((task) => v.is(OPEN_TASK, task));
+        // With others among them, the open tasks alone will fall into different pages.
+        bookmarks.set(listId, open.length === all.length ? bookmark : {});
+        return {
+          digest: await digestOf(open),
+          changed: true,
+          parse: () => ({ ...whole, until: justAfter(whole.items, 0) }),
+        };
       }
-      // Open tasks are always read in full, since Google does not renew `updated` for every change.
-      const open = await listTasksWhere(listId, { showCompleted: 'false' }, onPage);
+      const bookmark = bookmarks.get(listId) ?? {};
+      bookmarks.set(listId, bookmark);
       const updatedMin = new Date(since).toISOString();
-      const changed = await listTasksWhere(listId, { ...EVERY_STATE, updatedMin });
-      const latest = new Map([...open.items, ...changed.items].map((task) => [task.id, task]));
+      const [open, changed] = await Promise.all([
+        // Always in full, since Google does not renew `updated` for every change.
+        readPages(request, tasksWhere(listId, { showCompleted: 'false' }), bookmark),
+        readPages(request, tasksWhere(listId, { ...EVERY_STATE, updatedMin })),
+      ]);
       return {
-        items: [...latest.values()],
-        unreadable: [...new Set([...open.unreadable, ...changed.unreadable])],
-        partial: true,
-        until: justAfter(changed.items, since),
+        digest: await digestOf(open),
+        changed: changed.length > 0,
+        parse: () => withChanges(parseTasks(listId, open), parseTasks(listId, changed), since),
       };
     },
 

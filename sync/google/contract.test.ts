@@ -5,10 +5,10 @@ import { utcDate } from '@/planner/day/day';
 import { writeToken } from '@/storage/tokens';
 import { GoogleServer } from '@/test/google-server';
 
+import { inSourceOrder } from '../merge/order';
 import { createGoogleClient } from './client';
 import { TASKS_API } from './endpoints';
 import { createGoogleRequest } from './request';
-import { inSourceOrder } from '../merge/order';
 
 const token = process.env.GOOGLE_ACCESS_TOKEN;
 const scratch = process.env.GOOGLE_SCRATCH_LIST;
@@ -55,7 +55,7 @@ async function createSubtask(parent) {
 }
 
 const listed = async ({ id }, since) =>
-  (await client.listTasks(listId, since)).items.find((task) => task.id === id);
+  (await client.listTasks(listId, since)).parse().items.find((task) => task.id === id);
 
 test('a task reads back exactly as it was sent, by id and in its list', async () => {
   const content = { title: '東京 “tickets” 🚄', notes: 'One\nTwo', due: '2031-03-14', done: false };
@@ -91,10 +91,10 @@ test('a task can be completed and reopened', async () => {
 test('a later listing has every open task, and only the others that have changed', async () => {
   const [open, old] = [await create(), await create({ done: true })];
   const [ticked, deleted] = [await create(), await create()];
-  const { until } = await client.listTasks(listId);
+  const { until } = (await client.listTasks(listId)).parse();
   await client.updateTask(ticked, { done: true });
   await client.deleteTask(deleted);
-  const { items } = await client.listTasks(listId, until);
+  const { items } = (await client.listTasks(listId, until)).parse();
   expect(
     [open, old, ticked, deleted].map(({ id }) => items.find((task) => task.id === id)),
   ).toMatchObject([{ done: false }, undefined, { done: true }, { deleted: true }]);
@@ -104,7 +104,7 @@ test('new tasks go on top, and a subtask names its parent and follows it', async
   const [older, parent] = [await create(), await create()];
   const subtask = await createSubtask(parent);
   expect(await listed(subtask)).toMatchObject({ parentId: parent.id });
-  const order = inSourceOrder((await client.listTasks(listId)).items);
+  const order = inSourceOrder((await client.listTasks(listId)).parse().items);
   expect(order.slice(0, 3)).toEqual([parent.id, subtask.id, older.id]);
 });
 

@@ -22,3 +22,6 @@ export const CALENDAR_API: GoogleApi = {
 export const TIMEOUT = 30_000;
 
 export const UNREACHABLE = 'Google could not be reached. The next sync tries again.';
+
+/** Google's error when a Workspace administrator has blocked the client. */
+export const ADMIN_POLICY = 'admin_policy_enforced';

@@ -79,6 +79,11 @@ export const TASK = v.pipe(
   })),
 );
 
+export const OPEN_TASK = v.object({
+  status: v.literal('needsAction'),
+  deleted: v.optional(v.literal(false)),
+});
+
 export const CALENDAR = v.pipe(
   v.object({
     id: ID,

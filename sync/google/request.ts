@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import * as v from 'valibot';
 
@@ -18,6 +19,8 @@ type Call = {
 export type GoogleRequest = (api: GoogleApi, path: string[], call?: Call) => Promise<unknown>;
 
 type Reply = { status: number; json: unknown };
+
+const REQUESTS_AT_ONCE = 8;
 
 const JSON_BODY = v.fallback(v.pipe(v.string(), v.parseJson()), null);
 
@@ -50,6 +53,7 @@ function errorFor(api: GoogleApi, { status, json }: Reply): SyncError {
 /** Requests for one sync. They share one token, and one refresh when it has expired. */
 export function createGoogleRequest(signal: AbortSignal): GoogleRequest {
   let token: Promise<string> | undefined;
+  const inTurn = pLimit(REQUESTS_AT_ONCE);
 
   async function send(url: string, { method = 'GET', body }: Call, bearer: string): Promise<Reply> {
     // A write that timed out must not arrive later, after the pull that looked for it.
@@ -87,10 +91,10 @@ export function createGoogleRequest(signal: AbortSignal): GoogleRequest {
     const escaped = path.map((part) => (part === '@me' ? part : encodeURIComponent(part)));
     const url = api.root + escaped.join('/') + query;
     const used = (token ??= accessToken());
-    let reply = await send(url, call, await used);
+    let reply = await inTurn(send, url, call, await used);
     if (reply.status === 401) {
       if (token === used) token = refreshAccessToken(signal);
-      reply = await send(url, call, await token);
+      reply = await inTurn(send, url, call, await token);
       if (reply.status === 401) throw await signedOut(signal);
     }
     if (reply.status >= 300) throw errorFor(api, reply);

@@ -5,10 +5,10 @@ import * as v from 'valibot';
 
 import { redirectUri, showSignInPage } from '@/device/oauth-redirect';
 import { Refusal } from '@/planner/refusal';
-import { askForScope } from '@/planner/sources/integration';
+import { ADMIN_BLOCKED, askForScope } from '@/planner/sources/integration';
 import { savedSecretOf } from '@/storage/tokens';
 
-import { CALENDAR_API, OAUTH, TASKS_API, TIMEOUT } from './endpoints';
+import { ADMIN_POLICY, CALENDAR_API, OAUTH, TASKS_API, TIMEOUT } from './endpoints';
 
 /** The user's own OAuth client. A browser's has a secret, and '' stands for the saved one. */
 export type GoogleCredentials = { clientId: string; clientSecret: string };
@@ -45,6 +45,7 @@ export async function signIn(credentials: GoogleCredentials): Promise<Grant | nu
     throw new Refusal(`The sign-in page could not open. ${error.message}`);
   });
   if (answer.type === 'error') {
+    if (answer.params.error === ADMIN_POLICY) throw new Refusal(ADMIN_BLOCKED);
     throw new Refusal(
       answer.params.error === 'access_denied'
         ? 'Google did not grant access, so nothing was linked.'
@@ -64,6 +65,8 @@ export async function signIn(credentials: GoogleCredentials): Promise<Grant | nu
     OAUTH,
   );
   const tokens = await pTimeout(exchange, { milliseconds: TIMEOUT }).catch((error: unknown) => {
+    if (error instanceof TokenError && error.code === ADMIN_POLICY)
+      throw new Refusal(ADMIN_BLOCKED);
     throw new Refusal(
       error instanceof TokenError
         ? `Google refused this client. Check what you entered above. (${error.description ?? error.code})`

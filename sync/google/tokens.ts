@@ -1,11 +1,11 @@
 import { refreshAsync, TokenError } from 'expo-auth-session';
 import pTimeout from 'p-timeout';
 
-import { SIGN_IN_AGAIN } from '@/planner/sources/integration';
+import { ADMIN_BLOCKED, SIGN_IN_AGAIN } from '@/planner/sources/integration';
 import { deleteGrant, deleteTokens, readToken, writeToken } from '@/storage/tokens';
 
 import { SyncError } from '../source';
-import { OAUTH, TIMEOUT, UNREACHABLE } from './endpoints';
+import { ADMIN_POLICY, OAUTH, TIMEOUT, UNREACHABLE } from './endpoints';
 import { type GoogleCredentials, type Grant, secretParams } from './sign-in';
 
 /** Google's answers to a refresh that will never work. Any other may be passing. */
@@ -52,6 +52,10 @@ export async function refreshAccessToken(signal: AbortSignal): Promise<string> {
   );
   const tokens = await pTimeout(refresh, { milliseconds: TIMEOUT }).catch(
     async (error: unknown) => {
+      // The tokens stay, so that each later sync gives this cause too, and not just "Sign in again".
+      if (error instanceof TokenError && error.code === ADMIN_POLICY) {
+        throw new SyncError('denied', ADMIN_BLOCKED, { code: 'admin-blocked' });
+      }
       if (error instanceof TokenError && FINAL_ERRORS.includes(error.code)) {
         throw await signedOut(signal);
       }

@@ -1,5 +1,5 @@
 // How one task is merged with its source's copy: field by field, against what both last agreed on.
-import type { LostText, TextField } from '@/planner/sources/lost-text';
+import type { LostText } from '@/planner/sources/lost-text';
 import {
   contentOf,
   fieldsOf,
@@ -25,8 +25,11 @@ export type RemoteTask = TaskContent & {
   position?: string;
 };
 
-/** The task to store, and the text typed here that it no longer has. */
+/** The task to store, and the edit made here that it no longer has. */
 export type Merged = { after: StoredTask; lost?: Pick<LostText, 'cause' | 'fields'> };
+
+/** `remote` is the source's copy, where the change came from one. */
+export type TaskChange = Merged & { before: StoredTask | null; remote?: RemoteTask };
 
 const SETTLED = {
   pendingSync: 'none',
@@ -64,19 +67,20 @@ function changedThere(task: StoredTask, remote: RemoteTask, field: SyncedField):
   if (remote[field] === task.unconfirmed?.[field]) return false;
   const agreed = agreedCopy(task)[field];
   if (agreed !== undefined) return remote[field] !== agreed;
-  // With no agreed value only the time can tell, but a tick has just one other state.
-  return field !== 'done' && remote.updatedAt !== task.remoteUpdatedAt;
+  // With no agreed value only the time can tell. But a tick has just one other state, and a date
+  // that is set where the source has none replaces nothing.
+  if (field === 'done' || (field === 'due' && remote.due === null)) return false;
+  return remote.updatedAt !== task.remoteUpdatedAt;
 }
 
-export function loss(
-  task: StoredTask,
-  fields: SyncedField[],
-  cause: LostText['cause'],
-): Merged['lost'] {
-  const typed = fields.filter(
-    (field): field is TextField => (field === 'title' || field === 'notes') && Boolean(task[field]),
+/** What the user may want back: typed words, and a date that lost on a guess. */
+function loss(task: StoredTask, fields: SyncedField[], cause: LostText['cause']): Merged['lost'] {
+  const wanted = fields.filter((field) =>
+    field === 'due'
+      ? cause === 'changed' && !('due' in task.agreed)
+      : field !== 'done' && Boolean(task[field]),
   );
-  return typed.length > 0 ? { cause, fields: typed } : undefined;
+  return wanted.length > 0 ? { cause, fields: wanted } : undefined;
 }
 
 /** A task that was changed at its source after it was deleted here is still wanted. */

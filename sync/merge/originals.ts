@@ -1,18 +1,11 @@
 // Finding a task again at its source, on proof alone: when in doubt, both are kept.
-import {
-  contentOf,
-  differingFields,
-  fieldsOf,
-  SYNCED_FIELDS,
-  type SyncedField,
-  type TaskContent,
-} from '@/planner/tasks/fields';
-import { editTimes, type Origin, type StoredTask } from '@/planner/tasks/task-edits';
+import { DAY } from '@/planner/day/day';
+import { SYNCED_FIELDS, type TaskContent } from '@/planner/tasks/fields';
+import type { Origin, StoredTask } from '@/planner/tasks/task-edits';
 
-import { loss, merge, type Merged, type RemoteTask } from './conflict';
+import type { RemoteTask } from './conflict';
 
-type Candidate = TaskContent & { id: string; listId: string; createdAt: number | null };
-type Sought = Pick<Origin, 'externalId' | 'listId' | 'createdAt' | 'agreed'>;
+type Sought = Pick<Origin, 'externalId' | 'listId' | 'createdAt' | 'agreed' | 'maybeSent'>;
 
 /** An iCloud resync changes a reminder's id, but not when it was made. */
 const byBirth = (createdAt: number | null, title?: string): string =>
@@ -21,26 +14,36 @@ const byBirth = (createdAt: number | null, title?: string): string =>
 const byContent = (listId: string, content: Partial<TaskContent>): string =>
   JSON.stringify(['holds', listId, SYNCED_FIELDS.map((field) => content[field])]);
 
-export type Originals<Task> = (
-  sought: Sought,
-  accepts?: (task: Task) => boolean,
-) => Task | undefined;
+const byTitle = (listId: string, title: string): string =>
+  JSON.stringify(['called', listId, title]);
 
-/** A search that gives each candidate out once. A task with no id is known by all its content. */
-export function originalsAmong<Task extends Candidate>(
-  candidates: Iterable<Task>,
-): Originals<Task> {
-  const index = new Map<string, Task[]>();
+export type Originals = (
+  sought: Sought,
+  accepts?: (task: RemoteTask) => boolean,
+) => RemoteTask | undefined;
+
+/**
+ * A search that gives each candidate out once. A task with no id is known by all its content, and a
+ * backup's also by its title.
+ */
+export function originalsAmong(candidates: Iterable<RemoteTask>): Originals {
+  const index = new Map<string, RemoteTask[]>();
   for (const task of candidates) {
-    const keys = [task.id, byContent(task.listId, task)];
+    const keys = [task.id, byContent(task.listId, task), byTitle(task.listId, task.title)];
     if (task.createdAt !== null) keys.push(byBirth(task.createdAt, task.title));
-    for (const key of keys) index.set(key, [...(index.get(key) ?? []), task]);
+    for (const key of keys) {
+      if (!index.has(key)) index.set(key, []);
+      index.get(key)?.push(task);
+    }
   }
-  const taken = new Set<Task>();
-  return ({ externalId, listId, createdAt, agreed }, accepts = () => true) => {
+  const taken = new Set<RemoteTask>();
+  return ({ externalId, listId, createdAt, agreed, maybeSent }, accepts = () => true) => {
     const keys =
       externalId === null
-        ? [byContent(listId, agreed)]
+        ? [
+            byContent(listId, agreed),
+            ...(maybeSent?.titles ?? []).map((title) => byTitle(listId, title)),
+          ]
         : [externalId, byBirth(createdAt, agreed.title)];
     const found = keys
       .flatMap((key) => index.get(key) ?? [])
@@ -50,50 +53,25 @@ export function originalsAmong<Task extends Candidate>(
   };
 }
 
-/** A backup's unsent task may since have been sent, just as it is, by the device that saved it. */
-export function soughtFor(copy: StoredTask, origin: Origin): Sought {
-  const restoredUnsent = origin.externalId === null && Object.keys(copy.editedAt).length === 0;
-  return restoredUnsent ? { ...origin, agreed: contentOf(copy) } : origin;
+/** With a day to spare, since the two clocks may differ. */
+const touchedSince = (remote: RemoteTask, at: number): boolean => remote.updatedAt >= at - DAY;
+
+/** The task that a create made, if it arrived and only its reply was lost. */
+export function findCreated(
+  { unconfirmed }: StoredTask,
+  listId: string,
+  find: Originals,
+): RemoteTask | undefined {
+  if (!unconfirmed) return undefined;
+  const sought = { externalId: null, listId, createdAt: null, agreed: unconfirmed };
+  return find(sought, (remote) => touchedSince(remote, unconfirmed.at));
 }
 
-type Edits = Pick<StoredTask, 'changedFields' | 'agreed' | 'editedAt'>;
-
-/** What was changed in a kept copy since it last agreed with its source. */
-export function editsOf(copy: StoredTask, { agreed }: Origin): Edits {
-  const { editedAt, unconfirmed } = copy;
-  // A backup's unsent words are offered instead, since they could replace newer ones.
-  const isUnsentMark = (field: SyncedField): boolean =>
-    (field === 'done' || field === 'due') && field in agreed;
-  const changedFields = SYNCED_FIELDS.filter(
-    (field) =>
-      (field in editedAt || isUnsentMark(field)) &&
-      (copy[field] !== agreed[field] || (unconfirmed && copy[field] !== unconfirmed[field])),
+export function findOriginal(origin: Origin, find: Originals): RemoteTask | undefined {
+  const { externalId, maybeSent, updatedAt } = origin;
+  if (!maybeSent) return externalId === null ? undefined : find(origin);
+  return find(
+    origin,
+    (remote) => !maybeSent.namesakes.includes(remote.id) && touchedSince(remote, updatedAt ?? 0),
   );
-  const known = changedFields.filter((field) => field in agreed);
-  return {
-    changedFields,
-    agreed: fieldsOf({ ...copy, ...agreed }, known),
-    editedAt: editTimes(copy, changedFields),
-  };
-}
-
-/** A restore sends nothing, so words that a backup had yet to send are offered to the user. */
-export function unsentInBackup(
-  copy: StoredTask,
-  { agreed }: Origin,
-  original: TaskContent,
-): Merged['lost'] {
-  const unsent = differingFields(copy, original).filter(
-    (field) => !(field in copy.editedAt) && copy[field] !== agreed[field],
-  );
-  return loss(copy, unsent, 'restored');
-}
-
-export function rejoin(copy: StoredTask, origin: Origin, original: RemoteTask): Merged {
-  const { after, lost } = merge({ ...copy, ...editsOf(copy, origin) }, original);
-  const unsent = unsentInBackup(copy, origin, original);
-  return {
-    after,
-    lost: lost ? { ...lost, fields: lost.fields.concat(unsent?.fields ?? []) } : unsent,
-  };
 }

@@ -1,16 +1,12 @@
-import { DAY } from '@/planner/day/day';
-import { contentOf, SYNCED_FIELDS } from '@/planner/tasks/fields';
-import type { RemoteSource } from '@/planner/tasks/task';
+import { contentOf, differingFields } from '@/planner/tasks/fields';
 import {
   agreedCopy,
   LOCAL_LIST,
   newTask,
   placedIn,
   type StoredTask,
-  type TargetList,
 } from '@/planner/tasks/task-edits';
 
-import type { TaskListing } from '../source';
 import {
   acknowledge,
   adopt,
@@ -18,31 +14,11 @@ import {
   type Merged,
   type RemoteTask,
   removedAtSource,
+  type TaskChange,
 } from './conflict';
-import { editsOf, type Originals, originalsAmong, rejoin, soughtFor } from './originals';
-
-/** One of the source's lists, and what this pull learned of it. */
-export type PulledList = {
-  id: string;
-  externalId: string;
-  /** The source no longer lists it. */
-  gone: boolean;
-  /** Missing for a list that was not read, or not to its end. */
-  listing?: TaskListing;
-  /** The source confirms that it has no such list, and so none of its tasks. */
-  deleted?: boolean;
-  failed?: boolean;
-};
-
-export type Pulled = {
-  source: RemoteSource;
-  lists: readonly PulledList[];
-  /** Tasks whose push failed a moment ago, and may yet arrive. */
-  inDoubt: ReadonlySet<string>;
-};
-
-/** `remote` is the source's copy, where the change came from one. */
-export type TaskChange = Merged & { before: StoredTask | null; remote?: RemoteTask };
+import { type Claims, type KeptPlan, planKeptCopies } from './kept-copies';
+import { findCreated, originalsAmong } from './originals';
+import { listOf, type Pulled, type PulledList } from './pulled';
 
 export type PullPlan = {
   changes: TaskChange[];
@@ -50,6 +26,8 @@ export type PullPlan = {
   absent: StoredTask[];
   /** New tasks whose list was deleted before they reached it, and that are now local. */
   stranded: StoredTask[];
+  /** To be stored after `changes`, on which it builds. */
+  kept: KeptPlan;
 };
 
 const isSpent = (task: StoredTask): boolean => task.deleted && task.pendingSync === 'none';
@@ -59,23 +37,23 @@ export function mayHaveMoved(task: StoredTask, { lists }: Pulled): boolean {
   return task.pendingSync !== 'none' && lists.some(({ failed }) => failed);
 }
 
+function isInStep(task: StoredTask, remote: RemoteTask): boolean {
+  return (
+    task.pendingSync === 'none' &&
+    !task.deleted &&
+    task.externalId === remote.id &&
+    task.remoteUpdatedAt === remote.updatedAt &&
+    task.parentExternalId === (remote.parentId ?? null) &&
+    differingFields(task, remote).length === 0
+  );
+}
+
 /** Null when the source's copy changes nothing. */
 export function follow(task: StoredTask, remote: RemoteTask, listId: string): TaskChange | null {
+  if (task.listId === listId && isInStep(task, remote)) return null;
   const merged = merge({ ...task, listId }, remote);
   const same = JSON.stringify(merged.after) === JSON.stringify(task);
   return same ? null : { ...merged, before: task, remote };
-}
-
-/** The task that a create made, if it arrived and only its reply was lost. */
-function findCreated(
-  { unconfirmed }: StoredTask,
-  listId: string,
-  find: Originals<RemoteTask>,
-): RemoteTask | undefined {
-  if (!unconfirmed) return undefined;
-  const sought = { externalId: null, listId, createdAt: null, agreed: unconfirmed };
-  // The two clocks may differ.
-  return find(sought, ({ updatedAt }) => updatedAt >= unconfirmed.at - DAY);
 }
 
 /** `kept` are the account's kept copies, which take their originals before those count as new. */
@@ -86,67 +64,42 @@ export function planPull(
   newId: () => string,
   now: number,
 ): PullPlan {
-  const plan: PullPlan = { changes: [], absent: [], stranded: [] };
+  const plan: Omit<PullPlan, 'kept'> = { changes: [], absent: [], stranded: [] };
   const lists = new Map(pulled.lists.map((list) => [list.id, list]));
-  const ourIds = new Map(pulled.lists.map(({ id, externalId }) => [externalId, id]));
-  const listOf = ({ listId }: { listId: string }): TargetList => ({
-    id: ourIds.get(listId) ?? '',
-    source: pulled.source,
-  });
+  const claimed: Claims['claimed'] = new Map();
 
   // A task that changed lists can show in both, deleted in the one that it left.
-  const unmatched = new Map<string, RemoteTask>();
+  const unclaimed = new Map<string, RemoteTask>();
   for (const remote of pulled.lists.flatMap(({ listing }) => listing?.items ?? [])) {
-    if (!remote.deleted || !unmatched.has(remote.id)) unmatched.set(remote.id, remote);
+    if (!remote.deleted || !unclaimed.has(remote.id)) unclaimed.set(remote.id, remote);
   }
 
+  const take = (task: StoredTask, remote: RemoteTask): void => {
+    unclaimed.delete(remote.id);
+    claimed.set(remote.id, { task, remote });
+  };
   const change = (before: StoredTask, merged: Merged, remote?: RemoteTask): void => {
-    if (remote) unmatched.delete(remote.id);
+    if (remote) take(merged.after, remote);
     plan.changes.push({ ...merged, before, remote });
   };
   const remove = (task: StoredTask): void => {
     if (!isSpent(task) && !mayHaveMoved(task, pulled)) change(task, removedAtSource(task));
   };
   const claim = (task: StoredTask, remote: RemoteTask): void => {
-    unmatched.delete(remote.id);
+    take(task, remote);
     if (remote.deleted) return remove(task);
-    const followed = follow(task, remote, listOf(remote).id);
-    if (followed) plan.changes.push(followed);
+    const followed = follow(task, remote, listOf(pulled, remote)?.id ?? '');
+    if (followed) change(task, followed, remote);
   };
 
   const unlisted: [StoredTask, PulledList][] = [];
   for (const task of stored) {
-    const remote = task.externalId === null ? undefined : unmatched.get(task.externalId);
+    const remote = task.externalId === null ? undefined : unclaimed.get(task.externalId);
     const list = lists.get(task.listId);
     if (remote) claim(task, remote);
     else if (list?.listing && !isSpent(task)) unlisted.push([task, list]);
   }
-  const find = originalsAmong([...unmatched.values()].filter(({ deleted }) => !deleted));
-
-  for (const copy of kept) {
-    const { origin } = copy;
-    if (!origin) continue;
-    const joined = (remote: RemoteTask): StoredTask => ({
-      ...copy,
-      source: pulled.source,
-      listId: listOf(remote).id,
-      origin: null,
-    });
-    const original = find(soughtFor(copy, origin));
-    const created =
-      origin.externalId === null && !original && findCreated(copy, origin.listId, find);
-    if (original) {
-      change(copy, rejoin(joined(original), origin, original), original);
-    } else if (created) {
-      change(copy, acknowledge(joined(created), contentOf(created), created), created);
-    } else if (origin.externalId === null) {
-      const list = lists.get(listOf(origin).id);
-      // One that came from a backup has no edits of this device's, and stays local.
-      const unsent = editsOf(copy, origin).changedFields.length === SYNCED_FIELDS.length;
-      const placement = placedIn(unsent && list && !list.gone ? listOf(origin) : LOCAL_LIST);
-      if (!list || list.listing) change(copy, { after: { ...copy, ...placement } });
-    }
-  }
+  const find = originalsAmong([...unclaimed.values()].filter(({ deleted }) => !deleted));
 
   for (const [task, list] of unlisted.filter(([{ externalId }]) => externalId !== null)) {
     const agreed = { title: task.title, ...agreedCopy(task) };
@@ -178,10 +131,14 @@ export function planPull(
     }
   }
 
-  for (const remote of unmatched.values()) {
-    if (remote.deleted) continue;
-    const blank = newTask(newId(), { title: remote.title }, listOf(remote), now);
+  const keptPlan = planKeptCopies(kept, pulled, { claimed, unclaimed }, now);
+
+  for (const remote of unclaimed.values()) {
+    const list = listOf(pulled, remote);
+    if (remote.deleted || !list) continue;
+    const values = { title: remote.title, addedAt: list.caughtUp ? now : null };
+    const blank = newTask(newId(), values, { id: list.id, source: pulled.source }, now);
     plan.changes.push({ before: null, after: adopt(blank, remote), remote });
   }
-  return plan;
+  return { ...plan, kept: keptPlan };
 }

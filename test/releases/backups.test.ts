@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { readFocus, readSwappedOut } from '@/storage/focus';
 import { readHistory } from '@/storage/history';
-import { readKeptCopies, readListedTasks } from '@/storage/tasks';
+import { readKeptCopies } from '@/storage/kept-copies';
+import { readListedTasks } from '@/storage/tasks';
 
 import { newDevice, restore } from '../backups';
 import { reminder } from '../recording-reminder';
@@ -36,9 +37,11 @@ test('a backup from release 1.1 restores whole', async () => {
       '東京 tickets 🚄',
       'File the final report',
     ]);
-    expect(await readKeptCopies(reader, 'google', '1001')).toMatchObject([
+    expect(
+      await readKeptCopies(reader, { source: 'google', accountId: '1001' }, TODAY),
+    ).toMatchObject([
+      { title: 'Written offline', origin: { maybeSent: { titles: ['Written offline'] } } },
       { title: 'File the final report', notes: 'Two\nlines', due: '2027-03-12' },
-      { title: 'Written offline' },
     ]);
     expect((await readHistory(reader, TODAY, 10)).entries.slice(-2)).toMatchObject([
       { date: '2027-03-09', complete: false },
