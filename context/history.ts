@@ -1,36 +1,66 @@
-import { useId } from 'react';
-
 import type { PlannerDay } from '@/planner/day/day';
-import { type HistoryRow, historyRows } from '@/planner/day/history';
-import { type PastDay, readHistory, readPastDay } from '@/storage/history';
+import { searchable, type SearchableDay } from '@/planner/search/days';
+import {
+  type HistoryBatch,
+  type PastDay,
+  readHistory,
+  readJournal,
+  readPastDay,
+  readWrittenDates,
+  type Turn,
+} from '@/storage/history';
 
 import { useQuery } from './query';
 import { useToday } from './session';
 
-export function useHistory(limit: number): { rows: HistoryRow[]; hasMore: boolean } | undefined {
-  const today = useToday();
-  return useQuery(
+// SWR's own comparison would hash every day.
+const BY_IDENTITY = { compare: Object.is };
+
+/** The newest `limit` entries up to `until`. While more are being read, these are still the ones before. */
+export function useHistory(until: PlannerDay, limit: number): HistoryBatch | undefined {
+  return useQuery<HistoryBatch>(
     {
-      key: `history ${today} ${limit}`,
+      key: `history ${until} ${limit}`,
       topics: ['days'],
-      async read(reader) {
-        const { entries, oldest, hasMore } = await readHistory(reader, today, limit);
-        return { rows: historyRows(entries, today, oldest), hasMore };
-      },
+      read: (reader) => readHistory(reader, until, limit),
     },
-    { keepPreviousData: true },
+    { ...BY_IDENTITY, keepPreviousData: true },
+  );
+}
+
+/** Every day's words, ready to search. */
+export function useJournal(): SearchableDay[] | undefined {
+  const today = useToday();
+  return useQuery<SearchableDay[]>(
+    {
+      key: `journal until ${today}`,
+      topics: ['days'],
+      read: async (reader) => (await readJournal(reader, today)).map(searchable),
+    },
+    BY_IDENTITY,
+  );
+}
+
+export function useWrittenDates(): PlannerDay[] | undefined {
+  const today = useToday();
+  return useQuery<PlannerDay[]>(
+    {
+      key: `dates until ${today}`,
+      topics: ['days'],
+      read: (reader) => readWrittenDates(reader, today),
+    },
+    BY_IDENTITY,
   );
 }
 
 /** While another day is being read, this is still the one before it. */
-export function usePastDay(date: PlannerDay): PastDay | null | undefined {
+export function usePastDay(turn: Turn): PastDay | null | undefined {
   const today = useToday();
   return useQuery(
     {
-      // Each opening reads afresh, so that no tick shows for a moment as it stood last time.
-      key: `past day ${date} for ${useId()}`,
+      key: `past day ${turn.pages} from ${turn.from}`,
       topics: ['days'],
-      read: (reader) => readPastDay(reader, date, today),
+      read: (reader) => readPastDay(reader, turn, today),
     },
     { keepPreviousData: true },
   );

@@ -8,8 +8,10 @@ import {
 } from '@/planner/calendar/calendar';
 import { type Suggestion, suggestionsFor } from '@/planner/check-in/suggestions';
 import { type CalendarDate, type Moment, type PlannerDay, wallClock } from '@/planner/day/day';
+import { INTEGRATIONS } from '@/planner/sources/integration';
+import type { Task } from '@/planner/tasks/task';
 
-import { useCalendars, useEvents } from './queries';
+import { useCalendars, useEvents, useIntegrations, useTasks } from './queries';
 import { useRuntime } from './runtime';
 import { useSession, useToday, useZone } from './session';
 
@@ -18,10 +20,26 @@ export function useShownCalendars(): CalendarSource[] {
 }
 
 /** Why no calendar shows. Null while one does, and until that is known. */
-export function useNoCalendar(): 'none-linked' | 'all-off' | null {
+export function useNoCalendar(): 'none-linked' | 'not-read' | 'all-off' | null {
   const calendars = useCalendars();
-  if (!calendars || calendars.some(({ enabled }) => enabled)) return null;
-  return calendars.length === 0 ? 'none-linked' : 'all-off';
+  const integrations = useIntegrations();
+  if (!calendars || !integrations || calendars.some(({ enabled }) => enabled)) return null;
+  if (calendars.length > 0) return 'all-off';
+  const awaited = Object.values(integrations).some(
+    ({ kind, status, lastSyncAt, lastError }) =>
+      status !== 'off' && INTEGRATIONS[kind].calendars && (lastSyncAt === null || lastError),
+  );
+  return awaited ? 'not-read' : 'none-linked';
+}
+
+/** The open tasks that are due on these dates. One that is ticked meanwhile keeps its row. */
+export function useTasksDue(first: CalendarDate, last: CalendarDate): Task[] | undefined {
+  const { clock } = useRuntime();
+  const [opened] = useState(clock);
+  return useTasks()?.filter(
+    ({ due, done, doneAt }) =>
+      due !== null && due >= first && due <= last && (!done || (doneAt ?? 0) > opened.now),
+  );
 }
 
 /** Minutes on the wall clock, or null on any other date than the present one. */

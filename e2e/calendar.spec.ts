@@ -1,4 +1,4 @@
-import { TODAY } from '@/test/seed';
+import { FOUR, TODAY } from '@/test/seed';
 
 import { expect, test } from './fixtures';
 
@@ -34,4 +34,22 @@ test('the week’s times take one line each', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'Week' }).click();
   await expect(app.text(/^\d+:\d\d/)).toHaveCount(EVENTS.length);
   expect(await unreadable(app.text(/^\d+:\d\d/))).toEqual([]);
+});
+
+test('an upright tablet’s week opens at today, with its due tasks in view', async ({
+  app,
+  page,
+}) => {
+  const on = (date) => JSON.parse(JSON.stringify(EVENTS).replaceAll(TODAY, date));
+  const events = ['07', '08', '09', '10', '11'].flatMap((day) => on(`2027-03-${day}`));
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await app.openFinishedDay({
+    ...OPEN,
+    events,
+    tasks: [...FOUR, { title: 'Pay rent', due: TODAY }],
+  });
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await expect(app.button('Sunday, March 7')).not.toBeInViewport();
+  await expect(app.button('Wednesday, March 10')).toBeInViewport();
+  await expect(app.button('Pay rent, task')).toBeInViewport();
 });

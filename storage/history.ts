@@ -2,34 +2,34 @@ import { GRATEFUL_FIELDS, LINE_FIELDS, type Lines } from '@/planner/check-in/che
 import type { FocusCard } from '@/planner/check-in/focus';
 import type { PlannerDay } from '@/planner/day/day';
 import type { HistoryEntry } from '@/planner/day/history';
+import type { JournalDay } from '@/planner/search/days';
 
 import type { Reader } from './database';
 import { COMPLETE, readEntries } from './entries';
 import { readFocus, readSwappedOut } from './focus';
-import { flag } from './sql';
 
 const HAS_WORDS = `${LINE_FIELDS.join(' || ')} <> ''`;
 
-const FIRST_GRATITUDE = `coalesce(${GRATEFUL_FIELDS.map((field) => `nullif(${field}, '')`).join()}, '')`;
+const ENTRY = `'date', date, ${COMPLETE}, 'gratitudes', json_array(${GRATEFUL_FIELDS.join()}),
+  'excitement', excitement`;
 
-const SLOT_RECORDS = `SELECT json_group_array(
-    json_object(${flag('doneAtEndOfDay', 'doneAtEndOfDay')}, ${flag('removed', 'removed')}))
-  FROM (SELECT * FROM focus_snapshots WHERE date = e.date ORDER BY slot)`;
+const WRITTEN_DAYS = `day_entries e WHERE date <= ? AND ${HAS_WORDS} ORDER BY date DESC`;
 
-/** The newest `limit` entries up to today, and the date that they reach back to. */
+/** `oldest` is the date that the entries reach back to. */
+export type HistoryBatch = { entries: HistoryEntry[]; oldest: PlannerDay; hasMore: boolean };
+
+/** The newest `limit` entries up to `until`. */
 export async function readHistory(
   reader: Reader,
-  today: PlannerDay,
+  until: PlannerDay,
   limit: number,
-): Promise<{ entries: HistoryEntry[]; oldest: PlannerDay; hasMore: boolean }> {
+): Promise<HistoryBatch> {
   const entries = await reader.items<HistoryEntry>(
-    `SELECT json_object('date', date, ${COMPLETE}, 'gratitude', ${FIRST_GRATITUDE},
-       'slots', json((${SLOT_RECORDS}))) AS item
-     FROM day_entries e WHERE date <= ? AND ${HAS_WORDS} ORDER BY date DESC LIMIT ?`,
-    [today, limit],
+    `SELECT json_object(${ENTRY}) AS item FROM ${WRITTEN_DAYS} LIMIT ?`,
+    [until, limit],
   );
   const hasMore = entries.length === limit;
-  const [oldest = today] = hasMore
+  const [oldest = until] = hasMore
     ? [entries.at(-1)?.date]
     : await reader.items<PlannerDay>(
         'SELECT json_quote(date) AS item FROM day_entries ORDER BY date LIMIT 1',
@@ -37,21 +37,59 @@ export async function readHistory(
   return { entries, oldest, hasMore };
 }
 
+/** Every entry up to today with its tasks' titles, newest first. */
+export function readJournal(reader: Reader, today: PlannerDay): Promise<JournalDay[]> {
+  return reader.items(
+    `SELECT json_object(${ENTRY}, 'titles', json((
+       SELECT json_group_array(titleAtSelection) FROM (
+         SELECT titleAtSelection FROM focus_snapshots WHERE date = e.date
+         UNION ALL SELECT titleAtSelection FROM swapped_out WHERE date = e.date)))) AS item
+     FROM ${WRITTEN_DAYS}`,
+    [today],
+  );
+}
+
+/** The dates that have something to read, newest first. */
+export function readWrittenDates(reader: Reader, today: PlannerDay): Promise<PlannerDay[]> {
+  return reader.items(`SELECT json_quote(date) AS item FROM ${WRITTEN_DAYS}`, [today]);
+}
+
+/** The written day that lies `pages` after `from`, or before it if that is negative. */
+export type Turn = { from: PlannerDay; pages: number };
+
 /** The nearest days on either side that have something to read. */
 type Neighbours = { previous: PlannerDay | null; next: PlannerDay | null };
 
 export type PastDay = Neighbours & {
   date: PlannerDay;
+  /** The turn that led here. */
+  turn: Turn;
   lines: Lines;
   cards: FocusCard[];
   swappedOut: string[];
 };
 
+/** A turn past the first or the last day stops there. */
+async function dateAfter(
+  reader: Reader,
+  { from, pages }: Turn,
+  today: PlannerDay,
+): Promise<PlannerDay> {
+  if (pages === 0) return from;
+  const passed = await reader.items<PlannerDay>(
+    `SELECT json_quote(date) AS item FROM day_entries WHERE ${HAS_WORDS} AND date <= ?
+       AND ${pages < 0 ? 'date < ? ORDER BY date DESC' : 'date > ? ORDER BY date'} LIMIT ?`,
+    [today, from, Math.abs(pages)],
+  );
+  return passed.at(-1) ?? from;
+}
+
 export async function readPastDay(
   reader: Reader,
-  date: PlannerDay,
+  turn: Turn,
   today: PlannerDay,
 ): Promise<PastDay | null> {
+  const date = await dateAfter(reader, turn, today);
   const nearest = (range: string, order: string): string =>
     `(SELECT date FROM day_entries WHERE ${range} AND ${HAS_WORDS} ORDER BY date ${order} LIMIT 1)`;
   const [[entry], cards, swappedOut, [neighbours]] = await Promise.all([
@@ -65,6 +103,6 @@ export async function readPastDay(
     ),
   ]);
   return entry && neighbours
-    ? { date, lines: entry.draft, cards, swappedOut, ...neighbours }
+    ? { date, turn, lines: entry.draft, cards, swappedOut, ...neighbours }
     : null;
 }

@@ -42,11 +42,54 @@ test('late at night the timeline names the date that it shows', async () => {
 
 test('a phone’s step 3 has the schedule as one line, which opens a timeline that marks now', async () => {
   await app.open({ size: 'phone', tasks: FOUR, draft: { step: 3 }, events: [WALK, REVIEW] });
-  await app.press(app.button(/^Schedule: 2 events · next 11:00\sAM Design review$/));
+  await app.press(app.button(/^Schedule: 2 h booked · next 11:00\sAM Design review$/));
   const order = screen.getAllByLabelText(/^(Walk|Now|Design review),/);
   expect(order.map(({ props }) => props['aria-label'] ?? props.accessibilityLabel)).toEqual([
     expect.stringMatching(/^Walk/),
     expect.stringMatching(/^Now, 7:30/),
     expect.stringMatching(/^Design review/),
   ]);
+});
+
+test('Today folds the events that have ended away, and says when it last heard of them', async () => {
+  await app.open({ ...FINISHED_DAY, events: [WALK, REVIEW, REVIEW] });
+  expect(app.text('Walk')).toBeNull();
+  expect(screen.getAllByText('Design review')).toHaveLength(1);
+  expect(app.text(/^Updated 5:00/)).toBeVisible();
+  await app.press('1 earlier');
+  expect(app.text('Walk')).toBeVisible();
+});
+
+test('with nothing linked Today has no Schedule, and a failed first read is not called “No calendar yet”', async () => {
+  const google = connectGoogle();
+  await app.open(FINISHED_DAY);
+  expect(app.text('Schedule')).toBeNull();
+  await app.goTo('Calendar');
+  expect(app.text('No calendar yet')).toBeVisible();
+
+  await app.goTo('Profile');
+  google.grantedScopes = google.grantedScopes.filter((scope) => !scope.includes('calendar'));
+  await app.signIn();
+  await app.goTo('Calendar');
+  expect(app.text('Your calendar has not loaded')).toBeVisible();
+});
+
+test('a task ticked in the Calendar keeps its row until the day is left', async () => {
+  await app.open({
+    ...FINISHED_DAY,
+    tasks: [...FOUR, { title: 'Pay rent', due: TODAY }],
+    path: '/calendar',
+  });
+  await app.press(app.checkbox('Done: Pay rent'));
+  expect(app.checkbox('Done: Pay rent')).toBeChecked();
+  await app.press('Next day');
+  await app.press('Previous day');
+  expect(app.text('Nothing is due.')).toBeVisible();
+});
+
+test('step 2’s chips keep their places when an event starts', async () => {
+  await app.open({ draft: { step: 2, excitement: '' }, events: [REVIEW] });
+  jest.setSystemTime(Date.parse(`${TODAY}T11:05Z`));
+  await app.returnToApp();
+  expect(app.button('Design review')).toBeVisible();
 });

@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocale, useCalendarDate } from '@/context/session';
-import { addDays, type CalendarDate, weekOf } from '@/planner/day/day';
+import { useLocale, useToday } from '@/context/session';
+import { addDays, type CalendarDate, type IsoDate, weekOf } from '@/planner/day/day';
 import { formatDate, formatDateSpan } from '@/planner/text/format';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Cluster } from '@/ui/Stack';
 
-import { DayView } from './DayView';
-import { WeekView } from './WeekView';
 import { GUTTER, Screen } from '../layout/Screen';
 import { SyncNotice } from '../sources/SyncNotice';
+import { DayView } from './DayView';
+import { WeekView } from './WeekView';
 
 const SPANS = [
   { value: 'day', text: 'Day' },
@@ -20,7 +20,7 @@ const SPANS = [
 
 export function Calendar(): ReactNode {
   const locale = useLocale();
-  const today = useCalendarDate();
+  const today: IsoDate = useToday();
   // Null follows the date, for a screen that is left open overnight.
   const [chosen, setDate] = useState<CalendarDate | null>(null);
   const date = chosen ?? today;
@@ -32,6 +32,7 @@ export function Calendar(): ReactNode {
       ? formatDate(locale, date, 'long', today)
       : formatDateSpan(locale, week[0] ?? date, week[6] ?? date, today);
 
+  const move = (days: number): void => setDate((from) => addDays(from ?? today, days));
   const openDay = (day: CalendarDate): void => {
     setDate(day);
     setSpan('day');
@@ -42,17 +43,9 @@ export function Calendar(): ReactNode {
       <Cluster style={styles.controls}>
         <Choice label="Show" options={SPANS} value={span} onChange={setSpan} />
         <Cluster gap={0}>
-          <IconButton
-            icon="back"
-            label={`Previous ${span}`}
-            onPress={() => setDate(addDays(date, -step))}
-          />
+          <IconButton icon="back" label={`Previous ${span}`} pages onPress={() => move(-step)} />
           <Button text="Today" surface="plain" onPress={() => setDate(null)} />
-          <IconButton
-            icon="forward"
-            label={`Next ${span}`}
-            onPress={() => setDate(addDays(date, step))}
-          />
+          <IconButton icon="forward" label={`Next ${span}`} pages onPress={() => move(step)} />
         </Cluster>
       </Cluster>
       <View style={styles.notice}>
@@ -61,7 +54,7 @@ export function Calendar(): ReactNode {
       {span === 'day' ? (
         <DayView key={date} date={date} />
       ) : (
-        <WeekView dates={week} onOpen={openDay} />
+        <WeekView key={week[0]} dates={week} onOpen={openDay} />
       )}
     </Screen>
   );

@@ -2,32 +2,36 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useTasks } from '@/context/queries';
-import { useNoCalendar, useSchedule } from '@/context/schedule';
+import { useNoCalendar, useSchedule, useTasksDue } from '@/context/schedule';
 import type { CalendarDate } from '@/planner/day/day';
 import type { Task } from '@/planner/tasks/task';
+import { counted } from '@/planner/text/format';
+import { TextButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { FIT } from '@/ui/theme/shapes';
 
-import { EventBlock } from './EventBlock';
-import { HourGrid } from './HourGrid';
-import { NO_CALENDAR, UpdatedNote } from './UpdatedNote';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
 import { TaskListRow } from '../tasks/TaskListRow';
+import { EventBlock } from './EventBlock';
+import { HourGrid } from './HourGrid';
+import { NO_CALENDAR, UpdatedNote } from './UpdatedNote';
 
 /** The share of the window that shows what came before now, when the day opens. */
 const LEAD_IN = 0.4;
+/** The share of a wide window that the sidebar and the tasks leave to the schedule. */
+const SCHEDULE_SHARE = 0.47;
 
 /** One day's schedule, beside the tasks that are due on it. */
 export function DayView({ date }: { date: CalendarDate }): ReactNode {
   const { allDay, timed, note } = useSchedule(date);
-  const due = useTasks()?.filter((task) => task.due === date);
+  const due = useTasksDue(date, date);
   const missing = useNoCalendar();
-  const { wide, textScale } = useBreakpoints();
+  const { wide, textScale, textWidth } = useBreakpoints();
   const { height } = useWindowDimensions();
   const pullToSync = usePullToSync();
   const column = useRef<ScrollView>(null);
@@ -43,13 +47,16 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
     });
   };
 
+  const gridWidth = (wide ? textWidth * SCHEDULE_SHARE : textWidth) - 2 * GUTTER;
   const schedule = (
     <Section title="Schedule">
-      {note && <Text tone="accent">{note}</Text>}
+      {note && <Text tone="quiet">{note}</Text>}
       {allDay.map((event) => (
         <EventBlock key={event.id} event={event} date={date} />
       ))}
-      {timed.length > 0 && <HourGrid timed={timed} date={date} onNowPlaced={scrollTo} />}
+      {timed.length > 0 && (
+        <HourGrid timed={timed} date={date} width={gridWidth} onNowPlaced={scrollTo} />
+      )}
       {missing ? <EmptyState icon="calendar" {...NO_CALENDAR[missing]} /> : <UpdatedNote />}
     </Section>
   );
@@ -63,6 +70,14 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
         </ScrollView>
       )}
       <View style={styles.tasks}>
+        {!wide && timed.length > 0 && due && due.length > 0 && (
+          <TextButton
+            icon="down"
+            text={`${counted(due.length, 'task')} due`}
+            onPress={() => void list.current?.scrollToIndex({ index: 0, viewPosition: 0.2 })}
+            style={styles.toTasks}
+          />
+        )}
         <List
           ref={list}
           data={due}
@@ -77,7 +92,7 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
             <View ref={wide ? undefined : top} style={styles.part}>
               {!wide && schedule}
               <Section title="Tasks due">
-                {due?.length === 0 && <Text tone="accent">Nothing is due.</Text>}
+                {due?.length === 0 && <Text tone="quiet">Nothing is due.</Text>}
               </Section>
             </View>
           }
@@ -92,5 +107,6 @@ const styles = StyleSheet.create({
   schedule: { flexGrow: 4, flexBasis: 0 },
   tasks: { flex: 3 },
   part: { gap: 28, paddingHorizontal: GUTTER, paddingTop: 16, paddingBottom: 8 },
+  toTasks: { ...FIT, marginHorizontal: GUTTER - 10 },
   row: { paddingHorizontal: GUTTER - 10 },
 });

@@ -11,6 +11,10 @@ export const NO_CALENDAR = {
     title: 'No calendar yet',
     text: 'Link a calendar in Profile to see your events here.',
   },
+  'not-read': {
+    title: 'Your calendar has not loaded',
+    text: 'Your events will show here after a sync. If they don’t, Profile says why.',
+  },
   'all-off': {
     title: 'Every calendar is switched off',
     text: 'Switch a calendar on in Profile to see your events here.',

@@ -1,115 +1,53 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useHistory } from '@/context/history';
-import { useLocale, useToday } from '@/context/session';
-import type { HistoryRow } from '@/planner/day/history';
-import { formatDate, formatDateSpan } from '@/planner/text/format';
-import { List } from '@/ui/List';
+import { useToday } from '@/context/session';
+import type { PlannerDay } from '@/planner/day/day';
+import { wordsOf } from '@/planner/search/search';
+import { IconButton, TextButton } from '@/ui/Button';
 import { useSheets } from '@/ui/Sheet/SheetHost';
-import { Tappable } from '@/ui/Tappable';
-import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { COLUMN, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
-import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { COLUMN } from '@/ui/theme/shapes';
 
-import { PastDaySheet } from './PastDaySheet';
-import { SlotMarks } from './SlotMarks';
 import { GUTTER, Screen } from '../layout/Screen';
+import { SearchField } from '../tasks/SearchField';
+import { DayList } from './DayList';
+import { FoundDays } from './FoundDays';
+import { MonthSheet } from './MonthSheet';
 
-/** Entries are read in growing batches, so that ten years open as fast as a month. */
-const FIRST_BATCH = 32;
-
-function DayRow({ row }: { row: HistoryRow }): ReactNode {
-  const styles = useStyles();
+function MonthButton({ onChoose }: { onChoose(until: PlannerDay): void }): ReactNode {
   const sheets = useSheets();
-  const locale = useLocale();
-  const today = useToday();
-  const { tight } = useBreakpoints();
-  const dates =
-    row.kind === 'skipped' && row.until !== row.date
-      ? formatDateSpan(locale, row.date, row.until, today)
-      : formatDate(locale, row.date, 'long', today);
-  const done = row.kind === 'done';
-  const status = done ? 'Done' : 'No check-in';
-  const marks = done && <SlotMarks slots={row.slots} />;
-  const headline = (
-    <View style={styles.line}>
-      <Text kind={done ? 'strong' : 'body'} tone={done ? 'text' : 'accent'} style={styles.dates}>
-        {dates}
-      </Text>
-      <Text kind={done ? 'captionStrong' : 'caption'} tone="accent">
-        {status}
-      </Text>
-      {tight && marks}
-    </View>
-  );
-  return (
-    <View style={styles.place}>
-      {row.kind === 'skipped' ? (
-        <View accessible style={[styles.row, styles.skipped]}>
-          {headline}
-        </View>
-      ) : (
-        <Tappable
-          label={`${dates}, ${status}`}
-          surface={done ? 'filled' : 'plain'}
-          wide
-          onPress={() => sheets.open(<PastDaySheet first={row.date} />)}
-          style={[styles.row, !done && styles.unfinished]}
-        >
-          {headline}
-          <View style={styles.glimpse}>
-            <Text tone="accent" numberOfLines={tight ? 2 : 1} style={styles.gratitude}>
-              {row.gratitude}
-            </Text>
-            {!tight && marks}
-          </View>
-        </Tappable>
-      )}
-    </View>
+  const open = (): void => sheets.open(<MonthSheet onChoose={onChoose} />);
+  return useBreakpoints().textWidth < 360 ? (
+    <IconButton icon="calendar" label="Go to month" surface="filled" onPress={open} />
+  ) : (
+    <TextButton icon="calendar" text="Go to month" onPress={open} />
   );
 }
 
 export function History(): ReactNode {
-  const styles = useStyles();
-  const [limit, setLimit] = useState(FIRST_BATCH);
-  const history = useHistory(limit);
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const searching = wordsOf(query).length > 0;
+  const [fieldTouched, setFieldTouched] = useState(false);
+  // A null `until` follows today. Each visit to a month starts its list afresh.
+  const [{ until, visit }, setPlace] = useState({ until: null as PlannerDay | null, visit: 0 });
+  const goTo = (date: PlannerDay): void => {
+    setQuery('');
+    setPlace({ until: date === today ? null : date, visit: visit + 1 });
+  };
   return (
-    <Screen title="History" column>
-      <List
-        data={history?.rows}
-        renderItem={({ item }) => <DayRow row={item} />}
-        onEndReached={() => history?.hasMore && setLimit(limit * 4)}
-        contentContainerStyle={styles.rows}
-        ListFooterComponent={
-          history?.rows.length === 1 ? (
-            <Text tone="accent" style={styles.first}>
-              This is your first day. Each morning’s Power List is kept here.
-            </Text>
-          ) : null
-        }
-      />
+    <Screen title="History" column action={<MonthButton onChoose={goTo} />}>
+      <View style={styles.search} onFocus={() => setFieldTouched(true)}>
+        <SearchField label="Search your days" value={query} onChange={setQuery} />
+      </View>
+      {/* It reads the days once the field is touched, so that the first letter does not wait. */}
+      {(fieldTouched || searching) && <FoundDays query={searching ? query : null} />}
+      {!searching && <DayList key={visit} until={until ?? today} onToday={() => goTo(today)} />}
     </Screen>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  rows: { paddingBottom: 24 },
-  place: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 4 },
-  row: {
-    justifyContent: 'center',
-    gap: 2,
-    minHeight: 60,
-    paddingHorizontal: 18,
-    paddingVertical: 11,
-    borderRadius: RADIUS.card,
-  },
-  skipped: { minHeight: TARGET },
-  unfinished: { borderWidth: 1, borderColor: colors.border },
-  line: { ...ROW, flexWrap: 'wrap', columnGap: 10 },
-  glimpse: { ...ROW, gap: 14 },
-  gratitude: { flex: 1 },
-  dates: { flexGrow: 1, maxWidth: '100%' },
-  first: { padding: 24, textAlign: 'center' },
-}));
+const styles = StyleSheet.create({
+  search: { ...COLUMN, paddingHorizontal: GUTTER, paddingBottom: 4 },
+});

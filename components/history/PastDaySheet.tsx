@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { dequal } from 'dequal';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { usePastDay } from '@/context/history';
 import { useLocale, useToday } from '@/context/session';
 import type { PlannerDay } from '@/planner/day/day';
-import { outcomeWords, type SlotOutcome, slotOutcome } from '@/planner/day/history';
+import { outcomeWords, slotOutcome, type SlotOutcome } from '@/planner/day/history';
 import { displayTitle } from '@/planner/tasks/task';
 import { formatDate } from '@/planner/text/format';
 import { announce } from '@/ui/announce';
@@ -28,7 +29,7 @@ function TaskRecord({ title, outcome, dayEnded }: RecordProps): ReactNode {
       <CheckMark checked={outcome === 'done'} />
       <View style={[styles.words, !tight && styles.inLine]}>
         <Text style={!tight && styles.words}>{displayTitle({ title })}</Text>
-        <Text kind="caption" tone="accent">
+        <Text kind="caption" tone="quiet">
           {outcomeWords(outcome, dayEnded)}
         </Text>
       </View>
@@ -36,17 +37,12 @@ function TaskRecord({ title, outcome, dayEnded }: RecordProps): ReactNode {
   );
 }
 
-type TurnProps = {
-  name: string;
-  icon: IconName;
-  to: PlannerDay | null;
-  onTurn(to: PlannerDay): void;
-};
+type PagerProps = { name: string; icon: IconName; disabled: boolean; onPress(): void };
 
-function Turn({ name, icon, to, onTurn }: TurnProps): ReactNode {
-  const button = { disabled: !to, style: styles.turn, onPress: () => void (to && onTurn(to)) };
+function Pager({ name, icon, ...rest }: PagerProps): ReactNode {
+  const button = { ...rest, pages: true, style: styles.turn };
   return useBreakpoints().tight ? (
-    <IconButton {...button} icon={icon} label={name} surface={to ? 'filled' : 'plain'} />
+    <IconButton {...button} icon={icon} label={name} surface={rest.disabled ? 'plain' : 'filled'} />
   ) : (
     <Button {...button} text={name} />
   );
@@ -56,24 +52,31 @@ function Turn({ name, icon, to, onTurn }: TurnProps): ReactNode {
 export function PastDaySheet({ first }: { first: PlannerDay }): ReactNode {
   const locale = useLocale();
   const today = useToday();
-  const [wanted, setWanted] = useState(first);
-  const day = usePastDay(wanted);
-  if (!day) return null;
+  const [turn, setTurn] = useState({ from: first, pages: 0 });
+  const day = usePastDay(turn);
+  const name = day && formatDate(locale, day.date, 'long', today);
+  const turned = Boolean(day?.turn.pages);
+  useEffect(() => {
+    if (name && turned) announce(name);
+  }, [name, turned]);
+  if (!day || !name) return null;
 
   const dayEnded = day.date !== today;
-  const nameOf = (date: PlannerDay): string => formatDate(locale, date, 'long', today);
-  const turn = (date: PlannerDay): void => {
-    setWanted(date);
-    announce(nameOf(date));
-  };
+  // Taps that come before their day has been read add up.
+  const page = (pages: number): void =>
+    setTurn((asked) =>
+      dequal(asked, day.turn)
+        ? { from: day.date, pages }
+        : { ...asked, pages: asked.pages + pages },
+    );
 
   // Tall, so that Previous and Next stay under the finger from one day to the next.
   return (
-    <Sheet tall title={nameOf(day.date)}>
+    <Sheet tall title={name}>
       <ScrollView key={day.date} tabIndex={0} contentContainerStyle={styles.page}>
         <DayLines lines={day.lines} />
         {day.cards.length === 0 ? (
-          <Text tone="accent">This check-in was not finished. These are the words it had.</Text>
+          <Text tone="quiet">This check-in was not finished. These are the words it had.</Text>
         ) : (
           <Section title="Focus 4">
             {day.cards.map((card) => (
@@ -95,15 +98,15 @@ export function PastDaySheet({ first }: { first: PlannerDay }): ReactNode {
         )}
       </ScrollView>
       <Cluster style={styles.turns}>
-        <Turn name="Previous" icon="back" to={day.previous} onTurn={turn} />
-        <Turn name="Next" icon="forward" to={day.next} onTurn={turn} />
+        <Pager name="Previous" icon="back" disabled={!day.previous} onPress={() => page(-1)} />
+        <Pager name="Next" icon="forward" disabled={!day.next} onPress={() => page(1)} />
       </Cluster>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { gap: 18 },
+  page: { gap: 24 },
   task: { ...ROW, gap: 12, minHeight: 32 },
   words: { flex: 1 },
   inLine: { ...ROW, gap: 12 },

@@ -117,8 +117,8 @@ test('History shows each day as it ended', async () => {
   await app.press('Finish');
   await app.pick([FOUR[2]]);
   await app.goTo('History');
-  expect(app.text('Mar 11 – Mar 12')).toBeVisible();
-  expect(app.text('Mar 6 – Mar 9')).toBeVisible();
+  expect(app.text('11–12')).toBeVisible();
+  expect(app.text('6–9')).toBeVisible();
   expect(disk.query('SELECT date FROM day_entries')).toHaveLength(3);
 
   await app.press('Wednesday, March 10, Done');

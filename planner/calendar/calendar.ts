@@ -140,25 +140,3 @@ export function bookedMinutes({ timed }: DaySchedule): number {
   }
   return total;
 }
-
-export type PlacedEvent = TimedEvent & { lane: number; lanes: number };
-
-/** Puts overlapping events side by side. Each is drawn at least `shortest` minutes long. */
-export function placeInLanes(timed: readonly TimedEvent[], shortest: number): PlacedEvent[] {
-  const clusters: { events: Omit<PlacedEvent, 'lanes'>[]; laneEnds: number[] }[] = [];
-  for (const { event, from, to: end } of timed) {
-    const to = Math.max(end, from + shortest);
-    let cluster = clusters.at(-1);
-    if (!cluster || cluster.laneEnds.every((laneEnd) => laneEnd <= from)) {
-      cluster = { events: [], laneEnds: [] };
-      clusters.push(cluster);
-    }
-    const free = cluster.laneEnds.findIndex((laneEnd) => laneEnd <= from);
-    const lane = free < 0 ? cluster.laneEnds.length : free;
-    cluster.laneEnds[lane] = to;
-    cluster.events.push({ event, from, to, lane });
-  }
-  return clusters.flatMap(({ events, laneEnds }) =>
-    events.map((event) => ({ ...event, lanes: laneEnds.length })),
-  );
-}

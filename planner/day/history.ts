@@ -1,33 +1,50 @@
-import { addDays, type PlannerDay } from './day';
 import type { FocusCard } from '../check-in/focus';
+import type { Locale } from '../text/format';
+import { addDays, type PlannerDay } from './day';
+import { newestOfEachMonth } from './months';
 
-export type SlotRecord = Pick<FocusCard, 'doneAtEndOfDay' | 'removed'>;
+type SlotRecord = Pick<FocusCard, 'doneAtEndOfDay' | 'removed'>;
 
-/** What a row shows of its day. */
-type Glimpse = { gratitude: string; slots: SlotRecord[] };
+/** A line that was never written is empty. */
+type DayWords = { gratitudes: string[]; excitement: string };
 
 /** An entry that is complete, or that holds words from an unfinished check-in. */
-export type HistoryEntry = Glimpse & { date: PlannerDay; complete: boolean };
+export type HistoryEntry = DayWords & { date: PlannerDay; complete: boolean };
 
-export type HistoryRow =
-  | (Glimpse & { kind: 'done' | 'unfinished'; date: PlannerDay })
-  | { kind: 'skipped'; date: PlannerDay; until: PlannerDay };
+/** `date` is the newest day that the row stands for. */
+export type HistoryRow = { date: PlannerDay } & (
+  { kind: 'month' } | { kind: 'day'; entry: HistoryEntry } | { kind: 'skipped'; since: PlannerDay }
+);
 
-/** Newest first, from today back to `oldest`. A run of dates with nothing in them is one row. */
+/** From `newest` back to `oldest`, under their months. A run of dates with nothing in them is one row. */
 export function historyRows(
+  locale: Locale,
   entries: readonly HistoryEntry[],
-  today: PlannerDay,
+  newest: PlannerDay,
   oldest: PlannerDay,
 ): HistoryRow[] {
   const rows: HistoryRow[] = [];
-  let until = today;
-  for (const { date, complete, ...glimpse } of entries) {
-    if (date < until) rows.push({ kind: 'skipped', date: addDays(date, 1), until });
-    rows.push({ kind: complete ? 'done' : 'unfinished', date, ...glimpse });
-    until = addDays(date, -1);
+  let date = newest;
+  for (const entry of entries) {
+    if (entry.date < date) rows.push({ kind: 'skipped', date, since: addDays(entry.date, 1) });
+    rows.push({ kind: 'day', date: entry.date, entry });
+    date = addDays(entry.date, -1);
   }
-  if (oldest <= until) rows.push({ kind: 'skipped', date: oldest, until });
-  return rows;
+  if (oldest <= date) rows.push({ kind: 'skipped', date, since: oldest });
+
+  const headed = new Set(
+    newestOfEachMonth(
+      locale,
+      rows.map((row) => row.date),
+    ),
+  );
+  return rows.flatMap((row) =>
+    headed.has(row.date) ? [{ kind: 'month', date: row.date }, row] : row,
+  );
+}
+
+export function checkInWords(complete: boolean): string {
+  return complete ? 'Done' : 'No check-in';
 }
 
 export type SlotOutcome = 'done' | 'removed' | 'open';

@@ -40,6 +40,20 @@ export function formatDate(
   return formatDay(locale, date, { ...options, ...(withYear && YEAR) });
 }
 
+export function formatYear(locale: Locale, date: IsoDate): string {
+  return formatDay(locale, date, YEAR);
+}
+
+/** Such as "March 2027". */
+export function formatMonth(locale: Locale, date: IsoDate): string {
+  return formatDay(locale, date, { month: 'long', ...YEAR });
+}
+
+/** Such as "Mar". */
+export function formatMonthName(locale: Locale, date: IsoDate): string {
+  return formatDay(locale, date, { month: 'short' });
+}
+
 export function formatDateSpan(
   locale: Locale,
   first: IsoDate,

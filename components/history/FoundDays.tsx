@@ -1,0 +1,101 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Text as NativeText, View } from 'react-native';
+
+import { useJournal } from '@/context/history';
+import { useLocale, useToday } from '@/context/session';
+import { checkInWords } from '@/planner/day/history';
+import { type FoundLine, foundLines, type JournalDay, searchDays } from '@/planner/search/days';
+import { markMatches } from '@/planner/search/marks';
+import { counted, formatDate } from '@/planner/text/format';
+import { EmptyState } from '@/ui/EmptyState';
+import { Icon } from '@/ui/Icon';
+import type { IconName } from '@/ui/Icon/paths';
+import { List } from '@/ui/List';
+import { useSheets } from '@/ui/Sheet/SheetHost';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { scaled } from '@/ui/theme/type-size';
+
+import { useDayStyles } from './day-styles';
+import { PastDaySheet } from './PastDaySheet';
+
+const ICONS: Record<FoundLine['kind'], IconName> = {
+  gratitude: 'heart',
+  excitement: 'sparkle',
+  task: 'target',
+};
+
+function FoundDay({ day, query }: { day: JournalDay; query: string }): ReactNode {
+  const styles = useDayStyles();
+  const sheets = useSheets();
+  const date = formatDate(useLocale(), day.date, 'long', useToday());
+  const lines = foundLines(day, query);
+  return (
+    <View style={styles.place}>
+      <Tappable
+        label={[date, checkInWords(day.complete), ...lines.map(({ text }) => text)].join(', ')}
+        subject={day.date}
+        wide
+        onPress={() => sheets.open(<PastDaySheet first={day.date} />)}
+        style={[styles.row, styles.words]}
+      >
+        <Text kind="caption" tone="quiet">
+          {date}
+        </Text>
+        {lines.map(({ kind, text, matched }, line) => (
+          <View key={line} style={styles.marked}>
+            <View style={styles.icon}>
+              <Icon name={ICONS[kind]} size={scaled(18)} />
+            </View>
+            <Text style={styles.text}>
+              {markMatches(text, matched).map((part, index) =>
+                part.matched ? (
+                  <NativeText key={index} style={styles.match}>
+                    {part.text}
+                  </NativeText>
+                ) : (
+                  part.text
+                ),
+              )}
+            </Text>
+          </View>
+        ))}
+      </Tappable>
+    </View>
+  );
+}
+
+/** The days that match, each with the lines that it matched by. */
+export function FoundDays({ query }: { query: string | null }): ReactNode {
+  const styles = useDayStyles();
+  const list = useRef<FlashListRef<JournalDay>>(null);
+  const journal = useJournal();
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  if (!journal || query === null) return null;
+
+  const days = searchDays(journal, query);
+  return (
+    <List
+      ref={list}
+      data={days}
+      renderItem={({ item }) => <FoundDay day={item} query={query} />}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View aria-live="polite">
+          {days.length > 0 ? (
+            <Text kind="label" tone="accent" style={styles.heading}>
+              {counted(days.length, 'day')}
+            </Text>
+          ) : (
+            <EmptyState
+              icon="search"
+              title="No day matches"
+              text="Try fewer words, or other ones."
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { COLUMN, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
+import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { scaled } from '@/ui/theme/type-size';
+
+import { GUTTER } from '../layout/Screen';
+
+const INSET = 10;
+
+export const useDayStyles = themedStyles((colors) => ({
+  list: { paddingBottom: 24 },
+  place: { ...COLUMN, paddingHorizontal: GUTTER - INSET },
+  heading: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 22, paddingBottom: 4 },
+  row: {
+    minHeight: TARGET,
+    paddingHorizontal: INSET,
+    paddingVertical: 12,
+    borderRadius: RADIUS.field,
+  },
+  beside: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
+  date: { minWidth: scaled(44), textAlign: 'center' },
+  skipped: {
+    ...COLUMN,
+    ...ROW,
+    flexWrap: 'wrap',
+    columnGap: 14,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  words: { gap: 3 },
+  marked: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: scaled(3) },
+  text: { flexShrink: 1 },
+  match: { backgroundColor: colors.borderStrong, color: colors.text },
+  note: { padding: 24, textAlign: 'center' },
+}));
