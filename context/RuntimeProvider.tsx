@@ -1,9 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
 import { SWRConfig, type SWRConfiguration, useSWRConfig } from 'swr';
 
 import { causeOf } from '@/planner/cause';
 import type { Runtime } from '@/runtime/runtime';
-import { usePainted } from '@/ui/timing/painted';
 import { showToast } from '@/ui/Toast';
 
 import { useReadAhead } from './queries';
@@ -16,9 +15,12 @@ const CACHE: SWRConfiguration = {
   provider: () => new Map(),
   revalidateOnFocus: false,
   revalidateOnReconnect: false,
-  dedupingInterval: 0,
-  onError: (error: unknown) => showToast(`Your data could not be read (${causeOf(error)}).`),
+  revalidateOnMount: false,
 };
+
+function sayUnread(error: unknown): void {
+  showToast(`Your data could not be read (${causeOf(error)}).`);
+}
 
 function BackgroundWork(): null {
   const runtime = useRuntime();
@@ -27,21 +29,18 @@ function BackgroundWork(): null {
   return null;
 }
 
-/** No first screen waits for this. */
-function AfterFirstPaint(): ReactNode {
-  return usePainted() && <BackgroundWork />;
-}
-
 type Props = { runtime: Runtime; children: ReactNode };
 
 function Queries({ runtime, children }: Props): ReactNode {
   const swr = useSWRConfig();
-  const [queries] = useState(() => createQueryCache(runtime, swr));
-  useEffect(() => queries.watch(), [queries]);
+  const [queries] = useState(() => createQueryCache(runtime.database, swr, sayUnread));
+  // The first screen is drawn before any of that work starts.
+  const drawn = useDeferredValue(true, false);
+  useLayoutEffect(() => queries.watch(), [queries]);
   return (
     <QueryCacheContext value={queries}>
       {children}
-      <AfterFirstPaint />
+      {drawn && <BackgroundWork />}
     </QueryCacheContext>
   );
 }

@@ -21,7 +21,7 @@ export function useHistory(until: PlannerDay, limit: number): HistoryBatch | und
   return useQuery<HistoryBatch>(
     {
       key: `history ${until} ${limit}`,
-      topics: ['days'],
+      topics: ['days', 'focus'],
       read: (reader) => readHistory(reader, until, limit),
     },
     { ...BY_IDENTITY, keepPreviousData: true },
@@ -34,7 +34,7 @@ export function useJournal(): SearchableDay[] | undefined {
   return useQuery<SearchableDay[]>(
     {
       key: `journal until ${today}`,
-      topics: ['days'],
+      topics: ['days', 'focus'],
       read: async (reader) => (await readJournal(reader, today)).map(searchable),
     },
     BY_IDENTITY,
@@ -46,7 +46,7 @@ export function useWrittenDates(): PlannerDay[] | undefined {
   return useQuery<PlannerDay[]>(
     {
       key: `dates until ${today}`,
-      topics: ['days'],
+      topics: ['days', 'focus'],
       read: (reader) => readWrittenDates(reader, today),
     },
     BY_IDENTITY,
@@ -59,7 +59,7 @@ export function usePastDay(turn: Turn): PastDay | null | undefined {
   return useQuery(
     {
       key: `past day ${turn.pages} from ${turn.from}`,
-      topics: ['days'],
+      topics: ['days', 'focus'],
       read: (reader) => readPastDay(reader, turn, today),
     },
     { keepPreviousData: true },

@@ -1,19 +1,20 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { CalendarEvent, CalendarSource } from '@/planner/calendar/calendar';
 import type { Lines } from '@/planner/check-in/check-in';
-import type { FocusCard } from '@/planner/check-in/focus';
+import { type FocusCard, focusIdsOf } from '@/planner/check-in/focus';
+import type { LastCheckIn } from '@/planner/check-in/offers';
 import type { PlannerDay } from '@/planner/day/day';
-import type { Task } from '@/planner/tasks/task';
 import { readCalendars, readEvents } from '@/storage/calendar';
 import { readEntries } from '@/storage/entries';
-import { readFocus, readLeftUnfinished } from '@/storage/focus';
+import { readFocus, readLastCheckIn } from '@/storage/focus';
 import { type Integrations, readIntegrations } from '@/storage/integrations';
 import { readLists, type StoredList } from '@/storage/lists';
 
 import { useQuery, useQueryCache } from './query';
-import { type Query, tasksQuery } from './query-cache';
+import type { Query } from './query-cache';
 import { useToday } from './session';
+import { currentTasks } from './tasks';
 
 const LISTS: Query<StoredList[]> = { key: 'lists', topics: ['lists'], read: readLists };
 
@@ -31,15 +32,15 @@ const INTEGRATIONS: Query<Integrations> = {
   read: readIntegrations,
 };
 
-const leftUnfinished = (today: PlannerDay): Query<string[]> => ({
-  key: `left before ${today}`,
+const lastCheckIn = (today: PlannerDay): Query<LastCheckIn | null> => ({
+  key: `check-in before ${today}`,
   topics: ['days'],
-  read: (reader) => readLeftUnfinished(reader, today),
+  read: (reader) => readLastCheckIn(reader, today),
 });
 
 const focus = (date: PlannerDay): Query<FocusCard[]> => ({
   key: `focus ${date}`,
-  topics: ['days', 'tasks', 'lists'],
+  topics: ['days', 'focus', 'tasks', 'lists'],
   read: (reader) => readFocus(reader, date),
 });
 
@@ -54,29 +55,35 @@ export function useReadAhead(): void {
   const queries = useQueryCache();
   const today = useToday();
   useEffect(() => {
-    const ofToday = [leftUnfinished(today), focus(today), lines(today)];
-    queries.keepFresh([LISTS, CALENDARS, EVENTS, INTEGRATIONS, ...ofToday, tasksQuery(false)]);
+    const ofToday = [lastCheckIn(today), focus(today), lines(today), currentTasks(today)];
+    const releases = [LISTS, CALENDARS, EVENTS, INTEGRATIONS, ...ofToday].map(queries.hold);
+    return () => releases.forEach((release) => release());
   }, [queries, today]);
-}
-
-// SWR's own comparison would hash every task.
-const BY_IDENTITY = { compare: Object.is };
-
-/** The open or the done tasks. One that was ticked a moment ago is still among those it left. */
-export function useTasks(done = false): Task[] | undefined {
-  return useQuery<Task[]>(tasksQuery(done), BY_IDENTITY);
 }
 
 export function useLists(): StoredList[] | undefined {
   return useQuery(LISTS);
 }
 
-export function useLeftUnfinished(): string[] | undefined {
-  return useQuery(leftUnfinished(useToday()));
+/** The lists that a task can be added to. */
+export function useOpenLists(): StoredList[] {
+  const lists = useLists();
+  return useMemo(() => lists?.filter(({ enabled, gone }) => enabled && !gone) ?? [], [lists]);
+}
+
+export function useLastCheckIn(): LastCheckIn | null | undefined {
+  return useQuery(lastCheckIn(useToday()));
 }
 
 export function useFocus(date: PlannerDay): FocusCard[] | undefined {
   return useQuery(focus(date));
+}
+
+/** Which tasks are in the Focus 4, in no order. It keeps its identity through a tick or a move. */
+export function useFocusIds(date: PlannerDay): string[] | undefined {
+  const cards = useFocus(date);
+  const json = cards && JSON.stringify(focusIdsOf(cards).sort());
+  return useMemo(() => (json ? (JSON.parse(json) as string[]) : undefined), [json]);
 }
 
 export function useLines(date: PlannerDay): Lines | undefined {

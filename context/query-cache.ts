@@ -1,32 +1,26 @@
 import type { Cache, ScopedMutator } from 'swr';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isListed, type Task, withChanges } from '@/planner/tasks/task';
-import type { Runtime } from '@/runtime/runtime';
-import type { Change, Reader, Topic } from '@/storage/database';
-import { readListedTasks, readTasks } from '@/storage/tasks';
+import type { Task } from '@/planner/tasks/task';
+import type { Change, Database, Reader, Topic } from '@/storage/database';
+import { readTasks } from '@/storage/tasks';
 
 /** `key` names the query with its arguments, and `topics` what it depends on. */
 export type Query<Result> = {
   key: string;
   topics: readonly Topic[];
   read(reader: Reader): Promise<Result>;
+  /** Takes in a few changed tasks, so that one tick does not cost a reading of 2,000. */
+  patch?(result: Result, changed: readonly Task[]): Result;
 };
-
-export function tasksQuery(done: boolean): Query<Task[]> {
-  return {
-    key: done ? 'done tasks' : 'open tasks',
-    topics: ['tasks', 'lists'],
-    read: (reader) => readListedTasks(reader, done),
-  };
-}
 
 /** The one road from a write, the user's or a sync's, to the screens. */
 export type QueryCache = {
-  read<Result>(query: Query<Result>): Promise<Result>;
-  /** A write has outdated the cached result, and nothing has read it again. */
-  isStale(query: Query<unknown>): boolean;
-  /** Reads these now, and again after each write, whether or not a screen shows them. */
-  keepFresh(queries: readonly Query<unknown>[]): void;
+  /** Reads the query and keeps it fresh until the returned call. It is dropped with its last holder. */
+  hold(query: Query<unknown>): () => void;
+  peek<Result>(query: Query<Result>): Result | undefined;
+  /** Counts the writes after which lists lay themselves out again. */
+  rearrangements: StoreApi<number>;
   /** Follows the runtime's writes, until the returned call. */
   watch(): () => void;
 };
@@ -34,91 +28,71 @@ export type QueryCache = {
 /** Past this many changed tasks, reading the whole list again is no slower than patching it. */
 const PATCH_LIMIT = 500;
 
+/** `fresh` is false until the first read, and after one that failed. */
+type Held = { query: Query<unknown>; holders: number; fresh: boolean };
+
 export function createQueryCache(
-  { database, commands: { freshTicks } }: Runtime,
+  database: Database,
   { cache, mutate }: { cache: Cache; mutate: ScopedMutator },
+  onError: (error: unknown) => void,
 ): QueryCache {
-  const known = new Map<string, Query<unknown>>();
-  const stale = new Set<string>();
-  const reading = new Map<string, Promise<unknown>>();
-  let keptFresh = new Set<string>();
+  const held = new Map<string, Held>();
+  const rearrangements = createStore(() => 0);
+  const peek: QueryCache['peek'] = ({ key }) => cache.get(key)?.data;
 
-  function read<Result>(query: Query<Result>): Promise<Result> {
-    known.set(query.key, query);
-    stale.delete(query.key);
-    const result = database.read(query.read);
-    reading.set(query.key, result);
-    void result
-      .catch(() => stale.add(query.key))
-      .then(() => reading.get(query.key) === result && reading.delete(query.key));
-    return result;
-  }
-
-  function refresh(query: Query<unknown>): Promise<unknown> {
-    stale.add(query.key);
-    // Without data, SWR reads again only for a hook that is mounted.
-    if (!keptFresh.has(query.key)) return mutate(query.key);
-    return mutate(query.key, read(query), false).catch(() => mutate(query.key));
-  }
-
-  /** One tick must not cost a reading of 2,000 tasks, so the two long lists are patched in place. */
-  function patch(done: boolean, changed: readonly Task[]): Promise<unknown> {
-    const query = tasksQuery(done);
-    const tasks = cache.get(query.key)?.data as Task[] | undefined;
-    // SWR discards a read that a patch overtakes.
-    if (!tasks || stale.has(query.key) || reading.has(query.key)) {
-      return refresh(query);
+  /** Reads side by side and shows all results at once, so that a write costs the screens one render. */
+  async function refresh(entries: readonly Held[], change?: Change): Promise<void> {
+    const ids =
+      change && !change.topics.has('lists') && change.taskIds.length <= PATCH_LIMIT
+        ? change.taskIds
+        : [];
+    try {
+      await database.read(async (reader) => {
+        let changed: Promise<Task[]> | undefined;
+        const live = entries.filter((entry) => held.get(entry.query.key) === entry);
+        const results = await Promise.all(
+          live.map(async ({ query, fresh }) =>
+            fresh && query.patch && ids.length > 0
+              ? query.patch(peek(query), await (changed ??= readTasks(reader, ids)))
+              : query.read(reader),
+          ),
+        );
+        live.forEach((entry, index) => {
+          entry.fresh = true;
+          if (held.get(entry.query.key) === entry)
+            void mutate(entry.query.key, results[index], false);
+        });
+        if (change?.rearranges) rearrangements.setState((count) => count + 1);
+      });
+    } catch (error) {
+      for (const entry of entries) entry.fresh = false;
+      onError(error);
     }
-    const lingers = ({ id }: Task): boolean =>
-      freshTicks.getState().has(id) && tasks.some((task) => task.id === id);
-    const belongs = (task: Task): boolean =>
-      isListed(task) && (task.done === done || lingers(task));
-    return mutate(query.key, withChanges(tasks, changed, belongs), false);
-  }
-
-  async function patchLists(ids: readonly string[]): Promise<void> {
-    // A subtask's row names its parent.
-    const subtasks = [false, true]
-      .flatMap(
-        (done) =>
-          (cache.get(tasksQuery(done).key)?.data as Task[] | undefined)?.filter(
-            ({ parent }) => parent && ids.includes(parent.id),
-          ) ?? [],
-      )
-      .map(({ id }) => id);
-    const changed = await database
-      .read((reader) => readTasks(reader, ids.concat(subtasks)))
-      .catch(() => null);
-    await Promise.all(
-      [false, true].map((done) => (changed ? patch(done, changed) : refresh(tasksQuery(done)))),
-    );
-  }
-
-  function refreshAfter({ topics, taskIds }: Change): Promise<unknown> {
-    const patchable = !topics.has('lists') && taskIds.length > 0 && taskIds.length <= PATCH_LIMIT;
-    const patched = patchable ? [false, true].map((done) => tasksQuery(done).key) : [];
-    const affected = [...known.values()].filter(
-      (query) => !patched.includes(query.key) && query.topics.some((topic) => topics.has(topic)),
-    );
-    return Promise.all([patchable && patchLists(taskIds), ...affected.map(refresh)]);
   }
 
   return {
-    read,
-    isStale: ({ key }) => stale.has(key),
-    keepFresh(queries) {
-      keptFresh = new Set(queries.map(({ key }) => key));
-      queries.filter(({ key }) => !known.has(key) || stale.has(key)).forEach(refresh);
+    peek,
+    rearrangements,
+    hold(query) {
+      const known = held.get(query.key);
+      const entry = known ?? { query, holders: 0, fresh: false };
+      held.set(query.key, entry);
+      entry.holders++;
+      if (!known) void refresh([entry]);
+      return () => {
+        entry.holders--;
+        // The next screen may take it over in the same commit.
+        void Promise.resolve().then(() => {
+          if (entry.holders === 0 && held.get(query.key) === entry && held.delete(query.key))
+            cache.delete(query.key);
+        });
+      };
     },
-    watch() {
-      const stops = [
-        database.onChange(refreshAfter),
-        freshTicks.subscribe((now, before) => {
-          const settled = [...before.keys()].filter((id) => !now.has(id));
-          if (settled.length > 0) void patchLists(settled);
-        }),
-      ];
-      return () => stops.forEach((stop) => stop());
-    },
+    watch: () =>
+      database.onChange((change) => {
+        const affected = ({ query, fresh }: Held): boolean =>
+          !fresh || query.topics.some((topic) => change.topics.has(topic));
+        return refresh([...held.values()].filter(affected), change);
+      }),
   };
 }

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffectEvent, useLayoutEffect } from 'react';
 import useSWR, { type SWRConfiguration } from 'swr';
 
 import type { Query, QueryCache } from './query-cache';
@@ -11,14 +11,17 @@ export function useQueryCache(): QueryCache {
   return queries;
 }
 
+// SWR's own comparison would go through every task.
+const BY_IDENTITY = { compare: Object.is };
+
 /** Undefined until the first read has finished. Every write that affects it is then followed. */
 export function useQuery<Result>(
-  query: Query<Result>,
+  query: Query<Result> | null,
   options?: SWRConfiguration<Result>,
 ): Result | undefined {
   const queries = useQueryCache();
-  return useSWR<Result>(query.key, () => queries.read(query), {
-    revalidateIfStale: queries.isStale(query),
-    ...options,
-  }).data;
+  const key = query?.key ?? null;
+  const hold = useEffectEvent(() => (query ? queries.hold(query) : undefined));
+  useLayoutEffect(() => hold(), [key]);
+  return useSWR<Result>(key, null, query?.patch ? BY_IDENTITY : options).data;
 }

@@ -11,9 +11,10 @@ import { type CalendarDate, type Moment, type PlannerDay, wallClock } from '@/pl
 import { INTEGRATIONS } from '@/planner/sources/integration';
 import type { Task } from '@/planner/tasks/task';
 
-import { useCalendars, useEvents, useIntegrations, useTasks } from './queries';
+import { useCalendars, useEvents, useIntegrations } from './queries';
 import { useRuntime } from './runtime';
 import { useSession, useToday, useZone } from './session';
+import { useTasks } from './tasks';
 
 export function useShownCalendars(): CalendarSource[] {
   return useCalendars()?.filter((calendar) => calendar.enabled) ?? [];

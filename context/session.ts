@@ -1,26 +1,23 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { type CalendarDate, calendarDate, type Moment, type PlannerDay } from '@/planner/day/day';
+import {
+  calendarDate,
+  type CalendarDate,
+  MINUTE,
+  type Moment,
+  type PlannerDay,
+  startOfDay,
+} from '@/planner/day/day';
+import type { DateContext } from '@/planner/tasks/wording';
 import type { Locale } from '@/planner/text/format';
 import type { SessionState } from '@/runtime/check-in/session';
-import { afterFrame } from '@/ui/timing/after-frame';
 
 import { useRuntime } from './runtime';
 
 /** Draws again only when the chosen part changes, so that a keystroke touches one field. */
 export function useSession<Part>(choose: (state: SessionState) => Part): Part {
   return useStore(useRuntime().session.state, choose);
-}
-
-/** For what can follow the frame that answers an input, such as a hint or a summary. */
-export function useSessionAfterFrame<Part>(choose: (state: SessionState) => Part): Part {
-  const { state } = useRuntime().session;
-  const subscribe = useCallback(
-    (onChange: () => void) => state.subscribe(() => afterFrame(onChange)),
-    [state],
-  );
-  return useSyncExternalStore(subscribe, () => choose(state.getState()));
 }
 
 export function useToday(): PlannerDay {
@@ -33,6 +30,19 @@ export function useZone(): string {
 
 export function useLocale(): Locale {
   return useStore(useRuntime().locale);
+}
+
+export function useDateContext(): DateContext {
+  const locale = useLocale();
+  const today = useToday();
+  return useMemo(() => ({ locale, today }), [locale, today]);
+}
+
+/** Gives the instant at which a planner's day begins. */
+export function useDayStart(): (day: PlannerDay) => number {
+  const zone = useZone();
+  const hour = useSession((state) => state.moment.dayStartHour);
+  return useCallback((day) => startOfDay(day, zone) + hour * 60 * MINUTE, [zone, hour]);
 }
 
 const dates = new WeakMap<Moment, CalendarDate>();

@@ -1,6 +1,6 @@
+import { dequal } from 'dequal';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { causeOf } from '@/planner/cause';
 import type { Lines } from '@/planner/check-in/check-in';
@@ -16,8 +16,8 @@ import { useRuntime } from './runtime';
 
 export type { LinesForm, TaskForm };
 
-export function newTaskForm(date: PlannerDay, task: Task | undefined): TaskForm {
-  const initial = formValuesOf(task);
+export function newTaskForm(date: PlannerDay, task: Task | undefined, listId?: string): TaskForm {
+  const initial = formValuesOf(task, listId);
   const taskId = task?.id ?? null;
   return { kind: 'task', id: randomUUID(), date, taskId, initial, values: initial };
 }
@@ -41,7 +41,7 @@ export function useKeptForm(form: Form): KeptForm {
   const runtime = useRuntime();
   const { close } = useSheets();
   const [warning, setWarning] = useState<string | null>(null);
-  const edited = !shallow<object>(form.initial, form.values);
+  const edited = !dequal(form.initial, form.values);
 
   const store = useEffectEvent(() => {
     (edited ? keepForm(runtime, form) : forgetForm(runtime, form.id)).then(
@@ -51,7 +51,7 @@ export function useKeptForm(form: Form): KeptForm {
     );
   });
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates useEffectEvent
-  useEffect(() => store(), Object.values(form.values));
+  useEffect(() => store(), [JSON.stringify(form.values)]);
 
   return {
     edited,

@@ -65,7 +65,7 @@ export async function startRuntime(
     ...stored,
     clock,
     session,
-    commands: createCommandRunner(stored.database, clock, sync.afterEdit),
+    commands: createCommandRunner(stored.database, session, clock, sync.afterEdit),
     settings,
     sync,
     locale,

@@ -1,14 +1,22 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindParams } from 'expo-sqlite';
 import pLimit from 'p-limit';
 
+import { inTransaction, prepareOnce } from './connection';
 import { migrate } from './migrations';
 
 export const DATABASE_FILE = 'planner.db';
 
-export type Topic = 'tasks' | 'lists' | 'days' | 'calendar' | 'integrations';
+/** `focus` is what the user does to the live day's slots. `days` is any other change to an entry. */
+export type Topic = 'tasks' | 'lists' | 'days' | 'focus' | 'calendar' | 'integrations';
 
-/** What a write changed. `taskIds` names the tasks, unless their lists changed too. */
-export type Change = { topics: Set<Topic>; taskIds: string[] };
+/** What a write changed. */
+export type Change = {
+  topics: Set<Topic>;
+  /** Names the tasks, unless their lists changed too. */
+  taskIds: string[];
+  /** The user has asked for rows to move, as by adding a task, so lists need not hold still. */
+  rearranges: boolean;
+};
 
 export type Reader = {
   /** Runs a query whose one column, `item`, is JSON. */
@@ -26,7 +34,10 @@ export type Database = {
   /** Takes a turn in the queue, for work elsewhere that a wipe or an unlink must not overtake. */
   exclusively<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** One transaction. It resolves once the listeners have caught up with it. */
-  write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
+  write<Result>(
+    work: (writer: Writer) => Promise<Result>,
+    options?: { rearranges?: boolean },
+  ): Promise<Result>;
   onChange(listener: (change: Change) => Promise<unknown> | void): () => void;
   /** Work that is queued still runs, and anything later is refused. */
   close(): Promise<void>;
@@ -53,14 +64,15 @@ export async function openDatabase(): Promise<Database> {
   const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> =>
     closed ? Promise.reject(new Error('The database is closed.')) : queue(work);
 
+  const statements = prepareOnce(connection);
   const reader: Reader = {
     // One string crosses from SQLite to JavaScript many times faster than its rows would.
     async items<Item>(sql: string, params: SQLiteBindParams = []) {
-      const row = await connection.getFirstAsync<{ items: string | null }>(
+      const items = await statements.firstText(
         `SELECT group_concat(item) AS items FROM (${sql})`,
         params,
       );
-      return JSON.parse(`[${row?.items ?? ''}]`) as Item[];
+      return JSON.parse(`[${items ?? ''}]`) as Item[];
     },
   };
 
@@ -70,24 +82,18 @@ export async function openDatabase(): Promise<Database> {
     read,
     exclusively: read,
 
-    async write<Result>(work: (writer: Writer) => Promise<Result>) {
-      const change: Change = { topics: new Set(), taskIds: [] };
+    async write<Result>(work: (writer: Writer) => Promise<Result>, { rearranges = false } = {}) {
+      const change: Change = { topics: new Set(), taskIds: [], rearranges };
       const writer: Writer = {
         ...reader,
         async run(topic, sql, params = []) {
-          const { changes } = await connection.runAsync(sql, params);
-          if (changes > 0) change.topics.add(topic);
+          if ((await statements.run(sql, params)) > 0) change.topics.add(topic);
         },
         changedTasks(ids) {
           change.taskIds = change.taskIds.concat(ids);
         },
       };
-      let result!: Result;
-      await inTurn(() =>
-        connection.withTransactionAsync(async () => {
-          result = await work(writer);
-        }),
-      );
+      const result = await inTurn(() => inTransaction(connection, () => work(writer)));
       if (change.topics.size > 0) {
         await Promise.allSettled([...listeners].map((listener) => listener(change)));
       }
@@ -100,7 +106,7 @@ export async function openDatabase(): Promise<Database> {
     },
 
     close() {
-      const closing = inTurn(() => connection.closeAsync());
+      const closing = inTurn(() => statements.finalize().then(() => connection.closeAsync()));
       closed = true;
       return closing;
     },

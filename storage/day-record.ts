@@ -4,20 +4,29 @@ import type { PlannerDay } from '@/planner/day/day';
 import type { Writer } from './database';
 import { EACH } from './sql';
 
-/** Makes the live day's record say what its tasks say. It then stands still once the day ends. */
-export async function followTasks(writer: Writer, today: PlannerDay): Promise<void> {
+/**
+ * Makes the live day's record say what its tasks say, or only the tasks named. It then stands still
+ * once the day ends.
+ */
+export async function followTasks(
+  writer: Writer,
+  today: PlannerDay,
+  ids?: readonly string[],
+): Promise<void> {
   const state = '(iif(repeated, doneAtEndOfDay, t.done), t.deleted)';
+  const named = 'date = ?1 AND (?2 IS NULL OR taskId IN (SELECT value FROM json_each(?2)))';
+  const params = [today, ids ? JSON.stringify(ids) : null];
   await writer.run(
-    'days',
+    'focus',
     `UPDATE focus_snapshots SET (doneAtEndOfDay, removed) = ${state} FROM tasks t
-     WHERE date = ? AND t.id = taskId AND (doneAtEndOfDay, removed) <> ${state}`,
-    [today],
+     WHERE ${named} AND t.id = taskId AND (doneAtEndOfDay, removed) <> ${state}`,
+    params,
   );
   await writer.run(
-    'days',
-    `DELETE FROM swapped_out WHERE date = ? AND NOT repeated
-       AND EXISTS (SELECT 1 FROM tasks WHERE id = taskId AND NOT done)`,
-    [today],
+    'focus',
+    `DELETE FROM swapped_out WHERE ${named} AND NOT repeated
+     AND EXISTS (SELECT 1 FROM tasks WHERE id = taskId AND NOT done)`,
+    params,
   );
 }
 

@@ -3,7 +3,9 @@ import * as v from 'valibot';
 import { BLANK_DRAFT, type Draft } from '@/planner/check-in/check-in';
 import { SLOTS } from '@/planner/check-in/focus';
 import type { Drafts } from '@/planner/day/new-day';
+import { TASK_FIELDS } from '@/planner/tasks/fields';
 import { fitsInDraft, MAX_LINES } from '@/planner/tasks/pasted-list';
+import { MY_LIST } from '@/planner/tasks/task';
 
 import type { KeyValues } from './key-values';
 
@@ -13,8 +15,25 @@ const KEY = 'drafts';
 // Each part falls back alone: a damaged pick must not cost the words beside it.
 const TEXT = v.fallback(v.string(), '');
 const PICK = v.fallback(v.nullable(v.object({ id: v.string(), title: TEXT })), null);
-const NEW_TASK = v.object({ title: v.string(), notes: v.nullable(v.string()), done: v.boolean() });
-const ADDITION = v.object({ id: v.string(), text: TEXT, tasks: v.array(NEW_TASK) });
+const NEW_TASK = v.object({
+  title: v.string(),
+  notes: v.nullable(v.string()),
+  done: v.boolean(),
+  due: v.optional(TASK_FIELDS.due.schema),
+  repeat: v.optional(TASK_FIELDS.repeat.schema),
+  putOff: v.optional(TASK_FIELDS.putOff.schema),
+});
+const LIST = v.object({
+  id: v.string(),
+  source: v.picklist(['local', 'apple', 'google']),
+  name: v.string(),
+});
+const ADDITION = v.object({
+  id: v.string(),
+  text: TEXT,
+  tasks: v.array(NEW_TASK),
+  list: v.fallback(LIST, MY_LIST),
+});
 const BATCH = v.object({ id: v.string(), count: v.pipe(v.number(), v.maxValue(MAX_LINES)) });
 const DRAFT = v.fallback(
   v.object({

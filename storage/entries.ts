@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type Addition, taskIdOf } from '@/planner/check-in/additions';
+import { type Addition, type NamedList, taskIdOf } from '@/planner/check-in/additions';
 import { type SpareWords, spareWordsId } from '@/planner/check-in/adopted-drafts';
 import {
   type Draft,
@@ -11,16 +11,18 @@ import {
   type PickedTask,
 } from '@/planner/check-in/check-in';
 import { newCard, slotRefusal, SLOTS } from '@/planner/check-in/focus';
-import { type DayMoment, type PlannerDay, plannerDay } from '@/planner/day/day';
+import { type DayMoment, plannerDay, type PlannerDay } from '@/planner/day/day';
 import type { EntryState } from '@/planner/day/new-day';
 import { Refusal } from '@/planner/refusal';
 import { typedTasks } from '@/planner/tasks/pasted-list';
+import { LOCAL_LIST_ID, MY_LIST } from '@/planner/tasks/task';
 import { LOCAL_LIST, newTask } from '@/planner/tasks/task-edits';
 import { cleanLine } from '@/planner/text/text';
 
 import type { Reader, Writer } from './database';
 import { parseDraft } from './drafts';
 import { saveFocus } from './focus';
+import { readLists } from './lists';
 import { columns, EACH, flag } from './sql';
 import { readTasks, saveTasks } from './tasks';
 
@@ -83,16 +85,24 @@ export async function keepSpareWords(
   await saveTasks(writer, [newTask(id, content, LOCAL_LIST, now)]);
 }
 
-/** Adds the tasks, unless an earlier try did. */
+/** Adds the tasks, unless an earlier try did. If their list has gone since, they go to My list. */
 export async function storeAddition(
   writer: Writer,
-  { id, tasks }: Omit<Addition, 'text'>,
+  { id, tasks, list }: Omit<Addition, 'text'>,
   now: number,
 ): Promise<void> {
-  if (tasks.length === 0 || (await readTasks(writer, [taskIdOf(id, 0)])).length > 0) return;
+  if (tasks.length === 0) return;
+  const [[stored], lists] = await Promise.all([
+    readTasks(writer, [taskIdOf(id, 0)]),
+    list.id === LOCAL_LIST_ID ? [] : readLists(writer),
+  ]);
+  if (stored) return;
+  const target = lists.find((each) => each.id === list.id && !each.gone) ?? LOCAL_LIST;
   await saveTasks(
     writer,
-    tasks.map((task, index) => newTask(taskIdOf(id, index), task, LOCAL_LIST, now)),
+    tasks.map((task, index) =>
+      newTask(taskIdOf(id, index), { ...task, addedAt: now }, target, now),
+    ),
   );
 }
 
@@ -108,6 +118,7 @@ export async function completeEntry(
   date: PlannerDay,
   draft: Draft,
   moment: DayMoment,
+  list: NamedList = MY_LIST,
 ): Promise<PickedTask[]> {
   requireLive(date, moment);
   const { now } = moment;
@@ -123,7 +134,7 @@ export async function completeEntry(
   if (stale.length > 0) return stale;
 
   // A task that was typed but not yet added would otherwise go with the draft.
-  await storeAddition(writer, { id: randomUUID(), tasks: typedTasks(draft.newTask) }, now);
+  await storeAddition(writer, { id: randomUUID(), tasks: typedTasks(draft.newTask), list }, now);
   await startEntry(writer, date);
   await saveFocus(writer, date, chosen);
   await writer.run(

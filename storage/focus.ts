@@ -1,4 +1,5 @@
 import type { FocusCard } from '@/planner/check-in/focus';
+import type { LastCheckIn } from '@/planner/check-in/offers';
 import type { PlannerDay } from '@/planner/day/day';
 
 import type { Reader, Writer } from './database';
@@ -17,27 +18,37 @@ export function readFocus(reader: Reader, date: PlannerDay): Promise<FocusCard[]
   );
 }
 
-/** The tasks that the last check-in before today did not get done, in slot order. */
-export function readLeftUnfinished(reader: Reader, today: PlannerDay): Promise<string[]> {
-  return reader.items(
-    `SELECT json_quote(taskId) AS item FROM focus_snapshots
-     WHERE date = (SELECT max(date) FROM focus_snapshots WHERE date < ?) AND NOT doneAtEndOfDay
-     ORDER BY slot`,
+export async function readLastCheckIn(
+  reader: Reader,
+  today: PlannerDay,
+): Promise<LastCheckIn | null> {
+  const lastWithout = `SELECT date FROM day_entries d WHERE date < e.date AND status = 'complete'
+    AND NOT EXISTS (SELECT 1 FROM focus_snapshots
+      WHERE date = d.date AND taskId = f.taskId AND NOT doneAtEndOfDay)
+    ORDER BY date DESC LIMIT 1`;
+  const carried = `SELECT json_object('id', f.taskId, 'since', min(date), 'mornings', count(*))
+    FROM focus_snapshots
+    WHERE taskId = f.taskId AND date <= e.date AND date > coalesce((${lastWithout}), '')`;
+  const [last = null] = await reader.items<LastCheckIn>(
+    `SELECT json_object('date', date, 'finishedAt', completedAt,
+       'unfinished', json((SELECT json_group_array(json((${carried})) ORDER BY slot)
+         FROM focus_snapshots f WHERE date = e.date AND NOT doneAtEndOfDay))) AS item
+     FROM day_entries e WHERE date < ? AND status = 'complete' ORDER BY date DESC LIMIT 1`,
     [today],
   );
+  return last;
 }
 
-/** Makes these the day's four cards. */
+/** Puts these cards in their slots. */
 export async function saveFocus(
   writer: Writer,
   date: PlannerDay,
   cards: readonly FocusCard[],
 ): Promise<void> {
-  // Two tasks that change places would collide in an update.
-  await writer.run('days', 'DELETE FROM focus_snapshots WHERE date = ?', [date]);
+  // A card replaces whatever had its slot or its task.
   await writer.run(
-    'days',
-    `INSERT INTO focus_snapshots (date, slot, taskId, titleAtSelection, doneAtEndOfDay, repeated, removed)
+    'focus',
+    `INSERT OR REPLACE INTO focus_snapshots (date, slot, taskId, titleAtSelection, doneAtEndOfDay, repeated, removed)
      SELECT ?, value ->> 'slot', value ->> '$.task.id', value ->> 'titleAtSelection',
        value ->> 'doneAtEndOfDay', value ->> 'repeated', value ->> 'removed'
      FROM json_each(?)`,
@@ -53,30 +64,41 @@ export function readSwappedOut(reader: Reader, date: PlannerDay): Promise<string
   );
 }
 
-export async function wasSwappedOut(
-  reader: Reader,
-  date: PlannerDay,
-  taskId: string,
-): Promise<boolean> {
-  const found = await reader.items(
-    'SELECT 1 AS item FROM swapped_out WHERE date = ? AND taskId = ?',
-    [date, taskId],
+export type SwappedOutRow = { taskId: string; titleAtSelection: string; repeated: boolean };
+
+export function readSwappedOutRows(reader: Reader, date: PlannerDay): Promise<SwappedOutRow[]> {
+  return reader.items(
+    `SELECT json_object(${columns('s', 'taskId titleAtSelection')}, ${flag('repeated', 'repeated')})
+     AS item FROM swapped_out s WHERE date = ? ORDER BY rowid`,
+    [date],
   );
-  return found.length > 0;
 }
 
-export function keepSwappedOut(writer: Writer, date: PlannerDay, card: FocusCard): Promise<void> {
+/** These become the day's latest, in this order. */
+export function keepSwappedOut(
+  writer: Writer,
+  date: PlannerDay,
+  rows: readonly SwappedOutRow[],
+): Promise<void> {
   return writer.run(
-    'days',
-    `INSERT INTO swapped_out (date, taskId, titleAtSelection, repeated) VALUES (?, ?, ?, ?)
-     ON CONFLICT DO NOTHING`,
-    [date, card.task.id, card.titleAtSelection, card.repeated],
+    'focus',
+    `INSERT OR REPLACE INTO swapped_out (date, taskId, titleAtSelection, repeated)
+     SELECT ?, value ->> 'taskId', value ->> 'titleAtSelection', value ->> 'repeated'
+     FROM json_each(?)`,
+    [date, JSON.stringify(rows)],
   );
 }
 
 export function forgetSwappedOut(writer: Writer, date: PlannerDay, taskId: string): Promise<void> {
-  return writer.run('days', 'DELETE FROM swapped_out WHERE date = ? AND taskId = ?', [
+  return writer.run('focus', 'DELETE FROM swapped_out WHERE date = ? AND taskId = ?', [
     date,
     taskId,
   ]);
+}
+
+export async function hasHadSlot(reader: Reader, taskId: string): Promise<boolean> {
+  const slots = await reader.items('SELECT 1 AS item FROM focus_snapshots WHERE taskId = ?', [
+    taskId,
+  ]);
+  return slots.length > 0;
 }

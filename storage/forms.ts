@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+import { TASK_FIELDS } from '@/planner/tasks/fields';
+import { fitsInDraft } from '@/planner/tasks/pasted-list';
+
 import type { KeyValues } from './key-values';
 
 const KEY = 'forms';
@@ -11,7 +14,9 @@ const TASK_VALUES = v.object({
   title: TEXT,
   notes: TEXT,
   due: v.fallback(v.nullable(v.union([DATE, v.literal('')])), null),
+  repeat: v.fallback(TASK_FIELDS.repeat.schema, null),
   listId: TEXT,
+  newList: v.fallback(v.nullable(v.string()), null),
 });
 const LINES = v.object({ grateful1: TEXT, grateful2: TEXT, grateful3: TEXT, excitement: TEXT });
 
@@ -51,4 +56,15 @@ export async function loadForms(values: KeyValues): Promise<Form[]> {
 
 export function saveForms(values: KeyValues, forms: readonly Form[]): Promise<void> {
   return values.save(KEY, forms);
+}
+
+const TYPED_TASK_KEY = 'typedTask';
+
+/** What stands in "Add task" on Today and in the Master list. The check-in's is in its draft. */
+export function loadTypedTask(values: KeyValues): Promise<string> {
+  return values.load(TYPED_TASK_KEY, TEXT);
+}
+
+export function saveTypedTask(values: KeyValues, text: string): Promise<void> {
+  return values.save(TYPED_TASK_KEY, fitsInDraft(text) ? text : '');
 }

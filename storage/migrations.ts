@@ -1,5 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import { inTransaction } from './connection';
 import { FORMAT_3 } from './format-3';
 
 const isDate = (column: string): string => `${column} IS date(${column}, '+0 days')`;
@@ -212,7 +213,7 @@ export async function migrate(
     throw new Error('It was saved by a newer version of this app. Update the app to open it.');
   }
   if (version === steps.length) return;
-  await connection.withTransactionAsync(async () => {
+  await inTransaction(connection, async () => {
     for (const step of steps.slice(version)) await connection.execAsync(step);
     await connection.execAsync(`PRAGMA user_version = ${steps.length}`);
   });

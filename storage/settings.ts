@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { LOCAL_LIST_ID } from '@/planner/tasks/task';
+
 import type { KeyValues } from './key-values';
 
 const KEY = 'settings';
@@ -18,6 +20,7 @@ const FIELDS = v.object({
   dayStartHour: v.fallback(CHOICES.dayStartHour, 0),
   showPastGratitude: v.fallback(v.boolean(), true),
   lastBackupAt: v.fallback(v.nullable(v.number()), null),
+  lastListId: v.fallback(v.string(), LOCAL_LIST_ID),
   googleClientId: v.fallback(v.string(), ''),
 });
 

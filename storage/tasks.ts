@@ -67,6 +67,25 @@ export function readListedTasks(reader: Reader, done: boolean): Promise<Task[]> 
   );
 }
 
+/** The open tasks together with those done from `since` on, top first. */
+export function readCurrentTasks(reader: Reader, since: number): Promise<Task[]> {
+  return reader.items(
+    `${TASKS} WHERE l.enabled AND NOT t.deleted AND (NOT t.done OR t.doneAt >= ?)
+     ORDER BY t.position DESC`,
+    [since],
+  );
+}
+
+/** For each title, the task that was finished last. The latest come first, and -1 is no limit. */
+export function readFinishedTasks(reader: Reader, limit: number): Promise<Task[]> {
+  return reader.items(
+    `${TASKS} JOIN (SELECT position, max(doneAt) AS latest FROM tasks WHERE done AND NOT deleted
+       GROUP BY title ORDER BY latest DESC LIMIT ?) USING (position)
+     WHERE l.enabled ORDER BY latest DESC`,
+    [limit],
+  );
+}
+
 export function readTasks(reader: Reader, ids: readonly string[]): Promise<Task[]> {
   return reader.items(`${TASKS} WHERE t.id IN ${EACH} ORDER BY t.position DESC`, [
     JSON.stringify(ids),
@@ -75,6 +94,18 @@ export function readTasks(reader: Reader, ids: readonly string[]): Promise<Task[
 
 export function readStoredTasks(reader: Reader, ids: readonly string[]): Promise<StoredTask[]> {
   return reader.items(`${STORED_TASKS} WHERE id IN ${EACH}`, [JSON.stringify(ids)]);
+}
+
+export async function readOpenOccurrence(
+  reader: Reader,
+  seriesId: string,
+): Promise<StoredTask | undefined> {
+  const [open] = await reader.items<StoredTask>(
+    `${STORED_TASKS} WHERE (seriesId = ?1 OR id = ?1)
+     AND repeat IS NOT NULL AND NOT done AND NOT deleted`,
+    [seriesId],
+  );
+  return open;
 }
 
 export function readTasksOfSource(reader: Reader, source: RemoteSource): Promise<StoredTask[]> {
@@ -142,18 +173,38 @@ export async function orderTasks(
   writer.changedTasks(moves.map(({ id }) => id));
 }
 
-/** Applies one of the user's edits to these tasks as they are stored now. Returns them as they were. */
+export type TaskChange = { before: StoredTask; after: StoredTask };
+
+/** Stores the user's edits, and carries ticks and deletions into the live day's record. */
+export async function saveChanges(
+  writer: Writer,
+  changes: readonly TaskChange[],
+  moment: DayMoment,
+): Promise<void> {
+  const changed = changes.filter(({ before, after }) => before !== after);
+  await saveTasks(
+    writer,
+    changed.map(({ after }) => after),
+  );
+  const ids = changed
+    .filter(({ before, after }) => before.done !== after.done || before.deleted !== after.deleted)
+    .map(({ after }) => after.id);
+  if (ids.length > 0) await followTasks(writer, plannerDay(moment), ids);
+}
+
+/** Applies one of the user's edits to these tasks as they are stored now. */
 export async function changeTasks(
   writer: Writer,
   ids: readonly string[],
   moment: DayMoment,
   change: (task: StoredTask) => StoredTask,
-): Promise<StoredTask[]> {
-  const before = await readStoredTasks(writer, ids);
-  const after = before.map(change).filter((task, index) => task !== before[index]);
-  await saveTasks(writer, after);
-  await followTasks(writer, plannerDay(moment));
-  return before;
+): Promise<TaskChange[]> {
+  const changes = (await readStoredTasks(writer, ids)).map((before) => ({
+    before,
+    after: change(before),
+  }));
+  await saveChanges(writer, changes, moment);
+  return changes;
 }
 
 export async function changeTask(
@@ -161,8 +212,8 @@ export async function changeTask(
   id: string,
   moment: DayMoment,
   change: (task: StoredTask) => StoredTask,
-): Promise<StoredTask> {
-  const [before] = await changeTasks(writer, [id], moment, change);
-  if (!before) throw new Refusal(TASK_REMOVED);
-  return before;
+): Promise<TaskChange> {
+  const [changed] = await changeTasks(writer, [id], moment, change);
+  if (!changed) throw new Refusal(TASK_REMOVED);
+  return changed;
 }

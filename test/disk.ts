@@ -139,6 +139,7 @@ class NativeStatement {
 
   getColumnNamesAsync = async () => Object.keys(this.first ?? {});
   getAllAsync = async () => this.rest.map(Object.values);
+  resetAsync = async () => {};
   finalizeAsync = async () => {};
 }
 

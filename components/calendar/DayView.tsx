@@ -16,6 +16,7 @@ import { FIT } from '@/ui/theme/shapes';
 
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
+import { useRowLook } from '../tasks/row-look';
 import { TaskListRow } from '../tasks/TaskListRow';
 import { EventBlock } from './EventBlock';
 import { HourGrid } from './HourGrid';
@@ -30,6 +31,7 @@ const SCHEDULE_SHARE = 0.47;
 export function DayView({ date }: { date: CalendarDate }): ReactNode {
   const { allDay, timed, note } = useSchedule(date);
   const due = useTasksDue(date, date);
+  const look = useRowLook(false);
   const missing = useNoCalendar();
   const { wide, textScale, textWidth } = useBreakpoints();
   const { height } = useWindowDimensions();
@@ -84,7 +86,7 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <View style={styles.row}>
-              <TaskListRow task={item} />
+              <TaskListRow task={item} look={look} />
             </View>
           )}
           refreshControl={wide ? undefined : pullToSync}

@@ -1,13 +1,22 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { dayCommands, type SlotOfDay, taskCommands, useCommands } from '@/context/commands';
+import {
+  type Command,
+  dayCommands,
+  taskCommands,
+  together,
+  useCommands,
+  withoutUndo,
+} from '@/context/commands';
 import { useFocus } from '@/context/queries';
 import { useSession, useToday } from '@/context/session';
+import { useChangeSettings } from '@/context/settings';
 import { useSubmission } from '@/context/submission';
 import { type TaskForm, useKeptForm } from '@/context/unsaved-forms';
 import { focusIdsOf, slotRefusal } from '@/planner/check-in/focus';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
+import type { Until } from '@/planner/tasks/putting-off';
 import type { Task } from '@/planner/tasks/task';
 import { changesFrom, type TaskFormValues } from '@/planner/tasks/task-form';
 import { isBlank } from '@/planner/text/text';
@@ -17,15 +26,19 @@ import { Sheet } from '@/ui/Sheet';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { ConfirmDiscard } from '../layout/Confirm';
+import { ANOTHER_DAY_TITLE, AnotherDay } from '../tasks/PutOffTiles';
 import { DELETE_TITLE, DeleteQuestion } from './DeleteQuestion';
+import { useListNamed } from './new-list';
+import { PutOffField } from './PutOffField';
 import { SlotChoice } from './SlotChoice';
 import { TaskFields } from './TaskFields';
-import { ConfirmDiscard } from '../layout/Confirm';
 
 const TITLES = {
   form: 'Edit task',
   slots: 'Which slot?',
   delete: DELETE_TITLE,
+  day: ANOTHER_DAY_TITLE,
   discard: 'Discard changes?',
 };
 
@@ -44,7 +57,7 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
     defaultValues: form.values,
     mode: 'onChange',
   });
-  const values = { ...form.values, ...useWatch({ control }) };
+  const values = { ...form.values, ...useWatch({ control }) } as TaskFormValues;
   const { edited, warning, finish } = useKeptForm({ ...form, values });
   const { failure, submit, dismiss } = useSubmission(finish);
   // An empty title leaves Save enabled, so that pressing it can say what is wrong.
@@ -58,27 +71,37 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
   const cannotMove = hasSlots && task && slotRefusal(task, focusIdsOf(cards));
 
   const [chosenPage, setPage] = useState<Page>('form');
-  const page = chosenPage === 'slots' && !(hasSlots && task) ? 'form' : chosenPage;
+  const outdated = (chosenPage === 'slots' && !hasSlots) || (chosenPage !== 'discard' && !task);
+  const page = outdated ? 'form' : chosenPage;
   const show = (next: Page) => (): void => {
     dismiss();
     setPage(next);
   };
 
-  const store = (moveTo?: SlotOfDay): void =>
+  const listNamed = useListNamed();
+  const changeSettings = useChangeSettings();
+
+  /** `then` is a further change, whose Undo leaves the typed words as they are. */
+  const store = (then?: Command): void =>
     submit(async () => {
-      const changes = changesFrom(before, getValues());
+      const typed = getValues();
+      const listId =
+        typed.newList && !isBlank(typed.newList) ? await listNamed(typed.newList) : typed.listId;
+      const changes = changesFrom(before, { ...typed, listId });
+      if (changes.listId) changeSettings({ lastListId: listId });
       if (!task) return commands.submit(taskCommands.create(changes, form.id));
-      const edit = moveTo
-        ? dayCommands.editIntoSlot(moveTo, task.id, changes)
-        : taskCommands.edit(task.id, changes);
+      const edit = taskCommands.edit(task.id, changes);
       try {
-        await commands.submit(edit);
+        await commands.submit(then ? together(withoutUndo(edit), then) : edit);
       } catch (error) {
         if (error instanceof Refusal && error.message === TASK_REMOVED) setTask(undefined);
         throw error;
       }
     });
   const save = (): void => void handleSubmit(() => store())();
+  const storeWith = (then: Command): void =>
+    void handleSubmit(() => store({ ...then, rearranges: true }))();
+  const putOff = (until: Until): void => task && storeWith(taskCommands.putOff([task.id], until));
 
   return (
     <Sheet
@@ -89,6 +112,14 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
       {page === 'form' && (
         <>
           <TaskFields task={task} before={before} control={control} onSubmit={save} />
+          {task && !task.done && (
+            <PutOffField
+              task={task}
+              onChoose={putOff}
+              onAnotherDay={() => void handleSubmit(show('day'))()}
+              onBringBack={() => storeWith(taskCommands.bringBack(task.id))}
+            />
+          )}
           <Stack>
             {orphaned && (
               <Notice text="This task has been deleted, but your words are still here." />
@@ -126,17 +157,24 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
               </Cluster>
             )}
             {cannotMove && (
-              <Text kind="caption" tone="accent" numberOfLines={3}>
+              <Text kind="caption" tone="quiet" numberOfLines={3}>
                 {cannotMove}
               </Text>
             )}
           </Stack>
         </>
       )}
-      {page === 'slots' && (
+      {(page === 'slots' || page === 'day') && task && (
         <>
           {failure && <Failure {...failure} />}
-          <SlotChoice cards={cards} onChoose={(slot) => store({ date: form.date, slot })} />
+          {page === 'day' ? (
+            <AnotherDay onChoose={putOff} />
+          ) : (
+            <SlotChoice
+              cards={cards}
+              onChoose={(slot) => store(dayCommands.swap({ date: form.date, slot }, task.id))}
+            />
+          )}
           <Button text="Cancel" surface="plain" onPress={show('form')} />
         </>
       )}

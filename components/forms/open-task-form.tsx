@@ -5,10 +5,12 @@ import { useSheets } from '@/ui/Sheet/SheetHost';
 
 import { TaskSheet } from './TaskSheet';
 
-/** Opens the form for a task, or for a new one. */
-export function useOpenTaskForm(): (task?: Task) => void {
+/** Opens the form for a task, or for a new one in the list that `listId` names. */
+export function useOpenTaskForm(): (task: Task | undefined, listId?: string) => void {
   const sheets = useSheets();
   const { session } = useRuntime();
-  return (task) =>
-    sheets.open(<TaskSheet form={newTaskForm(session.state.getState().date, task)} task={task} />);
+  return (task, listId) =>
+    sheets.open(
+      <TaskSheet form={newTaskForm(session.state.getState().date, task, listId)} task={task} />,
+    );
 }

@@ -24,8 +24,8 @@ export function Question({ label, title, subtitle, compact, takesFocus }: Props)
     <Stack gap={4}>
       {label && (
         <View style={styles.label}>
-          {[label].flat().map((part, index) => (
-            <Text key={part} kind="label" tone={index === 0 ? 'accent' : 'text'}>
+          {[label].flat().map((part) => (
+            <Text key={part} kind="label" tone="quiet">
               {part}
             </Text>
           ))}
@@ -40,7 +40,7 @@ export function Question({ label, title, subtitle, compact, takesFocus }: Props)
         {title}
       </Text>
       {subtitle && (
-        <Text kind={small || narrow ? 'body' : 'lead'} tone="accent">
+        <Text kind={small || narrow ? 'body' : 'lead'} tone="quiet">
           {subtitle}
         </Text>
       )}

@@ -61,7 +61,7 @@ export function Screen({
         )}
         <View style={styles.fill}>
           {subtitle && (
-            <Text kind="label" tone="quiet">
+            <Text kind={roomy ? 'label' : 'caption'} tone="quiet">
               {subtitle}
             </Text>
           )}

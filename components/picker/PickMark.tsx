@@ -6,19 +6,17 @@ import { Text } from '@/ui/Text';
 import { CENTERED } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 import { scaled } from '@/ui/theme/type-size';
-import { useFrameBehind } from '@/ui/timing/after-frame';
 
 /** A plus that becomes its slot's number. It is square, since a circle always means "complete". */
 export function PickMark({ slot, empty }: { slot: number; empty?: boolean }): ReactNode {
   const styles = useStyles();
   const filled = slot > 0 && !empty;
-  // Filling needs no layout, so the tap's own frame does that, and the next brings the number.
-  const number = useFrameBehind(slot);
+
   return (
     <View aria-hidden style={[styles.mark, filled && styles.filled]}>
-      {number > 0 ? (
+      {slot > 0 ? (
         <Text kind="captionStrong" tone={filled ? 'onPrimary' : 'accent'}>
-          {number}
+          {slot}
         </Text>
       ) : (
         <Icon name="plus" size={scaled(20)} />

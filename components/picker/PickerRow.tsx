@@ -1,55 +1,59 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { taskCommands, useCommands } from '@/context/commands';
 import { useSession } from '@/context/session';
+import { isPutOff } from '@/planner/tasks/putting-off';
 import type { Task } from '@/planner/tasks/task';
-import type { Section } from '@/planner/tasks/task-rows';
+import { taskWords } from '@/planner/tasks/wording';
+import { TextButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
-import { CENTERED, TARGET } from '@/ui/theme/shapes';
 import { scaled } from '@/ui/theme/type-size';
 
-import { PickMark } from './PickMark';
-import { SectionHeading } from './SectionHeading';
+import type { RowLook } from '../tasks/row-look';
 import { useRowStyles } from '../tasks/row-styles';
-import { TaskText, useTaskWords } from '../tasks/TaskText';
+import type { TaskRowProps } from '../tasks/TaskRows';
+import { TaskText } from '../tasks/TaskText';
+import { PickMark } from './PickMark';
+import type { RowFocus } from './row-focus';
 
-export type PickerControls = {
-  /** The slot that a task has in a finished day, or 0. */
-  slotOf(task: Task): number;
-  titleLines: number;
+export type PickerControls = RowFocus & {
   toggle(task: Task, picked: boolean): void;
-  pickAll?(section: Section): void;
+  doAgain(task: Task): void;
   openOptions?(task: Task): void;
-  showAllOverdue(): void;
-  focusRow(index: number, direction: 1 | -1): void;
-  registerRow(index: number, view: View | null): void;
 };
 
-type Props = {
-  task: Task;
-  kind: Section['kind'];
-  /** The section that this row opens. */
-  opens: Section | undefined;
-  gone: boolean | undefined;
-  index: number;
+type Props = TaskRowProps & {
+  look: RowLook;
+  remark: string | undefined;
+  /** The slot that the task has in a finished day, or 0. */
+  slot: number;
   /** Return would pick this row. */
   targeted: boolean;
   controls: PickerControls;
 };
 
-type PickProps = Pick<Props, 'task' | 'index' | 'targeted' | 'controls'> & {
+type PickProps = Pick<Props, 'task' | 'index' | 'slot' | 'targeted' | 'controls'> & {
   label: string;
   children: ReactNode;
 };
 
 /** Apart from the row's text, so that a pick draws nothing else again. */
-function Pickable({ task, index, targeted, controls, label, children }: PickProps): ReactNode {
+function Pickable({
+  task,
+  index,
+  targeted,
+  controls,
+  label,
+  children,
+  ...props
+}: PickProps): ReactNode {
   const styles = useRowStyles();
   const drafted = useSession(
     ({ draft }) => draft.picks.findIndex((pick) => pick?.id === task.id) + 1,
   );
-  const slot = drafted || controls.slotOf(task);
+  const slot = drafted || props.slot;
   const picked = slot > 0;
   const { openOptions } = controls;
   return (
@@ -57,8 +61,9 @@ function Pickable({ task, index, targeted, controls, label, children }: PickProp
       ref={(view) => controls.registerRow(index, view)}
       role="checkbox"
       label={picked ? `${label}, slot ${slot}` : label}
+      subject={task.id}
       checked={picked}
-      surface={picked ? 'selected' : 'plain'}
+      surface={picked ? 'filled' : 'plain'}
       wide
       onPress={() => controls.toggle(task, picked)}
       onLongPress={openOptions && (() => openOptions(task))}
@@ -72,68 +77,85 @@ function Pickable({ task, index, targeted, controls, label, children }: PickProp
   );
 }
 
-const OPTIONS_ICON = <Icon name="more" weight={2.6} />;
+const CLOSED = {
+  gone: { name: 'No longer open', icon: 'close' },
+  done: { name: 'Done', icon: 'checkCircle' },
+  putOff: { name: 'Put off', icon: 'moon' },
+} as const;
+
+function closedState({ task, gone, kind, look }: Props): keyof typeof CLOSED | null {
+  if (gone) return 'gone';
+  if (task.done) return 'done';
+  return kind !== 'later' && kind !== 'results' && isPutOff(task, look.today) ? 'putOff' : null;
+}
+
+const OPTIONS_ICON = <Icon name="more" weight={2.6} tone="quiet" />;
+const BACK_ICON = <Icon name="undo" size={20} />;
 
 export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
-  const { task, kind, opens, gone, index, targeted, controls } = props;
-  const rowStyles = useRowStyles();
-  const words = useTaskWords(task);
-  const closed = gone || task.done;
+  const { task, look, remark, index, slot, targeted, controls } = props;
+  const styles = useRowStyles();
+  const { perform } = useCommands();
+  const closed = closedState(props);
+  // A row that has closed keeps its details, or its height would change.
+  const words = taskWords(closed ? { ...props.laidOut, title: task.title } : task, look, remark);
   const { openOptions } = controls;
   const text = (
     <TaskText
+      task={task}
       words={words}
-      struck={closed}
-      lines={controls.titleLines}
-      underList={kind === 'list'}
-      underDueToday={kind === 'dueToday'}
+      look={look}
+      remark={remark}
+      struck={closed !== null}
+      badge
     />
   );
   return (
-    <>
-      {opens && <SectionHeading section={opens} controls={controls} />}
-      <View style={rowStyles.row}>
-        {closed ? (
-          <View
-            accessible
-            role="note"
-            aria-label={`${gone ? 'No longer open' : 'Done'}: ${words.title}`}
-            style={rowStyles.main}
-          >
-            <View style={styles.mark}>
-              <Icon name={gone ? 'close' : 'checkCircle'} size={scaled(20)} />
-            </View>
-            {text}
-          </View>
+    <View style={styles.row}>
+      {closed ? (
+        <View
+          accessible
+          role="note"
+          aria-label={`${CLOSED[closed].name}: ${words.title}`}
+          style={styles.main}
+        >
+          <Icon name={CLOSED[closed].icon} size={scaled(26)} tone="quiet" weight={1.2} />
+          {text}
+        </View>
+      ) : (
+        <Pickable
+          task={task}
+          index={index}
+          slot={slot}
+          targeted={targeted}
+          controls={controls}
+          label={words.label}
+        >
+          {text}
+        </Pickable>
+      )}
+      {closed === 'done' && look.query !== '' && (
+        <TextButton
+          text="Do again"
+          label={`Do again: ${words.title}`}
+          onPress={() => controls.doAgain(task)}
+        />
+      )}
+      {openOptions &&
+        (closed === 'gone' ? (
+          <View style={styles.side} />
         ) : (
-          <Pickable
-            task={task}
-            index={index}
-            targeted={targeted}
-            controls={controls}
-            label={words.label}
+          <Tappable
+            label={`${closed === 'putOff' ? 'Bring back' : 'Options'}: ${words.title}`}
+            subject={task.id}
+            onPress={() =>
+              closed === 'putOff' ? perform(taskCommands.bringBack(task.id)) : openOptions(task)
+            }
+            style={styles.side}
           >
-            {text}
-          </Pickable>
-        )}
-        {openOptions &&
-          (gone ? (
-            <View style={styles.gap} />
-          ) : (
-            <Tappable
-              label={`Options: ${words.title}`}
-              onPress={() => openOptions(task)}
-              style={rowStyles.side}
-            >
-              {OPTIONS_ICON}
-            </Tappable>
-          ))}
-      </View>
-    </>
+            {closed === 'putOff' ? BACK_ICON : OPTIONS_ICON}
+          </Tappable>
+        ))}
+    </View>
   );
-});
-
-const styles = StyleSheet.create({
-  mark: { ...CENTERED, width: scaled(26) },
-  gap: { width: TARGET },
 });

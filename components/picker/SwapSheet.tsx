@@ -1,29 +1,33 @@
 import { type ReactNode, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { dayCommands, type SlotOfDay, useCommands } from '@/context/commands';
-import { useMasterTasks } from '@/context/master-tasks';
 import { useFocus } from '@/context/queries';
 import { useSubmission } from '@/context/submission';
+import { useTasks } from '@/context/tasks';
 import { hasKeysAtHand } from '@/device/keyboard';
-import { isTicked } from '@/planner/check-in/focus';
-import { shortTitle } from '@/planner/tasks/task';
+import { focusIdsOf, isTicked } from '@/planner/check-in/focus';
+import { quoted } from '@/planner/tasks/task';
 import { EmptyState } from '@/ui/EmptyState';
 import { Failure } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Text } from '@/ui/Text';
 
-import { TaskPicker } from './TaskPicker';
 import { SyncNotice } from '../sources/SyncNotice';
+import { ListChips, useChosenList } from '../tasks/ListChips';
+import { TaskPicker } from './TaskPicker';
 
 /** Step 3's picker, for one slot of a finished day. */
 export function SwapSheet(target: SlotOfDay): ReactNode {
   const commands = useCommands();
-  const { failure, submit } = useSubmission(useSheets().close);
+  const { close } = useSheets();
+  const { failure, submit } = useSubmission(close);
   const search = useRef<TextInput>(null);
-  const tasks = useMasterTasks(target.date);
+  const [chosen, choose] = useChosenList();
+  const tasks = useTasks();
   const cards = useFocus(target.date);
+  const slotIds = focusIdsOf(cards ?? []);
   const outgoing = cards?.[target.slot - 1];
   return (
     <Sheet title={`A task for slot ${target.slot}`} tall>
@@ -32,28 +36,30 @@ export function SwapSheet(target: SlotOfDay): ReactNode {
         searchRef={search}
         autoFocus={hasKeysAtHand()}
         tasks={tasks}
-        cards={cards}
+        slotIds={slotIds}
+        chosen={chosen}
+        oneLine={false}
         onPick={({ id }) => {
           submit(() => commands.submit(dayCommands.swap(target, id)));
           return false;
         }}
-        onAdd={(title) => {
-          submit(() => commands.submit(dayCommands.createInSlot(target, title)));
+        onAdd={(title, { id: listId }, notes) => {
+          submit(() => commands.submit(dayCommands.createInSlot(target, { title, listId, notes })));
           return false;
         }}
         header={
           <>
+            <ListChips chosen={chosen} onChoose={choose} />
             {outgoing && !outgoing.task.deleted && (
-              <Text kind="caption" tone="accent">
-                “{shortTitle(outgoing.task)}”{' '}
-                {isTicked(outgoing) ? 'stays in today’s record.' : 'goes back to the master list.'}
+              <Text kind="caption" tone="quiet" style={styles.note}>
+                {`${quoted(outgoing.task)} ${isTicked(outgoing) ? 'stays in today’s record.' : 'goes back to the master list.'}`}
               </Text>
             )}
             <SyncNotice of="tasks" />
           </>
         }
         footer={
-          tasks?.length === 0 && (
+          tasks?.every(({ id, done }) => done || slotIds.includes(id)) && (
             <EmptyState icon="list" title="No other open tasks" text="Type a new one above." />
           )
         }
@@ -61,3 +67,5 @@ export function SwapSheet(target: SlotOfDay): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: 12, paddingTop: 4 } });

@@ -1,121 +1,172 @@
 import { type ReactNode, type RefObject, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { useRuntime } from '@/context/runtime';
+import { useLastCheckIn } from '@/context/queries';
+import { useSession } from '@/context/session';
+import type { NamedList } from '@/planner/check-in/additions';
 import { pickedIds } from '@/planner/check-in/check-in';
-import { type FocusCard, focusIdsOf } from '@/planner/check-in/focus';
-import { pickableResults, returnTarget, searchTasks } from '@/planner/search/search';
-import { type Task, titleProblem } from '@/planner/tasks/task';
-import type { Section } from '@/planner/tasks/task-rows';
+import { carriedSince } from '@/planner/check-in/offers';
+import { returnTarget, twinOf } from '@/planner/search/search';
+import {
+  displayTitle,
+  MY_LIST,
+  quoted,
+  type Task,
+  type TaskList,
+  titleProblem,
+} from '@/planner/tasks/task';
 import { cleanLine } from '@/planner/text/text';
-import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { useFrameBehind } from '@/ui/timing/after-frame';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { HIDDEN } from '@/ui/theme/shapes';
 
-import { FieldPair } from './FieldPair';
-import { useOffers } from './picker-rows';
-import { PickerList, type PickerListProps } from './PickerList';
-import { useRowFocus } from './row-focus';
+import { useRowLook } from '../tasks/row-look';
+import { useRowStyles } from '../tasks/row-styles';
 import { SearchField } from '../tasks/SearchField';
+import type { SectionActions } from '../tasks/SectionHeading';
+import { TaskRows } from '../tasks/TaskRows';
+import { useOffers } from './offers';
+import { type PickerControls, PickerRow } from './PickerRow';
+import { PickMark } from './PickMark';
+import { useRowFocus } from './row-focus';
 
-type Props = PickerListProps & {
+type Props = {
   /** The tasks on offer, or undefined while they load. */
   tasks: readonly Task[] | undefined;
-  /** A finished day's slots. A search finds their tasks, so that none is added twice. */
-  cards?: readonly FocusCard[];
+  /** The tasks in a finished day's slots, in order. */
+  slotIds?: readonly string[];
+  /** The list whose chip is chosen. */
+  chosen: TaskList | undefined;
+  /** Counts the additions that belong at the top. */
+  revision?: number;
+  /** Nobody is aiming at a row, so rows are free to move. */
+  covered?: boolean;
+  oneLine: boolean;
+  titleLines?: number;
   searchRef: RefObject<TextInput | null>;
   autoFocus?: boolean;
-  /** A second field beside the search, and whether it needs the line. */
-  beside?: ReactNode;
-  besideInUse?: boolean;
+  /** These two show only while there is no query. */
+  header: ReactNode;
+  footer: ReactNode;
+  actions?: SectionActions;
   /** Both return whether the query has done its job. If not, it stays. */
   onPick(task: Task): boolean;
-  onAdd(title: string): boolean;
+  onAdd(title: string, list: NamedList, notes: string | null): boolean;
   onUnpick?(task: Task): void;
-  onPickAll?(section: Section): void;
   onOptions?(task: Task): void;
   onReturnWithoutQuery?(): void;
 };
 
-const NO_CARDS: readonly FocusCard[] = [];
+const NO_SLOTS: readonly string[] = [];
 
 /** Search and the ranked list, for choosing a task for a slot. */
 export function TaskPicker(props: Props): ReactNode {
-  const { searchRef, beside, onPick, onAdd, onUnpick, onPickAll, onOptions } = props;
-  const cards = props.cards ?? NO_CARDS;
-  const { session } = useRuntime();
-  const { narrow, tight } = useBreakpoints();
-  const offers = useOffers(props.tasks, cards);
+  const { tasks, chosen, searchRef, onPick, onAdd, onUnpick, onOptions } = props;
+  const slotIds = props.slotIds ?? NO_SLOTS;
+  const rowStyles = useRowStyles();
   const rowFocus = useRowFocus(searchRef);
   const [typed, setTyped] = useState('');
   const [refusal, setRefusal] = useState<string | null>(null);
   const query = cleanLine(typed);
-  // A letter shows at once and its results follow, so typing never waits for rows.
-  const shownQuery = useFrameBehind(query);
-  const slotIds = focusIdsOf(cards);
+  const listId = chosen?.id ?? null;
+  const view = `${listId} ${query}`;
+  const { list, leading } = useOffers({
+    tasks,
+    query,
+    listId,
+    slotIds,
+    revision: props.revision ?? 0,
+    view: `${props.covered} ${view}`,
+  });
+  const target = useSession(({ draft }) =>
+    returnTarget(leading, query, [...pickedIds(draft), ...slotIds]),
+  );
+  const look = useRowLook(props.oneLine, query, props.titleLines);
+  const last = useLastCheckIn();
 
   function search(text: string): void {
     setRefusal(null);
     setTyped(text);
   }
 
-  function add(title: string): void {
+  function add(title: string, to: NamedList, notes: string | null): void {
     const problem = titleProblem(title);
     if (problem) setRefusal(problem);
-    else if (onAdd(title)) search('');
+    else if (onAdd(title, to, notes)) search('');
   }
 
-  /** Searches afresh, since the rows may still be a letter behind. */
+  const addQuery = (): void => add(query, chosen ?? MY_LIST, null);
+
   function submit(): void {
-    if (!query) return props.onReturnWithoutQuery?.();
-    if (!offers) return;
-    const results = pickableResults(searchTasks(offers.searchable, query), slotIds);
-    const target = returnTarget(results, query, [
-      ...pickedIds(session.state.getState().draft),
-      ...slotIds,
-    ]);
-    if (!target) add(query);
-    else if (onPick(target)) search('');
+    if (!query) props.onReturnWithoutQuery?.();
+    else if (target) void (onPick(target) && search(''));
+    else if (list) addQuery();
   }
+
+  const controls: PickerControls = {
+    ...rowFocus,
+    toggle: (task, picked) => (picked && onUnpick ? onUnpick(task) : onPick(task)),
+    doAgain: (task) =>
+      add(
+        displayTitle(task),
+        { id: task.listId, source: task.source, name: task.listName },
+        task.notes,
+      ),
+    openOptions: onOptions,
+  };
+
+  const addRow = query !== '' && !twinOf(leading, query) && (
+    <Tappable
+      wide
+      onPress={addQuery}
+      style={[rowStyles.main, styles.add, !target && rowStyles.target]}
+    >
+      <PickMark slot={0} />
+      <Text
+        tone="accent"
+        numberOfLines={3}
+        style={rowStyles.text}
+      >{`Add ${quoted({ title: query })} and pick it`}</Text>
+    </Tappable>
+  );
 
   return (
     <View style={styles.picker}>
-      <FieldPair
-        first={
-          <SearchField
-            ref={searchRef}
-            autoFocus={props.autoFocus}
-            placeholder={narrow && beside ? (tight ? 'Find' : 'Search') : 'Search tasks'}
-            value={typed}
-            problem={refusal}
-            onChange={search}
-            onReturn={submit}
-            onArrowDown={() => rowFocus.focusRow(0, 1)}
-          />
-        }
-        second={beside}
-        wider={narrow ? (typed ? 'first' : props.besideInUse ? 'second' : null) : null}
+      <SearchField
+        ref={searchRef}
+        autoFocus={props.autoFocus}
+        value={typed}
+        problem={refusal}
+        onChange={search}
+        onReturn={submit}
+        onArrowDown={() => rowFocus.focusRow(0, 1)}
       />
-      {offers && (
-        <PickerList
-          offers={offers}
-          query={shownQuery}
-          slotIds={slotIds}
-          covered={props.covered}
-          room={props.room}
-          header={props.header}
-          beforeChips={props.beforeChips}
-          footer={props.footer}
-          onAdd={add}
-          actions={{
-            ...rowFocus,
-            toggle: (task, picked) => (picked && onUnpick ? onUnpick(task) : onPick(task)),
-            pickAll: onPickAll,
-            openOptions: onOptions,
-          }}
-        />
-      )}
+      <TaskRows
+        list={list}
+        view={view}
+        actions={props.actions}
+        renderTask={(row) => (
+          <PickerRow
+            {...row}
+            look={look}
+            remark={carriedSince(row.task, last, look)}
+            slot={slotIds.indexOf(row.task.id) + 1}
+            targeted={row.task === target}
+            controls={controls}
+          />
+        )}
+        contentContainerStyle={styles.rows}
+        // Hidden and not removed, so that clearing a search has less to draw.
+        header={<View style={query ? HIDDEN : styles.header}>{props.header}</View>}
+        footer={query ? addRow : props.footer}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ picker: { flex: 1, gap: 6 } });
+const styles = StyleSheet.create({
+  picker: { flex: 1, gap: 4 },
+  rows: { paddingBottom: 16 },
+  header: { gap: 4 },
+  add: { flexGrow: 0, flexBasis: 'auto' },
+});

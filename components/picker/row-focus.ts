@@ -1,12 +1,13 @@
 import { type RefObject, useState } from 'react';
 import type { TextInput, View } from 'react-native';
 
-import type { PickerControls } from './PickerRow';
+export type RowFocus = {
+  focusRow(index: number, direction: 1 | -1): void;
+  registerRow(index: number, view: View | null): void;
+};
 
 /** Lets the arrow keys move between the rows, and back up to the search field. */
-export function useRowFocus(
-  search: RefObject<TextInput | null>,
-): Pick<PickerControls, 'registerRow' | 'focusRow'> {
+export function useRowFocus(search: RefObject<TextInput | null>): RowFocus {
   const [views] = useState(() => new Map<number, View>());
   return {
     registerRow: (index, view) => void (view ? views.set(index, view) : views.delete(index)),

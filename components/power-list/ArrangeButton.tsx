@@ -1,29 +1,25 @@
 import type { ReactNode } from 'react';
 
-import { useTasks } from '@/context/queries';
-import { IconButton } from '@/ui/Button';
-import { Sheet } from '@/ui/Sheet';
+import { useCheckIn } from '@/context/check-in';
+import { IconButton, TextButton } from '@/ui/Button';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 
-import { Slots } from './Slots';
+import { ARRANGE, ArrangeSheet } from '../tasks/ArrangeSheet';
+import { usePicks } from './picks';
 
-function ArrangeSheet(): ReactNode {
+function ArrangePicks(): ReactNode {
+  const { act } = useCheckIn();
   return (
-    <Sheet title="Your Focus 4">
-      <Slots shape="column" tasks={useTasks()} />
-    </Sheet>
+    <ArrangeSheet slots={usePicks()} onMove={(from, to) => act({ kind: 'reorder', from, to })} />
   );
 }
 
-/** Where the slots are too small for their titles and grips, this shows them whole. */
-export function ArrangeButton(): ReactNode {
+export function ArrangeButton({ iconOnly }: { iconOnly?: boolean }): ReactNode {
   const sheets = useSheets();
-  return (
-    <IconButton
-      icon="swap"
-      label="Arrange your Focus 4"
-      surface="filled"
-      onPress={() => sheets.open(<ArrangeSheet />)}
-    />
+  const open = (): void => sheets.open(<ArrangePicks />);
+  return iconOnly ? (
+    <IconButton icon="arrange" label={ARRANGE} surface="filled" onPress={open} />
+  ) : (
+    <TextButton text="Arrange" label={ARRANGE} onPress={open} />
   );
 }

@@ -14,6 +14,7 @@ import { Question } from '../layout/Question';
 import { SyncNotice } from '../sources/SyncNotice';
 import { DayNote } from './DayNote';
 import { LineInput } from './LineInput';
+import { NoteATask } from './NoteATask';
 import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
 
@@ -59,6 +60,7 @@ export function ExcitementStep({ onLeave }: { onLeave(byReturn: boolean): void }
           field.current?.focus();
         }}
       />
+      <NoteATask onDone={() => focusAtEnd(field.current)} />
       <SyncNotice of="calendars" />
     </FlowPage>
   );

@@ -1,145 +1,152 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 
-import { useCheckIn, useOpenPicksOnly } from '@/context/check-in';
+import { useCheckIn, useOpenPicksOnly, useWithArriving } from '@/context/check-in';
 import { useRuntime } from '@/context/runtime';
-import { useShownCalendars } from '@/context/schedule';
-import { useSession } from '@/context/session';
-import { tooFewTasksHint } from '@/planner/check-in/check-in';
+import { useToday } from '@/context/session';
+import { useTasks } from '@/context/tasks';
+import { pickedIds, tooFewTasksHint } from '@/planner/check-in/check-in';
+import { SLOTS } from '@/planner/check-in/focus';
+import { countOffered } from '@/planner/check-in/offers';
 import type { Section as TaskSection } from '@/planner/tasks/task-rows';
-import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Section } from '@/ui/Stack';
+import { focusAtEnd } from '@/ui/TextField/caret';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 import { scaled } from '@/ui/theme/type-size';
-import { usePainted } from '@/ui/timing/painted';
+import { showToast } from '@/ui/Toast/toast-state';
 
-import { ScheduleLine } from '../calendar/ScheduleLine';
-import { Timeline } from '../calendar/Timeline';
+import { Schedule } from '../calendar/Schedule';
 import { Question } from '../layout/Question';
 import { GUTTER } from '../layout/Screen';
 import { ScreenToasts } from '../layout/ScreenToasts';
-import { TaskPicker } from '../picker/TaskPicker';
-import { SyncNotice } from '../sources/SyncNotice';
-import { AddTaskField } from './AddTaskField';
+import { useChosenList } from '../tasks/ListChips';
 import { ArrangeButton } from './ArrangeButton';
 import { DayNote } from './DayNote';
 import { FOCUS_HEADING, useFocusLayout } from './focus-layout';
-import { useOfferedTasks } from './offered-tasks';
+import { FocusList } from './FocusList';
+import { useReview } from './review';
+import { ReviewActions, ReviewCard } from './ReviewCard';
 import { Slots } from './Slots';
 import { useStepFocus } from './step-focus';
 import { StepFooter } from './StepFooter';
-import { TaskIdeas } from './TaskIdeas';
-import { TaskOptions } from './TaskOptions';
-
-/** Under the slots, and a frame after the rows, which should not wait for it. */
-const Schedule = memo(function Schedule(): ReactNode {
-  const hasCalendar = useShownCalendars().length > 0;
-  return (
-    usePainted() &&
-    hasCalendar && (
-      <Section title="Schedule">
-        <Timeline />
-      </Section>
-    )
-  );
-});
 
 type Props = {
   /** Starts in the search field. Without it, no keyboard rises over the list. */
   typing: boolean;
   /** False while it is only laid out ahead, when it must not speak or take the focus. */
   shown: boolean;
+  /** The section whose cards stand in the list's place. */
+  reviewed: TaskSection | null;
+  onReview(section: TaskSection | null): void;
 };
 
-export function FocusStep({ typing, shown }: Props): ReactNode {
+export function FocusStep({ typing, shown, reviewed, onReview }: Props): ReactNode {
   const styles = useStyles();
-  const sheets = useSheets();
-  const { act, pick, addAndPick, finish } = useCheckIn();
+  const checkIn = useCheckIn();
+  const { state } = useRuntime().session;
   const { layout, headingInBar } = useFocusLayout();
-  const { open, offered } = useOfferedTasks();
-  const adding = useSession(({ draft }) => draft.newTask !== '');
-  const hasCalendar = useShownCalendars().length > 0;
+  const { tight } = useBreakpoints();
+  const today = useToday();
+  const tasks = useWithArriving(useTasks());
+  const [chosen, choose] = useChosenList();
   const search = useRef<TextInput>(null);
   const onTop = useIsFocused();
-  useOpenPicksOnly(shown ? open : undefined);
-  useStepFocus(() => typing && search.current?.focus(), shown);
+  useOpenPicksOnly(shown ? tasks : undefined);
+  useStepFocus(() => typing && focusAtEnd(search.current), shown);
 
-  const [putOff] = useState(() => new Set<string>());
-  const { session } = useRuntime();
-  // A section's rows stay put, so it may still name tasks that have since closed.
-  const pickAll = ({ kind, tasks }: TaskSection): void => {
-    const current = new Map(open?.map((task) => [task.id, task]));
-    // Added tasks are listed newest first, and picked as they were typed.
-    const ids =
-      kind === 'added' ? [...session.state.getState().justAdded] : tasks.map(({ id }) => id);
-    const wanted = ids.filter((id) => !putOff.has(id));
-    act({ kind: 'pickAll', tasks: wanted.flatMap((id) => current.get(id) ?? []) });
+  const review = useReview(reviewed, tasks);
+  const reviewEnded = reviewed !== null && review === null;
+  useEffect(() => {
+    if (reviewEnded) onReview(null);
+  }, [reviewEnded, onReview]);
+  const startReview = (section: TaskSection): void => {
+    const picked = pickedIds(state.getState().draft);
+    const unpicked = section.tasks.filter(({ id }) => !picked.includes(id));
+    if (unpicked.length > 0) onReview({ ...section, tasks: unpicked });
+    else showToast('You have picked all of these.');
   };
 
+  const finish = (): void => void checkIn.finish(chosen);
   const columns = layout === 'columns';
-  const room = layout === 'low' || layout === 'lowest' ? layout : undefined;
-  const hint = open && tooFewTasksHint(open.length);
-  const question = !headingInBar && (
-    <Question
-      title={FOCUS_HEADING}
-      subtitle={columns ? 'The four tasks that would make this a good day.' : undefined}
-      compact={!columns}
-      takesFocus={shown && !typing}
-    />
-  );
+  const sideways = layout === 'sideways';
+  const gutter = headingInBar ? styles.lowGutter : styles.gutter;
+  const hint = tasks && tooFewTasksHint(countOffered(tasks, today, SLOTS.length));
+  const toasts = shown && <ScreenToasts />;
+  const actions = review && <ReviewActions review={review} />;
+  const actionsScroll = layout === 'lowest';
+
   return (
-    <View style={columns ? styles.columns : styles.column}>
+    <View style={columns || sideways ? styles.columns : styles.column}>
       <View style={styles.main}>
-        <View style={[styles.picker, room && styles.lowPicker]}>
+        <View style={[styles.picker, gutter]}>
           {shown && <DayNote />}
-          {!room && question}
-          <TaskPicker
-            searchRef={search}
-            tasks={offered}
-            covered={!onTop || !shown}
-            room={room}
-            onPick={pick}
-            onUnpick={({ id }) => act({ kind: 'unpick', id })}
-            onPickAll={pickAll}
-            onOptions={(task) => sheets.open(<TaskOptions task={task} putOff={putOff} />)}
-            onAdd={(title) => {
-              void addAndPick(title);
-              return true;
-            }}
-            onReturnWithoutQuery={finish}
-            beside={<AddTaskField />}
-            besideInUse={adding}
-            header={
-              <>
-                {room && question}
-                <SyncNotice of="tasks" />
-                {layout === 'stacked' && <ScheduleLine />}
-              </>
-            }
-            beforeChips={room && hasCalendar && <ScheduleLine />}
-            footer={open && <TaskIdeas open={open} />}
-          />
+          {!headingInBar && (
+            <Question title={FOCUS_HEADING} compact={!columns} takesFocus={shown && !typing} />
+          )}
+          {review ? (
+            <ReviewCard review={review}>{actionsScroll && actions}</ReviewCard>
+          ) : (
+            <FocusList
+              tasks={tasks}
+              chosen={chosen}
+              onChoose={choose}
+              covered={!onTop || !shown}
+              searchRef={search}
+              onReview={startReview}
+              onFinish={finish}
+            />
+          )}
         </View>
-        {shown && <ScreenToasts />}
+        {!sideways && toasts}
+        {review && !sideways && !actionsScroll && (
+          <View style={[styles.actions, gutter]}>{actions}</View>
+        )}
       </View>
-      <View style={columns ? styles.side : [styles.foot, room && styles.lowFoot]}>
-        {columns && (
+      {columns || sideways ? (
+        <View style={[styles.side, sideways && styles.lowSide]}>
           <ScrollView
-            contentContainerStyle={styles.sideContent}
+            contentContainerStyle={columns && styles.sideContent}
             keyboardShouldPersistTaps="handled"
           >
-            <Section title="Focus 4">
-              <Slots shape="column" tasks={open} />
-            </Section>
-            {shown && <Schedule />}
+            {columns ? (
+              <>
+                <Section title="Focus 4" action={<ArrangeButton />}>
+                  <Slots shape="column" />
+                </Section>
+                <Schedule booked />
+              </>
+            ) : (
+              (actions ?? <Slots shape="grid" />)
+            )}
           </ScrollView>
-        )}
-        <StepFooter step={3} hint={hint} onPress={finish} beside={room && <ArrangeButton />}>
-          {!columns && <Slots shape={room ? 'row' : 'grid'} tasks={open} />}
-        </StepFooter>
-      </View>
+          {sideways && toasts}
+          {(columns || !review) && (
+            <StepFooter
+              step={3}
+              hint={hint}
+              onPress={finish}
+              beside={sideways && <ArrangeButton iconOnly />}
+            />
+          )}
+        </View>
+      ) : (
+        !review && (
+          <View style={[styles.foot, gutter, headingInBar && styles.lowFoot]}>
+            <StepFooter
+              step={3}
+              hint={hint}
+              onPress={finish}
+              low
+              beside={<ArrangeButton iconOnly />}
+            >
+              {!tight && <Slots shape={headingInBar ? 'row' : 'grid'} />}
+            </StepFooter>
+          </View>
+        )
+      )}
     </View>
   );
 }
@@ -148,19 +155,15 @@ const LOW_GUTTER = 10;
 
 const useStyles = themedStyles((colors) => ({
   column: { ...COLUMN, maxWidth: scaled(COLUMN.maxWidth), flex: 1 },
-  columns: { ...COLUMN, maxWidth: 1120, flex: 1, flexDirection: 'row', gap: 8 },
-  main: { flex: 3 },
-  picker: { flex: 1, gap: 12, paddingHorizontal: GUTTER },
-  lowPicker: { gap: 0, paddingHorizontal: LOW_GUTTER },
-  side: { flex: 2, maxWidth: 400, gap: 8, paddingRight: GUTTER, paddingBottom: 24 },
-  sideContent: { gap: 24, padding: 3 },
-  foot: {
-    gap: 8,
-    paddingHorizontal: GUTTER,
-    paddingTop: 8,
-    paddingBottom: 16,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  lowFoot: { gap: 4, paddingHorizontal: LOW_GUTTER, paddingTop: 4, paddingBottom: 6 },
+  columns: { ...COLUMN, maxWidth: 1120, flex: 1, flexDirection: 'row' },
+  main: { flex: 2 },
+  picker: { flex: 1, gap: 12 },
+  gutter: { paddingHorizontal: GUTTER },
+  lowGutter: { paddingHorizontal: LOW_GUTTER },
+  actions: { paddingBottom: 16 },
+  side: { flex: 1, minWidth: scaled(230), gap: 8, paddingRight: GUTTER, paddingBottom: 16 },
+  lowSide: { gap: 4, paddingRight: LOW_GUTTER, paddingBottom: 6 },
+  sideContent: { gap: 28, paddingTop: 26, paddingHorizontal: 10 },
+  foot: { gap: 8, paddingTop: 8, paddingBottom: 16, borderTopWidth: 1, borderColor: colors.border },
+  lowFoot: { gap: 4, paddingTop: 4, paddingBottom: 6 },
 }));

@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
 import { useRuntime } from '@/context/runtime';
-import { useSession, useLocale, useToday } from '@/context/session';
+import { useLocale, useSession, useToday } from '@/context/session';
 import { GRATEFUL_FIELDS, lineProblem } from '@/planner/check-in/check-in';
 import { greetingAt } from '@/planner/check-in/prompts';
 import { wallClock } from '@/planner/day/day';
@@ -14,12 +14,13 @@ import { Text } from '@/ui/Text';
 import { focusAtEnd } from '@/ui/TextField/caret';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 
-import { DayNote } from './DayNote';
-import { LineInput } from './LineInput';
-import { useStepFocus } from './step-focus';
-import { StepFooter } from './StepFooter';
 import { FlowPage } from '../layout/FlowPage';
 import { Question } from '../layout/Question';
+import { DayNote } from './DayNote';
+import { LineInput } from './LineInput';
+import { NoteATask } from './NoteATask';
+import { useStepFocus } from './step-focus';
+import { StepFooter } from './StepFooter';
 
 function GratefulQuestion(): ReactNode {
   const today = useToday();
@@ -77,11 +78,12 @@ export function GratefulStep(): ReactNode {
           <LineInput
             key={field}
             field={field}
-            number={index + 1}
+
             ref={(input) => void (fields.current[index] = input)}
             onReturn={() => leave(index)}
           />
         ))}
+        <NoteATask onDone={focusUnfinished} />
       </Stack>
       <LateNightHint />
     </FlowPage>

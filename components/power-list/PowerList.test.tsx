@@ -178,7 +178,7 @@ test('data from a newer version gives a message, and is left alone', async () =>
   disk.exec('PRAGMA user_version = 99');
   await app.open();
   expect(app.text(/saved by a newer version.*Nothing has been changed/)).toBeVisible();
-  disk.exec('PRAGMA user_version = 2');
+  disk.exec('PRAGMA user_version = 3');
   await app.press('Retry');
   await wait();
   expect(app.checkbox(FOUR[0])).toBeVisible();

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
@@ -7,6 +7,7 @@ import { useSession } from '@/context/session';
 import { onBackButton } from '@/device/back-button';
 import { hasKeysAtHand, TAB_SKIPS_UNSEEN } from '@/device/keyboard';
 import type { Step } from '@/planner/check-in/check-in';
+import type { Section } from '@/planner/tasks/task-rows';
 import { moveFocusTo } from '@/ui/announce';
 import { Button, IconButton } from '@/ui/Button';
 import { AboveKeyboard, useKeyboardShown } from '@/ui/Keyboard';
@@ -62,17 +63,24 @@ export function PowerList(): ReactNode {
   const from = useEntrance(step);
   const [cameByReturn, setCameByReturn] = useState(false);
   const onTop = useIsFocused();
-  const { short } = useBreakpoints();
+  const { short, tight } = useBreakpoints();
   // A phone on its side has room for the keyboard and the field, but not for the bar as well.
   const barless = useKeyboardShown() && short;
+
+  const [reviewed, setReviewed] = useState<Section | null>(null);
+  if (reviewed && step !== 3) setReviewed(null);
+  const back = useCallback(
+    () => (reviewed ? setReviewed(null) : act({ kind: 'back', from: step })),
+    [act, reviewed, step],
+  );
 
   useEffect(() => {
     if (!onTop || step === 1) return undefined;
     return onBackButton(() => {
-      act({ kind: 'back', from: step });
+      back();
       return true;
     });
-  }, [act, onTop, step]);
+  }, [back, onTop, step]);
 
   useEffect(() => {
     if (step === 2) void FocusStep.preload();
@@ -97,13 +105,14 @@ export function PowerList(): ReactNode {
                 kind="strong"
                 tone="accent"
                 level={1}
+                aria-label={FOCUS_HEADING}
                 style={CENTERED_TEXT}
               >
-                {FOCUS_HEADING}
+                {tight ? 'Focus 4' : FOCUS_HEADING}
               </Text>
             )
           }
-          onBack={step > 1 ? () => act({ kind: 'back', from: step }) : undefined}
+          onBack={step > 1 ? back : undefined}
           action={
             <IconButton icon="person" label="Profile" surface="filled" onPress={openProfile} />
           }
@@ -119,7 +128,12 @@ export function PowerList(): ReactNode {
           <View aria-hidden={step < 3} style={[StyleSheet.absoluteFill, step < 3 && UNSEEN]}>
             <Slide from={step === 3 ? from : null} style={FILL}>
               <AboveKeyboard>
-                <FocusStep typing={typing} shown={step === 3} />
+                <FocusStep
+                  typing={typing}
+                  shown={step === 3}
+                  reviewed={reviewed}
+                  onReview={setReviewed}
+                />
               </AboveKeyboard>
             </Slide>
           </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSession, useSessionAfterFrame } from '@/context/session';
+import { useSession } from '@/context/session';
 import { type Step, whatIsMissing } from '@/planner/check-in/check-in';
 import { Button } from '@/ui/Button';
 import { Failure, Notice } from '@/ui/Notice';
@@ -14,21 +14,22 @@ type Props = {
   onPress(): void;
   /** Says more exactly what is missing, where the step knows. */
   hint?: string | null;
-  /** Shares the button's line, which is then a low one. */
+  low?: boolean;
+  /** Shares the button's line. */
   beside?: ReactNode;
-  /** Stands above the button, or beside it on a phone held sideways. */
+  /** Stands above the button. */
   children?: ReactNode;
 };
 
 /** Why the last action was refused, or else what is still missing. */
 function Note({ step, hint }: Pick<Props, 'step' | 'hint'>): ReactNode {
-  const missing = useSessionAfterFrame((state) => whatIsMissing(state.draft, step));
+  const missing = useSession((state) => whatIsMissing(state.draft, step));
   const message = useSession(({ draft, message }) => (draft.step === step ? message : null));
   if (message) return <Notice text={message} centered />;
   return (
     // A device only maps this on a view.
     <View aria-live="polite">
-      <Text kind="caption" tone="accent" style={styles.hint}>
+      <Text kind="caption" tone="quiet" style={styles.hint}>
         {/* The space holds the line's height, so that the button stays where it is. */}
         {missing ? (hint ?? missing) : '\u00A0'}
       </Text>
@@ -37,41 +38,32 @@ function Note({ step, hint }: Pick<Props, 'step' | 'hint'>): ReactNode {
 }
 
 /** The step's one button, and why it is disabled if it is. */
-export function StepFooter({ step, onPress, hint, beside, children }: Props): ReactNode {
+export function StepFooter({ step, onPress, hint, low, beside, children }: Props): ReactNode {
   const ready = useSession((state) => whatIsMissing(state.draft, step) === null);
   const failure = useSession(({ draft, failure }) => (draft.step === step ? failure : null));
   const { short, narrow, tight } = useBreakpoints();
-  const sideways = short && !narrow;
+  // Where height is scarce, the note shares the button's line.
+  const inLine = !tight && (beside ? low : short && !narrow);
   const note = <Note step={step} hint={hint} />;
   const button = (
     <Button
       text={step === 3 ? 'Finish' : 'Next'}
       icon={step === 3 ? 'check' : 'forward'}
-      size={short || beside ? 'flowShort' : 'flow'}
+      size={short || low ? 'flowShort' : 'flow'}
       surface="primary"
       disabled={!ready}
       onPress={onPress}
     />
   );
-  const [above, inLine] =
-    sideways && children
-      ? [note, children]
-      : sideways || (beside && !tight)
-        ? [children, note]
-        : [
-            <>
-              {note}
-              {children}
-            </>,
-            null,
-          ];
+
   return (
     <>
       {failure && <Failure text={failure.text} onRetry={failure.retry} />}
-      {above}
+      {children}
+      {!inLine && note}
       <View style={styles.row}>
         {beside}
-        {inLine && <View style={styles.fill}>{inLine}</View>}
+        {inLine && <View style={styles.fill}>{note}</View>}
         <View style={!inLine && styles.fill}>{button}</View>
       </View>
     </>

@@ -1,53 +1,56 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCheckIn } from '@/context/check-in';
-import { useRecentlyDone } from '@/context/recently-done';
-import { type Idea, taskIdeas } from '@/planner/check-in/offers';
+import { useFinishedTasks } from '@/context/tasks';
+import { type Idea, taskIdeas } from '@/planner/check-in/ideas';
 import type { Task } from '@/planner/tasks/task';
 import { Chip } from '@/ui/Button';
 import { Cluster, Section, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-function Ideas({ title, ideas }: { title: string; ideas: readonly Idea[] }): ReactNode {
-  const { addAndPick } = useCheckIn();
+type Props = { tasks: readonly Task[]; onTake(title: string): void };
+
+/** Nobody should have to invent tasks to get in. A tap adds one and picks it, and its chip stays where it is. */
+export function TaskIdeas({ tasks, onTake }: Props): ReactNode {
+  const [open] = useState(() => tasks.filter(({ done }) => !done));
+  const finished = useFinishedTasks(true, 20);
+  const [ideas, setIdeas] = useState<Idea[] | null>(null);
+  if (finished && !ideas) setIdeas(taskIdeas(open, finished));
+  if (!ideas) return null;
+
+  const chips = (title: string, again: boolean): ReactNode => {
+    const offered = ideas.filter((idea) => idea.again === again);
+    return (
+      offered.length > 0 && (
+        <Section title={title}>
+          <Cluster>
+            {offered.map((idea) => {
+              const taken = tasks.some((task) => !task.done && task.title === idea.title);
+              return (
+                <Chip
+                  key={idea.title}
+                  text={idea.title}
+                  icon={taken ? 'check' : 'plus'}
+                  disabled={taken}
+                  onPress={() => onTake(idea.title)}
+                />
+              );
+            })}
+          </Cluster>
+        </Section>
+      )
+    );
+  };
+
   return (
-    ideas.length > 0 && (
-      <Section title={title}>
-        <Cluster>
-          {ideas.map((idea) => (
-            <Chip
-              key={idea.title}
-              text={idea.title}
-              icon="plus"
-              onPress={() => addAndPick(idea.title)}
-            />
-          ))}
-        </Cluster>
-      </Section>
-    )
+    <Stack gap={20} style={styles.ideas}>
+      {open.length === 0 && (
+        <Text tone="quiet">Add your own above, paste a list, or start with one of these.</Text>
+      )}
+      {chips('Do again', true)}
+      {chips('Small good things', false)}
+    </Stack>
   );
 }
 
-/** Nobody should have to invent tasks to get in. A tap adds one and picks it. */
-export function TaskIdeas({ open }: { open: readonly Task[] }): ReactNode {
-  const ideas = taskIdeas(open, useRecentlyDone().all);
-  return (
-    ideas.length > 0 && (
-      <Stack gap={20} style={styles.ideas}>
-        {open.length === 0 && (
-          <Stack gap={0}>
-            <Text kind="strong" tone="accent">
-              Your master list is empty
-            </Text>
-            <Text tone="accent">Add your own above, paste a list, or start with one of these.</Text>
-          </Stack>
-        )}
-        <Ideas title="Do again" ideas={ideas.filter(({ again }) => again)} />
-        <Ideas title="Small good things" ideas={ideas.filter(({ again }) => !again)} />
-      </Stack>
-    )
-  );
-}
-
-const styles = StyleSheet.create({ ideas: { paddingTop: 14, paddingHorizontal: 12 } });
+const styles = StyleSheet.create({ ideas: { paddingVertical: 14, paddingHorizontal: 12 } });

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -9,7 +9,6 @@ import { KeyboardRoot } from '@/ui/Keyboard';
 import { SheetHost } from '@/ui/Sheet/SheetHost';
 import { TapGuardRoot } from '@/ui/TapGuard/TapGuardRoot';
 import { ThemeProvider } from '@/ui/theme/ThemeProvider';
-import { usePainted } from '@/ui/timing/painted';
 
 import { preloadScreens, useLoadedScreens } from './lazy-screen';
 
@@ -19,14 +18,14 @@ const NO_INSETS = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
-function AfterFirstPaint(): ReactNode {
+function AfterFirstScreen(): ReactNode {
   const screens = useLoadedScreens();
-  const painted = usePainted();
+  const drawn = useDeferredValue(true, false);
   useEffect(() => {
     // In this order, because a newer build's copy replaces the files of this one.
-    if (painted) void preloadScreens().then(keepOfflineCopy);
-  }, [painted]);
-  return painted && screens && <screens.UnsavedForm />;
+    if (drawn) void preloadScreens().then(keepOfflineCopy);
+  }, [drawn]);
+  return drawn && screens && <screens.UnsavedForm />;
 }
 
 export function Providers({ children }: { children: ReactNode }): ReactNode {
@@ -38,7 +37,7 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
             <TapGuardRoot>
               <SheetHost>
                 {children}
-                <AfterFirstPaint />
+                <AfterFirstScreen />
               </SheetHost>
             </TapGuardRoot>
           </KeyboardRoot>

@@ -4,6 +4,7 @@ export { Calendar } from '../calendar/Calendar';
 export { UnsavedForm } from '../forms/UnsavedForm';
 export { History } from '../history/History';
 export { FocusStep } from '../power-list/FocusStep';
+export { NoteField } from '../power-list/NoteField';
 export { Profile } from '../profile/Profile';
 export { MasterList } from '../tasks/MasterList';
 export { Today } from '../today/Today';

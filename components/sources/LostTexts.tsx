@@ -2,23 +2,16 @@ import type { ReactNode } from 'react';
 
 import { useCommands } from '@/context/commands';
 import { lostTextCommands, useLostText } from '@/context/lost-text';
-import type { LostText } from '@/planner/sources/lost-text';
 import { shortTitle, SOURCE_NAMES } from '@/planner/tasks/task';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { toastOnThisScreen } from '@/ui/Toast';
 
 /** Words typed here that gave way to a source, each with the way to get them back. */
 export function LostTexts(): ReactNode {
   const { perform } = useCommands();
-  const discard = async (lost: LostText): Promise<void> => {
-    const toast = toastOnThisScreen();
-    if (!(await perform(lostTextCommands.discard(lost)))) return;
-    const onPress = (): Promise<boolean> => perform(lostTextCommands.keep(lost));
-    toast('Your edit was discarded.', { label: 'Undo', onPress });
-  };
+
   return useLostText().map((lost) => {
     const name = shortTitle(lost);
     const where = lost.source === 'local' ? 'at its source' : `in ${SOURCE_NAMES[lost.source]}`;
@@ -45,7 +38,7 @@ export function LostTexts(): ReactNode {
           <Button
             text="Discard mine"
             label={`Discard mine: ${name}`}
-            onPress={() => discard(lost)}
+            onPress={() => perform(lostTextCommands.discard(lost))}
           />
         </Cluster>
       </Card>

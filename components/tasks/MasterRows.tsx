@@ -1,24 +1,30 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useListedTasks } from '@/context/master-tasks';
-import { useFocus, useLists } from '@/context/queries';
-import { useCalendarDate, useToday, useZone } from '@/context/session';
-import { focusIdsOf } from '@/planner/check-in/focus';
+import { useDayAdder } from '@/context/adding';
+import { useFocusIds, useLists } from '@/context/queries';
+import { useDayStart, useToday } from '@/context/session';
+import { useStillList } from '@/context/still-list';
+import { useTasksWithDone } from '@/context/tasks';
 import { searchTasks } from '@/planner/search/search';
-import { byWhenDone } from '@/planner/tasks/master-order';
-import { rowKey, rowsOf, sectionsByList, type TaskRow } from '@/planner/tasks/task-rows';
+import { byWhenDone, openSections } from '@/planner/tasks/master-order';
+import type { Arrange } from '@/planner/tasks/still-list';
+import type { Task, TaskList } from '@/planner/tasks/task';
+import { section } from '@/planner/tasks/task-rows';
 import { EmptyState } from '@/ui/EmptyState';
-import { List } from '@/ui/List';
-import { COLUMN } from '@/ui/theme/shapes';
+import { Stack } from '@/ui/Stack';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { HIDDEN } from '@/ui/theme/shapes';
 
-import { CapNote } from './CapNote';
-import { TaskListRow } from './TaskListRow';
-import { QueryContext, RowHeading } from './TaskText';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
 import { SyncNotice } from '../sources/SyncNotice';
+import { AddTaskField } from './AddTaskField';
+import { ListChips } from './ListChips';
+import { ListTools } from './ListTools';
+import { useRowLook } from './row-look';
+import { TaskListRow } from './TaskListRow';
+import { TaskRows } from './TaskRows';
 
 export type Filter = 'open' | 'done';
 
@@ -32,68 +38,78 @@ const NO_MATCH = {
   done: { title: 'No done task matches', text: 'Try other words, or look under Open.' },
 };
 
-type Props = { filter: Filter; query: string };
+type Shown = { filter: Filter; query: string; listId: string | undefined };
 
-function useRows({ filter, query }: Props): { rows: TaskRow[]; total: number } | undefined {
-  const tasks = useListedTasks(filter === 'done');
+function useArrange({ filter, query, listId }: Shown): Arrange | undefined {
   const lists = useLists();
-  const today = useCalendarDate();
-  const zone = useZone();
-  const sections = useMemo(() => {
-    if (!tasks || !lists) return undefined;
-    return filter === 'done' ? byWhenDone(tasks, today, zone) : sectionsByList(tasks, lists);
-  }, [tasks, lists, filter, today, zone]);
+  const today = useToday();
+  const dayStart = useDayStart();
   return useMemo(() => {
-    if (!sections) return undefined;
-    const all = sections.flatMap((section) => section.tasks);
-    if (!query) return { rows: rowsOf(sections), total: all.length };
-    const found = searchTasks(all, query);
-    return { rows: rowsOf([{ title: '', tasks: found }]), total: found.length };
-  }, [sections, query]);
+    if (!lists) return undefined;
+    return (all: readonly Task[]) => {
+      if (query) {
+        const tasks = all.filter(({ done }) => done === (filter === 'done'));
+        return [section('results', '', searchTasks(tasks, query))];
+      }
+      const tasks = listId ? all.filter((task) => task.listId === listId) : all;
+      return filter === 'done'
+        ? byWhenDone(tasks, today, dayStart)
+        : openSections(tasks, lists, today);
+    };
+  }, [lists, today, dayStart, filter, query, listId]);
 }
 
-/** `above` scrolls with the rows. */
-export function MasterRows({ filter, query, above }: Props & { above: ReactNode }): ReactNode {
-  const shown = useRows({ filter, query });
-  const focusIds = focusIdsOf(useFocus(useToday()) ?? []);
-  const pullToSync = usePullToSync();
-  const list = useRef<FlashListRef<TaskRow>>(null);
-  useLayoutEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0 });
-  }, [filter, query]);
+export type MasterRowsProps = {
+  filter: Filter;
+  query: string;
+  chosen: TaskList | undefined;
+  onChoose(listId: string | null): void;
+  /** Scrolls with the rows. */
+  above: ReactNode;
+};
+
+export function MasterRows({ filter, query, chosen, onChoose, above }: MasterRowsProps): ReactNode {
+  const view = `${filter} ${chosen?.id} ${query}`;
+  const list = useStillList(
+    useTasksWithDone(filter === 'done'),
+    useArrange({ filter, query, listId: chosen?.id }),
+    view,
+  );
+  const focusIds = useFocusIds(useToday());
+  const { narrow } = useBreakpoints();
+  const look = useRowLook(!narrow, query);
+  const adder = useDayAdder();
+  const empty = list?.late.length === 0 && list.sections.every(({ tasks }) => tasks.length === 0);
   return (
-    <QueryContext value={query}>
-      <List
-        ref={list}
-        data={shown?.rows}
-        keyExtractor={rowKey}
-        renderItem={({ item: { task, heading, section } }) => (
-          <View style={styles.row}>
-            <RowHeading text={heading} />
-            <TaskListRow task={task} under={section.kind} inFocus={focusIds.includes(task.id)} />
-          </View>
-        )}
-        refreshControl={pullToSync}
-        contentContainerStyle={styles.rows}
-        ListHeaderComponent={
-          <View style={styles.notes}>
-            {above}
-            <SyncNotice of="tasks" />
-            <CapNote total={shown?.total ?? 0} />
-          </View>
-        }
-        ListEmptyComponent={
-          shown && (
-            <EmptyState icon={query ? 'search' : 'list'} {...(query ? NO_MATCH : EMPTY)[filter]} />
-          )
-        }
-      />
-    </QueryContext>
+    <TaskRows
+      list={list}
+      view={view}
+      renderTask={(row) => (
+        <TaskListRow {...row} look={look} inFocus={focusIds?.includes(row.task.id)} />
+      )}
+      refreshControl={usePullToSync()}
+      contentContainerStyle={styles.rows}
+      header={
+        <View style={styles.header}>
+          {above}
+          <SyncNotice of="tasks" />
+          <Stack gap={6} style={query !== '' && HIDDEN}>
+            <ListChips chosen={chosen} onChoose={onChoose} />
+            {filter === 'open' && <AddTaskField adder={adder} list={chosen} roomy={!narrow} />}
+            {chosen && <ListTools list={chosen} />}
+          </Stack>
+        </View>
+      }
+      footer={
+        empty && (
+          <EmptyState icon={query ? 'search' : 'list'} {...(query ? NO_MATCH : EMPTY)[filter]} />
+        )
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  notes: { ...COLUMN, gap: 8, paddingHorizontal: GUTTER },
-  rows: { paddingBottom: 24 },
-  row: { ...COLUMN, paddingHorizontal: GUTTER - 10 },
+  header: { gap: 8, paddingHorizontal: 10 },
+  rows: { paddingHorizontal: GUTTER - 10, paddingBottom: 24 },
 });

@@ -1,21 +1,23 @@
-import { memo, type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { taskCommands, useBeforeLeaving, useCommands, useShownDone } from '@/context/commands';
+import { tick, useCommands, useShownDone } from '@/context/commands';
 import type { Task } from '@/planner/tasks/task';
-import type { Section } from '@/planner/tasks/task-rows';
+import { taskWords } from '@/planner/tasks/wording';
 import { CheckMark } from '@/ui/CheckMark';
-import { passFocusToNextRow } from '@/ui/List/row-focus';
+import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
+import { scaled } from '@/ui/theme/type-size';
 
-import { useRowStyles } from './row-styles';
-import { TaskText, useTaskWords } from './TaskText';
 import { useOpenTaskForm } from '../forms/open-task-form';
+import type { RowLook } from './row-look';
+import { useRowStyles } from './row-styles';
+import type { TaskRowProps } from './TaskRows';
+import { TaskText } from './TaskText';
 
-type Props = {
+export type TaskListRowProps = Partial<TaskRowProps> & {
   task: Task;
-  /** The kind of heading above, whose words the row does not repeat. */
-  under?: Section['kind'];
+  look: RowLook;
   inFocus?: boolean;
   /** Says whether a press was really the end of a drag. */
   wasDragged?(): boolean;
@@ -23,42 +25,61 @@ type Props = {
 };
 
 /** A task to tick, or to open in the form. */
-export const TaskListRow = memo(function TaskListRow(props: Props): ReactNode {
-  const { task, under, inFocus, wasDragged, after } = props;
+export const TaskListRow = memo(function TaskListRow(props: TaskListRowProps): ReactNode {
+  const { task, laidOut = task, gone, kind, look, inFocus, wasDragged, after } = props;
   const styles = useRowStyles();
   const { perform } = useCommands();
   const openForm = useOpenTaskForm();
-  const words = useTaskWords(task, inFocus && 'Focus 4');
-  const checkbox = useRef<View>(null);
   const done = useShownDone(task.id, task.done);
-  const toggle = (): void => void perform(taskCommands.tick(task.id, !done));
-  useBeforeLeaving(task.id, () => passFocusToNextRow(checkbox.current));
-  const unlessDragged = (action: () => void) => (): void => void (wasDragged?.() || action());
+  const remark = inFocus ? 'Focus 4' : undefined;
+  // A tick leaves the dates standing, or the row's height would change.
+  const words = taskWords({ ...task, done: laidOut.done }, look, remark);
+  const text = (
+    <TaskText
+      task={task}
+      words={words}
+      look={look}
+      remark={remark}
+      struck={done || gone}
+      badge={kind !== 'list'}
+    />
+  );
+  if (gone) {
+    return (
+      <View accessible role="note" aria-label={`No longer here: ${words.title}`} style={styles.row}>
+        <View style={styles.side}>
+          <Icon name="close" size={scaled(25)} tone="quiet" weight={1.2} />
+        </View>
+        <View style={styles.main}>{text}</View>
+        {after}
+      </View>
+    );
+  }
+  const unlessDragged = (action: () => unknown) => (): void => void (wasDragged?.() || action());
   const open = unlessDragged(() => openForm(task));
   return (
     <View style={styles.row}>
       <Tappable
-        ref={checkbox}
         role="checkbox"
         label={`Done: ${words.title}`}
+        subject={task.id}
         checked={done}
-        onPress={unlessDragged(toggle)}
-        style={[styles.side, tickStyles.inset]}
+        onPress={unlessDragged(() => perform(tick(task.id, !done)))}
+        style={styles.side}
       >
         <CheckMark checked={done} />
       </Tappable>
-      <Tappable label={words.label} wide onPress={open} onLongPress={open} style={styles.main}>
-        <TaskText
-          words={words}
-          struck={done}
-          underList={under === 'list'}
-          underDueToday={under === 'dueToday'}
-        />
+      <Tappable
+        label={words.label}
+        subject={task.id}
+        wide
+        onPress={open}
+        onLongPress={open}
+        style={styles.main}
+      >
+        {text}
       </Tappable>
       {after}
     </View>
   );
 });
-
-// Keeps the ring in line with the page's edge when large text outgrows its target.
-const tickStyles = StyleSheet.create({ inset: { paddingHorizontal: 9 } });

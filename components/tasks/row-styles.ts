@@ -3,28 +3,34 @@ import { themedStyles } from '@/ui/theme/ThemeProvider';
 import { scaled } from '@/ui/theme/type-size';
 
 export const useRowStyles = themedStyles((colors) => ({
-  heading: { paddingTop: 16, paddingBottom: 4, paddingHorizontal: 12 },
-  row: { ...ROW, marginVertical: 1 },
+  row: { ...ROW, paddingVertical: 1 },
   main: {
     ...ROW,
     flex: 1,
     gap: 10,
-    minHeight: 50,
-    paddingHorizontal: 10,
+    minHeight: 48,
+    paddingHorizontal: 8,
     paddingVertical: 2,
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: 'transparent',
   },
   target: { borderColor: colors.borderStrong },
-  side: { ...CENTERED, minWidth: TARGET, minHeight: TARGET, borderRadius: RADIUS.pill },
+  side: {
+    ...CENTERED,
+    minWidth: TARGET,
+    minHeight: TARGET,
+    paddingHorizontal: 9,
+    borderRadius: RADIUS.pill,
+  },
   text: { flex: 1 },
   details: { ...ROW, gap: 5 },
-  // One over the other, so that they leave the title its width.
-  marks: { gap: 3 },
-  // A long list or parent gives way before the due date does.
-  place: { flexShrink: 100, minWidth: scaled(32) },
+  // A long list name gives way, and a date never does.
+  list: { flexShrink: 1000 },
   facts: { flexShrink: 1 },
+  // One width for all, so that the badges make a column.
+  listBeside: { width: scaled(72), marginLeft: -5 },
+  factsBeside: { maxWidth: '45%', textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
   mark: { backgroundColor: colors.borderStrong, color: colors.text },
 }));

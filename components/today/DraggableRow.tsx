@@ -8,27 +8,25 @@ import {
 } from 'react-native-gesture-handler';
 
 import { hasKeysAtHand } from '@/device/keyboard';
-import type { Task } from '@/planner/tasks/task';
-import type { Section } from '@/planner/tasks/task-rows';
 import { holdScroll } from '@/ui/dragging';
 import { HOLD_TO_LIFT } from '@/ui/dragging/hold';
 import { Icon } from '@/ui/Icon';
 import { CENTERED, TARGET } from '@/ui/theme/shapes';
 
+import { TaskListRow, type TaskListRowProps } from '../tasks/TaskListRow';
 import { useDrag } from './drag';
-import { TaskListRow } from '../tasks/TaskListRow';
 
 /** How far a touch goes sideways before it is a drag, or up or down before it is a scroll. */
 const SLOP = 12;
 
-type Props = { task: Task; under: Section['kind'] };
-
 /** Drags sideways from anywhere, and in any direction once its grip is held. The rest scrolls. */
-export const DraggableRow = memo(function DraggableRow({ task, under }: Props): ReactNode {
+export const DraggableRow = memo(function DraggableRow(row: TaskListRowProps): ReactNode {
+  const { task } = row;
   const drag = useDrag();
   const pan = (held: boolean): PanGesture =>
     Gesture.Pan()
       .runOnJS(true)
+      .enabled(!row.gone)
       .onStart((event) => drag.start(task, event, !held && event.pointerType !== PointerType.MOUSE))
       .onUpdate((event) => drag.move(event))
       .onEnd((event, completed) => drag.end(completed ? event : null));
@@ -43,7 +41,7 @@ export const DraggableRow = memo(function DraggableRow({ task, under }: Props): 
       {/* "Move to Focus 4" in the task's form does the same without a pointer. */}
       <View aria-hidden testID="grip" collapsable={false}>
         <View ref={(view) => holdScroll(view, drag.wasDragged)} style={styles.grip}>
-          <Icon name="grip" weight={2.4} />
+          <Icon name="grip" size={18} weight={2.4} tone="quiet" />
         </View>
       </View>
     </GestureDetector>
@@ -51,7 +49,7 @@ export const DraggableRow = memo(function DraggableRow({ task, under }: Props): 
   return (
     <GestureDetector gesture={pan(false).activeOffsetX([-SLOP, SLOP])} touchAction="pan-y">
       <View collapsable={false}>
-        <TaskListRow task={task} under={under} wasDragged={drag.wasDragged} after={grip} />
+        <TaskListRow {...row} wasDragged={drag.wasDragged} after={grip} />
       </View>
     </GestureDetector>
   );

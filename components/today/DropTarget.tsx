@@ -7,10 +7,10 @@ import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { HoveredSlotContext, useDrag } from './drag';
 
-type Props = { slot: Slot; accepts: boolean; empty?: boolean; children: ReactNode };
+type Props = { slot: Slot; accepts: boolean; look?: 'empty' | 'done'; children: ReactNode };
 
 /** A slot's card, which lights up under a dragged task. */
-export function DropTarget({ slot, accepts, empty, children }: Props): ReactNode {
+export function DropTarget({ slot, accepts, look, children }: Props): ReactNode {
   const styles = useStyles();
   const drag = useDrag();
   const hovered = useContext(HoveredSlotContext) === slot && accepts;
@@ -18,7 +18,7 @@ export function DropTarget({ slot, accepts, empty, children }: Props): ReactNode
     <View
       ref={accepts ? (view) => drag.registerSlot(slot, view) : undefined}
       collapsable={false}
-      style={[styles.card, empty && styles.empty, hovered && styles.hovered]}
+      style={[styles.card, look && styles[look], hovered && styles.hovered]}
     >
       {children}
     </View>
@@ -33,5 +33,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   empty: { borderStyle: 'dashed', borderColor: colors.borderStrong, backgroundColor: colors.page },
+  done: { backgroundColor: colors.page },
   hovered: { borderColor: colors.accent, backgroundColor: colors.fillHover },
 }));

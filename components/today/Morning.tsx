@@ -5,14 +5,13 @@ import { useSetting } from '@/context/settings';
 import type { PlannerDay } from '@/planner/day/day';
 import { IconButton } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
-import { useSecondRender } from '@/ui/timing/second-render';
 
-import { DayLines } from './DayLines';
-import { FocusCards } from './FocusCards';
-import { PastGratitude } from './PastGratitude';
 import { useOpenLinesForm } from '../forms/open-lines-form';
 import { DayNote } from '../power-list/DayNote';
 import { SyncNotice } from '../sources/SyncNotice';
+import { DayLines } from './DayLines';
+import { FocusCards } from './FocusCards';
+import { PastGratitude } from './PastGratitude';
 
 function Lines({ date }: { date: PlannerDay }): ReactNode {
   const lines = useLines(date);
@@ -32,15 +31,14 @@ function Lines({ date }: { date: PlannerDay }): ReactNode {
   );
 }
 
-/** What the check-in left for the day. The cards are drawn first. */
+/** What the check-in left for the day.  */
 export function Morning({ date }: { date: PlannerDay }): ReactNode {
-  const linesDue = useSecondRender();
   return (
-    <Stack gap={20}>
+    <Stack gap={24}>
       <DayNote />
       <SyncNotice of="anything" />
       <FocusCards date={date} />
-      {linesDue && <Lines date={date} />}
+      <Lines date={date} />
     </Stack>
   );
 }

@@ -1,84 +1,90 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { useMasterTasks } from '@/context/master-tasks';
-import { useLists } from '@/context/queries';
-import { useCalendarDate } from '@/context/session';
+import { useDayAdder } from '@/context/adding';
+import { useFocusIds, useLists } from '@/context/queries';
+import { useStillList } from '@/context/still-list';
+import { useTasks } from '@/context/tasks';
 import type { PlannerDay } from '@/planner/day/day';
-import { dueTodayFirst } from '@/planner/tasks/master-order';
-import { rowKey, rowsOf, type TaskRow } from '@/planner/tasks/task-rows';
-import { IconButton } from '@/ui/Button';
-import { List } from '@/ui/List';
+import { todaySections } from '@/planner/tasks/master-order';
+import type { Task } from '@/planner/tasks/task';
+import type { Row } from '@/planner/tasks/task-rows';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useSecondRender } from '@/ui/timing/second-render';
+import { scaled } from '@/ui/theme/type-size';
 
-import { DraggableRow } from './DraggableRow';
-import { Timeline } from '../calendar/Timeline';
-import { useOpenTaskForm } from '../forms/open-task-form';
+import { Schedule } from '../calendar/Schedule';
 import { usePullToSync } from '../layout/pull-to-sync';
 import { GUTTER } from '../layout/Screen';
-import { CapNote } from '../tasks/CapNote';
-import { RowHeading } from '../tasks/TaskText';
+import { AddTaskField } from '../tasks/AddTaskField';
+import { useRowLook } from '../tasks/row-look';
+import { TaskRows } from '../tasks/TaskRows';
+import { DraggableRow } from './DraggableRow';
 
-function renderRow({ item: { task, heading, section } }: { item: TaskRow }): ReactElement {
-  return (
-    <View style={styles.row}>
-      <RowHeading text={heading} />
-      <DraggableRow task={task} under={section.kind} />
-    </View>
-  );
-}
+export type SideListHandle = { startAdding(): void };
 
-function Headings({ total }: { total: number | undefined }): ReactNode {
-  const openForm = useOpenTaskForm();
-  return (
-    <>
-      <Section title="Schedule">
-        <Timeline />
-      </Section>
-      <Section
-        title="Master list"
-        action={<IconButton icon="plus" label="New task" onPress={() => openForm()} />}
-      >
-        <CapNote total={total ?? 0} />
-        {total === 0 && <Text tone="accent">Nothing else is waiting.</Text>}
-      </Section>
-    </>
-  );
-}
+/** With its heading, and a little air. */
+const ADD_FIELD_HEIGHT = 110;
 
-type Props = { date: PlannerDay; above?: ReactNode; rowsDue: boolean };
+type Props = { date: PlannerDay; above?: ReactNode; ref: Ref<SideListHandle> };
 
 /** The day's events, then the master list. `above` scrolls with them in a narrow window. */
-export function SideList({ date, above, rowsDue }: Props): ReactNode {
-  const tasks = useMasterTasks(date);
+export function SideList({ date, above, ref }: Props): ReactNode {
   const lists = useLists();
-  const today = useCalendarDate();
-  const headingsDue = useSecondRender();
-  const rows = useMemo(
-    () => (rowsDue && tasks && lists ? rowsOf(dueTodayFirst(tasks, lists, today)) : null),
-    [rowsDue, tasks, lists, today],
+  const focusIds = useFocusIds(date);
+  const arrange = useMemo(
+    () =>
+      lists &&
+      focusIds &&
+      ((tasks: readonly Task[]) => todaySections(tasks, lists, date, focusIds)),
+    [lists, date, focusIds],
   );
+  const list = useStillList(useTasks(), arrange, String(useIsFocused()));
+  const look = useRowLook(false);
+  const empty = list?.late.length === 0 && list.sections.every(({ tasks }) => tasks.length === 0);
+
+  const rows = useRef<FlashListRef<Row>>(null);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({
+    startAdding() {
+      field.current?.focus();
+      rows.current?.scrollToOffset({
+        offset: Math.max(0, rows.current.getFirstItemOffset() - scaled(ADD_FIELD_HEIGHT)),
+      });
+    },
+  }));
+
   return (
-    <List
-      data={rows}
-      keyExtractor={rowKey}
-      renderItem={renderRow}
+    <TaskRows
+      listRef={rows}
+      list={list}
+      renderTask={(row) => <DraggableRow {...row} look={look} />}
       refreshControl={usePullToSync()}
       contentContainerStyle={styles.rows}
-      ListHeaderComponent={
+      header={
         <View style={styles.header}>
           {above}
-          {headingsDue && <Headings total={tasks?.length} />}
+          <Schedule />
+
+          <Section title="Master list">
+            <AddTaskField adder={useDayAdder()} fieldRef={field} />
+          </Section>
         </View>
+      }
+      footer={
+        empty && (
+          <Text tone="quiet" style={styles.header}>
+            Nothing else is waiting.
+          </Text>
+        )
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 28, paddingHorizontal: GUTTER, paddingTop: 8 },
-  rows: { paddingBottom: 24 },
-  row: { paddingLeft: GUTTER - 10, paddingRight: GUTTER },
+  header: { gap: 28, paddingHorizontal: 10, paddingTop: 14 },
+  rows: { paddingHorizontal: GUTTER - 10, paddingBottom: 24 },
 });

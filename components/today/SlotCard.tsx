@@ -1,118 +1,126 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { dayCommands, useCommands, useShownDone } from '@/context/commands';
-import { useToday } from '@/context/session';
+import { useDateContext } from '@/context/session';
 import { cardTitle, type FocusCard, isTicked } from '@/planner/check-in/focus';
+import { taskWords } from '@/planner/tasks/wording';
+import { cleanLine } from '@/planner/text/text';
 import { Button, IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
+import { Icon } from '@/ui/Icon';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Cluster } from '@/ui/Stack';
 import { Tappable } from '@/ui/Tappable';
-import type { TappableProps } from '@/ui/Tappable/surfaces';
 import { Text } from '@/ui/Text';
-import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
+import { CENTERED, FILL, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 
-import { useColumns } from './columns';
-import { DropTarget } from './DropTarget';
 import { useOpenTaskForm } from '../forms/open-task-form';
 import { SwapSheet } from '../picker/SwapSheet';
-import { TaskText, useTaskWords } from '../tasks/TaskText';
+import { DropTarget } from './DropTarget';
 
-const RING = <CheckMark checked={false} />;
-const TICK = <CheckMark checked />;
+type Props = { card: FocusCard; broad: boolean; acceptsDrops: boolean };
 
-type TickProps = Pick<TappableProps, 'label' | 'onLongPress' | 'style' | 'children'> & {
-  card: FocusCard;
-};
-
-/**
- * All that a tick draws again before it is stored. Both marks are there already, so its first frame
- * needs no layout.
- */
-function Tick({ card, children, ...tappable }: TickProps): ReactNode {
-  const date = useToday();
-  const { perform } = useCommands();
-  const done = useShownDone(card.task.id, isTicked(card));
-  return (
-    <Tappable
-      {...tappable}
-      role="checkbox"
-      checked={done}
-      wide
-      onPress={() => perform(dayCommands.tickCard(date, card.task.id, !done))}
-    >
-      <View>
-        {RING}
-        <View style={done ? styles.shownTick : styles.hiddenTick}>{TICK}</View>
-      </View>
-      {children}
-    </Tappable>
-  );
-}
-
-/** One of the Focus 4. Where it is narrow, its buttons go under the title and leave it the width. */
-export function SlotCard({ card, handle }: { card: FocusCard; handle: ReactNode }): ReactNode {
+/** One of the Focus 4: a ring that ticks it, its title, which opens it, and Swap. */
+export const SlotCard = memo(function SlotCard({ card, broad, acceptsDrops }: Props): ReactNode {
   const { task, slot } = card;
-  const date = useToday();
-  const { split, broadCards } = useColumns();
-  const { textScale } = useBreakpoints();
-  const words = useTaskWords(task);
+  const dates = useDateContext();
+  const date = dates.today;
   const sheets = useSheets();
+  const { perform } = useCommands();
   const openForm = useOpenTaskForm();
+  const done = useShownDone(task.id, isTicked(card));
+  // A tick leaves the dates standing, or the cards below would move.
+  const words = taskWords({ ...task, done: false }, dates);
   const edit = (): void => openForm(task);
   const swap = (): void => sheets.open(<SwapSheet date={date} slot={slot} />);
 
   if (task.deleted) {
     return (
-      <DropTarget slot={slot} accepts={split} empty>
-        <View style={styles.line}>
-          {handle}
-          <Cluster style={[styles.beside, styles.removed]}>
-            <Text tone="accent">{cardTitle(card)}</Text>
-            <Button text="Pick replacement" onPress={swap} />
-          </Cluster>
-        </View>
+      <DropTarget slot={slot} accepts={acceptsDrops} look="empty">
+        <Cluster style={[styles.card, styles.removed]}>
+          <Text tone="quiet">{cardTitle(card)}</Text>
+          <Button text="Pick replacement" onPress={swap} />
+        </Cluster>
       </DropTarget>
     );
   }
 
-  const tick = (
-    <Tick
-      card={card}
-      label={words.label}
-      onLongPress={edit}
-      style={[styles.main, broadCards ? styles.beside : styles.above]}
-    >
-      <TaskText
-        words={words}
-        struck={isTicked(card)}
-        large={broadCards}
-        lines={Math.round(3 * textScale)}
-      />
-    </Tick>
-  );
+  const facts = [...words.dates, words.parent].filter(Boolean).join(' · ');
+  const note = task.notes && cleanLine(task.notes.slice(0, NOTE_START));
   return (
-    <DropTarget slot={slot} accepts={split}>
-      {!broadCards && tick}
-      <View style={styles.line}>
-        {handle}
-        {broadCards ? tick : <View style={styles.spacer} />}
-        <IconButton icon="pencil" label={`Edit ${words.title}`} onPress={edit} />
+    <DropTarget slot={slot} accepts={acceptsDrops} look={done ? 'done' : undefined}>
+      <View style={[styles.card, broad && styles.broad]}>
+        <Tappable
+          role="checkbox"
+          label={words.label}
+          subject={task.id}
+          checked={done}
+          onPress={() => perform(dayCommands.tickCard(date, task.id, !done))}
+          onLongPress={edit}
+          style={styles.ring}
+        >
+          <CheckMark checked={done} number={done ? undefined : slot} large />
+        </Tappable>
+        <Tappable
+          label={`Edit ${words.title}`}
+          subject={task.id}
+          wide
+          onPress={edit}
+          onLongPress={edit}
+          style={styles.title}
+        >
+          <Text
+            kind={broad ? 'lead' : 'body'}
+            tone={done ? 'quiet' : 'text'}
+            numberOfLines={4}
+            style={done && styles.struck}
+          >
+            {words.title}
+          </Text>
+          {Boolean(facts || note) && (
+            <View style={styles.details}>
+              {facts !== '' && (
+                <Text kind="caption" tone="quiet" numberOfLines={2} style={styles.facts}>
+                  {facts}
+                </Text>
+              )}
+              {note ? (
+                <>
+                  <Icon name="note" size={15} tone="quiet" />
+                  <Text kind="caption" tone="quiet" numberOfLines={1} style={FILL}>
+                    {note}
+                  </Text>
+                </>
+              ) : null}
+            </View>
+          )}
+        </Tappable>
         <IconButton icon="swap" label={`Swap ${words.title}`} onPress={swap} />
       </View>
     </DropTarget>
   );
-}
+  // Each write reads all four cards afresh, and most of them have not changed.
+}, dequal);
+
+const NOTE_START = 200;
 
 const styles = StyleSheet.create({
-  line: { ...ROW, paddingHorizontal: 4 },
-  main: { ...ROW, gap: 12, borderRadius: RADIUS.card - 2 },
-  beside: { flex: 1, minHeight: 62, paddingHorizontal: 8, paddingVertical: 6 },
-  above: { minHeight: TARGET, paddingHorizontal: 14, paddingTop: 12, paddingBottom: 2 },
-  shownTick: { position: 'absolute' },
-  hiddenTick: { position: 'absolute', opacity: 0 },
-  spacer: { flex: 1 },
-  removed: { justifyContent: 'space-between' },
+  card: { ...ROW, minHeight: 58, paddingHorizontal: 6 },
+  broad: { minHeight: 68, paddingHorizontal: 10 },
+  removed: { justifyContent: 'space-between', paddingLeft: 18, paddingVertical: 6 },
+  ring: { ...CENTERED, minWidth: TARGET, minHeight: TARGET, borderRadius: RADIUS.pill },
+  title: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: TARGET,
+    marginVertical: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADIUS.chip,
+  },
+  struck: { textDecorationLine: 'line-through' },
+  details: { ...ROW, gap: 6 },
+  facts: { flexShrink: 1 },
 });

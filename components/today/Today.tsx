@@ -1,24 +1,23 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, type Ref, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFocus, useIntegrations } from '@/context/queries';
-import { useSession, useLocale, useToday } from '@/context/session';
+import { useLocale, useSession, useToday } from '@/context/session';
 import { useSyncNow } from '@/context/sync-now';
 import type { PlannerDay } from '@/planner/day/day';
 import { formatDate } from '@/planner/text/format';
 import { IconButton } from '@/ui/Button';
+import { AboveKeyboard } from '@/ui/Keyboard';
 import { Slide } from '@/ui/Slide';
 import { Text } from '@/ui/Text';
 import { FILL } from '@/ui/theme/shapes';
-import { usePainted } from '@/ui/timing/painted';
-import { useSecondRender } from '@/ui/timing/second-render';
 
+import { usePullToSync } from '../layout/pull-to-sync';
+import { GUTTER, Screen } from '../layout/Screen';
 import { useColumns } from './columns';
 import { DragLayer } from './DragLayer';
 import { Morning } from './Morning';
-import { SideList } from './SideList';
-import { usePullToSync } from '../layout/pull-to-sync';
-import { GUTTER, Screen } from '../layout/Screen';
+import { SideList, type SideListHandle } from './SideList';
 
 function SyncButton(): ReactNode {
   const { syncing, syncNow } = useSyncNow();
@@ -27,7 +26,7 @@ function SyncButton(): ReactNode {
     linked && (
       <>
         {syncing && (
-          <Text kind="caption" tone="accent">
+          <Text kind="caption" tone="quiet">
             Syncing…
           </Text>
         )}
@@ -37,12 +36,10 @@ function SyncButton(): ReactNode {
   );
 }
 
-function Day({ date }: { date: PlannerDay }): ReactNode {
+function Day({ date, listRef }: { date: PlannerDay; listRef: Ref<SideListHandle> }): ReactNode {
   const pullToSync = usePullToSync();
   const { split, broadCards } = useColumns();
-  const listDue = useSecondRender();
-  // The rows bring the gesture libraries with them, and nothing else should wait for those.
-  const rowsDue = useDeferredValue(usePainted());
+
   const morning = <Morning date={date} />;
   return (
     <DragLayer date={date} withTray={!split}>
@@ -57,9 +54,7 @@ function Day({ date }: { date: PlannerDay }): ReactNode {
           </ScrollView>
         )}
         <View style={styles.column}>
-          {(listDue || !split) && (
-            <SideList date={date} above={!split && morning} rowsDue={rowsDue} />
-          )}
+          <SideList ref={listRef} date={date} above={!split && morning} />
         </View>
       </View>
     </DragLayer>
@@ -69,17 +64,33 @@ function Day({ date }: { date: PlannerDay }): ReactNode {
 export function Today(): ReactNode {
   const date = useToday();
   const loaded = useFocus(date) !== undefined;
+  const { split } = useColumns();
+  const list = useRef<SideListHandle>(null);
   const justFinished = useSession((state) => state.justFinished);
   return (
     <Slide from={justFinished ? 'below' : null} style={FILL}>
-      <Screen
-        title="Today"
-        takesFocus={justFinished}
-        subtitle={formatDate(useLocale(), date, 'long', date)}
-        action={<SyncButton />}
-      >
-        {loaded && <Day key={date} date={date} />}
-      </Screen>
+      <AboveKeyboard>
+        <Screen
+          title="Today"
+          takesFocus={justFinished}
+          subtitle={formatDate(useLocale(), date, 'long', date)}
+          action={
+            <>
+              <SyncButton />
+              {!split && (
+                <IconButton
+                  icon="plus"
+                  label="Add a task"
+                  surface="filled"
+                  onPress={() => list.current?.startAdding()}
+                />
+              )}
+            </>
+          }
+        >
+          {loaded && <Day key={date} date={date} listRef={list} />}
+        </Screen>
+      </AboveKeyboard>
     </Slide>
   );
 }
@@ -88,5 +99,5 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   broad: { flexGrow: 1.3 },
-  morning: { paddingLeft: GUTTER, paddingRight: 6, paddingTop: 8, paddingBottom: 24 },
+  morning: { paddingLeft: GUTTER, paddingRight: 14, paddingTop: 14, paddingBottom: 24 },
 });

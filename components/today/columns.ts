@@ -3,7 +3,7 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 type Columns = {
   /** The morning and the list stand side by side. */
   split: boolean;
-  /** A card has room for its buttons beside its title. */
+  /** A card has room for larger type. */
   broadCards: boolean;
 };
 

@@ -1,12 +1,17 @@
 // Tasks on their way from "Add task" into the list. The draft holds them until they are stored.
-import { INITIAL_VALUES } from '../tasks/fields';
+import { INITIAL_VALUES, type TaskEdits } from '../tasks/fields';
 import type { NewTask } from '../tasks/pasted-list';
-import { LOCAL_LIST_ID, type Task } from '../tasks/task';
+import type { Task, TaskList } from '../tasks/task';
 import { joinLines } from '../text/text';
 import { type Draft, withoutPicks } from './check-in';
 
+/** A date or a repeat is there only if the user took up the offer of one. */
+export type AddedTask = NewTask & Pick<TaskEdits, 'due' | 'repeat' | 'putOff'>;
+
+export type NamedList = Pick<TaskList, 'id' | 'source' | 'name'>;
+
 /** `text` is what was typed or pasted, and `id` makes storing it a second time add nothing. */
-export type Addition = { id: string; text: string; tasks: NewTask[] };
+export type Addition = { id: string; text: string; tasks: AddedTask[]; list: NamedList };
 
 /** An addition that "Just added" shows. Its tasks' ids follow from these two. */
 export type Batch = { id: string; count: number };
@@ -25,14 +30,14 @@ export function batchOf({ id, tasks }: Addition): Batch {
 }
 
 /** The tasks as the list will show them once they are stored. */
-export function tasksOf({ id, tasks }: Addition): Task[] {
+export function tasksOf({ id, tasks, list }: Addition): Task[] {
   return tasks.map((task, index) => ({
     ...INITIAL_VALUES,
     ...task,
     id: taskIdOf(id, index),
-    source: 'local',
-    listId: LOCAL_LIST_ID,
-    listName: 'My list',
+    source: list.source,
+    listId: list.id,
+    listName: list.name,
     parent: null,
     doneAt: null,
     deleted: false,

@@ -1,9 +1,9 @@
-import type { Addition, Batch } from './additions';
-import { reordered, type Slot, SLOTS, slotRefusal } from './focus';
 import { isList, tasksProblem, typedTasks } from '../tasks/pasted-list';
-import { displayTitle, shortTitle, type Task } from '../tasks/task';
+import { displayTitle, quoted, type Task } from '../tasks/task';
 import { counted } from '../text/format';
 import { isBlank, lengthProblem, TEXT_LIMITS } from '../text/text';
+import type { Addition, Batch } from './additions';
+import { reordered, type Slot, slotRefusal, SLOTS } from './focus';
 
 export type Step = 1 | 2 | 3;
 
@@ -156,7 +156,7 @@ export function withoutPicks(draft: Draft, ids: readonly string[]): Draft {
 }
 
 export function droppedPicksNote(picks: readonly PickedTask[]): string {
-  const names = picks.map((pick) => `“${shortTitle(pick)}”`).join(' and ');
+  const names = picks.map(quoted).join(' and ');
   return picks.length === 1
     ? `${names} is no longer open, so its slot is free again.`
     : `${names} are no longer open, so their slots are free again.`;

@@ -1,4 +1,4 @@
-import { displayTitle, shortTitle, type Task } from '../tasks/task';
+import { displayTitle, quoted, type Task } from '../tasks/task';
 
 export type Slot = 1 | 2 | 3 | 4;
 export const SLOTS: readonly Slot[] = [1, 2, 3, 4];
@@ -30,7 +30,7 @@ export function reordered<Item>(inSlots: readonly Item[], from: Slot, to: Slot):
 
 /** Why a task cannot enter a slot, by any route. Null when it can. */
 export function slotRefusal(task: Task, focusIds: readonly string[]): string | null {
-  const name = `“${shortTitle(task)}”`;
+  const name = quoted(task);
   if (task.deleted) return `${name} was removed.`;
   if (task.done) return `${name} is already done.`;
   if (task.hidden) return `${name} is in a list that is switched off.`;

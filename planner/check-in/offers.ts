@@ -1,99 +1,136 @@
 // Which tasks are offered for a slot, and in what order.
-import { SLOTS } from './focus';
-import { addDays, type CalendarDate } from '../day/day';
-import { fold } from '../search/fold';
-import { displayTitle, type Task, type TaskList } from '../tasks/task';
-import { type Section, sectionsByList } from '../tasks/task-rows';
-import { excessOver, TEXT_LIMITS } from '../text/text';
+import { addDays, type PlannerDay } from '../day/day';
+import { isForToday, isPutOff, returnDay } from '../tasks/putting-off';
+import type { Task, TaskList } from '../tasks/task';
+import { byDate, section, type Section, sectionsByList } from '../tasks/task-rows';
+import { type DateContext, dayName } from '../tasks/wording';
 
-export type Ranking = {
-  today: CalendarDate;
-  justAdded: ReadonlySet<string>;
-  /** In slot order. */
-  leftUnfinished: readonly string[];
+/** The last finished check-in before today. */
+export type LastCheckIn = {
+  date: PlannerDay;
+  finishedAt: number;
+  /** In slot order. Each has had a slot on the last `mornings` check-ins, from the day `since`. */
+  unfinished: { id: string; since: PlannerDay; mornings: number }[];
 };
+
+export type Ranking = DateContext & {
+  /** The instant at which today began. */
+  dayStart: number;
+  justAdded: ReadonlySet<string>;
+  last: LastCheckIn | null;
+  /** Narrows every section to one list. A task that was just added is never hidden. */
+  listId: string | null;
+};
+
+const OVERDUE_SHOWN = 3;
+const CARRIED_LONG = 3;
 
 /** Each task appears once, in its first section. */
 export function rankTasks(
   tasks: readonly Task[],
   lists: readonly TaskList[],
-  { today, justAdded, leftUnfinished }: Ranking,
+  ranking: Ranking,
 ): Section[] {
+  const { today, dayStart, justAdded, last, listId } = ranking;
+  const leftIds = last?.unfinished.map(({ id }) => id) ?? [];
+  const [lastDay, lastFinished] = [last?.date ?? '', last?.finishedAt ?? 0];
+  const weekAhead = addDays(today, 7);
   const added: Task[] = [];
   const unfinished: Task[] = [];
-  const dueToday: Task[] = [];
+  const forToday: Task[] = [];
+  const fresh: Task[] = [];
   const overdue: Task[] = [];
   const soon: Task[] = [];
   const rest: Task[] = [];
+  const later: Task[] = [];
   const done: Task[] = [];
-  const weekAhead = addDays(today, 7);
   for (const task of tasks) {
-    if (task.done) done.push(task);
-    else if (justAdded.has(task.id)) added.push(task);
-    else if (leftUnfinished.includes(task.id)) unfinished.push(task);
+    const isAdded = justAdded.size > 0 && justAdded.has(task.id);
+    if (listId !== null && task.listId !== listId && !isAdded) continue;
+    if (task.done) {
+      if ((task.doneAt ?? 0) >= dayStart) done.push(task);
+    } else if (isPutOff(task, today)) later.push(task);
+    else if (isAdded) added.push(task);
+    else if (leftIds.includes(task.id)) unfinished.push(task);
+    else if (isForToday(task, today, lastDay)) forToday.push(task);
+    else if (task.addedAt !== null && task.addedAt >= lastFinished) fresh.push(task);
     else if (task.due === null || task.due > weekAhead) rest.push(task);
-    else (task.due === today ? dueToday : task.due < today ? overdue : soon).push(task);
+    else (task.due < today ? overdue : soon).push(task);
   }
-  const byDue = (a: Task, b: Task): number =>
-    a.due === b.due ? 0 : (a.due ?? '') < (b.due ?? '') ? -1 : 1;
-  unfinished.sort((a, b) => leftUnfinished.indexOf(a.id) - leftUnfinished.indexOf(b.id));
+  const byDue = byDate(({ due }) => due);
+  unfinished.sort((a, b) => leftIds.indexOf(a.id) - leftIds.indexOf(b.id));
   // What slipped yesterday matters more this morning than what slipped last year.
   overdue.sort((a, b) => byDue(b, a));
   return [
-    { kind: 'added', title: 'Just added', tasks: added },
-    { kind: 'unfinished', title: 'Unfinished last time', tasks: unfinished },
-    { kind: 'dueToday', title: 'Due today', tasks: dueToday },
-    { kind: 'overdue', title: 'Overdue', tasks: overdue },
-    { kind: 'soon', title: 'Due within a week', tasks: soon.sort(byDue) },
+    section('added', 'Just added', added),
+    section('unfinished', 'Unfinished last time', unfinished),
+    section('forToday', 'For today', forToday),
+    section(
+      'new',
+      last ? `New since ${dayName(last.date, ranking)}` : 'New since you began',
+      fresh,
+    ),
+    section('overdue', 'Overdue', overdue, OVERDUE_SHOWN),
+    section('soon', 'Due within a week', soon.sort(byDue)),
     ...sectionsByList(rest, lists),
-    { kind: 'done', title: 'Done today', tasks: done },
+    section('later', 'Later', later.sort(byDate(returnDay)), 0),
+    section('done', 'Done today', done, 0),
   ];
 }
 
-const OVERDUE_SHOWN = 3;
+/** Says since when a task has been carried from morning to morning, once that is a while. */
+export function carriedSince(
+  task: Task,
+  last: LastCheckIn | null | undefined,
+  context: DateContext,
+): string | undefined {
+  const carried = last?.unfinished.find(
+    ({ id, mornings }) => id === task.id && mornings >= CARRIED_LONG,
+  );
+  return carried && `Since ${dayName(carried.since, context)}`;
+}
 
-/** `listId` narrows every section to one list. A task that was just added is never hidden. */
-export type View = { listId: string | null; allOverdue: boolean };
+/** The first `count` of a section's rows that are still on offer, as they are now. */
+export function stillOffered(
+  rows: readonly Task[],
+  tasks: readonly Task[],
+  today: PlannerDay,
+  count: number,
+): Task[] {
+  const offered: Task[] = [];
+  for (const row of rows) {
+    if (offered.length >= count) break;
+    const task = tasks.find(({ id }) => id === row.id);
+    if (task && !task.done && !isPutOff(task, today)) offered.push(task);
+  }
+  return offered;
+}
 
-export function sectionsInView(
-  sections: readonly Section[],
-  { listId, allOverdue }: View,
+/** Added tasks are listed newest first, and take their slots in the order in which they were typed. */
+export function inTypedOrder(tasks: readonly Task[], justAdded: ReadonlySet<string>): Task[] {
+  const typed = [...justAdded];
+  return [...tasks].sort((a, b) => typed.indexOf(a.id) - typed.indexOf(b.id));
+}
+
+const FINISHED_SHOWN = 5;
+
+/** A search's results: the open tasks, and then a few finished ones that have no open twin. */
+export function resultSections(
+  found: readonly Task[],
+  foundFinished: readonly Task[],
+  slotIds: readonly string[],
 ): Section[] {
-  return sections.map((section) => {
-    const narrowed = listId !== null && section.kind !== 'added';
-    const tasks = narrowed ? section.tasks.filter((task) => task.listId === listId) : section.tasks;
-    return section.kind === 'overdue' && !allOverdue && tasks.length > OVERDUE_SHOWN
-      ? { ...section, tasks: tasks.slice(0, OVERDUE_SHOWN), folded: tasks.length - OVERDUE_SHOWN }
-      : { ...section, tasks };
-  });
+  const [open, done]: [Task[], Task[]] = [[], []];
+  for (const task of found) (task.done && !slotIds.includes(task.id) ? done : open).push(task);
+  const earlier = foundFinished
+    .slice(0, FINISHED_SHOWN)
+    .filter(({ title }) => !found.some((task) => task.title === title));
+  return [section('results', '', open), section('done', 'Finished', done.concat(earlier))];
 }
 
-const SMALL_GOOD_THINGS = [
-  'Step outside for ten minutes',
-  'Send someone a kind word',
-  'Clear one small surface',
-  'Read a few pages',
-  'Eat lunch away from a screen',
-  'Stretch for five minutes',
-];
-const AGAIN_SHOWN = 3;
-
-export type Idea = { title: string; again: boolean };
-
-/** For a list too short to fill the slots: tasks to do again, newest first, then small good things. */
-export function taskIdeas(open: readonly Task[], recentlyDone: readonly Task[]): Idea[] {
-  if (open.length >= SLOTS.length) return [];
-  const taken = new Set(open.map(({ title }) => fold(title)));
-  const isNew = (title: string): boolean =>
-    !taken.has(fold(title)) && Boolean(taken.add(fold(title)));
-  const again = recentlyDone
-    .map(displayTitle)
-    .filter((title) => excessOver(title, TEXT_LIMITS.title) === 0 && isNew(title))
-    .slice(0, AGAIN_SHOWN);
-  return [
-    ...again.map((title) => ({ title, again: true })),
-    ...SMALL_GOOD_THINGS.filter(isNew)
-      .slice(0, SLOTS.length)
-      .map((title) => ({ title, again: false })),
-  ];
+/** How many tasks could be picked, counted no further than `enough`. */
+export function countOffered(tasks: readonly Task[], today: PlannerDay, enough: number): number {
+  let count = 0;
+  for (const task of tasks) if (!task.done && !isPutOff(task, today) && ++count >= enough) break;
+  return count;
 }

@@ -62,16 +62,21 @@ export function utcDate(instant: Date): IsoDate {
 }
 
 export function addDays(date: IsoDate, days: number): IsoDate {
-  return utcDate(dayjs.utc(date).add(days, 'day').toDate());
+  return utcDate(new Date(utcMidnight(date).getTime() + days * DAY));
 }
 
 export function daysBetween(from: IsoDate, to: IsoDate): number {
-  return dayjs.utc(to).diff(dayjs.utc(from), 'day');
+  return (utcMidnight(to).getTime() - utcMidnight(from).getTime()) / DAY;
+}
+
+/** From 0, Sunday, to 6. */
+export function weekdayOf(date: IsoDate): number {
+  return dayjs.utc(date).day();
 }
 
 /** The seven dates around `date`. `firstWeekday` runs from 0, Sunday, to 6. */
 export function weekOf(date: IsoDate, firstWeekday: number): IsoDate[] {
-  const daysIn = (dayjs.utc(date).day() - firstWeekday + 7) % 7;
+  const daysIn = (weekdayOf(date) - firstWeekday + 7) % 7;
   return Array.from({ length: 7 }, (_, index) => addDays(date, index - daysIn));
 }
 

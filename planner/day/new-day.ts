@@ -1,4 +1,3 @@
-import { addDays, MINUTE, type PlannerDay } from './day';
 import {
   BLANK_DRAFT,
   type Draft,
@@ -8,10 +7,11 @@ import {
   resume,
 } from '../check-in/check-in';
 import { joinLines } from '../text/text';
+import { addDays, MINUTE, type PlannerDay } from './day';
 
 export type Drafts = Record<PlannerDay, Draft>;
 
-/** A date's entry as the gate needs it. `draft` is what was left there unfinished. */
+/** A date's stored entry. `draft` holds its lines, and its step and picks if it is unfinished. */
 export type EntryState = { date: PlannerDay; complete: boolean; draft: Draft };
 
 /** Someone who edited a draft this recently is still in the middle of it. */
@@ -22,13 +22,13 @@ const NIGHT_ENDS = 4 * 60;
 
 type Moved = {
   drafts: Drafts;
-  /** A draft moved to the live date. */
+  /** Whether a recently edited draft was moved to today. */
   carried: boolean;
-  /** The date under which the latest words stayed behind. */
+  /** The date of the newest draft that has words and was not moved. */
   leftAt: PlannerDay | null;
 };
 
-/** Gives today the unadded "Add task" text of every other date. */
+/** Moves whatever stands in "Add task" in other dates' drafts into today's draft, `own`. */
 function withTaskText(drafts: Drafts, today: PlannerDay, own: Draft): Drafts {
   const others = Object.entries(drafts).filter(
     ([date, draft]) => date !== today && hasTaskText(draft),
@@ -49,8 +49,8 @@ function withTaskText(drafts: Drafts, today: PlannerDay, own: Draft): Drafts {
 }
 
 /**
- * The drafts once `today` has become the live date. Today has one unless it is complete, and those
- * of other dates are waiting to be copied into their own entries.
+ * Sorts the drafts out after a change of date. Today gets a draft unless its check-in is complete.
+ * Drafts of other dates stay in the result, for the caller to copy into their entries.
  */
 export function draftsForDate(
   stored: Drafts,
@@ -60,7 +60,7 @@ export function draftsForDate(
 ): Moved {
   const entryOf = (date: PlannerDay): EntryState | undefined =>
     entries.find((entry) => entry.date === date);
-  // A complete entry outranks a draft that a kill left behind.
+  // If the app was killed during Finish, a complete date can still have a draft. It is dropped.
   const unfinished = Object.entries(stored).filter(([date]) => !entryOf(date)?.complete);
   const drafts = Object.fromEntries(unfinished);
   const others = unfinished
@@ -74,7 +74,7 @@ export function draftsForDate(
   if (hasAnswers(own) || !from || !latest || ageOf(latest) > FRESH_FOR) {
     return { drafts: withTaskText(drafts, today, resume(own)), carried: false, leftAt };
   }
-  // What stays replaces any older copy of the moved words in the entry that they leave.
+  // The old date keeps a blank draft, which erases any copy of the moved words from its entry.
   const stays = { ...BLANK_DRAFT, newTask: own.newTask, adding: own.adding };
   const moved = withTaskText({ ...drafts, [from]: stays }, today, resume(latest));
   return { drafts: moved, carried: true, leftAt: null };

@@ -1,4 +1,4 @@
-import { addDays, type DayMoment, plannerDay, utcMidnight, wallClock } from './day';
+import { addDays, type DayMoment, plannerDay, wallClock, weekdayOf } from './day';
 
 /**
  * The weekday, from 0 for Sunday, whose reminder a finished check-in makes needless. Null once
@@ -10,5 +10,5 @@ export function silentWeekday(time: string, moment: DayMoment): number | null {
   const date = addDays(plannerDay(moment), minutes < moment.dayStartHour * 60 ? 1 : 0);
   const wall = wallClock(moment);
   const ahead = date > wall.date || (date === wall.date && minutes >= wall.minutes);
-  return ahead ? utcMidnight(date).getUTCDay() : null;
+  return ahead ? weekdayOf(date) : null;
 }

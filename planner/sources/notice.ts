@@ -1,4 +1,4 @@
-import { shortTitle } from '../tasks/task';
+import { quoted } from '../tasks/task';
 import { type Integration, INTEGRATIONS } from './integration';
 import type { LostText } from './lost-text';
 import { type Orphan, orphansText } from './orphans';
@@ -41,5 +41,5 @@ export function syncNotice(
       ? `${lost.length} of your edits were set aside`
       : 'Your edit was set aside';
   if (unsynced) return `${setAside}. Did not sync: ${unsynced}`;
-  return moreEdits.length > 0 ? setAside : `${setAside}: “${shortTitle(edit)}”`;
+  return moreEdits.length > 0 ? setAside : `${setAside}: ${quoted(edit)}`;
 }

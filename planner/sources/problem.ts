@@ -1,4 +1,4 @@
-import { shortTitle } from '../tasks/task';
+import { quoted } from '../tasks/task';
 import { ADMIN_BLOCKED, askForScope, SIGN_IN_AGAIN } from './integration';
 
 export type Part = 'tasks' | 'calendars';
@@ -40,8 +40,8 @@ export function isPassing({ code }: Problem): boolean {
 }
 
 export function nameItem({ kind, name }: NonNullable<Problem['item']>): string {
-  const quoted = `“${shortTitle({ title: name })}”`;
-  return kind === 'task' ? quoted : `${quoted} (${kind})`;
+  const title = quoted({ title: name });
+  return kind === 'task' ? title : `${title} (${kind})`;
 }
 
 const MOST_SHOWN = 5;

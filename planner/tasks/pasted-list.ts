@@ -1,6 +1,4 @@
 // What "Add task" must know of its text without parsing it. Lists are read in list-parser.ts.
-import type { TaskContent } from './fields';
-import { shortTitle } from './task';
 import { counted, formatCount } from '../text/format';
 import {
   cleanLine,
@@ -10,6 +8,8 @@ import {
   lengthProblem,
   TEXT_LIMITS,
 } from '../text/text';
+import type { TaskContent } from './fields';
+import { quoted } from './task';
 
 export type NewTask = Omit<TaskContent, 'due'>;
 
@@ -79,7 +79,7 @@ export function listRefusal(text: string): string | null {
 }
 
 function firstWords(line: string): string {
-  return `“${shortTitle({ title: line.trimStart().slice(0, 1000) })}”`;
+  return quoted({ title: line.trimStart().slice(0, 1000) });
 }
 
 function titlesProblem(titles: readonly string[]): string | null {

@@ -1,6 +1,8 @@
+import { dequal } from 'dequal';
+
 import type { CalendarDate } from '../day/day';
 import { cleanLine, lengthProblem, TEXT_LIMITS, trim } from '../text/text';
-import type { TaskContent } from './fields';
+import type { Repeat, TaskEdits } from './fields';
 import { LOCAL_LIST_ID, type Task, titleProblem } from './task';
 
 export type TaskFormValues = {
@@ -8,22 +10,30 @@ export type TaskFormValues = {
   notes: string;
   /** Empty while a date is half typed, or is not in the calendar. */
   due: CalendarDate | null;
+  repeat: Repeat | null;
   listId: string;
+  /** The name of a list that is still to be made, while its field is open. */
+  newList: string | null;
 };
 
 /** Only what the user changed, so that a sync which landed meanwhile is not undone. */
-export type TaskChanges = Partial<TaskContent> & { listId?: string };
+export type TaskChanges = TaskEdits & { listId?: string };
 
 export type CheckedField = 'title' | 'notes' | 'due';
 
 const FIRST_YEAR = 1900;
 
-export function formValuesOf(task: Task | undefined): TaskFormValues {
+export function formValuesOf(
+  task: Task | undefined,
+  listId: string = LOCAL_LIST_ID,
+): TaskFormValues {
   return {
     title: task?.title ?? '',
     notes: task?.notes ?? '',
     due: task?.due ?? null,
-    listId: task?.listId ?? LOCAL_LIST_ID,
+    repeat: task?.repeat ?? null,
+    listId: task?.listId ?? listId,
+    newList: null,
   };
 }
 
@@ -36,6 +46,7 @@ export function changesFrom(before: TaskFormValues | null, after: TaskFormValues
     ...(after.title !== before?.title && { title: cleanLine(after.title) }),
     ...(after.notes !== before?.notes && { notes: trim(after.notes) || null }),
     ...(after.due !== before?.due && { due: after.due }),
+    ...(!dequal(after.repeat, before?.repeat) && { repeat: after.repeat }),
     ...(after.listId !== before?.listId && { listId: after.listId }),
   };
 }

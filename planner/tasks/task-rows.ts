@@ -1,76 +1,89 @@
-import type { Task, TaskList } from './task';
 import { formatCount } from '../text/format';
+import type { Source, Task, TaskList } from './task';
 
-/** Only this many rows are drawn. Search, ranking, picks and sync cover every task. */
+/** Only this many tasks get a row. Search, ranking, picks and sync cover every task. */
 const ROW_CAP = 2000;
 
+export type SectionKind =
+  | 'added'
+  | 'unfinished'
+  | 'forToday'
+  | 'new'
+  | 'overdue'
+  | 'soon'
+  | 'list'
+  | 'later'
+  | 'done'
+  | 'results';
+
 export type Section = {
+  /** Its kind, unless there can be several of that kind. */
+  key: string;
+  kind: SectionKind;
+  /** Empty for no heading. */
   title: string;
   tasks: readonly Task[];
-  kind?: 'added' | 'unfinished' | 'dueToday' | 'overdue' | 'soon' | 'list' | 'done';
-  /** How many more tasks belong here than are shown. */
-  folded?: number;
+  /** How many of its tasks show until it is unfolded. */
+  foldsTo?: number;
+  source?: Source;
 };
 
-/** `heading` is set on the first row of a section. A `gone` row only holds its place. */
-export type TaskRow = { task: Task; section: Section; heading?: string; gone?: boolean };
-
-export function rowKey({ task }: TaskRow): string {
-  return task.id;
+export function section(
+  kind: SectionKind,
+  title: string,
+  tasks: readonly Task[],
+  foldsTo?: number,
+): Section {
+  return { key: kind, kind, title, tasks, foldsTo };
 }
 
-export function rowsOf(sections: readonly Section[]): TaskRow[] {
-  const rows: TaskRow[] = [];
-  for (const section of sections) {
-    const { title, tasks } = section;
-    tasks.slice(0, ROW_CAP - rows.length).forEach((task, index) => {
-      rows.push(index === 0 && title ? { task, section, heading: title } : { task, section });
-    });
+/** `more` stands for a section's folded tasks. After `end` come the tasks that arrived late. */
+export type Row =
+  | { type: 'task'; task: Task; section: Section }
+  | { type: 'heading' | 'more'; section: Section }
+  | { type: 'end' };
+
+export function rowsOf(sections: readonly Section[], unfolded: readonly string[] = []): Row[] {
+  const rows: Row[] = [];
+  let room = ROW_CAP;
+  for (const each of sections) {
+    const { key, title, tasks, foldsTo } = each;
+    // What the user unfolds is shown even below a list that has reached the cap.
+    const limit = foldsTo === undefined ? room : unfolded.includes(key) ? ROW_CAP : foldsTo;
+    if (tasks.length === 0 || (foldsTo === undefined && limit <= 0)) continue;
+    if (title) rows.push({ type: 'heading', section: each });
+    const shown = tasks.slice(0, limit);
+    for (const task of shown) rows.push({ type: 'task', task, section: each });
+    room -= shown.length;
+    if (foldsTo && limit === foldsTo && tasks.length > limit)
+      rows.push({ type: 'more', section: each });
   }
   return rows;
 }
 
-export function capNote(total: number): string | null {
+export function capNote(sections: readonly Section[]): string | null {
+  const total = sections.reduce(
+    (sum, { tasks, foldsTo }) => sum + (foldsTo === 0 ? 0 : tasks.length),
+    0,
+  );
   return total > ROW_CAP ? `Showing ${formatCount(ROW_CAP)} of ${formatCount(total)}` : null;
 }
 
 export function sectionsByList(tasks: readonly Task[], lists: readonly TaskList[]): Section[] {
   const sections = new Map(
-    lists.map((list) => [
-      list.id,
-      { title: list.name, kind: 'list' as const, tasks: [] as Task[] },
+    lists.map(({ id, name, source }) => [
+      id,
+      { key: id, kind: 'list' as const, title: name, source, tasks: [] as Task[] },
     ]),
   );
   for (const task of tasks) sections.get(task.listId)?.tasks.push(task);
   return [...sections.values()];
 }
 
-/**
- * Brings `shown` up to date without moving a row under the finger: a task that left keeps its
- * place as a `gone` row, and new ones join at the end.
- */
-export function steadyRows(
-  shown: readonly TaskRow[],
-  sections: readonly Section[],
-  everyTask: readonly Task[],
-): TaskRow[] {
-  const unplaced = new Map<string, Task>();
-  for (const section of sections) for (const task of section.tasks) unplaced.set(task.id, task);
-  const current = new Map(everyTask.map((task) => [task.id, task]));
-  const kept = shown.map((row): TaskRow => {
-    const task = current.get(row.task.id);
-    unplaced.delete(row.task.id);
-    if (!task) return row.gone ? row : { ...row, gone: true };
-    return task === row.task && !row.gone ? row : { ...row, task, gone: false };
-  });
-  // What is folded away stays behind its section's own button.
-  const folded = shown.find(({ section }) => section.folded)?.section.kind;
-  const arrivals = sections
-    .filter(({ kind }) => !folded || kind !== folded)
-    .map((section) => ({
-      ...section,
-      folded: 0,
-      tasks: section.tasks.filter((task) => unplaced.has(task.id)),
-    }));
-  return kept.concat(rowsOf(arrivals)).slice(0, ROW_CAP);
+/** Earliest first. */
+export function byDate(dateOf: (task: Task) => string | null): (a: Task, b: Task) => number {
+  return (a, b) => {
+    const [first, second] = [dateOf(a) ?? '', dateOf(b) ?? ''];
+    return first === second ? 0 : first < second ? -1 : 1;
+  };
 }

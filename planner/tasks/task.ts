@@ -22,6 +22,14 @@ export type TaskList = {
   enabled: boolean;
 };
 
+export const MY_LIST: TaskList = {
+  id: LOCAL_LIST_ID,
+  source: 'local',
+  externalId: null,
+  name: 'My list',
+  enabled: true,
+};
+
 /** A list's name with its source, since Apple and Google may both have one called "Work". */
 export function listLabel({ name, source }: TaskList): string {
   return source === 'local' ? name : `${name} · ${SOURCE_NAMES[source]}`;
@@ -59,6 +67,23 @@ export function shortTitle(task: { title: string }): string {
   return characters.slice(0, SHORT_TITLE).join('') + (characters.length > SHORT_TITLE ? '…' : '');
 }
 
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/**
+ * A title for an English sentence. A right-to-left one is isolated, after a left-to-right mark, or
+ * it would turn the whole sentence round.
+ */
+export function quoted(task: { title: string }): string {
+  const title = shortTitle(task);
+  return RIGHT_TO_LEFT.test(title) ? `\u200E“\u2068${title}\u2069”` : `“${title}”`;
+}
+
+export function listNameProblem(name: string): string | null {
+  return isBlank(name)
+    ? 'Give the list a name.'
+    : lengthProblem('The name', name, TEXT_LIMITS.listName);
+}
+
 export function titleProblem(title: string): string | null {
   return isBlank(title)
     ? 'Give the task a title.'
@@ -71,9 +96,25 @@ export function withChanges(
   changed: readonly Task[],
   belongs: (task: Task) => boolean,
 ): Task[] {
-  const changedIds = new Set(changed.map((task) => task.id));
-  return tasks
-    .filter((task) => !changedIds.has(task.id))
-    .concat(changed.filter(belongs))
-    .sort((a, b) => b.position - a.position);
+  const byId = new Map(changed.map((task) => [task.id, task]));
+  const entering = changed.filter(belongs).sort((a, b) => a.position - b.position);
+  const next: Task[] = [];
+  for (const task of tasks) {
+    while (entering.length > 0 && (entering[entering.length - 1]?.position ?? 0) > task.position)
+      next.push(...entering.splice(-1));
+    if (byId.has(task.id)) continue;
+    // A subtask's row names its parent.
+    const parent = task.parent && byId.get(task.parent.id);
+    next.push(
+      parent
+        ? { ...task, parent: parent.deleted ? null : { id: parent.id, title: parent.title } }
+        : task,
+    );
+  }
+  return next.concat(entering.reverse());
+}
+
+export function localListNamed(lists: readonly TaskList[], typed: string): TaskList | undefined {
+  const name = cleanLine(typed).toLowerCase();
+  return lists.find((list) => list.source === 'local' && list.name.toLowerCase() === name);
 }

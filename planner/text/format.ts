@@ -16,6 +16,7 @@ const DATE_STYLES = {
   long: { weekday: 'long', month: 'long', day: 'numeric' },
   short: { month: 'short', day: 'numeric' },
   weekday: { weekday: 'short' },
+  weekdayName: { weekday: 'long' },
   day: { day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -3,7 +3,13 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { counted, formatCount } from './format';
 
 /** Limits in characters as a person sees them. Notes stay under Google's 8,192. */
-export const TEXT_LIMITS = { grateful: 200, excitement: 300, title: 500, notes: 8000 } as const;
+export const TEXT_LIMITS = {
+  grateful: 200,
+  excitement: 300,
+  title: 500,
+  notes: 8000,
+  listName: 60,
+} as const;
 
 /** A field refuses a paste past this many code units, before anything has to count them. */
 const PASTE_LIMIT = 20_000;

@@ -1,15 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
 import {
+  type AddedTask,
   type Addition,
   afterFailing,
   afterStoring,
+  type NamedList,
   tasksOf,
   withAddition,
   withoutText,
 } from '@/planner/check-in/additions';
 import { applyAction, type Draft, SLOTS_FULL } from '@/planner/check-in/check-in';
-import { isList, type NewTask, tasksProblem, typedTasks } from '@/planner/tasks/pasted-list';
+import { isList, tasksProblem, typedTasks } from '@/planner/tasks/pasted-list';
+import { MY_LIST } from '@/planner/tasks/task';
 import { cleanLine } from '@/planner/text/text';
 import { storeAddition } from '@/storage/entries';
 
@@ -18,8 +21,8 @@ import type { SessionParts } from './state';
 /** Each add shows at once, and resolves once it is stored: to null if it was refused or failed. */
 export type Adding = {
   /** Adds what stands in "Add task". A list must come parsed, as `tasks`. */
-  addTyped(tasks?: NewTask[]): Promise<Addition | null>;
-  addAndPick(title: string): Promise<Addition | null>;
+  addTyped(tasks?: AddedTask[], list?: NamedList): Promise<Addition | null>;
+  addAndPick(title: string, list?: NamedList, notes?: string | null): Promise<Addition | null>;
   /** Stores what a reload or a kill left on its way. */
   resume(): void;
 };
@@ -74,30 +77,31 @@ export function createAdding(
     return held && store(addition, pick, held);
   }
 
-  function addTyped(parsed?: NewTask[]): Promise<Addition | null> {
+  function addTyped(parsed?: AddedTask[], list: NamedList = MY_LIST): Promise<Addition | null> {
     const text = state.getState().draft.newTask;
     failed = [];
     const tasks = parsed ?? (isList(text) ? [] : typedTasks(text));
-    return add({ id: randomUUID(), text, tasks }, false, '');
+    return add({ id: randomUUID(), text, tasks, list }, false, '');
   }
 
   async function retry(): Promise<void> {
     failures.clear('add');
+    const list = failed.at(-1)?.addition.list;
     const tries = failed.splice(0).map(({ addition, pick }) => {
       const rest = withoutText(state.getState().draft.newTask, addition);
       return rest === null ? null : add(addition, pick, rest);
     });
     // Text that was corrected since is added as it now stands.
-    await Promise.all(tries.includes(null) ? [...tries, addTyped()] : tries);
+    await Promise.all(tries.includes(null) ? [...tries, addTyped(undefined, list)] : tries);
   }
 
   return {
     addTyped,
-    addAndPick(text) {
+    addAndPick(text, list = MY_LIST, notes = null) {
       const title = cleanLine(text);
-      const tasks = title ? [{ title, notes: null, done: false }] : [];
+      const tasks = title ? [{ title, notes, done: false }] : [];
       const { draft } = state.getState();
-      const adding = add({ id: randomUUID(), text, tasks }, true, draft.newTask);
+      const adding = add({ id: randomUUID(), text, tasks, list }, true, draft.newTask);
       const full = draft.picks.every(Boolean) && state.getState().draft !== draft;
       const message = tasksProblem(tasks) ?? (full ? SLOTS_FULL : null);
       if (message) state.setState({ message });

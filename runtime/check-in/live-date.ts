@@ -1,8 +1,7 @@
 import { adoptDrafts } from '@/planner/check-in/adopted-drafts';
 import { hasAnswers, hasTaskText } from '@/planner/check-in/check-in';
-import { addDays, type PlannerDay, plannerDay } from '@/planner/day/day';
+import { addDays, plannerDay, type PlannerDay } from '@/planner/day/day';
 import { type Drafts, draftsForDate, type EntryState } from '@/planner/day/new-day';
-import { followTasks } from '@/storage/day-record';
 import { keepSpareWords, keepUnfinished, readEntries, startEntry } from '@/storage/entries';
 
 import type { EditTimer } from './edit-timer';
@@ -32,8 +31,7 @@ export function createLiveDate(
     moved: boolean,
   ): Promise<void> {
     if (date !== get().date) return;
-    // After travel west, a day that had ended is live again, and its tasks may have changed since.
-    if (entry?.complete) await database.write((writer) => followTasks(writer, date));
+
     // A draft that moved must be stored under its new date before its old entry lets go of it.
     if (moved) await drafts.save();
     if (!entry) await database.write((writer) => startEntry(writer, date));

@@ -7,9 +7,9 @@ import { openStoredData } from '@/storage/stored-data';
 import { disk } from '@/test/disk';
 import { FINISHED_DAY, FOUR, LINES, SIX, TODAY } from '@/test/seed';
 
-import { createSession } from './session';
 import { correct, tickCard } from '../commands/day';
-import { tick } from '../commands/tasks';
+import { tick } from '../commands/tick';
+import { createSession } from './session';
 
 const TOMORROW = '2027-03-11';
 const settle = () => new Promise(setImmediate);

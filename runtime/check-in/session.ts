@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { startStopwatch } from '@/device/stopwatch';
-import { batchOf, idsOf, withoutBatch } from '@/planner/check-in/additions';
+import { batchOf, idsOf, type NamedList } from '@/planner/check-in/additions';
 import {
   applyAction,
   type CheckInAction,
@@ -36,9 +36,8 @@ export type CheckInSession = Omit<Adding, 'resume'> & {
   dispatch(action: CheckInAction): Outcome;
   /** Frees the slots of picks that are no longer open, and says so. */
   dropPicks(picks: readonly PickedTask[]): void;
-  /** Takes an addition's tasks out of "Just added". */
-  forgetAdded(additionId: string): void;
-  finish(): Promise<void>;
+  /** A line that still stands in "Add task" becomes a task in `list`. */
+  finish(list?: NamedList): Promise<void>;
   /** Every draft by date, as it would be stored now. */
   drafts(): Drafts;
   /** After a restore: reads the live entry again, and takes in the backup's drafts. */
@@ -92,7 +91,7 @@ export function createSession(
     void drafts.put(date, withoutPicks(draft, ids), { message: droppedPicksNote(gone) });
   }
 
-  async function completeToday(): Promise<void> {
+  async function completeToday(list?: NamedList): Promise<void> {
     await liveDate.enter();
     const { gate, date, draft } = get();
     if (gate !== 'closed') return;
@@ -102,13 +101,13 @@ export function createSession(
     finishing = true;
     try {
       const stale = await database.write((writer) =>
-        completeEntry(writer, date, draft, clock.moment()),
+        completeEntry(writer, date, draft, clock.moment(), list),
       );
       if (stale.length > 0) return dropPicks(stale);
     } catch (error) {
       if (plannerDay(clock.moment()) === date) throw error;
       // The day ended while storage was busy, so the draft moves on and is finished there.
-      return void finish();
+      return void finish(list);
     } finally {
       finishing = false;
     }
@@ -118,8 +117,14 @@ export function createSession(
     drafts.save().catch(() => {});
   }
 
-  function finish(): Promise<void> {
-    return parts.inTurn(() => failures.guard('finish', finish, completeToday));
+  function finish(list?: NamedList): Promise<void> {
+    return parts.inTurn(() =>
+      failures.guard(
+        'finish',
+        () => finish(list),
+        () => completeToday(list),
+      ),
+    );
   }
 
   return {
@@ -130,7 +135,7 @@ export function createSession(
     drafts: drafts.asStored,
     dispatch,
     dropPicks,
-    forgetAdded: (id) => void edit((draft) => withoutBatch(draft, id)),
+
     finish,
   };
 }

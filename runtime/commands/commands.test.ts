@@ -4,11 +4,17 @@ import { openStoredData } from '@/storage/stored-data';
 import { disk } from '@/test/disk';
 import { FINISHED_DAY, FOUR, LINES, MORNING, SIX, TODAY } from '@/test/seed';
 
+import { createSession } from '../check-in/session';
+import { together, withoutUndo } from './command';
 import * as day from './day';
 import { createCommandRunner } from './runner';
 import * as tasks from './tasks';
+import { tick } from './tick';
 
 const SLOT_1 = { date: TODAY, slot: 1 };
+
+const editIntoSlot = (id, title) =>
+  together(withoutUndo(tasks.edit(id, { title })), day.swap(SLOT_1, id));
 
 async function planner(data) {
   jest.useFakeTimers();
@@ -22,10 +28,12 @@ async function planner(data) {
     tasks: [...SIX, ...more],
     ...data,
   });
-  const { database } = await openStoredData();
+  const { drafts, ...stored } = await openStoredData();
+  const { database } = stored;
   const moment = { now: MORNING, zone: 'UTC', dayStartHour: 0 };
-  const { run, freshTicks } = createCommandRunner(
+  const { run, pendingTicks } = createCommandRunner(
     database,
+    createSession(stored, drafts, { moment: () => moment, now: () => moment.now }),
     () => moment,
     () => {},
   );
@@ -44,14 +52,14 @@ async function planner(data) {
       ]),
       await readSwappedOut(reader, TODAY),
     ]);
-  return { run, freshTicks, moment, read, seen };
+  return { run, pendingTicks, moment, read, seen };
 }
 
 test.each([
-  ['a tick', () => tasks.tick(FOUR[1], true)],
-  ['reopening', () => tasks.tick('Done', false)],
+  ['a tick', () => tick(FOUR[1], true)],
+  ['reopening', () => tick('Done', false)],
   ['a card’s tick', () => day.tickCard(TODAY, FOUR[1], true)],
-  ['postponing', () => tasks.postpone('Synced', '2027-03-17')],
+  ['putting off', () => tasks.putOff(['Synced'], '2027-03-17')],
   ['an edit', () => tasks.edit('Synced', { title: 'Renamed', notes: null })],
   ['a new task', () => tasks.create({ title: 'New' })],
   ['deleting', () => tasks.remove([FOUR[1], 'Synced', 'Done'])],
@@ -69,7 +77,7 @@ test.each([
 
 test('an Undo leaves alone the fields that have changed since', async () => {
   const { run } = await planner();
-  const { inverse } = await run(tasks.postpone('Synced', '2027-03-17'));
+  const { inverse } = await run(tasks.putOff(['Synced'], '2027-03-17'));
   await run(tasks.edit('Synced', { title: 'Renamed' }));
   await run(inverse);
   expect(disk.query("SELECT title, due FROM tasks WHERE id = 'Synced'")).toEqual([
@@ -81,7 +89,7 @@ test('a done or already focused task cannot enter a slot, and a refusal changes 
   const { run, seen } = await planner();
   const before = await seen();
   await expect(run(day.swap(SLOT_1, 'Done'))).rejects.toThrow('already done');
-  const renameAndMove = day.editIntoSlot(SLOT_1, FOUR[1], { title: 'Renamed' });
+  const renameAndMove = editIntoSlot(FOUR[1], 'Renamed');
   await expect(run(renameAndMove)).rejects.toThrow('already in your Focus 4');
   expect(await seen()).toEqual(before);
 });
@@ -91,7 +99,7 @@ test('no route stores a blank or overlong title', async () => {
   for (const command of [
     tasks.create({}),
     tasks.edit(SIX[4], { title: '' }),
-    day.createInSlot(SLOT_1, ' '),
+    day.createInSlot(SLOT_1, { title: ' ' }),
   ]) {
     await expect(run(command)).rejects.toThrow('Give the task a title.');
   }
@@ -121,24 +129,24 @@ test('a finished task that is swapped out stays in its day’s record, unless it
   await run(day.swap(SLOT_1, SIX[5]));
   expect(await read(readSwappedOut)).toEqual([FOUR[0]]);
   expect(isTicked((await read(readFocus))[0])).toBe(false);
-  await run(tasks.tick(FOUR[0], false));
+  await run(tick(FOUR[0], false));
   expect(await read(readSwappedOut)).toEqual([]);
 });
 
 test('a tick shows before it is stored, and goes back if it cannot be', async () => {
-  const { run, freshTicks } = await planner();
+  const { run, pendingTicks } = await planner();
   disk.beforeWrite = () => {
     throw new Error('The disk is full');
   };
-  const running = run(tasks.tick(SIX[4], true));
-  expect(freshTicks.getState().get(SIX[4])).toEqual({ done: true });
+  const running = run(tick(SIX[4], true));
+  expect(pendingTicks.getState().get(SIX[4])).toEqual({ done: true });
   await expect(running).rejects.toThrow('full');
-  expect(freshTicks.getState().size).toBe(0);
+  expect(pendingTicks.getState().size).toBe(0);
 });
 
 test.each([
-  ['a new task', () => day.createInSlot(SLOT_1, 'Typed')],
-  ['an edited task', () => day.editIntoSlot(SLOT_1, SIX[4], { title: 'Typed' })],
+  ['a new task', () => day.createInSlot(SLOT_1, { title: 'Typed' })],
+  ['an edited task', () => editIntoSlot(SIX[4], 'Typed')],
 ])('undoing the swap of %s keeps what was typed', async (_, command) => {
   const { run, read } = await planner();
   await run((await run(command())).inverse);

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Lines } from '@/planner/check-in/check-in';
 import {
+  cardTitle,
   type FocusCard,
   focusIdsOf,
   isTicked,
@@ -12,23 +13,26 @@ import {
   slotRefusal,
   SLOTS,
 } from '@/planner/check-in/focus';
-import { type DayMoment, type PlannerDay } from '@/planner/day/day';
+import type { DayMoment, PlannerDay } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
+import { isPutOff } from '@/planner/tasks/putting-off';
 import type { TaskChanges } from '@/planner/tasks/task-form';
-import type { Reader } from '@/storage/database';
+import type { Reader, Writer } from '@/storage/database';
 import { followTasks } from '@/storage/day-record';
-import { correctLines, requireLive } from '@/storage/entries';
+import { correctLines, readEntries, requireLive } from '@/storage/entries';
 import {
   forgetSwappedOut,
   keepSwappedOut,
   readFocus,
+  readSwappedOutRows,
   saveFocus,
-  wasSwappedOut,
 } from '@/storage/focus';
 import { readTasks } from '@/storage/tasks';
 
-import { type Command, forKeeps, together } from './command';
+import { type Command, silently, together, withoutUndo } from './command';
+import { recordAgain } from './inverses';
 import * as tasks from './tasks';
+import { tick } from './tick';
 
 export type SlotOfDay = { date: PlannerDay; slot: Slot };
 
@@ -43,89 +47,115 @@ async function readLiveFocus(
   return cards;
 }
 
-/** Puts a card in the place of the task `outgoingId`, in whichever slot that has by now. */
-function exchange(date: PlannerDay, outgoingId: string, incoming: FocusCard): Command {
-  return {
-    async run(writer, moment) {
-      const cards = await readLiveFocus(writer, date, moment);
-      const outgoing = cards.find(({ task }) => task.id === outgoingId);
-      if (!outgoing) throw new Refusal('That slot has changed since.');
-      const { slot } = outgoing;
-      const next = cards.map((card) => (card === outgoing ? { ...incoming, slot } : card));
-      await saveFocus(writer, date, next);
-      await forgetSwappedOut(writer, date, incoming.task.id);
-      if (isTicked(outgoing)) await keepSwappedOut(writer, date, outgoing);
-      await followTasks(writer, date);
-      return {
-        deed: { kind: 'swapped', task: incoming.task, slot },
-        inverse: exchange(date, incoming.task.id, outgoing),
-      };
-    },
-  };
+async function replaceCard(
+  writer: Writer,
+  date: PlannerDay,
+  outgoing: FocusCard,
+  incoming: FocusCard,
+): Promise<void> {
+  await saveFocus(writer, date, [{ ...incoming, slot: outgoing.slot }]);
+  if (isTicked(outgoing))
+    await keepSwappedOut(writer, date, [{ ...outgoing, taskId: outgoing.task.id }]);
+}
+
+/** Gives a card its place back from the task `incomingId`, in whichever slot that has by now. */
+function unswap(date: PlannerDay, incomingId: string, card: FocusCard): Command {
+  return silently(async (writer, moment) => {
+    const cards = await readLiveFocus(writer, date, moment);
+    const incoming = cards.find(({ task }) => task.id === incomingId);
+    if (!incoming || focusIdsOf(cards).includes(card.task.id))
+      throw new Refusal('That slot has changed since.');
+    await replaceCard(writer, date, incoming, card);
+    await forgetSwappedOut(writer, date, card.task.id);
+    await followTasks(writer, date, [card.task.id]);
+  });
 }
 
 export function swap({ date, slot }: SlotOfDay, taskId: string): Command {
   return {
     async run(writer, moment) {
-      const focusIds = focusIdsOf(await readLiveFocus(writer, date, moment));
-      const [task] = await readTasks(writer, [taskId]);
-      if (!task) throw new Refusal(TASK_REMOVED);
-      const refusal = slotRefusal(task, focusIds);
+      const [cards, [task], record] = await Promise.all([
+        readLiveFocus(writer, date, moment),
+        readTasks(writer, [taskId]),
+        readSwappedOutRows(writer, date),
+      ]);
+      const outgoing = cards[slot - 1];
+      if (!task || !outgoing) throw new Refusal(TASK_REMOVED);
+      const refusal = slotRefusal(task, focusIdsOf(cards));
       if (refusal) throw new Refusal(refusal);
       // An open task that was finished here earlier today is one that its source has repeated.
-      const repeated = await wasSwappedOut(writer, date, taskId);
-      const card = { ...newCard(slot, task), repeated, doneAtEndOfDay: repeated };
-      return exchange(date, focusIds[slot - 1] ?? '', card).run(writer, moment);
+      const repeated = record.some((row) => row.taskId === taskId);
+      if (repeated) await forgetSwappedOut(writer, date, taskId);
+      await replaceCard(writer, date, outgoing, {
+        ...newCard(slot, task),
+        repeated,
+        doneAtEndOfDay: repeated,
+      });
+      const inverses = [unswap(date, taskId, outgoing)];
+      if (repeated) inverses.push(recordAgain(date, record));
+      const back = isPutOff(task, date) ? await tasks.bringBack(taskId).run(writer, moment) : {};
+      if (back.inverse) inverses.push(back.inverse);
+      return { report: { kind: 'slotted', task, slot }, inverse: together(...inverses) };
     },
   };
 }
 
-export function createInSlot(target: SlotOfDay, title: string): Command {
+export function createInSlot(target: SlotOfDay, changes: TaskChanges): Command {
   const id = randomUUID();
-  return together(forKeeps(tasks.create({ title }, id)), swap(target, id));
-}
-
-export function editIntoSlot(target: SlotOfDay, id: string, changes: TaskChanges): Command {
-  return together(forKeeps(tasks.edit(id, changes)), swap(target, id));
+  return together(withoutUndo(tasks.create(changes, id)), swap(target, id));
 }
 
 export function reorder(date: PlannerDay, from: Slot, to: Slot): Command {
   return {
+    quiet: true,
     async run(writer, moment) {
       const cards = reordered(await readLiveFocus(writer, date, moment), from, to);
       const numbered = cards.map((card, index) => ({ ...card, slot: SLOTS[index] ?? card.slot }));
       await saveFocus(writer, date, numbered);
-      return { inverse: reorder(date, to, from) };
+      const moved = cards[to - 1];
+      return {
+        report: moved && { kind: 'slotted', task: { title: cardTitle(moved) }, slot: to },
+        inverse: reorder(date, to, from),
+      };
     },
   };
 }
 
-/** The card stays in sight, so there is nothing to tell. */
+/** A task that its source has repeated now stands for its next date, so only the card is ticked. */
+function tickRepeated(date: PlannerDay, card: FocusCard, done: boolean): Command {
+  return {
+    async run(writer) {
+      await saveFocus(writer, date, [{ ...card, doneAtEndOfDay: done }]);
+      return {
+        report: { kind: done ? 'done' : 'reopened', task: card.task },
+        inverse: tickCard(date, card.task.id, !done),
+      };
+    },
+  };
+}
+
 export function tickCard(date: PlannerDay, id: string, done: boolean): Command {
   return {
     tick: { id, done },
+    quiet: true,
     async run(writer, moment) {
       const cards = await readLiveFocus(writer, date, moment);
-      // A repeated task now stands for its next date, which this card must not touch.
       const repeated = cards.find((card) => card.task.id === id && card.repeated);
-      if (repeated) {
-        const next = cards.map((card) =>
-          card === repeated ? { ...card, doneAtEndOfDay: done } : card,
-        );
-        await saveFocus(writer, date, next);
-      }
-      if (!repeated || !done) await tasks.tick(id, done).run(writer, moment);
-      return { inverse: tickCard(date, id, !done) };
+      if (!repeated) return tick(id, done).run(writer, moment);
+      const card = tickRepeated(date, repeated, done);
+      return (done ? card : together(card, tick(id, false))).run(writer, moment);
     },
   };
 }
 
 export function correct(date: PlannerDay, lines: Lines): Command {
   return {
+    quiet: true,
     async run(writer, moment) {
       await readLiveFocus(writer, date, moment);
+      const [entry] = await readEntries(writer, [date]);
       await correctLines(writer, date, lines);
-      return {};
+      return { report: { kind: 'linesCorrected' }, inverse: entry && correct(date, entry.draft) };
     },
   };
 }

@@ -3,15 +3,19 @@ import { restoreTask } from '@/planner/tasks/task-edits';
 import { forgetLostText, keepLostText } from '@/storage/lost-text';
 import { changeTask } from '@/storage/tasks';
 
-import { type Command, forKeeps, together } from './command';
+import { type Command, silently, together, withoutUndo } from './command';
 import { edit } from './tasks';
 
-export function keep(lost: LostText): Command {
-  return { run: (writer) => keepLostText(writer, [lost]).then(() => ({})) };
-}
-
 export function discard(lost: LostText): Command {
-  return { run: (writer) => forgetLostText(writer, lost.id).then(() => ({ inverse: keep(lost) })) };
+  return {
+    async run(writer) {
+      await forgetLostText(writer, lost.id);
+      return {
+        report: { kind: 'discarded', task: lost },
+        inverse: silently((later) => keepLostText(later, [lost])),
+      };
+    },
+  };
 }
 
 /** A task that has been deleted comes back, and goes to its source as a new one. */
@@ -30,5 +34,5 @@ export function putBack(lost: LostText): Command {
   const text = Object.fromEntries(lost.fields.map((field) => [field, lost[field]]));
   const change = together(discard(lost), revive(lost), edit(lost.taskId, text));
   // Undo could only offer the same choice again for a task that had been deleted.
-  return lost.cause === 'deleted' ? forKeeps(change) : change;
+  return lost.cause === 'deleted' ? withoutUndo(change) : change;
 }

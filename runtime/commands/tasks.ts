@@ -1,26 +1,35 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { CalendarDate } from '@/planner/day/day';
+import { type Addition, batchOf, idsOf } from '@/planner/check-in/additions';
+import { type DayMoment, plannerDay } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
-import { fieldsOf, SYNCED_FIELDS, type TaskContent } from '@/planner/tasks/fields';
-import { LOCAL_LIST_ID } from '@/planner/tasks/task';
+import { INITIAL_VALUES, type TaskEdits, type TaskValues } from '@/planner/tasks/fields';
+import {
+  puttingOff,
+  returnDay,
+  type Until,
+  untilProblem,
+  waitingUntil,
+} from '@/planner/tasks/putting-off';
+import { withOccurrenceDay } from '@/planner/tasks/repeats';
+import { LOCAL_LIST_ID, type Source, type TaskList } from '@/planner/tasks/task';
 import {
   deleteTask,
   editTask,
   moveTask,
   newTask,
-  restoreTask,
   type StoredTask,
-  type TargetList,
 } from '@/planner/tasks/task-edits';
 import { changesProblem, type TaskChanges } from '@/planner/tasks/task-form';
 import type { Reader } from '@/storage/database';
+import { storeAddition } from '@/storage/entries';
 import { readLists } from '@/storage/lists';
 import { changeTask, changeTasks, saveTasks } from '@/storage/tasks';
 
 import type { Command } from './command';
+import { revert, unmake } from './inverses';
 
-async function findList(reader: Reader, id: string): Promise<TargetList> {
+async function findList(reader: Reader, id: string): Promise<TaskList> {
   const list = (await readLists(reader)).find((candidate) => candidate.id === id);
   if (!list) throw new Refusal('That list is no longer here. Choose another.');
   return list;
@@ -31,93 +40,112 @@ function check(changes: TaskChanges): void {
   if (problem) throw new Refusal(problem);
 }
 
-/** Puts back only the fields that were changed, so that a sync which landed since is kept. */
-function revert(before: StoredTask, changes: Partial<TaskContent>): Command {
-  const fields = fieldsOf(
-    before,
-    SYNCED_FIELDS.filter((field) => field in changes),
-  );
-  return {
-    ...('done' in fields && { tick: { id: before.id, done: before.done } }),
-    async run(writer, moment) {
-      await changeTask(writer, before.id, moment, (task) => ({
-        ...editTask(task, fields, moment.now),
-        ...('done' in fields && { doneAt: before.doneAt }),
-      }));
-      return {};
-    },
-  };
+/** A linked task repeats at its source, if at all. */
+function editsFor(
+  task: TaskValues,
+  changes: TaskEdits,
+  source: Source,
+  moment: DayMoment,
+): TaskEdits {
+  return source === 'local'
+    ? withOccurrenceDay(task, changes, plannerDay(moment))
+    : { ...changes, repeat: null };
 }
 
 export function create(changes: TaskChanges, id: string = randomUUID()): Command {
   return {
-    async run(writer, { now }) {
-      const { listId = LOCAL_LIST_ID, title = '', ...content } = changes;
-      check({ ...content, title });
-      const task = newTask(id, { ...content, title }, await findList(writer, listId), now);
+    rearranges: true,
+    async run(writer, moment) {
+      const { listId = LOCAL_LIST_ID, title = '', ...rest } = changes;
+      check({ ...rest, title });
+      const list = await findList(writer, listId);
+      const edits = editsFor(INITIAL_VALUES, rest, list.source, moment);
+      const task = newTask(id, { ...edits, title, addedAt: moment.now }, list, moment.now);
       await saveTasks(writer, [task]);
-      return { deed: { kind: 'added', task }, inverse: remove([id]) };
+      return {
+        report: { kind: 'added', task, list: list.name, due: task.due },
+        inverse: unmake([id]),
+      };
+    },
+  };
+}
+
+export function addAll(addition: Addition): Command {
+  return {
+    rearranges: true,
+    async run(writer, { now }) {
+      await storeAddition(writer, addition, now);
+      return { inverse: unmake(idsOf(batchOf(addition))) };
     },
   };
 }
 
 export function edit(id: string, { listId, ...changes }: TaskChanges): Command {
   return {
+    // New words leave a row where it is.
+    rearranges: listId !== undefined || 'due' in changes || 'repeat' in changes,
     async run(writer, moment) {
       check(changes);
       const list = listId === undefined ? null : await findList(writer, listId);
-      const before = await changeTask(writer, id, moment, (task) => {
-        const edited = editTask(task, changes, moment.now);
+      const change = await changeTask(writer, id, moment, (task) => {
+        const edited = editTask(
+          task,
+          editsFor(task, changes, (list ?? task).source, moment),
+          moment.now,
+        );
         return list ? moveTask(edited, list) : edited;
       });
-      if (!list && Object.keys(changes).length === 0) return {};
-      // A task that has gone to a synced list stays there.
-      const inverse = list ? undefined : revert(before, changes);
-      return { deed: { kind: 'edited', task: { ...before, ...changes } }, inverse };
+      if (change.after === change.before) return {};
+      return { report: { kind: 'edited', task: change.after }, inverse: revert([change]) };
     },
   };
 }
 
-export function tick(id: string, done: boolean): Command {
-  return {
-    tick: { id, done },
-    async run(writer, moment) {
-      const { deed, inverse } = await edit(id, { done }).run(writer, moment);
-      return { deed: deed && { kind: done ? 'done' : 'reopened', task: deed.task }, inverse };
-    },
-  };
-}
-
-export function postpone(id: string, due: CalendarDate): Command {
+export function putOff(ids: readonly string[], until: Until): Command {
   return {
     async run(writer, moment) {
-      const { deed, inverse } = await edit(id, { due }).run(writer, moment);
-      return { deed: deed && { kind: 'postponed', task: deed.task, due }, inverse };
+      const today = plannerDay(moment);
+      const problem = untilProblem(until, today);
+      if (problem) throw new Refusal(problem);
+      const isOpen = (task: StoredTask): boolean => !task.done && !task.deleted;
+      const changes = await changeTasks(writer, ids, moment, (task) =>
+        isOpen(task) ? editTask(task, puttingOff(task, until, today), moment.now) : task,
+      );
+      const waiting = changes.map(({ after }) => after).filter(isOpen);
+      const [task] = waiting;
+      if (!task) throw new Refusal('This task is no longer open.');
+      const early = waiting.filter((each) => returnDay(each) !== until).length;
+      return {
+        report: { kind: 'putOff', task, until, count: waiting.length, early },
+        inverse: revert(changes),
+      };
     },
   };
 }
 
-/** The inverse holds the tasks' words, so Undo does not depend on what the file still has. */
+export function bringBack(id: string): Command {
+  return {
+    async run(writer, moment) {
+      const edits = { putOff: waitingUntil(plannerDay(moment)) };
+      const change = await changeTask(writer, id, moment, (task) =>
+        editTask(task, edits, moment.now),
+      );
+      return { report: { kind: 'broughtBack', task: change.after }, inverse: revert([change]) };
+    },
+  };
+}
+
 export function remove(ids: readonly string[]): Command {
   return {
     async run(writer, moment) {
-      const removed = await changeTasks(writer, ids, moment, (task) =>
+      const changes = await changeTasks(writer, ids, moment, (task) =>
         deleteTask(task, moment.now),
       );
-      const [task] = removed.filter(({ id }) => id === ids[0]);
-      return { deed: task && { kind: 'deleted', task }, inverse: restore(removed) };
-    },
-  };
-}
-
-function restore(removed: readonly StoredTask[]): Command {
-  const before = new Map(removed.map((task) => [task.id, task]));
-  return {
-    async run(writer, moment) {
-      await changeTasks(writer, [...before.keys()], moment, (task) =>
-        restoreTask(task, before.get(task.id) ?? task, moment.now),
-      );
-      return {};
+      const task = changes.find(({ before }) => before.id === ids[0])?.before;
+      return {
+        report: task && { kind: 'deleted', task },
+        inverse: revert(changes.filter(({ before }) => !before.deleted)),
+      };
     },
   };
 }

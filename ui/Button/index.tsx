@@ -65,9 +65,10 @@ export function IconButton({ icon, style, ...rest }: IconButtonProps): ReactNode
 }
 
 type ChipProps = Common &
-  Pick<TappableProps, 'label' | 'role' | 'checked'> & { text: string; icon?: IconName };
+  Pick<TappableProps, 'label' | 'role' | 'checked' | 'href'> & { text: string; icon?: IconName };
 
 export function Chip({ text, icon, style, ...rest }: ChipProps): ReactNode {
+  const tone = rest.disabled ? 'quiet' : 'accent';
   const styles = useStyles();
   return (
     <Tappable
@@ -75,8 +76,8 @@ export function Chip({ text, icon, style, ...rest }: ChipProps): ReactNode {
       surface={rest.disabled ? 'plain' : (rest.surface ?? 'filled')}
       style={[styles.chip, style]}
     >
-      {icon && <Icon name={icon} size={18} />}
-      <Text tone="accent" numberOfLines={1} style={styles.text}>
+      {icon && <Icon name={icon} size={18} tone={tone} />}{' '}
+      <Text tone={tone} numberOfLines={1} style={styles.text}>
         {text}
       </Text>
     </Tappable>

@@ -11,13 +11,14 @@ type Props = {
   checked: boolean;
   /** Shown in place of the tick. */
   number?: number;
+  large?: boolean;
 };
 
 /** The round mark alone: the row or button around it is the checkbox. */
-export function CheckMark({ checked, number }: Props): ReactNode {
+export function CheckMark({ checked, number, large }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.ring, checked && styles.checked]}>
+    <View aria-hidden style={[styles.ring, large && styles.large, checked && styles.checked]}>
       {number ? (
         <Text kind="captionStrong" tone={checked ? 'onPrimary' : 'accent'}>
           {number}
@@ -38,5 +39,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.accent,
   },
-  checked: { backgroundColor: colors.primary },
+  large: { minWidth: 32, minHeight: 32 },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

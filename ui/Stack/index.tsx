@@ -32,7 +32,7 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   cluster: { ...ROW, flexWrap: 'wrap' },
-  title: { ...ROW, justifyContent: 'space-between' },
+  title: { ...ROW, flexWrap: 'wrap', justifyContent: 'space-between' },
   // The button's target overhangs, so that sections line up with or without one.
-  action: { marginVertical: -14 },
+  action: { marginVertical: -14, marginRight: -10 },
 });

@@ -11,7 +11,6 @@ import { scaled } from '../theme/type-size';
 import { fieldKeyProps, type FieldKeys } from './field-keys';
 import { GROWING, useGrowing } from './growing';
 import { usePasteCheck } from './paste-check';
-import { useShownText } from './shown-text';
 
 // No field's limit is a `maxLength`, which cuts emoji in half and breaks input-method composition.
 type InputProps = Pick<
@@ -37,8 +36,8 @@ export type TextFieldProps = InputProps &
     counter?: string | null;
     /** The most code units that the field takes. */
     pasteLimit?: number;
-    /** The owner takes each keystroke at once, and passes it back through `afterKeystroke`. */
-    drawsLate?: boolean;
+    /** A dashed outline in place of the fill, for a field that is a list's first row. */
+    outlined?: boolean;
     ref?: Ref<TextInput>;
   };
 
@@ -54,7 +53,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     pasteLimit = PASTE_LIMIT,
     problem: ownProblem,
     value,
-    drawsLate,
+    outlined,
     ...input
   } = rest;
   const [refused, setRefused] = useState(false);
@@ -65,7 +64,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   };
   const box = useRef<View>(null);
   const pasteProps = usePasteCheck(box, { value, pasteLimit, change });
-  const shownText = useShownText(box, value, drawsLate);
+
   useGrowing(box, value, input.placeholder);
   const problem = refused ? TOO_MUCH : ownProblem;
   const invalid = marked || Boolean(problem);
@@ -80,11 +79,19 @@ export function TextField(props: TextFieldProps): ReactNode {
           {label}
         </Text>
       )}
-      <View ref={box} style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+      <View
+        ref={box}
+        style={[
+          styles.box,
+          outlined && styles.outlined,
+          focused && styles.focused,
+          invalid && styles.invalid,
+        ]}
+      >
         {before && <View style={[styles.before, large && styles.beforeLarge]}>{before}</View>}
         <TextInput
           {...input}
-          {...shownText}
+          value={value}
           {...pasteProps}
           {...GUARDED_FIELD}
           onChangeText={change}
@@ -116,7 +123,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         <View style={styles.under}>
           <View style={styles.problem}>{problem && <Notice tone="danger" text={problem} />}</View>
           {counter && (
-            <Text kind="caption" tone={invalid ? 'danger' : 'accent'}>
+            <Text kind="caption" tone={invalid ? 'danger' : 'quiet'}>
               {counter}
             </Text>
           )}
@@ -136,7 +143,14 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.fill,
   },
-  focused: { borderColor: colors.accent },
+  outlined: {
+    borderStyle: 'dashed',
+    borderWidth: 1,
+    padding: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.page,
+  },
+  focused: { borderStyle: 'solid', borderWidth: 2, padding: 0, borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   before: {
     ...CENTERED,

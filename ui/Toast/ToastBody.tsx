@@ -4,19 +4,18 @@ import { View } from 'react-native';
 import { announceAlert } from '../announce';
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { RADIUS, ROW, SHEET_WIDTH, TARGET } from '../theme/shapes';
+import { RADIUS, ROW, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
+import { makeRoom, useToastState, USUAL_HEIGHT } from './toast-state';
 
-export type ToastAction = { label: string; onPress(): void };
-
-type Props = { text: string; action?: ToastAction; onHeight(height: number): void };
-
-export function ToastBody({ text, action, onHeight }: Props): ReactNode {
+export function ToastBody(): ReactNode {
   const styles = useStyles();
-  useEffect(() => announceAlert(text), [text]);
-  useEffect(() => () => onHeight(0), [onHeight]);
+  const toast = useToastState((state) => state.toast);
+  useEffect(() => void (toast && announceAlert(toast.text)), [toast]);
+  if (!toast) return null;
+  const { text, action } = toast;
   return (
-    <View onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)} style={styles.place}>
+    <View onLayout={({ nativeEvent }) => makeRoom(nativeEvent.layout.height)} style={styles.place}>
       <View style={styles.box}>
         <Text numberOfLines={4} style={styles.text}>
           {text}
@@ -32,7 +31,7 @@ const useStyles = themedStyles((colors) => ({
   box: {
     ...ROW,
     gap: 10,
-    minHeight: TARGET + 10,
+    minHeight: USUAL_HEIGHT - 12,
     padding: 4,
     paddingLeft: 16,
     borderRadius: RADIUS.sheet,

@@ -1,16 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Toaster as SonnerToaster, toast } from 'sonner-native';
+import { type ReactNode, useEffect } from 'react';
+import { toast, Toaster as SonnerToaster } from 'sonner-native';
 
-export function present(body: ReactElement, duration: number): void {
-  toast.custom(body, { duration });
-}
+import { endToast } from './toast-state';
+import { ToastBody } from './ToastBody';
 
-export function dismiss(): void {
-  toast.dismiss();
-}
-
-/** Draws toasts at the foot of its parent. */
+/** Draws the toast at the foot of its parent, for as long as it is mounted. A swipe ends it. */
 export function Toaster(): ReactNode {
+  useEffect(() => {
+    let mounted = true;
+    const id = toast.custom(<ToastBody />, {
+      duration: Infinity,
+      onDismiss: () => mounted && endToast(),
+    });
+    return () => {
+      mounted = false;
+      toast.dismiss(id);
+    };
+  }, []);
   return (
     <SonnerToaster
       position="bottom-center"

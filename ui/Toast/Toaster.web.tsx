@@ -1,5 +1,8 @@
-import type { CSSProperties, ReactElement, ReactNode } from 'react';
-import { Toaster as SonnerToaster, toast } from 'sonner';
+import { type CSSProperties, type ReactNode, useEffect } from 'react';
+import { toast, Toaster as SonnerToaster } from 'sonner';
+
+import { endToast } from './toast-state';
+import { ToastBody } from './ToastBody';
 
 const IN_PARENT: CSSProperties = {
   position: 'absolute',
@@ -10,15 +13,18 @@ const IN_PARENT: CSSProperties = {
 };
 const OPTIONS = { style: { width: '100%', height: 'auto' } };
 
-export function present(body: ReactElement, duration: number): void {
-  toast.custom(() => body, { duration });
-}
-
-export function dismiss(): void {
-  toast.dismiss();
-}
-
 export function Toaster(): ReactNode {
+  useEffect(() => {
+    let mounted = true;
+    const id = toast.custom(() => <ToastBody />, {
+      duration: Infinity,
+      onDismiss: () => mounted && endToast(),
+    });
+    return () => {
+      mounted = false;
+      toast.dismiss(id);
+    };
+  }, []);
   return (
     <SonnerToaster
       position="bottom-center"

@@ -18,3 +18,5 @@ export const MAX_TEXT_SCALE = 2;
 export const SHEET_WIDTH = 500;
 
 export const FILL = { flex: 1 } as const;
+
+export const HIDDEN = { display: 'none' } as const;

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+
+import { useDateContext } from '@/context/session';
+import type { Source } from '@/planner/tasks/task';
+import type { DateContext } from '@/planner/tasks/wording';
+import type { IconName } from '@/ui/Icon/paths';
+
+/** What all the rows of a list share. */
+export type RowLook = DateContext & {
+  /** The search whose matches are marked. */
+  query: string;
+  /** Details stand beside the title, and not under it. */
+  oneLine: boolean;
+  titleLines: number;
+};
+
+export function useRowLook(oneLine: boolean, query = '', titleLines = 3): RowLook {
+  const dates = useDateContext();
+  return useMemo(
+    () => ({ ...dates, query, oneLine, titleLines }),
+    [dates, query, oneLine, titleLines],
+  );
+}
+
+export const SOURCE_ICONS: Record<Source, IconName> = {
+  local: 'list',
+  apple: 'apple',
+  google: 'google',
+};
