@@ -2,3 +2,9 @@
 export function onBackButton(): () => void {
   return () => {};
 }
+
+export function onHistoryMove(listener: (path: string) => void): () => void {
+  const report = (): void => listener(location.pathname);
+  addEventListener('popstate', report);
+  return () => removeEventListener('popstate', report);
+}

@@ -4,6 +4,8 @@ export const device = {
   languageTag: 'en-US',
   calendar: 'gregory',
   online: true,
+  /** The link that launched the app. */
+  link: null,
   networkListeners: new Set(),
   /** Where the browser ends up after Google's sign-in page, or null if the user closes it. */
   signIn: (_url) => null,

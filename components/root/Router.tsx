@@ -1,10 +1,12 @@
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { applicationId } from 'expo-application';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { getLinkingURL } from 'expo-linking';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 
 import { useRuntime } from '@/context/runtime';
 import { useSession } from '@/context/session';
+import { onHistoryMove } from '@/device/back-button';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { useColors } from '@/ui/theme/ThemeProvider';
 
@@ -19,6 +21,14 @@ const LINKING: LinkingOptions<RouteParams> = {
   // On a device expo-auth-session takes Google's answer itself, and the screen must stay.
   filter: (url) => !url.includes(':/oauthredirect'),
   config: { screens: Object.fromEntries(ROUTE_NAMES.map((name) => [name, name])) },
+  // The default draws nothing until the link has come, and drops one that takes over 150 ms.
+  getInitialURL: () => getLinkingURL(),
+  // A link to a screen that is already open returns to it. The default would open a second one.
+  getActionFromState({ routes: [route] }) {
+    const allowed = navigationRef.getRootState()?.routeNames ?? [];
+    const name = allowed.find((one) => one === route?.name) ?? allowed[0];
+    return name ? { type: 'NAVIGATE', payload: { name, pop: true } } : undefined;
+  },
 };
 
 const SCREEN_OPTIONS: StackNavigationOptions = {
@@ -41,12 +51,20 @@ function SheetCloser({ route }: { route: RouteName }): null {
   return null;
 }
 
+/** The navigator ignores Back or Forward into a route that the gate has closed, address and all. */
+function correctAddress(path: string): void {
+  const state = navigationRef.getRootState();
+  // Any new state makes it write the address of the screen that shows.
+  if (state && !state.routeNames.includes(path.slice(1))) navigationRef.resetRoot({ ...state });
+}
+
 type Props = { withSidebar: boolean; children: ReactNode };
 
 /** Draws the screens that are its children in the shell, and keeps the address in step with them. */
 export function Router({ withSidebar, children }: Props): ReactNode {
   const { wiped } = useRuntime();
   const { page } = useColors();
+  useEffect(() => onHistoryMove(correctAddress), []);
   return (
     <NavigationContainer
       ref={navigationRef}
