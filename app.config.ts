@@ -61,6 +61,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Without it, the morning reminder can be an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
@@ -72,6 +74,8 @@ const config: ExpoConfig = {
   plugins: [
     // First, because mods run last to first and this one undoes expo-notifications' work.
     './plugins/without-push',
+    './plugins/whole-labels',
+    // Built with Xcode 27, an app without scenes crashes before its first frame.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',

@@ -69,7 +69,8 @@ export function watchReminder(runtime: Runtime): () => void {
   const stops = [
     runtime.session.state.subscribe(follow),
     runtime.settings.subscribe(follow),
-    // Android fixes the next alarm as an instant, which a change of zone leaves wrong.
+    // Android fixes the next alarm as an instant, which a change of zone leaves wrong. It is also
+    // exact only if that was allowed when it was set.
     onForeground(() => wanted(runtime) && void applyReminder(runtime, false)),
   ];
   return () => stops.forEach((stop) => stop());

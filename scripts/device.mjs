@@ -1,9 +1,20 @@
+import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ensureInstalled, EXPO, ROOT, run } from './project.mjs';
+import { xcodeProblem } from './xcode.js';
 
 const [platform = 'ios', ...args] = process.argv.slice(2);
+
+if (platform === 'ios') {
+  const { stdout } = spawnSync('xcodebuild', ['-version'], { encoding: 'utf8' });
+  const problem = xcodeProblem(stdout ?? '');
+  if (problem) {
+    console.error(problem);
+    process.exit(1);
+  }
+}
 ensureInstalled();
 
 // Prebuild copies Expo and React Native into `dependencies`, which is for the command alone.

@@ -58,6 +58,18 @@ test('one reminder, at the chosen wall-clock time', async () => {
   expect(reminder.time).toBeNull();
 });
 
+test('Android alone offers the way to exact alarms', async () => {
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  await app.open({ ...IN_PROFILE, settings: { reminderTime: '07:00' } });
+  if (Platform.OS === 'android') {
+    await app.press('Open Alarms & reminders');
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+    );
+  } else expect(app.text(/Alarms & reminders/)).toBeNull();
+  version.mockRestore();
+});
+
 test('without permission the reminder shows as off, with a way to the settings', async () => {
   await app.open({ ...IN_PROFILE, settings: { reminderTime: '07:00' } });
   expect(reminderSwitch()).toBeChecked();

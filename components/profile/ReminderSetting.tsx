@@ -4,7 +4,9 @@ import { attempt } from '@/context/failure';
 import { CAN_REMIND, useReminderProblem, useSetReminder } from '@/context/reminder';
 import { useLocale } from '@/context/session';
 import { useSetting } from '@/context/settings';
+import { hasAlarmSettings, openAlarmSettings } from '@/device/system-settings';
 import { formatTime } from '@/planner/text/format';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { PickerField } from '@/ui/PickerField';
 import { Cluster } from '@/ui/Stack';
@@ -22,7 +24,7 @@ export function ReminderSetting(): ReactNode {
   const problem = useReminderProblem();
   const on = time !== null && !problem;
   if (!CAN_REMIND) {
-    return <Text tone="accent">A reminder needs the app on a tablet or phone.</Text>;
+    return <Text tone="quiet">A reminder needs the app on a tablet or phone.</Text>;
   }
 
   const change = (next: string | null): void => void attempt(() => setReminder(next));
@@ -44,6 +46,20 @@ export function ReminderSetting(): ReactNode {
             onChange={change}
           />
         </Cluster>
+      )}
+      {on && hasAlarmSettings() && (
+        <>
+          <Text tone="quiet">
+            Android may deliver it up to an hour late, unless you allow this app in “Alarms &
+            reminders”.
+          </Text>
+          <Cluster>
+            <Button
+              text="Open Alarms & reminders"
+              onPress={() => void attempt(openAlarmSettings)}
+            />
+          </Cluster>
+        </>
       )}
       {problem && (
         <PermissionHelp
