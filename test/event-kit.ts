@@ -14,6 +14,7 @@ export const eventKit = {
   /** EventKit answers a fetch that failed with no reminders. */
   fetchFails: false,
   refusesDates: false,
+  storeWasReset: false,
   /** Stands between a call and its answer, to delay, replace or lose it. */
   intercept: (_name, answer) => answer(),
   reset() {
@@ -22,6 +23,7 @@ export const eventKit = {
       granted: { reminder: true, event: true },
       fetchFails: false,
       refusesDates: false,
+      storeWasReset: false,
       intercept: (_name, answer) => answer(),
     });
   },
@@ -123,6 +125,7 @@ function written(details, task = {}, cleared = {}) {
 const permission = (entity) => async () => ({ granted: eventKit.granted[entity] });
 
 export const expoCalendar = {
+  EntityTypes: { EVENT: 'event', REMINDER: 'reminder' },
   getRemindersPermissionsAsync: permission('reminder'),
   requestRemindersPermissionsAsync: permission('reminder'),
   getCalendarPermissionsAsync: permission('event'),
@@ -182,12 +185,18 @@ export const expoCalendar = {
   deleteReminderAsync: (id) => call('delete', 'reminder', (account) => account.remove(find(id).id)),
 };
 
+/** The newer API resets its store at its first check of the permission, which `get` does not make. */
 export const expoCalendarNext = {
+  async getCalendars() {
+    eventKit.storeWasReset = true;
+    return [];
+  },
   ExpoCalendarReminder: {
     get: (id) =>
       call('get', 'reminder', () => ({
         update: (details) =>
           call('update', 'reminder', (account) => {
+            if (!eventKit.storeWasReset) throw new Error('That reminder belongs to another store.');
             const { title, notes, location } = find(id);
             const cleared = {
               ...(details.dueDate === null && { due: null }),

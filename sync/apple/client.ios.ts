@@ -1,5 +1,5 @@
 // The package's root has the `…Async` functions too, but there they throw.
-import { ExpoCalendarReminder } from 'expo-calendar';
+import { ExpoCalendarReminder, getCalendars } from 'expo-calendar';
 import * as Calendar from 'expo-calendar/legacy';
 
 import { readClock } from '@/device/clock';
@@ -129,8 +129,11 @@ async function updateReminder(id: string, { due, ...rest }: Partial<TaskContent>
     Calendar.updateReminderAsync(id, { title, notes, location, ...details });
   const writeDate = async (date: CalendarDate | null): Promise<unknown> => {
     const dates = toDates(current, date);
-    // Only the newer API can clear a date.
-    return date ? write(dates) : (await ExpoCalendarReminder.get(id)).update(dates);
+    if (date) return write(dates);
+    // Only the newer API can clear a date. Its first check of the permission resets the event
+    // store, which spoils any reminder that it has fetched, so that check has to come first.
+    await getCalendars(Calendar.EntityTypes.REMINDER);
+    return (await ExpoCalendarReminder.get(id)).update(dates);
   };
 
   // The date goes by itself, so that its refusal holds nothing else back.
