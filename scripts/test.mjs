@@ -118,7 +118,7 @@ async function checkNativeBuilds() {
 }
 
 async function checkSource() {
-  await check('TypeScript', ['node_modules/typescript/bin/tsc']);
+  await check('TypeScript', ['scripts/typecheck.mjs']);
   await check('ESLint', ['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.']);
   await check('Prettier', ['node_modules/prettier/bin/prettier.cjs', '--check', '.']);
 }
