@@ -10,18 +10,18 @@ const SET_UP = `PRAGMA secure_delete = ON;
 
 // SQLite needs a few turns of the event loop, which a closing page does not get. What it has not
 // stored by then waits in localStorage under this key.
-const PARTING_KEY = 'parting-writes';
-type PartingWrites = { id: string; entries: [string, string][] };
+const LEFTOVER_KEY = 'parting-writes';
+type LeftoverWrites = { id: string; entries: [string, string][] };
 
 let connection: SQLiteDatabase | undefined;
 let unsavedNow: ReadonlyMap<string, string> = new Map();
-/** An earlier page's parting writes, until they are stored. */
-let parting: PartingWrites | null = null;
+/** What an earlier page left unsaved when it closed, until it is stored. */
+let leftover: LeftoverWrites | null = null;
 
 addEventListener('pagehide', () => {
   if (unsavedNow.size === 0) return;
-  const entries = [...new Map([...(parting?.entries ?? []), ...unsavedNow])];
-  localStorage.setItem(PARTING_KEY, JSON.stringify({ id: crypto.randomUUID(), entries }));
+  const entries = [...new Map([...(leftover?.entries ?? []), ...unsavedNow])];
+  localStorage.setItem(LEFTOVER_KEY, JSON.stringify({ id: crypto.randomUUID(), entries }));
 });
 
 export async function openKeyValueFile(
@@ -42,32 +42,32 @@ export async function openKeyValueFile(
     values.set(key, value);
   }
 
-  async function storePartingWrites(): Promise<void> {
-    if (!parting) return;
-    for (const [key, value] of parting.entries) await store(key, value);
-    await store(PARTING_KEY, parting.id);
-    parting = null;
-    localStorage.removeItem(PARTING_KEY);
+  async function storeLeftoverWrites(): Promise<void> {
+    if (!leftover) return;
+    for (const [key, value] of leftover.entries) await store(key, value);
+    await store(LEFTOVER_KEY, leftover.id);
+    leftover = null;
+    localStorage.removeItem(LEFTOVER_KEY);
   }
 
   unsavedNow = unsaved;
-  parting = JSON.parse(localStorage.getItem(PARTING_KEY) ?? 'null') as PartingWrites | null;
+  leftover = JSON.parse(localStorage.getItem(LEFTOVER_KEY) ?? 'null') as LeftoverWrites | null;
   // A kill can undo their removal, and the same writes must not then replace newer ones.
-  if (parting && parting.id === values.get(PARTING_KEY)) parting.entries = [];
-  for (const [key, value] of parting?.entries ?? []) values.set(key, value);
+  if (leftover && leftover.id === values.get(LEFTOVER_KEY)) leftover.entries = [];
+  for (const [key, value] of leftover?.entries ?? []) values.set(key, value);
   // With storage full the planner still opens, and the next write tries again.
-  await storePartingWrites().catch(() => {});
+  await storeLeftoverWrites().catch(() => {});
 
   return {
     getItem: async (key) => values.get(key) ?? null,
-    setItem: (key, value) => storePartingWrites().then(() => store(key, value)),
+    setItem: (key, value) => storeLeftoverWrites().then(() => store(key, value)),
   };
 }
 
 export async function deleteKeyValueFile(): Promise<void> {
   localStorage.clear();
   sessionStorage.clear();
-  parting = null;
+  leftover = null;
   await connection?.closeAsync();
   connection = undefined;
   await deleteDatabaseAsync(VALUES_FILE);

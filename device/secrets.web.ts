@@ -12,14 +12,10 @@ async function write(key: string, value: string): Promise<void> {
   const file = await (await root.getFileHandle(key, { create: true })).createWritable();
   await file.write(value);
   await file.close();
-  sessionStorage.removeItem(key);
 }
 
 export function readSecret(key: string): Promise<string | null> {
   return inTurn(async () => {
-    // Release 1.0 kept it here.
-    const inTab = sessionStorage.getItem(key);
-    if (inTab !== null) await write(key, inTab);
     const root = await navigator.storage.getDirectory();
     try {
       return (await (await (await root.getFileHandle(key)).getFile()).text()) || null;
@@ -36,7 +32,6 @@ export function writeSecret(key: string, value: string): Promise<void> {
 
 export function deleteSecret(key: string): Promise<void> {
   return inTurn(async () => {
-    sessionStorage.removeItem(key);
     const root = await navigator.storage.getDirectory();
     // A write that was cut short leaves a swap file, whose name starts with the key.
     for await (const name of root.keys()) if (name.startsWith(key)) await root.removeEntry(name);

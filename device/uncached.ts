@@ -1,4 +1,4 @@
-/** Fetch options that keep a reply out of the HTTP cache. React Native has no real `cache` option. */
+/** Fetch options that keep a reply out of the HTTP cache. A device's fetch ignores `cache`. */
 export const UNCACHED: { cache?: RequestCache; headers?: Record<string, string> } = {
   headers: { 'Cache-Control': 'no-store' },
 };

@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCheckIn } from '@/context/check-in';
 import { useSession } from '@/context/session';
 import { onBackButton } from '@/device/back-button';
-import { hasKeysAtHand, TAB_SKIPS_UNSEEN } from '@/device/keyboard';
+import { hasKeysAtHand, TAB_KEY_SKIPS_HIDDEN_VIEWS } from '@/device/keyboard';
 import type { Step } from '@/planner/check-in/check-in';
 import type { Section } from '@/planner/tasks/task-rows';
 import { moveFocusTo } from '@/ui/announce';
@@ -87,7 +87,7 @@ export function PowerList(): ReactNode {
   }, [step]);
 
   // Step 3 is laid out unseen while the user thinks about step 2, so that it opens at once.
-  const laidOutAhead = useFirstPause(TAB_SKIPS_UNSEEN && step > 1);
+  const laidOutAhead = useFirstPause(TAB_KEY_SKIPS_HIDDEN_VIEWS && step > 1);
   const { headingInBar } = useFocusLayout();
   const typing = cameByReturn || hasKeysAtHand();
 
