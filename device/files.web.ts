@@ -1,3 +1,5 @@
+import type { OutgoingFile } from './files';
+
 // Safari reads the address only once the user has allowed the download.
 const TIME_TO_READ = 10 * 60_000;
 
@@ -8,15 +10,15 @@ function revoke(address: string): void {
   addresses.delete(address);
 }
 
-export async function saveFile(
-  name: string,
-  content: string | Uint8Array,
-  mimeType: string,
-): Promise<void> {
-  const href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
-  addresses.add(href);
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => revoke(href), TIME_TO_READ);
+/** A page is not told whether a download was kept. */
+export async function saveFiles(...files: OutgoingFile[]): Promise<boolean> {
+  for (const { name, content, mimeType } of files) {
+    const href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
+    addresses.add(href);
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => revoke(href), TIME_TO_READ);
+  }
+  return true;
 }
 
 export async function deleteTemporaryFiles(): Promise<void> {

@@ -12,7 +12,8 @@ export type FailedLaunch = {
   /** It was deleting everything, and may have got part of the way. */
   wiping: boolean;
   retry(): void;
-  saveRawFiles(): Promise<void>;
+  /** Resolves to false if the user cancels. */
+  saveRawFiles(): Promise<boolean>;
   wipe(): void;
 };
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { deleteTemporaryFiles, saveFile } from '@/device/files';
+import { deleteTemporaryFiles, saveFiles } from '@/device/files';
 import { deleteKeyValueFile } from '@/device/key-value-file';
 import { readRawFiles } from '@/device/raw-files';
 import { reminder } from '@/device/reminder';
@@ -72,8 +72,9 @@ export async function closeIfDamaged(stored: StoredData): Promise<void> {
 }
 
 /** Hands the user the files of a planner that will not open. They hold no sign-in. */
-export async function saveRawFiles(): Promise<void> {
+export async function saveRawFiles(): Promise<boolean> {
   const files = await readRawFiles(DATABASE_FILE);
   if (files.length === 0) throw new Error('No file could be read');
-  for (const [name, content] of files) await saveFile(name, content, 'application/octet-stream');
+  const mimeType = 'application/octet-stream';
+  return saveFiles(...files.map(([name, content]) => ({ name, content, mimeType })));
 }

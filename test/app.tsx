@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions, Linking, Platform } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { endLaunch } from '@/runtime/launch';
@@ -42,11 +42,11 @@ export const app = {
   text: (text) => screen.queryAllByText(text)[0] ?? null,
 
   /** With no data, this is whatever the disk already holds: at first, a fresh install. */
-  async open({ path = '/', size = 'tablet', ...data } = {}) {
+  async open({ path = '/', link, size = 'tablet', ...data } = {}) {
     if (Object.keys(data).length > 0) disk.seed(data);
     const [width, height] = SIZES[size];
     Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
-    Linking.getInitialURL = async () => `mindful-daily-planner:/${path}`;
+    device.link = link ?? `mindful-daily-planner:/${path}`;
     render(<App />, {
       unstable_validateStringsRenderedWithinText: true,
     });
@@ -104,10 +104,11 @@ export const app = {
 
   /** Answers the system's date or time picker, which is a dialog on Android. */
   async pickInstant(label, instant) {
-    const answer = [{ type: 'set' }, new Date(instant)];
-    if (Platform.OS === 'ios') return act(async () => app.field(label).props.onChange(...answer));
+    const answer = [{}, new Date(instant)];
+    if (Platform.OS === 'ios')
+      return act(async () => app.field(label).props.onValueChange(...answer));
     await app.press(app.row(label));
-    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onChange(...answer));
+    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange(...answer));
   },
 
   async signIn() {
@@ -122,7 +123,7 @@ export function connectGoogle() {
   global.fetch = (...request) =>
     device.online
       ? google.fetch(...request)
-      : Promise.reject(new TypeError('Network request failed'));
+      : Promise.reject(new Error('fetch failed: The Internet connection appears to be offline.'));
   device.signIn = (url) => google.consent(url);
   return google;
 }

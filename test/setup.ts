@@ -14,11 +14,17 @@ jest.mock('expo-secure-store', () => require('./disk').secureStore);
 jest.mock('expo-localization', () => require('./device').localization);
 jest.mock('expo-network', () => require('./device').network);
 jest.mock('expo-web-browser', () => require('./device').webBrowser);
+jest.mock('../node_modules/expo-linking/build/ExpoLinking', () => ({
+  getLinkingURL: () => require('./device').device.link,
+}));
 jest.mock('expo-application', () => ({ applicationId: 'app.mindfuldailyplanner' }));
 jest.mock('expo-calendar/legacy', () => require('./event-kit').expoCalendar);
 jest.mock('expo-calendar', () => require('./event-kit').expoCalendarNext);
 jest.mock('expo-file-system', () => require('./files').fileSystem);
-jest.mock('expo-sharing', () => require('./files').sharing);
+jest.mock('react-native/Libraries/ActionSheetIOS/NativeActionSheetManager', () => ({
+  __esModule: true,
+  default: require('./files').shareSheet,
+}));
 jest.mock('expo-document-picker', () => require('./files').documentPicker);
 jest.mock('@/device/reminder', () => require('./recording-reminder'));
 

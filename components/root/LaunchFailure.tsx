@@ -37,7 +37,7 @@ export function LaunchFailure({ launch }: { launch: FailedLaunch }): ReactNode {
   function save(): void {
     setFailure(null);
     launch.saveRawFiles().then(
-      () => setStage('saved'),
+      (saved) => saved && setStage('saved'),
       (error: unknown) => setFailure(`The files could not be saved (${causeOf(error)}).`),
     );
   }

@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 
-import { saveFile } from '@/device/files';
+import { saveFiles } from '@/device/files';
 import { journalMarkdown } from '@/planner/backup/journal';
 import { plannerDay } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
@@ -10,7 +10,7 @@ import { readContents, readFinishedDays } from '@/storage/backup/read';
 import type { Runtime } from '../runtime';
 
 /** Hands a file that is ready to the user, who may take any time over the share sheet. */
-export type HandOver = () => Promise<void>;
+export type HandOver = () => Promise<unknown>;
 
 /** Short of the five seconds for which a browser still takes a download for the user's own. */
 const SENDING_LIMIT = 3000;
@@ -31,8 +31,9 @@ export async function prepareBackup(runtime: Runtime): Promise<HandOver> {
     tasks: contents.tasks.filter(({ id, deleted }) => !deleted || held.has(id)),
   });
   return async () => {
-    await saveFile(`mindful-planner-backup-${savedOn}.json`, text, 'application/json');
-    await settings.change({ lastBackupAt: moment.now });
+    const name = `mindful-planner-backup-${savedOn}.json`;
+    const saved = await saveFiles({ name, content: text, mimeType: 'application/json' });
+    if (saved) await settings.change({ lastBackupAt: moment.now });
   };
 }
 
@@ -42,5 +43,6 @@ export async function prepareJournal(runtime: Runtime): Promise<HandOver> {
   if (days.length === 0)
     throw new Refusal('Your journal starts with your first finished check-in.');
   const text = journalMarkdown(days, runtime.locale.getState());
-  return () => saveFile(`mindful-planner-journal-${today}.md`, text, 'text/markdown');
+  const name = `mindful-planner-journal-${today}.md`;
+  return () => saveFiles({ name, content: text, mimeType: 'text/markdown' });
 }

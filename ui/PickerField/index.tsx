@@ -1,7 +1,4 @@
-import DateTimePicker, {
-  DateTimePickerAndroid,
-  type DateTimePickerEvent,
-} from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -28,8 +25,7 @@ export function PickerField({ label, mode, value, text, onChange }: PickerFieldP
     mode,
     timeZoneName: 'UTC',
     value: new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
-    onChange({ type }: DateTimePickerEvent, picked?: Date) {
-      if (type !== 'set' || !picked) return;
+    onValueChange(_event: unknown, picked: Date) {
       const stamp = picked.toISOString();
       onChange(mode === 'date' ? stamp.slice(0, 10) : stamp.slice(11, 16));
     },
