@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { pickFile } from '@/device/file-picker';
 import type { RestoreSummary } from '@/planner/backup/summary';
 import { causeOf } from '@/planner/cause';
+import type { PlannerDay } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
 import { previewRestore, restoreBackup } from '@/runtime/backup/restore';
 import { prepareBackup, prepareJournal } from '@/runtime/backup/save';
@@ -14,10 +15,11 @@ import { useRuntime } from './runtime';
 export type FoundBackup = {
   savedAt: number;
   summary: RestoreSummary;
-  restore(): Promise<RestoreSummary>;
+  /** `preferred` are the clashing dates on which the backup's check-in is chosen. */
+  restore(preferred: readonly PlannerDay[]): Promise<RestoreSummary>;
 };
 
-type Backups = {
+export type Backups = {
   /** What is under way, in words. */
   working: string | null;
   failure: string | null;
@@ -65,7 +67,12 @@ export function useBackups(): Backups {
               onFound({
                 savedAt: backup.savedAt,
                 summary: await previewRestore(runtime, backup),
-                restore: () => restoreBackup(runtime, backup),
+                async restore(preferred) {
+                  const restored = await restoreBackup(runtime, backup, preferred);
+                  // Where an account is linked already, its copies need not wait to be settled.
+                  void runtime.sync.sync();
+                  return restored;
+                },
               }),
             ),
           ),

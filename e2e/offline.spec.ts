@@ -1,10 +1,14 @@
 import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
 import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { join } from 'node:path';
 
-import { FOUR, LINES } from '@/test/seed';
+import sirv from 'sirv';
 
-import { test as base, expect } from './fixtures';
+import { FOUR, LINES, TODAY } from '@/test/seed';
+
+import { expect, test as base } from './fixtures';
 
 /** Each test has a copy of the build on a server of its own, which it may change or stop. */
 const test = base.extend({
@@ -47,6 +51,20 @@ function rebuild(folder) {
   execFileSync(process.execPath, ['scripts/service-worker.mjs', folder]);
 }
 
+const isNewBuild = (page) => page.evaluate(() => !!document.querySelector('[src*=index-00000000]'));
+
+/** Looks for a new build, and resolves to how its installation ended. */
+const update = (page) =>
+  page.evaluate(async () => {
+    const registration = await navigator.serviceWorker.ready;
+    await registration.update();
+    const worker = registration.installing;
+    while (!['activated', 'redundant'].includes(worker.state)) {
+      await new Promise((resolve) => (worker.onstatechange = resolve));
+    }
+    return worker.state;
+  });
+
 test('after one visit, a whole morning and every route work with the server stopped', async ({
   app,
   page,
@@ -80,7 +98,6 @@ test('a new build leaves a check-in alone, and takes over at the next launch', a
   page,
   site,
 }) => {
-  const isNewBuild = () => page.evaluate(() => !!document.querySelector('[src*=index-00000000]'));
   await visit(page);
   await app.button('Skip').click();
   await app.field('Grateful 1').fill('Before the update');
@@ -94,10 +111,85 @@ test('a new build leaves a check-in alone, and takes over at the next launch', a
   await page.waitForFunction(() => window.updated);
   await expect(app.field('Grateful 1')).toHaveValue('Before the update');
   await checkIn(app);
-  expect(await isNewBuild()).toBe(false);
+  expect(await isNewBuild(page)).toBe(false);
 
   site.stop();
   await page.reload();
   await expect(app.checkbox(FOUR[0])).toBeVisible();
-  expect(await isNewBuild()).toBe(true);
+  expect(await isNewBuild(page)).toBe(true);
+});
+
+test('a half-uploaded build is not taken, and the whole one takes over when a day starts', async ({
+  app,
+  page,
+  site,
+}) => {
+  await app.openFinishedDay();
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  rebuild(site.folder);
+  const scripts = join(site.folder, '_expo/static/js/web');
+  const script = join(
+    scripts,
+    readdirSync(scripts).find((name) => name.startsWith('index-')),
+  );
+  const uploaded = readFileSync(script);
+  // What a host answers for a file that it does not have.
+  cpSync(join(site.folder, 'index.html'), script);
+  expect(await update(page)).toBe('redundant');
+  await page.reload();
+  await expect(app.checkbox(FOUR[0])).toBeVisible();
+  expect(await isNewBuild(page)).toBe(false);
+  expect(await update(page)).toBe('redundant');
+
+  writeFileSync(script, uploaded);
+  await Promise.all([page.waitForEvent('load'), page.clock.fastForward('24:00:00')]);
+  await expect(app.field('Grateful 1')).toBeVisible();
+  expect(await isNewBuild(page)).toBe(true);
+});
+
+test('a new build waits while a check-in is being written across midnight', async ({
+  app,
+  page,
+  site,
+}) => {
+  await app.open({ now: Date.parse(`${TODAY}T23:55Z`) });
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  rebuild(site.folder);
+  expect(await update(page)).toBe('activated');
+  await app.field('Grateful 1').fill('A late evening');
+  await page.clock.fastForward('06:00');
+  await expect(app.text(/new day/i)).toBeVisible();
+  await app.writeLines();
+  expect(await isNewBuild(page)).toBe(false);
+});
+
+const elsewhere = test.extend({
+  site: async ({}, provide) => {
+    const files = sirv('dist', { single: true });
+    const server = createServer((request, response) => {
+      response.setHeader('Cross-Origin-Opener-Policy', 'same-origin');
+      response.setHeader('Cross-Origin-Embedder-Policy', 'require-corp');
+      if (!request.url.startsWith(host.path)) return response.writeHead(404).end();
+      request.url = request.url.slice(host.path.length);
+      return files(request, response);
+    });
+    await once(server.listen(0, 'localhost'), 'listening');
+    const host = { path: '', port: server.address().port };
+    await provide(host);
+    server.close().closeAllConnections();
+  },
+});
+
+elsewhere('it opens on a host that sets cross-origin isolation', async ({ app, page }) => {
+  await page.goto('/');
+  await app.button('Skip').click();
+  await expect(app.field('Grateful 1')).toBeVisible();
+  expect(await page.evaluate(() => crossOriginIsolated)).toBe(true);
+  await expect(page.getByText('at the root of an address')).toBeHidden();
+});
+
+elsewhere('under a sub-path it says that it has to be at the root', async ({ page, site }) => {
+  site.path = '/planner';
+  await page.goto('/planner/');
+  await expect(page.getByText('at the root of an address')).toBeVisible();
 });

@@ -59,6 +59,20 @@
       [data-cell] {
         contain: layout style;
       }
+      /* first-paint.js sets the theme, unless the page's files are not at the root of its address. */
+      #misplaced {
+        display: none;
+      }
+      @media (scripting: enabled) {
+        html:not([data-theme]) #misplaced {
+          display: block;
+          max-width: 30em;
+          margin: 0 auto;
+          padding: 20vh 24px 0;
+          color: var(--accent);
+          font: 1.1rem/1.5 system-ui;
+        }
+      }
       #announcements {
         position: absolute;
         top: 0;
@@ -90,6 +104,10 @@
   </head>
   <body>
     <noscript>Mindful Daily Planner needs JavaScript.</noscript>
+    <p id="misplaced">
+      Mindful Daily Planner could not find its files. It has to be at the root of an address, such as
+      https://planner.example.com/, and not in a folder under it.
+    </p>
     <div id="root"></div>
     <div id="announcements" aria-live="polite"></div>
   </body>

@@ -17,6 +17,7 @@ import {
 import { finishRestore } from './backup/finish-restore';
 import { type CheckInSession, createSession } from './check-in/session';
 import { type CommandRunner, createCommandRunner } from './commands/runner';
+import { watchForNewBuild } from './new-build';
 import { watchReminder } from './reminder';
 import { createSettings, type LiveSettings } from './settings';
 import { createSyncTriggers, type SyncTriggers } from './sync-triggers';
@@ -82,6 +83,7 @@ export async function startRuntime(
         onForeground(() => locale.setState(readLocale(), true)),
         sync.watch(session.state),
         watchReminder(runtime),
+        watchForNewBuild(runtime),
       ];
     },
     async wipe() {

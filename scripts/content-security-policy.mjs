@@ -2,6 +2,8 @@
 export const CONTENT_SECURITY_POLICY = [
   "default-src 'self'",
   "script-src 'self' 'wasm-unsafe-eval'",
+  // On a host that sets cross-origin isolation, Expo starts SQLite's worker through a blob.
+  "worker-src 'self' blob:",
   // react-native-web writes its styles at run time.
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' data:",

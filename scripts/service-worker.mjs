@@ -1,18 +1,31 @@
 // Lets the browser build in the given folder open without its server. Nothing else is cached.
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
-import { HASHED_NAME } from './server.mjs';
-
 const [directory = 'dist'] = process.argv.slice(2);
+
+/**
+ * A host answers for a file that is not uploaded yet with its fallback page, or with the old file.
+ * Either fails this check, so the build that is installed stays.
+ * @type {import('workbox-build').ManifestTransform}
+ */
+const withIntegrity = (entries) => ({
+  manifest: entries.map((entry) => {
+    const hash = createHash('sha256').update(readFileSync(join(directory, entry.url)));
+    return { ...entry, integrity: `sha256-${hash.digest('base64')}` };
+  }),
+});
+
 const { warnings } = await generateSW({
   globDirectory: directory,
   globPatterns: ['**/*'],
   // The default leaves out node_modules, where Expo puts the fonts and SQLite.
   globIgnores: ['metadata.json', '**/*.map', '**/node_modules/**/*.png'],
   maximumFileSizeToCacheInBytes: 4_000_000,
-  dontCacheBustURLsMatching: HASHED_NAME,
+  manifestTransforms: [withIntegrity],
   swDest: join(directory, 'sw.js'),
   importScripts: ['sw-code-cache.js'],
   inlineWorkboxRuntime: true,
@@ -20,7 +33,7 @@ const { warnings } = await generateSW({
   mode: 'production',
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/oauthredirect/],
-  // An open page has all of its code and carries on with it. The next launch gets the new build.
+  // An open page has all of its code and carries on with it. A launch or a new day gets the new build.
   skipWaiting: true,
   clientsClaim: true,
 });

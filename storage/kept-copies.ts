@@ -4,6 +4,7 @@ import type { RemoteSource } from '@/planner/tasks/task';
 import { deleteTask, type StoredTask } from '@/planner/tasks/task-edits';
 
 import type { Reader, Writer } from './database';
+import { EACH } from './sql';
 import { changeTasks, readStoredTasks } from './tasks';
 
 export type Account = { source: RemoteSource; accountId: string | null };
@@ -43,10 +44,13 @@ export async function decideOrphans(
   keep: boolean,
   moment: DayMoment,
 ): Promise<void> {
-  await changeTasks(writer, ids, moment, (task) => {
-    if (!task.origin?.orphan) return task;
-    return keep
-      ? { ...task, origin: { ...task.origin, orphan: 'kept' } }
-      : deleteTask(task, moment.now);
-  });
+  const undecided = (await readOrphans(writer))
+    .map(({ id }) => id)
+    .filter((id) => ids.includes(id));
+  await writer.run(
+    'integrations',
+    `UPDATE tasks SET origin = json_set(origin, '$.orphan', 'kept') WHERE id IN ${EACH}`,
+    [JSON.stringify(undecided)],
+  );
+  if (!keep) await changeTasks(writer, undecided, moment, (task) => deleteTask(task, moment.now));
 }

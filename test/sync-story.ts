@@ -6,6 +6,7 @@ import { edit, remove } from '@/runtime/commands/tasks';
 
 import { disk } from './disk';
 import { TODAY } from './seed';
+import { titlesOf } from './tasks';
 
 const REPEATING = 'repeating';
 const STUBBORN = 'stubborn';
@@ -201,6 +202,59 @@ export class Story {
     }
     const wordsHere = [...storedTasks('NOT deleted'), ...(await planner.lostText())];
     for (const name of this.edits.keys()) this.check(name, wordsHere);
+  }
+
+  async saveBackup() {
+    this.backup = await this.planner.backup();
+    this.sourceAtBackup = [...this.account.tasks].map(([id, task]) => [id, { ...task }]);
+  }
+
+  /** The backup is restored on a new device, which links the same account. */
+  async moveToNewDevice({ lost, linksFirst }) {
+    const { planner, account } = this;
+    if (lost) account.tasks = new Map(this.sourceAtBackup);
+    const before = account.live().map((task) => ({ ...task }));
+    const saved = JSON.parse(this.backup).tasks.filter(({ deleted, origin }) => origin && !deleted);
+    await planner.replaceDevice();
+    for (const step of linksFirst ? ['link', 'restore'] : ['restore', 'link']) {
+      await (step === 'link' ? planner.link() : planner.restore(this.backup));
+      await this.sync({ fault: 'none' });
+    }
+
+    // Nothing is older than it was: only a task that stood still since the backup may be written.
+    for (const task of before) {
+      const { origin } = saved.find((copy) => copy.origin.externalId === task.id) ?? {};
+      if (origin?.updatedAt !== task.updatedAt) expect(account.tasks.get(task.id)).toEqual(task);
+    }
+    expect(account.titled(REPEATING).completions).toBeLessThan(2);
+
+    // Nothing is doubled: a task is sent only if it never was, and nothing new has its title.
+    const known = saved.map(({ origin }) => origin.externalId);
+    const newTitles = titlesOf(before.filter(({ id }) => !known.includes(id)));
+    const unsent = titlesOf(saved.filter(({ origin }) => origin.externalId === null));
+    const created = titlesOf(account.live().slice(before.length));
+    const mayCreate = unsent.filter((title) => !newTitles.includes(title));
+    expect(mayCreate.filter((title) => created.includes(title)).sort()).toEqual(created.sort());
+    const idsHere = (await planner.tasks()).map(({ externalId }) => externalId);
+    expect(idsHere.sort()).toEqual(
+      account
+        .live()
+        .map(({ id }) => id)
+        .sort(),
+    );
+    const leftOver = storedTasks("source = 'local' AND NOT deleted");
+    expect(titlesOf(await planner.orphans()).sort()).toEqual(titlesOf(leftOver).sort());
+    for (const { origin } of leftOver) expect(idsHere).not.toContain(JSON.parse(origin).externalId);
+
+    // No word is lost that the source had yet to get.
+    const wordsHere = [...storedTasks('NOT deleted'), ...(await planner.lostText())];
+    for (const { origin, ...task } of saved) {
+      for (const field of ['title', 'notes']) {
+        const wasUnsent = origin.externalId === null || task[field] !== origin.agreed[field];
+        if (task[field] && wasUnsent)
+          expect(wordsHere.map((words) => words[field])).toContain(task[field]);
+      }
+    }
   }
 
   check(name, wordsHere) {

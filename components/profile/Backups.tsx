@@ -1,43 +1,38 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type FoundBackup, useBackups } from '@/context/backups';
+import { useBackups } from '@/context/backups';
 import { useSetting } from '@/context/settings';
 import { Button } from '@/ui/Button';
 import { Failure } from '@/ui/Notice';
-import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Cluster, Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { RestoreSheet } from './RestoreSheet';
+import { RestoreButton } from './RestoreButton';
 import { useSavedAt } from './saved-at';
 import { Working } from './Working';
 
 export function Backups(): ReactNode {
-  const sheets = useSheets();
   const savedAt = useSavedAt();
   const last = useSetting('lastBackupAt');
   const { working, failure, save, choose, exportJournal } = useBackups();
-  // A restore can open the gate, and its sheet has to outlive that to show a failure.
-  const ask = (found: FoundBackup): void =>
-    sheets.open(<RestoreSheet {...found} />, { holdsText: true });
   return (
     <Section title="Backups">
-      <Text tone="accent">
+      <Text tone="quiet">
         A backup is one file with your check-ins, tasks and settings. It is not encrypted, so keep
         it somewhere private, away from this device.
       </Text>
       {failure && <Failure text={failure} />}
       <Cluster>
         <Button text="Save a backup" icon="save" onPress={save} />
-        <Button text="Restore a backup" icon="restore" onPress={() => choose(ask)} />
+        <RestoreButton choose={choose} />
         <Button text="Export journal" icon="book" onPress={exportJournal} />
       </Cluster>
       <View style={styles.status}>
         {working ? (
           <Working text={working} />
         ) : (
-          <Text kind="caption" tone="accent">
+          <Text kind="caption" tone="quiet">
             {last === null
               ? 'No backup has been saved from this device yet.'
               : `Last backup saved ${savedAt(last)}.`}

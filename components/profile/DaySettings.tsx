@@ -26,7 +26,7 @@ export function DaySettings(): ReactNode {
           value={useSetting('dayStartHour')}
           onChange={(dayStartHour) => changeSettings({ dayStartHour })}
         />
-        <Text tone="accent">
+        <Text tone="quiet">
           Until then, a late night still belongs to the day before. Events and due dates keep their
           own dates.
         </Text>

@@ -10,12 +10,12 @@ import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { COLUMN, FIT } from '@/ui/theme/shapes';
 
+import { GUTTER, Screen } from '../layout/Screen';
+import { Integrations } from '../sources/Integrations';
 import { Backups } from './Backups';
 import { DaySettings } from './DaySettings';
 import { ReminderSetting } from './ReminderSetting';
 import { WipeSheet } from './WipeSheet';
-import { GUTTER, Screen } from '../layout/Screen';
-import { Integrations } from '../sources/Integrations';
 
 const THEMES = [
   { value: 'system', text: 'System' },
@@ -44,7 +44,7 @@ export function Profile(): ReactNode {
         </Section>
         <Backups />
         <Section title="Your data">
-          <Text tone="accent">
+          <Text tone="quiet">
             Everything stays on this device and in the accounts that you link. Nothing is collected.
           </Text>
           <Button

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { FoundBackup } from '@/context/backups';
 import { useSubmission } from '@/context/submission';
 import { restoredText, restoreNotes } from '@/planner/backup/summary';
+import type { PlannerDay } from '@/planner/day/day';
 import { moveFocusTo } from '@/ui/announce';
 import { Button } from '@/ui/Button';
 import { Failure } from '@/ui/Notice';
@@ -12,6 +13,7 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
+import { ClashChoices } from './ClashChoices';
 import { useSavedAt } from './saved-at';
 import { Working } from './Working';
 
@@ -20,6 +22,7 @@ export function RestoreSheet({ savedAt, summary, restore }: FoundBackup): ReactN
   const { close } = useSheets();
   const when = useSavedAt()(savedAt);
   const { busy, failure, submit } = useSubmission(close);
+  const [preferred, setPreferred] = useState<PlannerDay[]>([]);
   return (
     <Sheet title="Restore this backup?" onClose={busy ? () => {} : undefined}>
       {failure && <Failure {...failure} />}
@@ -29,13 +32,16 @@ export function RestoreSheet({ savedAt, summary, restore }: FoundBackup): ReactN
           <Text key={note}>{note}</Text>
         ))}
       </Stack>
+      {summary.clashes.length > 0 && (
+        <ClashChoices clashes={summary.clashes} preferred={preferred} onChange={setPreferred} />
+      )}
       {busy && <Working text="Restoring…" />}
       <Stack>
         <Button
           text="Restore"
           surface="primary"
           disabled={busy}
-          onPress={() => submit(async () => showToast(restoredText(await restore())))}
+          onPress={() => submit(async () => showToast(restoredText(await restore(preferred))))}
         />
         <Button text="Cancel" disabled={busy} onPress={close} />
       </Stack>

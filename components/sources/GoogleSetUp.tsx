@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ClientType, clientType, redirectUri } from '@/device/oauth-redirect';
+import { clientType, type ClientType, redirectUri } from '@/device/oauth-redirect';
+import { Icon } from '@/ui/Icon';
 import { Stack } from '@/ui/Stack';
+import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { FILL } from '@/ui/theme/shapes';
+import { FILL, FIT, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 
 function stepsFor(type: ClientType, redirect: string): string[] {
   const [appId] = redirect.split(':');
@@ -26,28 +28,55 @@ function stepsFor(type: ClientType, redirect: string): string[] {
   ];
 }
 
-/** How to make an OAuth client for this platform. */
+/** How to make an OAuth client for this platform, folded away until it is asked for. */
 export function GoogleSetUp(): ReactNode {
+  const [open, setOpen] = useState(false);
   return (
-    <>
-      <Text>This app has no server, so it signs in through a Google client of your own.</Text>
-      <Stack gap={8} role="list">
-        {stepsFor(clientType(), redirectUri()).map((step, index) => (
-          <View key={step} role="listitem" style={styles.step}>
-            <Text kind="strong" tone="accent" style={styles.number}>
-              {index + 1}.
-            </Text>
-            <Text selectable style={FILL}>
-              {step}
-            </Text>
-          </View>
-        ))}
-      </Stack>
-    </>
+    <Stack gap={2}>
+      <Text tone="quiet">
+        This app has no server, so it signs in through a Google client of your own.
+      </Text>
+      <Tappable expanded={open} style={styles.fold} onPress={() => setOpen(!open)}>
+        <Text kind="captionStrong" tone="accent" style={styles.foldText}>
+          How to make a client
+        </Text>
+        <Icon name={open ? 'up' : 'down'} size={18} />
+      </Tappable>
+      {open && <Steps />}
+    </Stack>
+  );
+}
+
+function Steps(): ReactNode {
+  return (
+    <Stack gap={8} role="list">
+      {stepsFor(clientType(), redirectUri()).map((step, index) => (
+        <View key={step} role="listitem" style={styles.step}>
+          <Text kind="strong" tone="accent" style={styles.number}>
+            {index + 1}.
+          </Text>
+          <Text selectable style={FILL}>
+            {step}
+          </Text>
+        </View>
+      ))}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  // Its padding overhangs, so that its words line up with the text above.
+  fold: {
+    ...ROW,
+    ...FIT,
+    gap: 6,
+    minHeight: TARGET,
+    maxWidth: '100%',
+    marginStart: -10,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.chip,
+  },
+  foldText: { flexShrink: 1 },
   step: { flexDirection: 'row', gap: 8 },
   number: { minWidth: 18, fontVariant: ['tabular-nums'] },
 });

@@ -16,8 +16,8 @@ import { Text } from '@/ui/Text';
 import { FIT } from '@/ui/theme/shapes';
 import { Toggle } from '@/ui/Toggle';
 
-import { UnlinkSheet } from './UnlinkSheet';
 import { useEventWords } from '../calendar/event-words';
+import { UnlinkSheet } from './UnlinkSheet';
 
 const STATUS_WORDS: Record<Integration['status'], string> = {
   off: 'Not linked',
@@ -37,7 +37,7 @@ function Toggles({ title, items, enable }: TogglesProps): ReactNode {
   return (
     items.length > 0 && (
       <Stack gap={2} role="group" aria-label={title}>
-        <Text kind="label" tone="accent">
+        <Text kind="label" tone="quiet">
           {title}
         </Text>
         {items.map(({ id, name, enabled, color }) => (
@@ -59,7 +59,7 @@ function Activity({ integration: { kind, lastSyncAt } }: { integration: Integrat
   const { stamp } = useEventWords();
   const idle = lastSyncAt === null ? 'Not synced yet' : `Last synced ${stamp(lastSyncAt)}`;
   return (
-    <Text kind="caption" tone="accent">
+    <Text kind="caption" tone="quiet">
       {progress ? `Syncing: ${progress}…` : idle}
     </Text>
   );
@@ -87,7 +87,7 @@ export function IntegrationCard({ integration, children }: Props): ReactNode {
           <Text kind="heading" tone="accent" level={3}>
             {name}
           </Text>
-          <Text kind="captionStrong" tone="accent">
+          <Text kind="captionStrong" tone="quiet">
             {status === 'linked' && lastError ? 'Not all synced' : STATUS_WORDS[status]}
           </Text>
         </Cluster>

@@ -10,10 +10,11 @@ import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { FIT } from '@/ui/theme/shapes';
 
+import { PermissionHelp } from '../profile/PermissionHelp';
 import { GoogleSignIn } from './GoogleSignIn';
 import { IntegrationCard } from './IntegrationCard';
 import { LostTexts } from './LostTexts';
-import { PermissionHelp } from '../profile/PermissionHelp';
+import { OrphansQuestion } from './OrphansQuestion';
 
 const APPLE_KINDS = ['apple_tasks', 'apple_calendar'] as const;
 
@@ -24,6 +25,7 @@ export function Integrations(): ReactNode {
   if (!integrations) return null;
   return (
     <Section title="Integrations">
+      <OrphansQuestion />
       <LostTexts />
       {HAS_APPLE &&
         APPLE_KINDS.map((kind) => (
@@ -45,7 +47,7 @@ export function Integrations(): ReactNode {
         {needsSignIn(integrations.google) && <GoogleSignIn />}
       </IntegrationCard>
       {!HAS_APPLE && (
-        <Text kind="caption" tone="accent">
+        <Text kind="caption" tone="quiet">
           Apple Reminders and Apple Calendar need the app on an iPad or iPhone.
         </Text>
       )}

@@ -5,8 +5,10 @@ import { lostTextCommands, useLostText } from '@/context/lost-text';
 import { shortTitle, SOURCE_NAMES } from '@/planner/tasks/task';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Cluster, Stack } from '@/ui/Stack';
+import { Cluster } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+
+import { LostField } from './LostField';
 
 /** Words typed here that gave way to a source, each with the way to get them back. */
 export function LostTexts(): ReactNode {
@@ -23,10 +25,7 @@ export function LostTexts(): ReactNode {
             : `“${name}” was ${lost.cause} ${where} before your edit got there.`}
         </Text>
         {lost.fields.map((field) => (
-          <Stack key={field} gap={2}>
-            <Text kind="label" tone="accent">{`Your ${field}`}</Text>
-            <Text selectable>{lost[field]}</Text>
-          </Stack>
+          <LostField key={field} lost={lost} field={field} />
         ))}
         <Cluster>
           <Button

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLostText } from '@/context/lost-text';
+import { useOrphans } from '@/context/orphans';
 import { useIntegrations } from '@/context/queries';
 import { syncNotice } from '@/planner/sources/notice';
 import { Icon } from '@/ui/Icon';
@@ -13,7 +14,7 @@ import { openProfile } from '../layout/navigation';
 
 /** A source that is not syncing must not look healthy from here. Profile has the cause and cure. */
 export function SyncNotice({ of }: { of: 'tasks' | 'calendars' | 'anything' }): ReactNode {
-  const text = syncNotice(of, Object.values(useIntegrations() ?? {}), useLostText());
+  const text = syncNotice(of, Object.values(useIntegrations() ?? {}), useLostText(), useOrphans());
   return (
     text !== null && (
       <Tappable style={styles.line} onPress={openProfile}>

@@ -35,7 +35,8 @@ export function UnlinkSheet({
     tasks
       ? 'Keep its tasks here as local ones, or remove them from this device.'
       : 'Its events will leave this app.',
-    unsent > 0 && `${counted(unsent, 'unsent change')} will not reach ${name}.`,
+    unsent > 0 &&
+      `${counted(unsent, 'unsent change')} will not reach ${name}. A task that is only here stays either way.`,
     unsent === 0 && unsentAtFirst > 0 && 'Every change has been sent.',
     `Nothing is deleted in ${name}.`,
   ];

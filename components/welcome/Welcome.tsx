@@ -4,17 +4,15 @@ import { useChangeSettings } from '@/context/settings';
 import { Button } from '@/ui/Button';
 import { Slide } from '@/ui/Slide';
 import type { EntranceSide } from '@/ui/Slide/entrance';
-import { Stack } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { FILL, FIT } from '@/ui/theme/shapes';
+import { FILL } from '@/ui/theme/shapes';
 
 import { FlowBar } from '../layout/FlowBar';
 import { FlowPage } from '../layout/FlowPage';
-import { openProfile } from '../layout/navigation';
 import { Question } from '../layout/Question';
 import { AppName } from './AppName';
 import { PanelPoints, type Point } from './PanelPoints';
+import { WaysIn } from './WaysIn';
 
 type Panel = { title: string; subtitle: string; points: Point[] };
 
@@ -89,19 +87,7 @@ export function Welcome(): ReactNode {
           <AppName />
           <Question title={title} subtitle={subtitle} takesFocus={from !== null} />
           <PanelPoints points={points} />
-          <Stack gap={6}>
-            <Button
-              text="Link sources"
-              icon="link"
-              surface="filled"
-              style={FIT}
-              onPress={openProfile}
-            />
-            <Text kind="caption" tone="accent">
-              This opens Profile, where you can bring in your Apple or Google tasks and calendars,
-              or restore a backup.
-            </Text>
-          </Stack>
+          <WaysIn />
         </FlowPage>
       </Slide>
     </>
