@@ -76,7 +76,7 @@ export function Chip({ text, icon, style, ...rest }: ChipProps): ReactNode {
       surface={rest.disabled ? 'plain' : (rest.surface ?? 'filled')}
       style={[styles.chip, style]}
     >
-      {icon && <Icon name={icon} size={18} tone={tone} />}{' '}
+      {icon && <Icon name={icon} size={18} tone={tone} />}
       <Text tone={tone} numberOfLines={1} style={styles.text}>
         {text}
       </Text>
