@@ -22,6 +22,8 @@ async function tour({ app, page }, inspect) {
   await at(app.button('Skip'));
   await app.button('Skip').click();
   await app.field('Grateful 1').fill('x '.repeat(105));
+  await app.button('Note a task').click();
+  await app.field('Add task').fill('Ring Ann tomorrow');
   await at(app.text('209 / 200'));
   await app.writeGratitudes();
   await at(app.button('Design review'));
@@ -33,12 +35,18 @@ async function tour({ app, page }, inspect) {
   await at(app.button('Tomorrow'));
   await app.button('Tomorrow').click();
   await at(app.button('Undo'));
+  await app.row('Go through them').first().click();
+  await at(app.button('Leave it'));
+  await app.button('Back').click();
   await app.field('Search tasks').fill('the');
   await at(app.button('Clear search'));
   await page.keyboard.type('\nthe\nthe\n\n');
   await at(app.heading('Today'));
   await app.row('Swap').first().click();
   await at(app.field('Search tasks'));
+  await page.keyboard.press('Escape');
+  await app.button('Arrange your Focus 4').click();
+  await at(app.row('Move').first());
   await page.keyboard.press('Escape');
   await app.button('Edit your lines').click();
   await at(app.button('Save'));
@@ -87,8 +95,8 @@ test('nothing sticks out at 320 points with text at 200%, and nothing moves unde
     const faults = await page.evaluate(() =>
       [...document.querySelectorAll('[dir=auto], button, [role=checkbox], [role=radio]')]
         .filter((element) => element.checkVisibility({ visibilityProperty: true }))
-        // The list chips scroll sideways, and a search cuts "Add task" down to its icon.
-        .filter((element) => !element.closest('[aria-label=Lists], [aria-label="Add task"]'))
+        // The list chips scroll sideways.
+        .filter((element) => !element.closest('[aria-label=Lists], [aria-label^="Schedule:"]'))
         .filter((element) => {
           const { left, right } = element.getBoundingClientRect();
           return left < 0 || right > innerWidth;

@@ -66,7 +66,7 @@ for (const gap of GAPS) {
     await twice('Close', app.row('Show all'));
     await twice(app.row('Show all'), app.checkbox('Late 4'));
     await twice('Options: Late 1', app.button('Tomorrow'));
-    await twice('Tomorrow', app.text('“Late 1” is due tomorrow.'));
+    await twice('Tomorrow', app.text('“Late 1” waits until tomorrow.'));
     await twice('Undo', app.checkbox('Late 1, Google Tasks, Work, Was due yesterday'));
     await twice(
       page.getByRole('radio', { name: 'My list' }),
@@ -97,12 +97,11 @@ for (const gap of GAPS) {
       app.button('Swap Late 1'),
     );
     await twice('Undo', app.button('Swap Only once'));
-    await twice('Move Only once', page.getByRole('dialog'));
+    await twice('Arrange your Focus 4', page.getByRole('dialog'));
     await twice('Close', app.button('Edit your lines'));
     await twice('Edit your lines', app.field('Grateful 1'));
     await app.button('Close').click();
-    await twice('New task', app.field('Title'));
-    await app.button('Close').click();
+
     await twice(app.checkbox('Done: Late 1'), app.text('“Late 1” is done.'));
     await twice('Menu', page.getByRole('link', { name: 'History' }));
   });

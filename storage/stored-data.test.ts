@@ -2,12 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { BLANK_DRAFT } from '@/planner/check-in/check-in';
+import { MY_LIST } from '@/planner/tasks/task';
 import { disk } from '@/test/disk';
 import { reminder } from '@/test/recording-reminder';
 import { FINISHED_DAY, FOUR, LINES, MORNING, SIX, TODAY } from '@/test/seed';
 import { titlesOf } from '@/test/tasks';
 
-import { completeEntry, storeAddition } from './entries';
+import { completeEntry, startEntry, storeAddition } from './entries';
 import { readHistory } from './history';
 import { migrate, MIGRATIONS } from './migrations';
 import { closeStoredData, markForWipe, openStoredData } from './stored-data';
@@ -38,7 +39,7 @@ test('text stays text, and overlapping writes take turns', async () => {
   await Promise.all(
     titles.map((title) =>
       database.write((writer) =>
-        storeAddition(writer, { id: randomUUID(), tasks: [{ title }] }, 1),
+        storeAddition(writer, { list: MY_LIST, id: randomUUID(), tasks: [{ title }] }, 1),
       ),
     ),
   );
@@ -125,3 +126,14 @@ test.each([1, 2, 3, 6, 7])(
     expect(reminder.time).toBeNull();
   },
 );
+
+test('a full disk is named as the cause, though SQLite has rolled back by itself', async () => {
+  const { database } = await openStoredData();
+  disk.beforeWrite = () => {
+    for (const { sqlite } of disk.connections) sqlite.exec('ROLLBACK');
+    throw new Error('database or disk is full');
+  };
+  await expect(database.write((writer) => startEntry(writer, TODAY))).rejects.toThrow(
+    'disk is full',
+  );
+});

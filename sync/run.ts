@@ -95,5 +95,13 @@ export async function saveRemoteChanges(
   }
   await recordTicks(writer, ticks, today);
   await markRepeated(writer, repeated, today);
-  await followTasks(writer, today);
+  const closedOrOpened = changes.filter(
+    ({ before, after }) =>
+      before && (before.done !== after.done || before.deleted !== after.deleted),
+  );
+  await followTasks(
+    writer,
+    today,
+    closedOrOpened.map(({ after }) => after.id),
+  );
 }

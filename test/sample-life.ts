@@ -1,7 +1,7 @@
 import { addDays } from '@/planner/day/day';
 
 /** The same seed gives the same numbers, from 0 up to 1. */
-function seededRandom(seed) {
+export function seededRandom(seed) {
   let state = seed;
   return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
 }

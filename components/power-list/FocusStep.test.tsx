@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { addDays } from '@/planner/day/day';
 import { app, wait } from '@/test/app';
 import { disk } from '@/test/disk';
 import { FOUR, SIX, TODAY } from '@/test/seed';
@@ -26,8 +27,8 @@ test('a task is dealt with on the spot, and each Undo gives back its state and i
   const before = stored();
   for (const [tiles, toast, change] of [
     [['Already done'], '“File the report” is done.', { done: 1 }],
-    [['Tomorrow'], '“File the report” is due tomorrow.', { due: '2027-03-11' }],
-    [['Next week'], '“File the report” is due Mar 17.', { due: '2027-03-17' }],
+    [['Tomorrow'], '“File the report” waits until tomorrow.', { due: '2027-03-11' }],
+    [['Next week'], '“File the report” waits until Mar 17.', { due: '2027-03-17' }],
     [['Delete', 'Delete task'], 'Deleted “File the report”.', { deleted: 1 }],
   ]) {
     await app.press(`Options: ${REPORT.title}`);
@@ -112,4 +113,127 @@ test('“Pick these” goes in typed order and passes over what was put off, and
   await app.press(app.row('Slot 1'));
   await app.press('Undo');
   expect(app.button(`Slot 3: ${SIX[3]}. Clear`)).toBeVisible();
+});
+
+const picks = () =>
+  screen
+    .getAllByRole('button', { name: /^Slot \d/ })
+    .map(({ props }) => props.accessibilityLabel.replace(/^Slot \d: |\. Clear$/g, ''));
+const titlesWhere = (where) =>
+  disk.query(`SELECT title FROM tasks WHERE NOT deleted AND ${where}`).map(({ title }) => title);
+
+async function choose(title, ...buttons) {
+  for (const name of [`Options: ${title}`, ...buttons]) await app.press(name);
+}
+
+test('Undo goes back through every change, and a task deleted from its form gets its slot again', async () => {
+  await app.open(ON_STEP_3);
+  await app.pick(FOUR.slice(0, 2));
+  await choose(SIX[5], 'Delete');
+  await wait(11_000);
+  await choose(FOUR[1], 'Edit', 'Delete', 'Delete task');
+  await app.press('Undo');
+  expect(picks()).toEqual([FOUR[0], FOUR[1], 'empty', 'empty']);
+  expect(app.text(/no longer open/)).toBeNull();
+  await app.press('Undo');
+  expect(app.checkbox(SIX[5])).toBeVisible();
+  expect(app.text('Undo')).toBeNull();
+});
+
+test('“Pick these” takes the four that stand under it, and not an earlier paste', async () => {
+  await app.open({ draft: { step: 3 } });
+  await app.type(
+    'Add task',
+    Array.from({ length: 30 }, (_, index) => `Pasted ${index}`).join('\n'),
+  );
+  for (const title of FOUR) await app.enter('Add task', title);
+  await app.press(app.row('Pick these'));
+  expect(picks()).toEqual(FOUR);
+});
+
+test('before a late day’s start, “today” and “tomorrow” speak of the planner’s day', async () => {
+  jest.setSystemTime(Date.parse('2027-03-11T00:30Z'));
+  await app.open({ ...ON_STEP_3, settings: { dayStartHour: 4 } });
+  expect(app.checkbox(REPORT.title)).toHaveAccessibleName(/Due today$/);
+  await choose(REPORT.title, 'Tomorrow');
+  await app.press(app.row('Later'));
+  expect(app.checkbox(REPORT.title)).toHaveAccessibleName(/Due tomorrow$/);
+});
+
+test('a task that is put off waits under Later through a restart, and a pick brings it back', async () => {
+  await app.open(ON_STEP_3);
+  await choose(SIX[4], 'Someday');
+  await choose(SIX[5], 'Another day');
+  await app.pickInstant('Put off until', '2027-04-01T12:00Z');
+  await app.press('Put off');
+  await app.killAndReopen();
+  expect([...app.checkboxes(SIX[4]), ...app.checkboxes(SIX[5])]).toEqual([]);
+  await app.enter('Search tasks', SIX[4]);
+  expect(app.checkbox(SIX[4])).toBeChecked();
+  await app.press(app.row('Later'));
+  expect(app.checkbox(`${SIX[5]}, Local, Back Apr 1`)).toBeVisible();
+});
+
+test('going through the overdue takes one tap each, with Undo, and the rest go together', async () => {
+  const late = Array.from({ length: 18 }, (_, index) => ({
+    title: `Late ${index}.`,
+    due: addDays(TODAY, -1 - index),
+  }));
+  await app.open({ draft: { step: 3 }, tasks: late, size: 'phone' });
+  await app.press('Go through them: Overdue');
+  for (const name of ['Pick it', 'Leave it', 'Already done', 'Delete', 'Undo'])
+    await app.press(name);
+  expect(app.heading('Late 3.')).toBeVisible();
+  for (const name of ['Tomorrow', 'Put all off']) await app.press(name);
+  await app.press(screen.getAllByRole('button', { name: 'Someday' }).at(-1));
+  expect(app.text('14 tasks wait under Later.')).toBeVisible();
+  expect(titlesWhere('putOff IS NULL AND NOT done')).toEqual(['Late 1.', 'Late 0.']);
+  expect(picks()[0]).toBe('Late 0.');
+});
+
+test('a task noted on step 1 is kept like a draft, shows nowhere, and is just added on step 3', async () => {
+  await app.open({ tasks: SIX });
+  await app.press('Note a task');
+  await app.type('Add task', 'Buy stamps');
+  await app.killAndReopen();
+  await app.enter('Add task');
+  expect([app.text(/Buy stamps/), app.heading('Today')]).toEqual([null, null]);
+  await app.writeLines();
+  await app.press('Pick these: Just added');
+  expect(picks()[0]).toBe('Buy stamps');
+});
+
+test('a task goes to the chosen list, and its words become a date or a repeat only by a tap', async () => {
+  await app.open(ON_STEP_3);
+  await app.enter('Add task', 'Ring Ann tomorrow');
+  await app.type('Add task', 'Bins out every Wednesday');
+  await app.press(app.row('Repeat'));
+  await app.press(screen.getByRole('radio', { name: /^Work/ }));
+  expect(app.field('Add task').props.placeholder).toMatch('Add to Work');
+  await app.type('Add task', 'Stand-up every day');
+  expect(screen.queryByRole('button', { name: /^Repeat/ })).toBeNull();
+  await app.type('Add task', 'Return parcel tomorrow');
+  await app.press(app.row('Due tomorrow'));
+  for (const name of [
+    'Ring Ann tomorrow, Local',
+    'Bins out, Local, Every Wednesday',
+    'Return parcel, Google Tasks, Work, Due tomorrow',
+  ]) {
+    expect(screen.getByRole('checkbox', { name })).toBeVisible();
+  }
+  expect(titlesWhere("pendingSync = 'create'")).toEqual(['Return parcel']);
+});
+
+test('search finds a finished task, and offers to do it again', async () => {
+  await app.open({
+    ...ON_STEP_3,
+    tasks: [...SIX, { title: 'Descale the kettle', notes: 'Vinegar', done: true }],
+  });
+  await app.type('Search tasks', 'kettle');
+  await app.press('Do again: Descale the kettle');
+  expect(picks()[0]).toBe('Descale the kettle');
+  expect(disk.query("SELECT done FROM tasks WHERE notes = 'Vinegar'")).toEqual([
+    { done: 1 },
+    { done: 0 },
+  ]);
 });

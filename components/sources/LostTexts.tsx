@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useCommands } from '@/context/commands';
 import { lostTextCommands, useLostText } from '@/context/lost-text';
-import { shortTitle, SOURCE_NAMES } from '@/planner/tasks/task';
+import { quoted, shortTitle, SOURCE_NAMES } from '@/planner/tasks/task';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Cluster } from '@/ui/Stack';
@@ -21,8 +21,8 @@ export function LostTexts(): ReactNode {
       <Card key={lost.id}>
         <Text kind="strong">
           {lost.cause === 'restored'
-            ? `The backup had an edit to “${name}” that is not ${where}.`
-            : `“${name}” was ${lost.cause} ${where} before your edit got there.`}
+            ? `The backup had an edit to ${quoted(lost)} that is not ${where}.`
+            : `${quoted(lost)} was ${lost.cause} ${where} before your edit got there.`}
         </Text>
         {lost.fields.map((field) => (
           <LostField key={field} lost={lost} field={field} />

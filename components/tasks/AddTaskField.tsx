@@ -112,6 +112,7 @@ export function AddTaskField({
       {typed && !typed.done && (
         <DateOffer
           task={typed}
+          mayRepeat={target.source === 'local'}
           onTake={(task) => isBlank(adder.read()) || add({ ...parseList(''), tasks: [task] })}
         />
       )}

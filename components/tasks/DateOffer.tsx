@@ -10,13 +10,18 @@ import { dayName, repeatName } from '@/planner/tasks/wording';
 import { Chip } from '@/ui/Button';
 import { FIT } from '@/ui/theme/shapes';
 
-type Props = { task: NewTask; onTake(task: AddedTask): void };
+type Props = {
+  task: NewTask;
+  /** A linked task repeats at its source, if at all. */
+  mayRepeat: boolean;
+  onTake(task: AddedTask): void;
+};
 
 /** Words that name a date or a repeat are only ever offered. A tap adds the task without them. */
-export function DateOffer({ task, onTake }: Props): ReactNode {
+export function DateOffer({ task, mayRepeat, onTake }: Props): ReactNode {
   const dates = useDateContext();
   const found = readDateWords(task.title, dates.today, dates.locale);
-  if (!found) return null;
+  if (!found || (found.repeat && !mayRepeat)) return null;
   const { due, repeat } = found;
   const text = repeat
     ? repeatName(repeat, dates).replace('Every', 'Repeat every')

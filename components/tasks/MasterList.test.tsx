@@ -31,8 +31,7 @@ test('a focus task has a badge, and neither it nor a done task can be moved', as
   expect(app.button('Move to Focus 4')).toBeDisabled();
   await app.press('Close');
   await app.press(app.checkbox('Done: Order ink'));
-  await wait(1000);
-  expect(app.text('Nothing is done yet')).toBeVisible();
+  expect(app.checkbox('Done: Order ink')).not.toBeChecked();
 
   await app.goTo('Today');
   expect(screen.queryByRole('button', { name: new RegExp(`^${FOUR[0]}`) })).toBeNull();
@@ -49,7 +48,7 @@ test('search reaches a task past the 2,000 that are shown', async () => {
   expect(app.text('No done task matches')).toBeVisible();
 });
 
-test('Done shows the latest first, and a reopened task keeps its place until it leaves', async () => {
+test('Done shows the latest first, and a reopened task keeps its place until the filter changes', async () => {
   const hoursAgo = { Old: 900, Early: 2, Yesterday: 20, Late: 1 };
   const tasks = Object.keys(hoursAgo).map((title) => ({ title, done: true }));
   disk.seed({ ...FINISHED_DAY, tasks: [...SIX, ...tasks] });
@@ -58,11 +57,13 @@ test('Done shows the latest first, and a reopened task keeps its place until it 
   }
   await app.open({ path: '/tasks' });
   await app.press(screen.getByRole('radio', { name: 'Done' }));
-  const shown = () => screen.UNSAFE_getByType(List).props.data.map(({ task }) => task.id);
+  const shown = () =>
+    screen.UNSAFE_getByType(List).props.data.flatMap(({ task }) => task?.id ?? []);
   expect(shown()).toEqual(['Late', 'Early', 'Yesterday', 'Old']);
   await app.press(app.checkbox('Done: Early'));
+  await wait(60_000);
   expect(shown()).toEqual(['Late', 'Early', 'Yesterday', 'Old']);
-  await wait(1000);
+  for (const name of ['Open', 'Done']) await app.press(screen.getByRole('radio', { name }));
   expect(shown()).toEqual(['Late', 'Yesterday', 'Old']);
 });
 
@@ -122,4 +123,43 @@ test('a local task can change lists, and keeps its id and slot', async () => {
   expect(disk.query("SELECT id FROM tasks WHERE pendingSync = 'create'")).toEqual([
     { id: FOUR[0] },
   ]);
+});
+
+test('a list is made in the form, takes a paste, and is renamed and deleted, with Undo', async () => {
+  await app.open(ON_THE_LIST);
+  await app.press('New task');
+  await app.type('Title', 'Post the letter');
+  await app.press('New list');
+  await app.type('List name', 'Erands');
+  await app.press('Save');
+  await app.press('New task');
+  expect(screen.getByRole('radio', { name: 'Erands', checked: true })).toBeOnTheScreen();
+  await app.press('Close');
+
+  await app.press(screen.getByRole('radio', { name: 'Erands' }));
+  await app.type('Add task', '- Milk\n- Stamps');
+  await app.press('Rename list');
+  await app.enter('List name', 'my list');
+  expect(app.text('You already have a list called “My list”.')).toBeOnTheScreen();
+  await app.enter('List name', 'Errands');
+  expect(screen.getAllByRole('button', { name: /, Local, Errands$/ })).toHaveLength(3);
+
+  await app.press('Delete list');
+  expect(app.button('Milk, Local')).toBeVisible();
+  await app.press('Undo');
+  expect(app.button('Milk, Local, Errands')).toBeVisible();
+});
+
+test('a repeat is set in the form, and the text of “Add task” outlives a kill', async () => {
+  await app.open(ON_THE_LIST);
+  await app.press(app.row('Order ink'));
+  await app.press(screen.getByRole('radio', { name: 'Every week' }));
+  await app.press(app.checkbox('Saturday'));
+  await app.press('Save');
+  await app.press(app.checkbox('Done: Order ink'));
+  expect(app.text('“Order ink” is done. Next: Saturday.')).toBeVisible();
+  await app.type('Add task', 'Buy st');
+  await app.killAndReopen({ path: '/tasks' });
+  expect(app.button('Order ink, Local, Every Wed, Sat, Back Saturday')).toBeVisible();
+  expect(app.field('Add task')).toHaveDisplayValue('Buy st');
 });

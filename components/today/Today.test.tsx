@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as wording from '@/planner/tasks/wording';
 import { app, wait } from '@/test/app';
 import { disk } from '@/test/disk';
 import { FINISHED_DAY, FOUR, SIX, TODAY } from '@/test/seed';
-
-import * as taskText from '../tasks/TaskText';
 
 const slots = () =>
   disk.query('SELECT taskId FROM focus_snapshots ORDER BY slot').map(({ taskId }) => taskId);
@@ -55,7 +54,7 @@ test('a tick draws no other card or row again', async () => {
   await app.open(FINISHED_DAY);
   await wait();
   expect(app.row('Order ink')).toBeVisible();
-  const drawn = jest.spyOn(taskText, 'useTaskWords');
+  const drawn = jest.spyOn(wording, 'taskWords');
   await app.pick([FOUR[1]]);
   await wait(1000);
   expect(new Set(drawn.mock.calls.map(([task]) => task.id))).toEqual(new Set([FOUR[1]]));
@@ -64,11 +63,13 @@ test('a tick draws no other card or row again', async () => {
 
 test('a card moves without a drag, and its Swap takes two taps and can be undone', async () => {
   await app.open({ ...FINISHED_DAY, size: 'phone' });
+  await app.press('Arrange your Focus 4');
   await app.press(`Move ${FOUR[3]}`);
   await app.press(app.row('To position 1'));
   const reordered = [FOUR[3], ...FOUR.slice(0, 3)];
   expect(slots()).toEqual(reordered);
 
+  await app.press('Close');
   await app.press(`Swap ${FOUR[3]}`);
   await app.type('Search tasks', 'ink');
   await app.press(app.checkbox('Order ink'));
@@ -145,4 +146,19 @@ test('the timeline and the calendar show an event across midnight on both days',
   expect(screen.getAllByRole('button', { name: /^Night train/ })).toHaveLength(2);
   await app.press('Previous week');
   expect(screen.getAllByText('Not loaded')).toHaveLength(2);
+});
+
+test('“Tomorrow” in the evening takes a task off Today, and has it first thing in the morning', async () => {
+  await app.open(FINISHED_DAY);
+  await app.press(app.row('Order ink'));
+  await app.press('Tomorrow');
+  expect(app.checkboxes('Done: Order ink')).toEqual([]);
+  await app.enter('Add task', 'Email the landlord');
+
+  jest.setSystemTime(Date.parse('2027-03-11T07:00Z'));
+  await app.returnToApp();
+  await app.writeLines();
+  expect(app.text('New since yesterday')).toBeVisible();
+  await app.press('Pick these: For today');
+  expect(app.button('Slot 1: Order ink. Clear')).toBeVisible();
 });

@@ -1,11 +1,11 @@
 import { formatCount } from '../text/format';
-import { shortTitle } from './task';
+import { quoted } from './task';
 
 const MOST_NAMED = 10;
 
 /** “Order ink”, “Call the bank” and 12 more */
 export function someTitles(titles: readonly string[]): string {
-  const names = titles.slice(0, MOST_NAMED).map((title) => `“${shortTitle({ title })}”`);
+  const names = titles.slice(0, MOST_NAMED).map((title) => quoted({ title }));
   const others = titles.length - names.length;
   const last = others > 0 ? `${formatCount(others)} more` : names.pop();
   return [names.join(', '), last].filter(Boolean).join(' and ');

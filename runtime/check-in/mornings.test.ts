@@ -101,13 +101,16 @@ describe('when the date changes', () => {
     expect(state().draft.grateful1).toBe('The flight');
   });
 
-  test('a finished day that is live again records what its tasks say', async () => {
+  test('a tick after midnight stays out of yesterday’s record when “New day starts” is moved, and moved back', async () => {
     await open(`${TOMORROW}T01:00Z`, FINISHED_DAY);
     await run(tick(FOUR[0], true));
     const ticks = () => column('SELECT doneAtEndOfDay FROM focus_snapshots ORDER BY slot');
     expect(ticks()).toEqual([0, 0, 0, 0]);
-    await change({ zone: 'America/New_York' });
-    expect([state().gate, ticks()]).toEqual(['open', [1, 0, 0, 0]]);
+    await change({ dayStartHour: 3 });
+    expect(state().gate).toBe('open');
+    await run(tickCard(TODAY, FOUR[1], true));
+    await change({ dayStartHour: 0 });
+    expect(ticks()).toEqual([0, 1, 0, 0]);
   });
 
   test('only the live entry can be changed', async () => {

@@ -36,7 +36,11 @@ function reverted(task: StoredTask, { before, after }: TaskChange, now: number):
  * task's words, which the file no longer has.
  */
 export function revert(changes: readonly TaskChange[]): Command {
-  const byId = new Map(changes.map((change) => [change.before.id, change]));
+  const byId = new Map(
+    changes
+      .filter(({ before, after }) => before !== after)
+      .map((change) => [change.before.id, change]),
+  );
   return silently((writer, moment) =>
     changeTasks(writer, [...byId.keys()], moment, (task) => {
       const change = byId.get(task.id);

@@ -144,7 +144,7 @@ export function remove(ids: readonly string[]): Command {
       const task = changes.find(({ before }) => before.id === ids[0])?.before;
       return {
         report: task && { kind: 'deleted', task },
-        inverse: revert(changes.filter(({ before }) => !before.deleted)),
+        inverse: revert(changes),
       };
     },
   };
