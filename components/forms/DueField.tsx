@@ -29,6 +29,7 @@ export function DueField(props: FieldProps): ReactNode {
       <Cluster gap={6}>
         {QUICK_DATES.map(([text, days]) => (
           <Chip
+            small
             key={text}
             text={text}
             label={`Due ${text.toLowerCase()}`}
@@ -41,6 +42,7 @@ export function DueField(props: FieldProps): ReactNode {
         ))}
         {value === null ? (
           <Chip
+            small
             text="Date"
             label="Set a due date"
             icon="calendar"

@@ -11,6 +11,7 @@ import { useAutoFocus } from '@/ui/Overlay/auto-focus';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { listOption } from '../tasks/ListChips';
 import type { FieldProps } from './checked-field';
 import { LimitedField } from './LimitedField';
 import { useListNamed } from './new-list';
@@ -41,9 +42,9 @@ export function ListField({ task, control }: FieldProps): ReactNode {
   const list = useController({ control, name: 'listId' }).field;
   const newList = useController({ control, name: 'newList' }).field;
   const movable = !task || task.source === 'local';
-  const options = (useLists() ?? [])
-    .filter(({ id, enabled, gone }) => id === list.value || (movable && enabled && !gone))
-    .map((each) => ({ value: each.id, text: listLabel(each) }));
+  const lists = (useLists() ?? []).filter(
+    ({ id, enabled, gone }) => id === list.value || (movable && enabled && !gone),
+  );
   const choose = (listId: string): void => {
     list.onChange(listId);
     newList.onChange(null);
@@ -61,12 +62,13 @@ export function ListField({ task, control }: FieldProps): ReactNode {
       {movable ? (
         <Choice
           label="List"
-          options={options}
+          chips="wrapping"
+          options={lists.map(listOption)}
           value={isBlank(newList.value ?? '') ? list.value : ''}
           onChange={choose}
         />
       ) : (
-        <Text>{options[0]?.text}</Text>
+        <Text>{lists.map(listLabel)}</Text>
       )}
       {newList.value !== null && (
         <NewListName name={newList.value} onChange={newList.onChange} onMade={choose} />

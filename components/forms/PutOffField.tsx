@@ -33,7 +33,7 @@ export function PutOffField({ task, onChoose, onAnotherDay, onBringBack }: Props
     >
       <Cluster gap={6}>
         {choices.map(({ text, onPress }) => (
-          <Chip key={text} text={text} onPress={onPress} />
+          <Chip small key={text} text={text} onPress={onPress} />
         ))}
       </Cluster>
     </Section>

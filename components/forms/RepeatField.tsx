@@ -85,6 +85,7 @@ export function RepeatField({ task, control }: FieldProps): ReactNode {
     <Section title="Repeat">
       <Choice
         label="Repeat"
+        chips="wrapping"
         options={OPTIONS}
         value={value?.every ?? 'never'}
         onChange={(every) => onChange(every === 'never' ? null : { every, weekdays: [], from })}

@@ -25,6 +25,7 @@ import { Failure, Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 import { ConfirmDiscard } from '../layout/Confirm';
 import { ANOTHER_DAY_TITLE, AnotherDay } from '../tasks/PutOffTiles';
@@ -45,11 +46,13 @@ const TITLES = {
 type Page = keyof typeof TITLES;
 
 const GROW = { flexGrow: 1 };
+const WHOLE_LINE = { width: '100%' } as const;
 
 /** Without a task, the form makes a new one: also from the words of one that has been deleted. */
 export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task }): ReactNode {
   const commands = useCommands();
   const [task, setTask] = useState(opened);
+  const { narrow } = useBreakpoints();
   const orphaned = !task && form.taskId !== null;
   const before = task ? form.initial : null;
 
@@ -88,11 +91,12 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
       const listId =
         typed.newList && !isBlank(typed.newList) ? await listNamed(typed.newList) : typed.listId;
       const changes = changesFrom(before, { ...typed, listId });
-      if (changes.listId) changeSettings({ lastListId: listId });
-      if (!task) return commands.submit(taskCommands.create(changes, form.id));
-      const edit = taskCommands.edit(task.id, changes);
+      const change = task
+        ? taskCommands.edit(task.id, changes)
+        : taskCommands.create(changes, form.id);
       try {
-        await commands.submit(then ? together(withoutUndo(edit), then) : edit);
+        await commands.submit(then ? together(withoutUndo(change), then) : change);
+        if (changes.listId) changeSettings({ lastListId: listId });
       } catch (error) {
         if (error instanceof Refusal && error.message === TASK_REMOVED) setTask(undefined);
         throw error;
@@ -130,32 +134,33 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
               warning && <Failure text={warning} />
             )}
             {dayEnded && <Notice text="A new day has started. You can still save this task." />}
-            <Button
-              text={orphaned ? 'Save as a new task' : 'Save'}
-              surface="primary"
-              disabled={overLimit}
-              onPress={save}
-            />
-            {task && (
-              <Cluster>
-                {hasSlots && (
-                  <Button
-                    text="Move to Focus 4"
-                    icon="target"
-                    disabled={Boolean(cannotMove)}
-                    onPress={() => void handleSubmit(show('slots'))()}
-                    style={GROW}
-                  />
-                )}
+            <Cluster>
+              <Button
+                text={orphaned ? 'Save as a new task' : 'Save'}
+                surface="primary"
+                disabled={overLimit}
+                onPress={save}
+                style={narrow ? WHOLE_LINE : GROW}
+              />
+              {task && hasSlots && (
+                <Button
+                  text="Move to Focus 4"
+                  icon="target"
+                  disabled={Boolean(cannotMove)}
+                  onPress={() => void handleSubmit(show('slots'))()}
+                  style={narrow && GROW}
+                />
+              )}
+              {task && (
                 <Button
                   text="Delete"
                   icon="trash"
                   surface="danger"
                   onPress={show('delete')}
-                  style={GROW}
+                  style={narrow && GROW}
                 />
-              </Cluster>
-            )}
+              )}
+            </Cluster>
             {cannotMove && (
               <Text kind="caption" tone="quiet" numberOfLines={3}>
                 {cannotMove}

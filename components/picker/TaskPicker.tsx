@@ -50,7 +50,7 @@ type Props = {
   footer: ReactNode;
   actions?: SectionActions;
   /** Both return whether the query has done its job. If not, it stays. */
-  onPick(task: Task): boolean;
+  onPick(task: Task, fromSearch: boolean): boolean;
   onAdd(title: string, list: NamedList, notes: string | null): boolean;
   onUnpick?(task: Task): void;
   onOptions?(task: Task): void;
@@ -99,13 +99,13 @@ export function TaskPicker(props: Props): ReactNode {
 
   function submit(): void {
     if (!query) props.onReturnWithoutQuery?.();
-    else if (target) void (onPick(target) && search(''));
+    else if (target) void (onPick(target, true) && search(''));
     else if (list) addQuery();
   }
 
   const controls: PickerControls = {
     ...rowFocus,
-    toggle: (task, picked) => (picked && onUnpick ? onUnpick(task) : onPick(task)),
+    toggle: (task, picked) => (picked && onUnpick ? onUnpick(task) : onPick(task, query !== '')),
     doAgain: (task) =>
       add(
         displayTitle(task),

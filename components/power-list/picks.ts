@@ -23,7 +23,7 @@ export function usePicks(): (PickedTask | null)[] {
 
 type Picking = {
   /** Returns whether the task is now among the picks. */
-  pick(task: Task): boolean;
+  pick(task: Task, fromSearch?: boolean): boolean;
   unpick(task: Task): void;
   /** The top rows of a section, as many as there are free slots. */
   pickTop(section: Section): void;
@@ -35,11 +35,13 @@ export function usePicking(): Picking {
   const { state } = useRuntime().session;
   const tasksNow = useTasksNow();
   return {
-    pick(task) {
+    pick(task, fromSearch) {
       act({ kind: 'pick', task });
       const { draft, date } = state.getState();
       const picked = pickedIds(draft).includes(task.id);
-      if (picked && isPutOff(task, date)) void perform(taskCommands.bringBack(task.id));
+      // One that is picked under Later stays there, under the finger.
+      if (picked && isPutOff(task, date))
+        void perform({ ...taskCommands.bringBack(task.id), rearranges: fromSearch });
       return picked;
     },
     unpick: ({ id }) => act({ kind: 'unpick', id }),

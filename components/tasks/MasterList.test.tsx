@@ -34,7 +34,7 @@ test('a focus task has a badge, and neither it nor a done task can be moved', as
   expect(app.checkbox('Done: Order ink')).not.toBeChecked();
 
   await app.goTo('Today');
-  expect(screen.queryByRole('button', { name: new RegExp(`^${FOUR[0]}`) })).toBeNull();
+  expect(app.checkboxes(`Done: ${FOUR[0]}`)).toEqual([]);
 });
 
 test('search reaches a task past the 2,000 that are shown', async () => {
@@ -117,7 +117,7 @@ test('a synced task keeps its odd title, and deleting it names its source', asyn
 test('a local task can change lists, and keeps its id and slot', async () => {
   await app.open({ ...ON_THE_LIST, lists: [{ id: 'Work', source: 'google' }] });
   await app.press(app.row(FOUR[0]));
-  await app.press(screen.getByRole('radio', { name: 'Work · Google Tasks' }));
+  await app.press(screen.getAllByRole('radio', { name: 'Work · Google Tasks' }).at(-1));
   await app.press('Save');
   expect(app.button(`${FOUR[0]}, Google Tasks, Work, Focus 4`)).toBeVisible();
   expect(disk.query("SELECT id FROM tasks WHERE pendingSync = 'create'")).toEqual([

@@ -16,6 +16,7 @@ export function NoteLinks({ notes }: { notes: string }): ReactNode {
       <Cluster gap={6}>
         {addresses.map((address) => (
           <Chip
+            small
             key={address}
             role="link"
             href={address}

@@ -53,7 +53,8 @@ export const SectionHeading = memo(function SectionHeading({
   if (foldsTo === 0) {
     return (
       <Tappable
-        label={`${title}, ${counted(tasks.length, 'task')}, ${unfolded ? 'shown' : 'folded'}`}
+        label={`${title}, ${counted(tasks.length, 'task')}`}
+        expanded={unfolded}
         subject={section.key}
         wide
         onPress={() => onFold(section)}

@@ -151,7 +151,7 @@ test('the timeline and the calendar show an event across midnight on both days',
 test('“Tomorrow” in the evening takes a task off Today, and has it first thing in the morning', async () => {
   await app.open(FINISHED_DAY);
   await app.press(app.row('Order ink'));
-  await app.press('Tomorrow');
+  await app.press(screen.getAllByRole('button', { name: 'Tomorrow' }).at(-1));
   expect(app.checkboxes('Done: Order ink')).toEqual([]);
   await app.enter('Add task', 'Email the landlord');
 

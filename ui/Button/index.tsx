@@ -65,9 +65,13 @@ export function IconButton({ icon, style, ...rest }: IconButtonProps): ReactNode
 }
 
 type ChipProps = Common &
-  Pick<TappableProps, 'label' | 'role' | 'checked' | 'href'> & { text: string; icon?: IconName };
+  Pick<TappableProps, 'label' | 'role' | 'checked' | 'href'> & {
+    text: string;
+    icon?: IconName;
+    small?: boolean;
+  };
 
-export function Chip({ text, icon, style, ...rest }: ChipProps): ReactNode {
+export function Chip({ text, icon, small, style, ...rest }: ChipProps): ReactNode {
   const tone = rest.disabled ? 'quiet' : 'accent';
   const styles = useStyles();
   return (
@@ -77,7 +81,7 @@ export function Chip({ text, icon, style, ...rest }: ChipProps): ReactNode {
       style={[styles.chip, style]}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
-      <Text tone={tone} numberOfLines={1} style={styles.text}>
+      <Text kind={small ? 'caption' : 'body'} tone={tone} numberOfLines={1} style={styles.text}>
         {text}
       </Text>
     </Tappable>
