@@ -1,12 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import {
-  type AddedTask,
-  type Addition,
-  batchOf,
-  idsOf,
-  type NamedList,
-} from '@/planner/check-in/additions';
+import type { AddedTask, Addition, NamedList } from '@/planner/check-in/addition-types';
+import { batchOf, idsOf } from '@/planner/check-in/additions';
 import type { ChangeReport } from '@/planner/tasks/change-report';
 import { isList, type PastedList } from '@/planner/tasks/pasted-list';
 import { displayTitle } from '@/planner/tasks/task';

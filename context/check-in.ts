@@ -2,7 +2,8 @@ import { useEffect, useMemo } from 'react';
 
 import { lightTap } from '@/device/haptics';
 import { keepStorage } from '@/device/storage-access';
-import { type NamedList, tasksOf } from '@/planner/check-in/additions';
+import type { NamedList } from '@/planner/check-in/addition-types';
+import { tasksOf } from '@/planner/check-in/additions';
 import type { CheckInAction, PickedTask } from '@/planner/check-in/check-in';
 import type { Task } from '@/planner/tasks/task';
 import { announce } from '@/ui/announce';

@@ -67,7 +67,7 @@ test('an impossible range gets an error, and no odd request stops the server', a
   expect(await statusOf('/')).toBe(200);
 });
 
-test('a failed `npm run ios` leaves package.json as it was', async ({}, testInfo) => {
+test('a failed `npm run android` leaves package.json as it was', async ({}, testInfo) => {
   const project = testInfo.outputPath('project');
   cpSync('scripts', join(project, 'scripts'), { recursive: true });
   const manifest = join(project, 'package.json');
@@ -78,7 +78,7 @@ test('a failed `npm run ios` leaves package.json as it was', async ({}, testInfo
     join(project, 'node_modules/expo/bin/cli'),
     "require('fs').writeFileSync('package.json', '[]'); process.exit(7);",
   );
-  const failing = execute(process.execPath, [join(project, 'scripts/device.mjs'), 'ios']);
+  const failing = execute(process.execPath, [join(project, 'scripts/device.mjs'), 'android']);
   await expect(failing).rejects.toMatchObject({ code: 7 });
   expect(readFileSync(manifest, 'utf8')).toBe('{}');
 });

@@ -1,7 +1,7 @@
 import { takeNewBuild } from '@/device/offline-copy';
 import { hasWords } from '@/planner/check-in/check-in';
 
-import type { Runtime } from './runtime';
+import type { Runtime } from './runtime-type';
 import { nextUnsavedForm } from './unsaved-forms';
 
 /** An app that is left open moves to a new release as a day starts, unless the user is writing. */

@@ -5,7 +5,7 @@ import { reminder } from '@/device/reminder';
 import { causeOf } from '@/planner/cause';
 import { silentWeekday } from '@/planner/day/reminder-day';
 
-import type { Runtime } from './runtime';
+import type { Runtime } from './runtime-type';
 
 /** Why the chosen reminder is not set. The time is kept, and is tried again at each return. */
 export type ReminderProblem = { kind: 'refused' } | { kind: 'failed'; cause: string } | null;

@@ -1,43 +1,27 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import { readClock, readInstant, watchClock } from '@/device/clock';
 import { deleteTemporaryFiles } from '@/device/files';
 import { onForeground } from '@/device/foreground';
 import { readLocale } from '@/device/locale';
 import type { DayMoment } from '@/planner/day/day';
-import type { Locale } from '@/planner/text/format';
 import {
   closeIfDamaged,
   closeStoredData,
   markForWipe,
   openStoredData,
-  type StoredData,
 } from '@/storage/stored-data';
 
 import { finishRestore } from './backup/finish-restore';
-import { type CheckInSession, createSession } from './check-in/session';
-import { type CommandRunner, createCommandRunner } from './commands/runner';
+import { createSession } from './check-in/session';
+import { createCommandRunner } from './commands/runner';
 import { watchForNewBuild } from './new-build';
 import { watchReminder } from './reminder';
-import { createSettings, type LiveSettings } from './settings';
-import { createSyncTriggers, type SyncTriggers } from './sync-triggers';
+import type { Runtime } from './runtime-type';
+import { createSettings } from './settings';
+import { createSyncTriggers } from './sync-triggers';
 
-/** The running planner. It lives from one launch to the next, or to "Delete all data". */
-export type Runtime = StoredData & {
-  clock(): DayMoment;
-  session: CheckInSession;
-  commands: CommandRunner;
-  settings: LiveSettings;
-  sync: SyncTriggers;
-  locale: StoreApi<Locale>;
-  /** This launch began by deleting everything. */
-  wiped: boolean;
-  /** Starts what no first screen should wait for. A second call does nothing. */
-  startBackgroundWork(): void;
-  /** Deletes everything, and launches again. */
-  wipe(): Promise<void>;
-  close(): Promise<void>;
-};
+export type { Runtime };
 
 /** `wipeFirst` begins from nothing, and `wipeAndRelaunch` ends this runtime for one that does. */
 export async function startRuntime(

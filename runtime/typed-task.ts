@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Addition, withoutText } from '@/planner/check-in/additions';
+import type { Addition } from '@/planner/check-in/addition-types';
+import { withoutText } from '@/planner/check-in/additions';
 import { joinLines } from '@/planner/text/text';
 import { loadTypedTask, saveTypedTask } from '@/storage/forms';
 import type { KeyValues } from '@/storage/key-values';

@@ -44,7 +44,8 @@ export type Database = {
 };
 
 export async function openDatabase(): Promise<Database> {
-  const connection = await openDatabaseAsync(DATABASE_FILE);
+  // A connection that Android kept from before a reload of the app can be dead.
+  const connection = await openDatabaseAsync(DATABASE_FILE, { useNewConnection: true });
   try {
     // Awaited, since a device runs calls side by side, and a transaction ignores `foreign_keys`.
     await connection.execAsync(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type Addition, type NamedList, taskIdOf } from '@/planner/check-in/additions';
+import type { Addition, NamedList } from '@/planner/check-in/addition-types';
+import { taskIdOf } from '@/planner/check-in/additions';
 import { type SpareWords, spareWordsId } from '@/planner/check-in/adopted-drafts';
 import {
   type Draft,

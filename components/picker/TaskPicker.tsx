@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { useLastCheckIn } from '@/context/queries';
 import { useSession } from '@/context/session';
-import type { NamedList } from '@/planner/check-in/additions';
+import type { NamedList } from '@/planner/check-in/addition-types';
 import { pickedIds } from '@/planner/check-in/check-in';
 import { carriedSince } from '@/planner/check-in/offers';
 import { returnTarget, twinOf } from '@/planner/search/search';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDateContext } from '@/context/session';
-import type { AddedTask } from '@/planner/check-in/additions';
+import type { AddedTask } from '@/planner/check-in/addition-types';
 import { readDateWords } from '@/planner/tasks/date-words';
 import type { NewTask } from '@/planner/tasks/pasted-list';
 import { waitingUntil } from '@/planner/tasks/putting-off';

@@ -1,20 +1,9 @@
 // Tasks on their way from "Add task" into the list. The draft holds them until they are stored.
-import { INITIAL_VALUES, type TaskEdits } from '../tasks/fields';
-import type { NewTask } from '../tasks/pasted-list';
-import type { Task, TaskList } from '../tasks/task';
+import { INITIAL_VALUES } from '../tasks/fields';
+import type { Task } from '../tasks/task';
 import { joinLines } from '../text/text';
+import type { Addition, Batch } from './addition-types';
 import { type Draft, withoutPicks } from './check-in';
-
-/** A date or a repeat is there only if the user took up the offer of one. */
-export type AddedTask = NewTask & Pick<TaskEdits, 'due' | 'repeat' | 'putOff'>;
-
-export type NamedList = Pick<TaskList, 'id' | 'source' | 'name'>;
-
-/** `text` is what was typed or pasted, and `id` makes storing it a second time add nothing. */
-export type Addition = { id: string; text: string; tasks: AddedTask[]; list: NamedList };
-
-/** An addition that "Just added" shows. Its tasks' ids follow from these two. */
-export type Batch = { id: string; count: number };
 
 /** The last four digits of the addition's UUID give way to the task's place in it. */
 export function taskIdOf(additionId: string, index: number): string {

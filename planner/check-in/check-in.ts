@@ -2,7 +2,7 @@ import { isList, tasksProblem, typedTasks } from '../tasks/pasted-list';
 import { displayTitle, quoted, type Task } from '../tasks/task';
 import { counted } from '../text/format';
 import { isBlank, lengthProblem, TEXT_LIMITS } from '../text/text';
-import type { Addition, Batch } from './additions';
+import type { Addition, Batch } from './addition-types';
 import { reordered, type Slot, slotRefusal, SLOTS } from './focus';
 
 export type Step = 1 | 2 | 3;

@@ -22,15 +22,6 @@ export const INTEGRATIONS: Record<IntegrationKind, Provides> = {
   google: { name: 'Google', tasks: 'google', calendars: 'google' },
 };
 
-export const SIGN_IN_AGAIN = 'Sign in again';
-
-export const ADMIN_BLOCKED =
-  'Your Google Workspace administrator has blocked this client. Ask them to allow it, then sign in again.';
-
-export function askForScope(apiName: string): string {
-  return `${SIGN_IN_AGAIN}, and allow access to ${apiName}.`;
-}
-
 export function needsSignIn({ status, lastError }: Integration): boolean {
   const cured = ({ code }: Problem): boolean =>
     ['signed-out', 'admin-blocked', 'scope-missing'].includes(code);

@@ -1,7 +1,15 @@
 import { quoted } from '../tasks/task';
-import { ADMIN_BLOCKED, askForScope, SIGN_IN_AGAIN } from './integration';
 
 export type Part = 'tasks' | 'calendars';
+
+export const SIGN_IN_AGAIN = 'Sign in again';
+
+export const ADMIN_BLOCKED =
+  'Your Google Workspace administrator has blocked this client. Ask them to allow it, then sign in again.';
+
+export function askForScope(apiName: string): string {
+  return `${SIGN_IN_AGAIN}, and allow access to ${apiName}.`;
+}
 
 const TRIES_AGAIN = 'The next sync tries again.';
 

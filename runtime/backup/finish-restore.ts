@@ -1,6 +1,6 @@
 import { dropRemainder, readRemainder } from '@/storage/backup/remainder';
 
-import type { Runtime } from '../runtime';
+import type { Runtime } from '../runtime-type';
 
 /** The second half of a restore. Each launch runs it too, in case the app was killed in between. */
 export async function finishRestore({

@@ -1,11 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { AddedTask, Addition, NamedList } from '@/planner/check-in/addition-types';
 import {
-  type AddedTask,
-  type Addition,
   afterFailing,
   afterStoring,
-  type NamedList,
   tasksOf,
   withAddition,
   withoutText,
@@ -16,7 +14,7 @@ import { MY_LIST } from '@/planner/tasks/task';
 import { cleanLine } from '@/planner/text/text';
 import { storeAddition } from '@/storage/entries';
 
-import type { SessionParts } from './state';
+import type { SessionParts } from './parts';
 
 /** Each add shows at once, and resolves once it is stored: to null if it was refused or failed. */
 export type Adding = {

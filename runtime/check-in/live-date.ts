@@ -5,7 +5,8 @@ import { type Drafts, draftsForDate, type EntryState } from '@/planner/day/new-d
 import { keepSpareWords, keepUnfinished, readEntries, startEntry } from '@/storage/entries';
 
 import type { EditTimer } from './edit-timer';
-import type { SessionParts, SessionState } from './state';
+import type { SessionParts } from './parts';
+import type { SessionState } from './state';
 
 /** Keeps the gate and the drafts with the clock's date. */
 export type LiveDate = {

@@ -2,7 +2,8 @@ import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { startStopwatch } from '@/device/stopwatch';
-import { batchOf, idsOf, type NamedList } from '@/planner/check-in/additions';
+import type { NamedList } from '@/planner/check-in/addition-types';
+import { batchOf, idsOf } from '@/planner/check-in/additions';
 import {
   applyAction,
   type CheckInAction,
@@ -24,7 +25,8 @@ import { createDraftKeeper } from './draft-keeper';
 import { createEditTimer } from './edit-timer';
 import { createFailures } from './failures';
 import { createLiveDate } from './live-date';
-import { type Clock, createSessionState, type SessionState } from './state';
+import type { Clock } from './parts';
+import { createSessionState, type SessionState } from './state';
 
 export type { SessionState } from './state';
 

@@ -1,13 +1,8 @@
-import type { LimitFunction } from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { BLANK_DRAFT, type Draft } from '@/planner/check-in/check-in';
-import { type DayMoment, type PlannerDay, plannerDay } from '@/planner/day/day';
+import { type DayMoment, plannerDay, type PlannerDay } from '@/planner/day/day';
 import type { DayChange } from '@/planner/day/new-day';
-import type { Database } from '@/storage/database';
-
-import type { DraftKeeper } from './draft-keeper';
-import type { Failures } from './failures';
 
 export type SessionState = {
   /** The clock as of the last minute. */
@@ -27,19 +22,6 @@ export type SessionState = {
   justAdded: ReadonlySet<string>;
   /** The date was finished just now, and not before this launch. */
   justFinished: boolean;
-};
-
-export type Clock = { moment(): DayMoment; now(): number };
-
-/** What the session's jobs share. */
-export type SessionParts = {
-  state: StoreApi<SessionState>;
-  database: Database;
-  clock: Clock;
-  drafts: DraftKeeper;
-  failures: Failures;
-  /** Changes of date, added tasks and Finish each see the result of the one before. */
-  inTurn: LimitFunction;
 };
 
 export function createSessionState(launch: DayMoment): StoreApi<SessionState> {

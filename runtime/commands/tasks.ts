@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type Addition, batchOf, idsOf } from '@/planner/check-in/additions';
+import type { Addition } from '@/planner/check-in/addition-types';
+import { batchOf, idsOf } from '@/planner/check-in/additions';
 import { type DayMoment, plannerDay } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
 import { INITIAL_VALUES, type TaskEdits, type TaskValues } from '@/planner/tasks/fields';

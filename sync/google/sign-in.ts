@@ -5,7 +5,7 @@ import * as v from 'valibot';
 
 import { redirectUri, showSignInPage } from '@/device/oauth-redirect';
 import { Refusal } from '@/planner/refusal';
-import { ADMIN_BLOCKED, askForScope } from '@/planner/sources/integration';
+import { ADMIN_BLOCKED, askForScope } from '@/planner/sources/problem';
 import { savedSecretOf } from '@/storage/tokens';
 
 import { ADMIN_POLICY, CALENDAR_API, OAUTH, TASKS_API, TIMEOUT } from './endpoints';

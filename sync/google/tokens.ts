@@ -1,7 +1,7 @@
 import { refreshAsync, TokenError } from 'expo-auth-session';
 import pTimeout from 'p-timeout';
 
-import { ADMIN_BLOCKED, SIGN_IN_AGAIN } from '@/planner/sources/integration';
+import { ADMIN_BLOCKED, SIGN_IN_AGAIN } from '@/planner/sources/problem';
 import { deleteGrant, deleteTokens, readToken, writeToken } from '@/storage/tokens';
 
 import { SyncError } from '../source';

@@ -11,7 +11,7 @@ export function announce(text: string): void {
 export const announceAlert: (text: string) => void = announce;
 
 /** As a `ref`, moves a screen reader to the element when it appears. */
-export function moveFocusTo(element: HostInstance | null): () => void {
+export function moveFocusTo(element: HostInstance | null): (() => void) | void {
   // A ref is set before its native view is mounted.
   const timer = setTimeout(() => {
     if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
