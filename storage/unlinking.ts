@@ -60,7 +60,8 @@ async function releaseTasks(
   const released = tasks.map((task) =>
     stays(task) ? copyOf(task) : { ...task, ...placedIn(LOCAL_LIST), deleted: true },
   );
-  const dropped = JSON.stringify(released.filter((task) => task.deleted).map(({ id }) => id));
+  const droppedIds = released.filter((task) => task.deleted).map(({ id }) => id);
+  const dropped = JSON.stringify(droppedIds);
 
   await saveTasks(writer, released);
   // Today's slots keep the source's ids, without any words, to find their tasks again.
@@ -81,7 +82,7 @@ async function releaseTasks(
     [dropped],
   );
   await writer.run('lists', 'DELETE FROM task_lists WHERE source = ?', [source]);
-  await followTasks(writer, today);
+  await followTasks(writer, today, droppedIds);
 }
 
 /**

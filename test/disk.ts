@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { TextDecoder } from 'node:util';
 
-import { plannerSql, storedValues } from './seed';
+import { insertSql, plannerSql, seedSql, storedValues } from './seed';
 
 // SQLite takes its decoder as it loads, and Expo's polyfill is many times slower than Node's.
 global.TextDecoder = TextDecoder;
@@ -11,6 +11,39 @@ const { Database } = require('node-sqlite3-wasm');
 
 const NEVER = new Promise(() => {});
 const CHANGES_DATA = /^\s*(INSERT|UPDATE|DELETE|COMMIT|CREATE)/;
+
+let migrated;
+
+/** A new planner's database, in memory. Emptying the last one is far quicker than migrating another. */
+function blankDatabase() {
+  if (!migrated) {
+    const database = new Database();
+    database.exec(plannerSql({}));
+    const refill = database
+      .all("SELECT name FROM sqlite_master WHERE type = 'table'")
+      .map(
+        ({ name }) =>
+          `DELETE FROM ${name}; ${insertSql(name, database.all(`SELECT * FROM ${name}`))}`,
+      );
+    migrated = { database, refill: refill.join(''), statements: new Map() };
+  }
+  migrated.database.exec(
+    `PRAGMA foreign_keys = OFF; DROP TABLE IF EXISTS restore_remainder; ${migrated.refill}`,
+  );
+  return migrated.database;
+}
+
+/** The database in memory is never closed, so it can keep its statements. */
+function rowsOf(database, sql, params) {
+  if (database !== migrated?.database) return database.all(sql, params);
+  const { statements } = migrated;
+  const statement = statements.get(sql) ?? database.prepare(sql);
+  // One that fails cannot be used again.
+  statements.delete(sql);
+  const rows = statement.all(params);
+  statements.set(sql, statement);
+  return rows;
+}
 
 /** The device's storage under Jest: real SQLite files, and what AsyncStorage and the keychain hold. */
 export const disk = {
@@ -25,8 +58,7 @@ export const disk = {
   /** Simulations keep the database in memory, where it is several times faster. */
   reset({ inMemory = false } = {}) {
     disk.kill();
-    disk.memory?.close();
-    disk.memory = inMemory ? new Database() : null;
+    disk.memory = inMemory ? blankDatabase() : null;
     if (disk.folder) rmSync(disk.folder, { recursive: true });
     Object.assign(disk, { folder: '', dead: false, beforeWrite: () => {} });
     disk.values.clear();
@@ -46,7 +78,7 @@ export const disk = {
 
   /** Stores a planner as if it had been used before. */
   seed(data) {
-    disk.exec(plannerSql(data));
+    disk.exec(disk.memory ? seedSql(data) : plannerSql(data));
     disk.values = new Map(Object.entries(storedValues(data)));
   },
 
@@ -71,7 +103,7 @@ export const disk = {
   /** A test's own look at the database. */
   query(sql) {
     const database = disk.open();
-    const rows = database.all(sql);
+    const rows = rowsOf(database, sql);
     if (!disk.memory) database.close();
     return rows;
   },
@@ -130,9 +162,9 @@ class NativeDatabase {
 class NativeStatement {
   runAsync(database, params) {
     return database.use(this.sql, () => {
-      const [first, ...rest] = database.sqlite.all(this.sql, Object.values(params));
+      const [first, ...rest] = rowsOf(database.sqlite, this.sql, Object.values(params));
       Object.assign(this, { first, rest });
-      const { changes } = database.sqlite.get('SELECT changes() AS changes');
+      const [{ changes }] = rowsOf(database.sqlite, 'SELECT changes() AS changes');
       return { changes, lastInsertRowId: 0, firstRowValues: Object.values(first ?? {}) };
     });
   }

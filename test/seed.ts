@@ -33,7 +33,7 @@ export const LINES = {
  * SQL that fills a migrated database. Tasks are given top first, as titles or as objects, and a
  * task's id is its title unless it has one. A day's `focus` names task ids.
  */
-function seedSql({ lists = [], tasks = [], days = [], events = [], today }) {
+export function seedSql({ lists = [], tasks = [], days = [], events = [], today = TODAY }) {
   const sourceOf = (listId) => lists.find(({ id }) => id === listId)?.source ?? 'local';
   const rows = tasks
     .map((task) => (typeof task === 'string' ? { title: task } : task))
@@ -128,7 +128,7 @@ function seedSql({ lists = [], tasks = [], days = [], events = [], today }) {
 
 /** SQL that makes a whole database, as if the app had been used before. */
 export function plannerSql({ format = MIGRATIONS.length, ...data }) {
-  return `BEGIN; ${MIGRATIONS.slice(0, format).join('')} ${seedSql({ today: TODAY, ...data })}
+  return `BEGIN; ${MIGRATIONS.slice(0, format).join('')} ${seedSql(data)}
     PRAGMA user_version = ${format}; COMMIT;`;
 }
 

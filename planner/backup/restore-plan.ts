@@ -33,6 +33,8 @@ export type RestorePlan = Contents & {
   replaced: FinishedDay[];
   /** Those of `tasks` that had been deleted here. */
   returning: SavedTask[];
+  /** The ids of the tasks that today's record has to catch up with. */
+  followed: string[];
   /** Edits that the backup had yet to send, to tasks that this device has. */
   offers: Omit<LostText, 'id' | 'source'>[];
 };
@@ -141,5 +143,22 @@ export function planRestore(
   const deletedHere = new Set(here.tasks.filter(({ deleted }) => deleted).map(({ id }) => id));
   const returning = tasks.filter(({ id }) => deletedHere.has(id));
   const offers = backup.tasks.flatMap((task) => offerOf(task, matches.get(task.id)));
-  return { finished, unfinished, lists, tasks, setAside, clashes, replaced, returning, offers };
+  // A day that had ended where the backup was saved stays as it ended, even if it is today here.
+  const live = finished.find(({ date }) => date === here.today && date >= backup.savedOn);
+  const followed = [
+    ...returning.map(({ id }) => id),
+    ...(live?.slots ?? []).map(({ taskId }) => taskId),
+  ];
+  return {
+    finished,
+    unfinished,
+    lists,
+    tasks,
+    setAside,
+    clashes,
+    replaced,
+    returning,
+    followed,
+    offers,
+  };
 }

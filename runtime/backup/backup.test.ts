@@ -207,6 +207,27 @@ describe('restoring', () => {
     });
   });
 
+  test('a day that has ended keeps its record when its task comes back', async () => {
+    const data = { tasks: FOUR, days: [{ date: '2027-03-09', focus: FOUR }] };
+    const text = await backupOf(data);
+    const sql =
+      'UPDATE tasks SET deleted = 1, done = 1, doneAt = 1; UPDATE focus_snapshots SET removed = 1';
+    const runtime = await newDevice({ ...data, sql });
+    const ended = await runtime.database.read(readFinishedDays);
+    await restore(runtime, text);
+    expect([openTitles(), await runtime.database.read(readFinishedDays)]).toEqual([FOUR, ended]);
+  });
+
+  test('a day that had ended in the backup keeps its record, though it is still today here', async () => {
+    jest.setSystemTime(MORNING + DAY);
+    const text = await backupOf({ ...FINISHED_DAY, sql: 'UPDATE tasks SET done = 1, doneAt = 1' });
+    jest.setSystemTime(MORNING);
+    await restore(await newDevice(), text);
+    expect(disk.query('SELECT DISTINCT doneAtEndOfDay FROM focus_snapshots')).toEqual([
+      { doneAtEndOfDay: 0 },
+    ]);
+  });
+
   test('where both finished a date with different words the user chooses, and no word is lost', async () => {
     const dates = ['2027-03-09', TODAY];
     const text = await backupOf({ tasks: SIX, days: dates.map((date) => ({ date, focus: FOUR })) });

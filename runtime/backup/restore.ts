@@ -75,7 +75,7 @@ export async function restoreBackup(
     await addContents(writer, found.plan);
     await keepLostText(writer, found.plan.offers);
     for (const words of found.plan.setAside) await keepSpareWords(writer, words, moment.now);
-    await followTasks(writer, plannerDay(moment));
+    await followTasks(writer, plannerDay(moment), found.plan.followed);
     await leaveRemainder(writer, found.remainder);
     return found;
   });

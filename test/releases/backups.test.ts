@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 
+import { openDatabase } from '@/storage/database';
 import { readFocus, readSwappedOut } from '@/storage/focus';
 import { readHistory } from '@/storage/history';
 import { readKeptCopies } from '@/storage/kept-copies';
 import { readListedTasks } from '@/storage/tasks';
 
 import { newDevice, restore } from '../backups';
+import { disk } from '../disk';
 import { reminder } from '../recording-reminder';
 import { LINES, TODAY } from '../seed';
 
@@ -55,4 +57,14 @@ test('a backup from release 1.1 restores whole', async () => {
     ]);
     expect(await readSwappedOut(reader, '2027-03-08')).toEqual(['Return the library books']);
   });
+});
+
+test('format 2’s restored task that was never sent can still be known at its source', async () => {
+  disk.seed({ format: 2, tasks: ['Restored', 'Kept by an unlink'] });
+  disk.exec(`UPDATE tasks SET origin = '{"source":"google","listId":"work","externalId":null,"agreed":{}}';
+    UPDATE tasks SET editedAt = '{"title":1,"notes":1,"due":1,"done":1}' WHERE id <> 'Restored'`);
+  await openDatabase();
+  expect(
+    disk.query("SELECT origin ->> '$.maybeSent.titles[0]' AS title FROM tasks ORDER BY id"),
+  ).toEqual([{ title: null }, { title: 'Restored' }]);
 });
