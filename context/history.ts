@@ -16,6 +16,9 @@ import { useToday } from './session';
 // SWR's own comparison would hash every day.
 const BY_IDENTITY = { compare: Object.is };
 
+/** Entries are read in growing batches, so that ten years open as fast as a month. */
+export const FIRST_BATCH = 32;
+
 /** The newest `limit` entries up to `until`. While more are being read, these are still the ones before. */
 export function useHistory(until: PlannerDay, limit: number): HistoryBatch | undefined {
   return useQuery<HistoryBatch>(
@@ -26,6 +29,11 @@ export function useHistory(until: PlannerDay, limit: number): HistoryBatch | und
     },
     { ...BY_IDENTITY, keepPreviousData: true },
   );
+}
+
+/** For whatever links to History, which then opens whole in its first frame. */
+export function useHistoryAhead(): void {
+  useHistory(useToday(), FIRST_BATCH);
 }
 
 /** Every day's words, ready to search. */

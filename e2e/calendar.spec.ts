@@ -53,3 +53,9 @@ test('an upright tablet’s week opens at today, with its due tasks in view', as
   await expect(app.button('Wednesday, March 10')).toBeInViewport();
   await expect(app.button('Pay rent, task')).toBeInViewport();
 });
+
+test('the tasks under a long day are one tap away @phone-only', async ({ app }) => {
+  await app.openFinishedDay({ ...OPEN, tasks: [...FOUR, { title: 'Pay rent', due: TODAY }] });
+  await app.button('1 task due').click();
+  await expect(app.row('Pay rent')).toBeInViewport();
+});

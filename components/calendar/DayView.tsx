@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useNoCalendar, useSchedule, useTasksDue } from '@/context/schedule';
 import type { CalendarDate } from '@/planner/day/day';
@@ -8,7 +7,7 @@ import type { Task } from '@/planner/tasks/task';
 import { counted } from '@/planner/text/format';
 import { TextButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { List } from '@/ui/List';
+import { PlainList } from '@/ui/PlainList';
 import { Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
@@ -24,6 +23,7 @@ import { NO_CALENDAR, UpdatedNote } from './UpdatedNote';
 
 /** The share of the window that shows what came before now, when the day opens. */
 const LEAD_IN = 0.4;
+const ROW_HEIGHT = 60;
 /** The share of a wide window that the sidebar and the tasks leave to the schedule. */
 const SCHEDULE_SHARE = 0.47;
 
@@ -37,7 +37,7 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
   const { height } = useWindowDimensions();
   const pullToSync = usePullToSync();
   const column = useRef<ScrollView>(null);
-  const list = useRef<FlashListRef<Task>>(null);
+  const list = useRef<FlatList<Task>>(null);
   const top = useRef<View>(null);
 
   const scrollTo = (mark: View): void => {
@@ -48,6 +48,11 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
       else list.current?.scrollToOffset({ offset, animated: false });
     });
   };
+
+  const scrollToTasks = (): void =>
+    top.current?.measure((_x, _y, _width, above) =>
+      list.current?.scrollToOffset({ offset: above - ROW_HEIGHT, animated: false }),
+    );
 
   const gridWidth = (wide ? textWidth * SCHEDULE_SHARE : textWidth) - 2 * GUTTER;
   const schedule = (
@@ -76,11 +81,12 @@ export function DayView({ date }: { date: CalendarDate }): ReactNode {
           <TextButton
             icon="down"
             text={`${counted(due.length, 'task')} due`}
-            onPress={() => void list.current?.scrollToIndex({ index: 0, viewPosition: 0.2 })}
+            onPress={scrollToTasks}
             style={styles.toTasks}
           />
         )}
-        <List
+        <PlainList
+          rowHeight={ROW_HEIGHT}
           ref={list}
           data={due}
           keyExtractor={({ id }) => id}

@@ -1,21 +1,19 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
-import { useHistory } from '@/context/history';
+import { FIRST_BATCH, useHistory } from '@/context/history';
 import { useLocale, useToday } from '@/context/session';
 import type { PlannerDay } from '@/planner/day/day';
 import { type HistoryRow, historyRows } from '@/planner/day/history';
 import { formatMonth } from '@/planner/text/format';
 import { TextButton } from '@/ui/Button';
-import { List } from '@/ui/List';
+import { PlainList } from '@/ui/PlainList';
 import { Text } from '@/ui/Text';
 import { FIT } from '@/ui/theme/shapes';
 
 import { useDayStyles } from './day-styles';
 import { DayRow, SkippedRow } from './DayRow';
 
-/** Entries are read in growing batches, so that ten years open as fast as a month. */
-const FIRST_BATCH = 24;
+const ROW_HEIGHT = 125;
 
 /** The days up to `until`, newest first, under their months. */
 export function DayList({ until, onToday }: { until: PlannerDay; onToday(): void }): ReactNode {
@@ -36,18 +34,16 @@ export function DayList({ until, onToday }: { until: PlannerDay; onToday(): void
     );
   };
   return (
-    <List
+    <PlainList
+      rowHeight={ROW_HEIGHT}
       data={historyRows(locale, batch.entries, until, batch.oldest)}
       keyExtractor={({ kind, date }) => kind + date}
-      getItemType={({ kind }) => kind}
       renderItem={draw}
       onEndReached={() => batch.hasMore && setLimit(batch.entries.length * 4)}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         until < today ? (
-          <View style={styles.place}>
-            <TextButton icon="up" text="Back to today" onPress={onToday} style={FIT} />
-          </View>
+          <TextButton icon="up" text="Back to today" onPress={onToday} style={FIT} />
         ) : null
       }
       ListFooterComponent={

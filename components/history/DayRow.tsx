@@ -29,46 +29,44 @@ export function DayRow({ entry }: { entry: HistoryEntry }): ReactNode {
   // A phone has no room for a third column.
   const underDate = narrow && complete;
   return (
-    <View style={styles.place}>
-      <Tappable
-        label={`${formatDate(locale, date, 'long', today)}, ${status}`}
-        subject={date}
-        wide
-        onPress={() => sheets.open(<PastDaySheet first={date} />)}
-        style={[styles.row, !tight && styles.beside]}
-      >
-        <Text kind="caption" tone="quiet" style={!tight && styles.date}>
-          <Text kind="heading" tone="accent">
-            {formatDate(locale, date, 'day', today)}
-          </Text>
-          {tight ? ` ${weekday}` : `\n${weekday}`}
-          {underDate && (tight ? ` · ${status}` : `\n${status}`)}
+    <Tappable
+      label={`${formatDate(locale, date, 'long', today)}, ${status}`}
+      subject={date}
+      wide
+      onPress={() => sheets.open(<PastDaySheet first={date} />)}
+      style={[styles.row, !tight && styles.beside]}
+    >
+      <Text kind="caption" tone="quiet" style={!tight && styles.date}>
+        <Text kind="heading" tone="accent">
+          {formatDate(locale, date, 'day', today)}
         </Text>
-        <View style={[styles.words, !tight && FILL]}>
-          {gratitudes.map((line, index) => line !== '' && <Text key={index}>{line}</Text>)}
-          {excitement !== '' && (
-            <View style={styles.marked}>
-              <View style={styles.icon}>
-                <Icon name="sparkle" size={scaled(14)} tone="quiet" />
-              </View>
-              <Text kind="caption" tone="quiet" style={styles.text}>
-                {excitement}
-              </Text>
+        {tight ? ` ${weekday}` : `\n${weekday}`}
+        {underDate && (tight ? ` · ${status}` : `\n${status}`)}
+      </Text>
+      <View style={[styles.words, !tight && FILL]}>
+        {gratitudes.map((line, index) => line !== '' && <Text key={index}>{line}</Text>)}
+        {excitement !== '' && (
+          <View style={styles.marked}>
+            <View style={styles.icon}>
+              <Icon name="sparkle" size={scaled(14)} tone="quiet" />
             </View>
-          )}
-          {narrow && !complete && (
-            <Text kind="caption" tone="quiet">
-              {status}
+            <Text kind="caption" tone="quiet" style={styles.text}>
+              {excitement}
             </Text>
-          )}
-        </View>
-        {!narrow && (
+          </View>
+        )}
+        {narrow && !complete && (
           <Text kind="caption" tone="quiet">
             {status}
           </Text>
         )}
-      </Tappable>
-    </View>
+      </View>
+      {!narrow && (
+        <Text kind="caption" tone="quiet">
+          {status}
+        </Text>
+      )}
+    </Tappable>
   );
 }
 

@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { type FlatList, Text as NativeText, View } from 'react-native';
 
 import { useJournal } from '@/context/history';
 import { useLocale, useToday } from '@/context/session';
@@ -11,7 +10,7 @@ import { counted, formatDate } from '@/planner/text/format';
 import { EmptyState } from '@/ui/EmptyState';
 import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/Icon/paths';
-import { List } from '@/ui/List';
+import { PlainList } from '@/ui/PlainList';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -19,6 +18,8 @@ import { scaled } from '@/ui/theme/type-size';
 
 import { useDayStyles } from './day-styles';
 import { PastDaySheet } from './PastDaySheet';
+
+const ROW_HEIGHT = 72;
 
 const ICONS: Record<FoundLine['kind'], IconName> = {
   gratitude: 'heart',
@@ -32,51 +33,51 @@ function FoundDay({ day, query }: { day: JournalDay; query: string }): ReactNode
   const date = formatDate(useLocale(), day.date, 'long', useToday());
   const lines = foundLines(day, query);
   return (
-    <View style={styles.place}>
-      <Tappable
-        label={[date, checkInWords(day.complete), ...lines.map(({ text }) => text)].join(', ')}
-        subject={day.date}
-        wide
-        onPress={() => sheets.open(<PastDaySheet first={day.date} />)}
-        style={[styles.row, styles.words]}
-      >
-        <Text kind="caption" tone="quiet">
-          {date}
-        </Text>
-        {lines.map(({ kind, text, matched }, line) => (
-          <View key={line} style={styles.marked}>
-            <View style={styles.icon}>
-              <Icon name={ICONS[kind]} size={scaled(18)} />
-            </View>
-            <Text style={styles.text}>
-              {markMatches(text, matched).map((part, index) =>
-                part.matched ? (
-                  <NativeText key={index} style={styles.match}>
-                    {part.text}
-                  </NativeText>
-                ) : (
-                  part.text
-                ),
-              )}
-            </Text>
+    <Tappable
+      label={[date, checkInWords(day.complete), ...lines.map(({ text }) => text)].join(', ')}
+      subject={day.date}
+      wide
+      onPress={() => sheets.open(<PastDaySheet first={day.date} />)}
+      style={[styles.row, styles.words]}
+    >
+      <Text kind="caption" tone="quiet">
+        {date}
+      </Text>
+      {lines.map(({ kind, text, matched }, line) => (
+        <View key={line} style={styles.marked}>
+          <View style={styles.icon}>
+            <Icon name={ICONS[kind]} size={scaled(18)} />
           </View>
-        ))}
-      </Tappable>
-    </View>
+          <Text style={styles.text}>
+            {markMatches(text, matched).map((part, index) =>
+              part.matched ? (
+                <NativeText key={index} style={styles.match}>
+                  {part.text}
+                </NativeText>
+              ) : (
+                part.text
+              ),
+            )}
+          </Text>
+        </View>
+      ))}
+    </Tappable>
   );
 }
 
 /** The days that match, each with the lines that it matched by. */
 export function FoundDays({ query }: { query: string | null }): ReactNode {
   const styles = useDayStyles();
-  const list = useRef<FlashListRef<JournalDay>>(null);
+  const list = useRef<FlatList<JournalDay>>(null);
   const journal = useJournal();
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   if (!journal || query === null) return null;
 
   const days = searchDays(journal, query);
   return (
-    <List
+    <PlainList
+      rowHeight={ROW_HEIGHT}
+      windowSize={1.5}
       ref={list}
       data={days}
       renderItem={({ item }) => <FoundDay day={item} query={query} />}

@@ -7,9 +7,8 @@ import { GUTTER } from '../layout/Screen';
 const INSET = 10;
 
 export const useDayStyles = themedStyles((colors) => ({
-  list: { paddingBottom: 24 },
-  place: { ...COLUMN, paddingHorizontal: GUTTER - INSET },
-  heading: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 22, paddingBottom: 4 },
+  list: { paddingBottom: 24, ...COLUMN, paddingHorizontal: GUTTER - INSET },
+  heading: { paddingHorizontal: INSET, paddingTop: 22, paddingBottom: 4 },
   row: {
     minHeight: TARGET,
     paddingHorizontal: INSET,
@@ -19,11 +18,10 @@ export const useDayStyles = themedStyles((colors) => ({
   beside: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
   date: { minWidth: scaled(44), textAlign: 'center' },
   skipped: {
-    ...COLUMN,
     ...ROW,
     flexWrap: 'wrap',
     columnGap: 14,
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: INSET,
     paddingVertical: 10,
   },
   words: { gap: 3 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useHistoryAhead } from '@/context/history';
 import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/Icon/paths';
 import { Tappable } from '@/ui/Tappable';
@@ -29,6 +30,7 @@ type Props = {
 
 export function Sidebar({ route: current, onLeave }: Props): ReactNode {
   const { rail: folded, textScale } = useBreakpoints();
+  useHistoryAhead();
   return (
     <View role="navigation" style={{ width: folded ? RAIL_WIDTH : WIDTH * Math.sqrt(textScale) }}>
       <ScrollView contentContainerStyle={[styles.links, folded && styles.rail]}>

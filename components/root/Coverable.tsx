@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-// Takes a browser's covered screen out of Tab's way. A device ignores it, and needs none.
-const COVERED = { flex: 1, visibility: 'hidden' } as ViewStyle;
+// Takes a browser's covered screen out of Tab's way, without restyling all that is in it as
+// `visibility` would. A device ignores it, and needs none.
+const COVERED = { flex: 1, contentVisibility: 'hidden' } as ViewStyle;
 const ON_TOP = { flex: 1 };
 
 /**
