@@ -111,7 +111,7 @@ export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
     />
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, look.packed && styles.packed]}>
       {closed ? (
         <View
           accessible

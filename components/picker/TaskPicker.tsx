@@ -18,7 +18,7 @@ import {
 import { cleanLine } from '@/planner/text/text';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { HIDDEN } from '@/ui/theme/shapes';
+import { FILL, HIDDEN, ROW } from '@/ui/theme/shapes';
 
 import { useRowLook } from '../tasks/row-look';
 import { useRowStyles } from '../tasks/row-styles';
@@ -42,10 +42,11 @@ type Props = {
   /** Nobody is aiming at a row, so rows are free to move. */
   covered?: boolean;
   oneLine: boolean;
-  titleLines?: number;
+  packed?: boolean;
   searchRef: RefObject<TextInput | null>;
   autoFocus?: boolean;
-  /** These two show only while there is no query. */
+  /** These three show only while there is no query. */
+  besideSearch?: ReactNode;
   header: ReactNode;
   footer: ReactNode;
   actions?: SectionActions;
@@ -81,7 +82,7 @@ export function TaskPicker(props: Props): ReactNode {
   const target = useSession(({ draft }) =>
     returnTarget(leading, query, [...pickedIds(draft), ...slotIds]),
   );
-  const look = useRowLook(props.oneLine, query, props.titleLines);
+  const look = useRowLook(props.oneLine, query, props.packed);
   const last = useLastCheckIn();
 
   function search(text: string): void {
@@ -115,6 +116,7 @@ export function TaskPicker(props: Props): ReactNode {
     openOptions: onOptions,
   };
 
+  const beside = typed === '' && props.besideSearch;
   const addRow = query !== '' && !twinOf(leading, query) && (
     <Tappable
       wide
@@ -132,15 +134,21 @@ export function TaskPicker(props: Props): ReactNode {
 
   return (
     <View style={styles.picker}>
-      <SearchField
-        ref={searchRef}
-        autoFocus={props.autoFocus}
-        value={typed}
-        problem={refusal}
-        onChange={search}
-        onReturn={submit}
-        onArrowDown={() => rowFocus.focusRow(0, 1)}
-      />
+      <View style={styles.line}>
+        <View style={FILL}>
+          <SearchField
+            ref={searchRef}
+            autoFocus={props.autoFocus}
+            value={typed}
+            placeholder={beside ? 'Search' : 'Search tasks'}
+            problem={refusal}
+            onChange={search}
+            onReturn={submit}
+            onArrowDown={() => rowFocus.focusRow(0, 1)}
+          />
+        </View>
+        {beside && <View style={styles.beside}>{beside}</View>}
+      </View>
       <TaskRows
         list={list}
         view={view}
@@ -166,6 +174,8 @@ export function TaskPicker(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   picker: { flex: 1, gap: 4 },
+  line: { ...ROW, gap: 6 },
+  beside: { width: '58%' },
   rows: { paddingBottom: 16 },
   header: { gap: 4 },
   add: { flexGrow: 0, flexBasis: 'auto' },

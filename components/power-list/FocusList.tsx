@@ -2,6 +2,7 @@ import { type ReactNode, type RefObject, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useCheckInAdder } from '@/context/adding';
+import { useOpenLists } from '@/context/queries';
 import { useShownCalendars } from '@/context/schedule';
 import { useSession, useToday } from '@/context/session';
 import { SLOTS } from '@/planner/check-in/focus';
@@ -45,7 +46,7 @@ export function FocusList({
   const adder = useCheckInAdder();
   const { pick, unpick, pickTop } = usePicking();
   const { layout } = useFocusLayout();
-  const { narrow, tight } = useBreakpoints();
+  const { narrow } = useBreakpoints();
   const today = useToday();
   const hasCalendar = useShownCalendars().length > 0;
 
@@ -57,6 +58,8 @@ export function FocusList({
   const [ideasFor, setIdeasFor] = useState<string | null>(null);
   if (tooFew && ideasFor !== visit) setIdeasFor(visit);
 
+  const hasChips = useOpenLists().length > 1;
+  const schedule = hasCalendar && <ScheduleLine />;
   const pickThese = { text: 'Pick these', onPress: pickTop };
   const goThrough = { text: 'Go through them', onPress: onReview };
   const small = layout !== 'columns' && layout !== 'stacked';
@@ -68,7 +71,7 @@ export function FocusList({
       revision={revision}
       covered={covered}
       oneLine={layout === 'columns'}
-      titleLines={small && !tight ? 2 : 3}
+      packed={small}
       actions={{
         added: [pickThese],
         unfinished: [{ ...goThrough, icon: narrow || small ? 'cards' : undefined }, pickThese],
@@ -83,16 +86,18 @@ export function FocusList({
         return true;
       }}
       onReturnWithoutQuery={onFinish}
+      besideSearch={
+        layout === 'lower' &&
+        (hasChips || hasCalendar) && (
+          <ListChips chosen={chosen} onChoose={onChoose} after={schedule} />
+        )
+      }
       header={
         <>
           <SyncNotice of="tasks" />
           {layout === 'stacked' && <ScheduleLine />}
-          {(layout !== 'lowest' || chosen) && (
-            <ListChips
-              chosen={chosen}
-              onChoose={onChoose}
-              before={small && hasCalendar && <ScheduleLine />}
-            />
+          {layout !== 'lower' && (layout !== 'lowest' || chosen) && (
+            <ListChips chosen={chosen} onChoose={onChoose} before={small && schedule} />
           )}
           <AddTaskField adder={adder} list={chosen} roomy={!narrow && !small} />
         </>

@@ -12,8 +12,9 @@ import { SOURCE_ICONS } from './row-look';
 type Props = {
   chosen: TaskList | undefined;
   onChoose(listId: string | null): void;
-  /** Shares the line, where height is scarce. */
+  /** These share the line, where height is scarce. */
   before?: ReactNode;
+  after?: ReactNode;
 };
 
 /** The list whose chip is chosen, for as long as that list is there. */
@@ -35,9 +36,9 @@ export function listOption(list: TaskList): {
 const ALL = { value: '', text: 'All', label: 'All lists' };
 
 /** Narrows the tasks to one list. A tap on the chosen one shows them all again. */
-export function ListChips({ chosen, onChoose, before }: Props): ReactNode {
+export function ListChips({ chosen, onChoose, before, after }: Props): ReactNode {
   const lists = useOpenLists();
-  if (lists.length < 2) return before;
+  if (lists.length < 2) return before ?? after;
   return (
     <ScrollView
       horizontal
@@ -45,7 +46,7 @@ export function ListChips({ chosen, onChoose, before }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      {before && <View style={styles.before}>{before}</View>}
+      {before && <View style={styles.guest}>{before}</View>}
       <Choice
         label="Lists"
         chips="line"
@@ -53,11 +54,12 @@ export function ListChips({ chosen, onChoose, before }: Props): ReactNode {
         value={chosen?.id ?? ALL.value}
         onChange={(id) => onChoose(id === chosen?.id ? null : id)}
       />
+      {after && <View style={styles.guest}>{after}</View>}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  before: { maxWidth: scaled(205), marginRight: 6 },
+  guest: { maxWidth: scaled(205), marginRight: 6 },
 });

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   list: { ...ROW, gap: 6, paddingTop: 16, paddingBottom: 4, paddingHorizontal: 12 },
   heading: { ...ROW, flexWrap: 'wrap', alignContent: 'center', minHeight: TARGET, paddingLeft: 12 },
   folding: { paddingRight: 13, borderRadius: RADIUS.card },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(90) },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(85) },
 });

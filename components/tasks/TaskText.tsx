@@ -48,7 +48,7 @@ export function TaskText({ task, words, look, remark, struck, badge }: Props): R
   const title = (
     <Text
       tone={struck ? 'quiet' : 'text'}
-      numberOfLines={look.titleLines}
+      numberOfLines={look.packed ? 2 : 3}
       style={struck && styles.struck}
     >
       {marked(words.title, query, styles.mark)}
@@ -74,7 +74,7 @@ export function TaskText({ task, words, look, remark, struck, badge }: Props): R
   );
   return (
     <>
-      <View style={styles.text}>
+      <View style={[styles.text, !look.packed && styles.airy]}>
         {title}
         {!oneLine && (source || dates) && (
           <View style={styles.details}>

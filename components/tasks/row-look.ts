@@ -11,15 +11,13 @@ export type RowLook = DateContext & {
   query: string;
   /** Details stand beside the title, and not under it. */
   oneLine: boolean;
-  titleLines: number;
+  /** Height is scarce: titles stop at two lines, with no air around them. */
+  packed: boolean;
 };
 
-export function useRowLook(oneLine: boolean, query = '', titleLines = 3): RowLook {
+export function useRowLook(oneLine: boolean, query = '', packed = false): RowLook {
   const dates = useDateContext();
-  return useMemo(
-    () => ({ ...dates, query, oneLine, titleLines }),
-    [dates, query, oneLine, titleLines],
-  );
+  return useMemo(() => ({ ...dates, query, oneLine, packed }), [dates, query, oneLine, packed]);
 }
 
 export const SOURCE_ICONS: Record<Source, IconName> = {

@@ -10,11 +10,13 @@ export const useRowStyles = themedStyles((colors) => ({
     gap: 10,
     minHeight: 48,
     paddingHorizontal: 8,
-    paddingVertical: 2,
+
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  packed: { paddingVertical: 0 },
+  airy: { paddingVertical: 4 },
   target: { borderColor: colors.borderStrong },
   side: {
     ...CENTERED,

@@ -92,7 +92,7 @@ const useStyles = themedStyles((colors) => ({
   pill: { ...CENTERED, flexDirection: 'row', gap: 8, borderRadius: RADIUS.pill, maxWidth: '100%' },
   regular: { minHeight: TARGET, paddingHorizontal: 18, paddingVertical: 6 },
   flow: { minHeight: 70, paddingHorizontal: 24 },
-  flowShort: { minHeight: 50, paddingHorizontal: 20 },
+  flowShort: { minHeight: 45, paddingHorizontal: 20 },
   disabled: { borderWidth: 1.5, borderColor: colors.quietBorder },
   link: {
     ...CENTERED,
