@@ -37,7 +37,7 @@ const EVERYTHING = ['{components,context,device,planner,runtime,storage,sync,tes
 
 // The acceptance tests, and whatever else has code that differs between the two platforms.
 const ON_ANDROID = [
-  'components/**/{PowerList,MasterList,Integrations,Profile,forms}',
+  'components/**/{PowerList,MasterList,Integrations,Profile,forms,keyboard-and-back}',
   'device/**/*',
 ];
 

@@ -58,6 +58,8 @@
       }
       [data-cell] {
         contain: layout style;
+        /* A browser would scroll after a row that the list reuses further on. */
+        overflow-anchor: none;
       }
       /* first-paint.js sets the theme, unless the page's files are not at the root of its address. */
       #misplaced {
@@ -105,8 +107,8 @@
   <body>
     <noscript>Mindful Daily Planner needs JavaScript.</noscript>
     <p id="misplaced">
-      Mindful Daily Planner could not find its files. It has to be at the root of an address, such as
-      https://planner.example.com/, and not in a folder under it.
+      Mindful Daily Planner could not find its files. It has to be at the root of an address, such
+      as https://planner.example.com/, and not in a folder under it.
     </p>
     <div id="root"></div>
     <div id="announcements" aria-live="polite"></div>

@@ -13,6 +13,7 @@ import { FOUR, LINES, MORNING } from './seed';
 
 const SIZES = { tablet: [1180, 820], phone: [390, 844] };
 
+let lastTapAt = 0;
 let foregroundListeners = new Set();
 
 beforeEach(() => {
@@ -68,8 +69,13 @@ export const app = {
     await wait();
   },
 
-  async press(element) {
-    fireEvent.press(typeof element === 'string' ? app.button(element) : element);
+  /** Jest lays nothing out, so every tap is on one spot, `after` so many milliseconds since the last. */
+  async press(element, { after = 1000 } = {}) {
+    lastTapAt += after;
+    fireEvent.press(typeof element === 'string' ? app.button(element) : element, {
+      nativeEvent: { pageX: 22, pageY: 22, timestamp: lastTapAt },
+      currentTarget: { getBoundingClientRect: () => ({ x: 0, y: 0, width: 44, height: 44 }) },
+    });
     await wait();
   },
 

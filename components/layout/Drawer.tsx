@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/Button';
-import { Overlay } from '@/ui/Overlay';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Slide } from '@/ui/Slide';
+import { useInsets } from '@/ui/theme/insets';
 import { RADIUS } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
@@ -15,17 +14,15 @@ import { Sidebar } from './Sidebar';
 export function Drawer({ route }: { route: RouteName }): ReactNode {
   const styles = useStyles();
   const { close } = useSheets();
-  const { top, bottom, left } = useSafeAreaInsets();
+  const { top, bottom, left } = useInsets();
   return (
-    <Overlay label="Menu" onClose={close}>
-      <Slide
-        from="left"
-        style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
-      >
-        <Sidebar route={route} onLeave={close} />
-        <IconButton icon="close" label="Close" onPress={close} style={[styles.close, { top }]} />
-      </Slide>
-    </Overlay>
+    <Slide
+      from="left"
+      style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
+    >
+      <Sidebar route={route} onLeave={close} />
+      <IconButton icon="close" label="Close" onPress={close} style={[styles.close, { top }]} />
+    </Slide>
   );
 }
 

@@ -56,7 +56,7 @@ export function Screen({
             icon="menu"
             label="Menu"
             surface="filled"
-            onPress={() => sheets.open(<Drawer route={route} />)}
+            onPress={() => sheets.open(<Drawer route={route} />, { panel: 'Menu' })}
           />
         )}
         <View style={styles.fill}>

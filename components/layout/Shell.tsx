@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOnline } from '@/context/sync-now';
 import { Notice } from '@/ui/Notice';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
+import { useInsets } from '@/ui/theme/insets';
 import { RADIUS } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
@@ -17,7 +17,7 @@ export function Shell({ sidebar, children }: Props): ReactNode {
   const styles = useStyles();
   const { wide } = useBreakpoints();
   const online = useOnline();
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useInsets();
   const padding = {
     paddingTop: top,
     paddingRight: right,

@@ -18,7 +18,7 @@ type Props = { slots: readonly Slotted[]; onMove(from: Slot, to: Slot): unknown 
 export function ArrangeSheet({ slots, onMove }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Sheet title="Your Focus 4">
+    <Sheet title="Your Focus 4" holdsDrag>
       <Reorderable
         items={slots}
         keyOf={(slotted, index) => slotted?.id ?? `empty ${index}`}

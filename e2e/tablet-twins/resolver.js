@@ -7,7 +7,6 @@ const STAY_WEB = [
   'device/',
   'ui/announce/',
   'ui/dragging/',
-  'ui/List/row-focus',
   'ui/PickerField/',
   'ui/TextField/caret',
   'ui/TextField/field-keys',
@@ -24,10 +23,6 @@ const isAppCode = (/** @type {string} */ path) => !/^e2e\/|node_modules/.test(in
  * @returns {import('metro-resolver').CustomResolver}
  */
 exports.withTabletTwins = (resolve) => (context, name, platform) => {
-  // Babel sends here whatever the app imports from React Native and react-native-web lacks.
-  if (name === 'react-native-web/dist/index' && isAppCode(context.originModulePath)) {
-    return { type: 'sourceFile', filePath: join(__dirname, 'react-native.js') };
-  }
   const found = resolve(context, name, platform);
   if (found.type !== 'sourceFile' || !isAppCode(found.filePath)) return found;
   if (STAY_WEB.some((start) => inProject(found.filePath).startsWith(start))) return found;

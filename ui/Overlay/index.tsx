@@ -3,13 +3,13 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { GestureRoot } from '../GestureRoot';
 import { useGuardedPress } from '../TapGuard';
-import { themedStyles } from '../theme/ThemeProvider';
 import { ShownContext, WAITS_FOR_WINDOW } from './auto-focus';
+import { themedStyles } from '../theme/ThemeProvider';
 
-type Props = { label: string; onClose(): void; children: ReactNode };
+type Props = { label?: string; labelledBy?: string; onClose(): void; children: ReactNode };
 
 /** Covers the app, keeps the focus, and closes on Escape, Back, VoiceOver's scrub or a tap outside. */
-export function Overlay({ label, onClose, children }: Props): ReactNode {
+export function Overlay({ label, labelledBy, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const [shown, setShown] = useState(!WAITS_FOR_WINDOW);
   const close = useGuardedPress({ onPress: onClose });
@@ -21,6 +21,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
   return (
     <Modal
       aria-label={label}
+      aria-labelledby={labelledBy}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,44 +1,94 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { Cell } from './Cell';
+import { Text } from '../Text';
+import { useDrag } from './drag';
+import { Grip } from './Grip';
 import { useOrder } from './order';
+import { Places } from './Places';
 import type { ReorderableProps } from './reorderable';
-import { HOLD_TO_LIFT } from '../dragging/hold';
+import { CENTERED, TARGET } from '../theme/shapes';
 
-/** A few items, all in view, whose order changes by a drag, a tap or the arrow keys. */
+/** A short column whose order changes by a drag, a tap or the arrow keys. */
 export function Reorderable<Item>(props: ReorderableProps<Item>): ReactNode {
-  const { labelOf, renderItem, renderGrip, gap, columns = 1 } = props;
-  const [entries, mover] = useOrder(props);
-  const travelled = useRef(false);
+  const { renderItem, gap } = props;
+  const [entries, moveEntry] = useOrder(props);
+  const [chosen, setChosen] = useState<string | null>(null);
+  const chosenIndex = entries.findIndex(({ key }) => key === chosen);
+  const chosenGrip = useRef<View>(null);
+  const move = (key: string, to: number): void => {
+    setChosen(null);
+    moveEntry(key, to);
+  };
+  const drag = useDrag(move);
+
   return (
-    <Sortable.Grid
-      data={entries}
-      keyExtractor={({ key }) => key}
-      columns={columns}
-      rowGap={gap}
-      columnGap={gap}
-      customHandle
-      dragActivationDelay={HOLD_TO_LIFT}
-      activeItemScale={1.02}
-      inactiveItemOpacity={1}
-      enableActiveItemSnap={false}
-      itemEntering={null}
-      itemExiting={null}
-      onDragStart={() => void (travelled.current = false)}
-      onOrderChange={() => void (travelled.current = true)}
-      // A slow tap lifts the item, and must still do what a tap does.
-      onDragEnd={({ key, toIndex }) =>
-        travelled.current ? mover.moveTo(key, toIndex) : mover.offerPlaces(key)
-      }
-      renderItem={({ item: { key, item }, index }) => (
-        <Cell
-          {...{ item, index, mover, renderItem, renderGrip }}
-          itemKey={key}
-          label={labelOf(item)}
-          Handle={Sortable.Handle}
-        />
-      )}
-    />
+    <View style={styles.column}>
+      <Sortable.Grid
+        key={drag.cancels}
+        data={entries}
+        keyExtractor={({ key }) => key}
+        rowGap={gap}
+        customHandle
+        // A grip has nothing else to do, so it needs no hold.
+        dragActivationDelay={0}
+        dragActivationFailOffset={Infinity}
+        overDrag="vertical"
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        enableActiveItemSnap={false}
+        itemEntering={null}
+        itemExiting={null}
+        onDragMove={drag.onDragMove}
+        onDragEnd={drag.onDragEnd}
+        onActiveItemDropped={drag.onSettled}
+        renderItem={({ item: { key, label, item }, index }) =>
+          renderItem(
+            item,
+            index,
+            <Grip
+              ref={key === chosen ? chosenGrip : null}
+              label={label}
+              chosen={key === chosen}
+              onTap={() => setChosen((current) => (current === key ? null : key))}
+              onArrow={(step) => move(key, index + step)}
+              onFingerDown={drag.onFingerDown}
+              onFingerUp={drag.onFingerUp}
+            />,
+          )
+        }
+      />
+      {/* The hint keeps the room for the positions, so that offering them moves nothing. */}
+      <View style={styles.foot}>
+        {chosen !== null && chosenIndex >= 0 ? (
+          <Places
+            key={chosen}
+            labels={entries.map(({ label }) => label)}
+            from={chosenIndex}
+            onPick={(to) => {
+              chosenGrip.current?.focus();
+              move(chosen, to);
+            }}
+          />
+        ) : (
+          <Text kind="caption" tone="quiet">
+            Drag the dots, or tap them.
+          </Text>
+        )}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { gap: 12 },
+  foot: {
+    ...CENTERED,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    minHeight: TARGET,
+  },
+});

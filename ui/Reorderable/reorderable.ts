@@ -10,9 +10,6 @@ export type ReorderableProps<Item> = {
   /** Where this returns a promise, the new order shows until that settles. */
   onMove(from: number, to: number): unknown;
   gap: number;
-  columns?: number;
-  /** Drawn in a grip, in place of its dots. */
-  renderGrip?(index: number): ReactNode;
 };
 
 export function moved<Item>(items: readonly Item[], from: number, to: number): Item[] {

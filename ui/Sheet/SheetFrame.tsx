@@ -3,25 +3,30 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '../Keyboard';
-import { Overlay } from '../Overlay';
+import type { SheetBodyProps, SheetFrameProps } from './frame';
 import { useScrollToTop } from './scroll-to-top';
-import { RADIUS, SHEET_WIDTH } from '../theme/shapes';
+import { SwipeArea } from './SwipeArea';
+import { useInsets } from '../theme/insets';
+import { FILL, RADIUS, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
 
-export type SheetFrameProps = {
-  label: string;
-  tall: boolean;
-  swipeable: boolean;
-  onClose(): void;
-  children: ReactNode;
-};
-
-const TALL = { snapPoints: ['96%'], enableDynamicSizing: false };
+const TALL = { snapPoints: ['100%'], enableDynamicSizing: false };
+/** What the longest sheet leaves in view of the screen behind it. */
+const TOP_GAP = 24;
+/** The part of a sheet that holds its title. */
+const HEADER_HEIGHT = 76;
 
 /** Long enough for a resize to end, and for bottom-sheet to have measured it. */
 const SETTLING_TIME = 100;
@@ -35,12 +40,18 @@ function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-export function SheetFrame(props: SheetFrameProps): ReactNode {
-  const { label, tall, swipeable, onClose, children } = props;
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const scroller = useScrollToTop<BottomSheetScrollViewMethods>(label);
-  const aboveHomeBar = { paddingBottom: insets.bottom };
+type Frame = {
+  setTall(tall: boolean): void;
+  setSwipeable(swipeable: boolean): void;
+  snapAgain(): void;
+};
+
+const FrameContext = createContext<Frame | null>(null);
+
+export function SheetFrame({ onClose, children }: SheetFrameProps): ReactNode {
+  const insets = useInsets();
+  const [tall, setTall] = useState(false);
+  const [swipeable, setSwipeable] = useState(true);
   const sideMargin = Math.max(
     insets.left,
     insets.right,
@@ -61,48 +72,68 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
   useEffect(() => () => clearTimeout(settling.current), []);
 
   return (
-    <Overlay label={label} onClose={onClose}>
-      <AboveKeyboard edgeToEdge>
-        <View style={styles.fill} pointerEvents="box-none" onLayout={snapAgain}>
-          <BottomSheet
-            ref={sheet}
-            {...(tall && TALL)}
-            // The default makes the whole sheet one element, and hides its controls from VoiceOver.
-            accessible={false}
-            accessibilityLabel={null}
-            accessibilityRole={null}
-            enableContentPanningGesture={false}
-            enablePanDownToClose={swipeable}
-            onAnimate={(_from, to) => {
-              closing.current = to === -1;
-            }}
-            onClose={onClose}
-            topInset={insets.top}
-            style={{ marginHorizontal: sideMargin }}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-          >
-            {tall ? (
-              <View style={[styles.fill, aboveHomeBar]}>{children}</View>
-            ) : (
-              <BottomSheetScrollView
-                ref={scroller}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={aboveHomeBar}
-                onContentSizeChange={snapAgain}
-              >
-                {children}
-              </BottomSheetScrollView>
-            )}
-          </BottomSheet>
-        </View>
-      </AboveKeyboard>
-    </Overlay>
+    <AboveKeyboard edgeToEdge>
+      <View style={FILL} pointerEvents="box-none" onLayout={snapAgain}>
+        <BottomSheet
+          ref={sheet}
+          {...(tall && TALL)}
+          // The default makes the whole sheet one element, and hides its controls from VoiceOver.
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          enableContentPanningGesture={false}
+          enablePanDownToClose={swipeable}
+          onAnimate={(_from, to) => {
+            closing.current = to === -1;
+          }}
+          onClose={onClose}
+          topInset={insets.top + TOP_GAP}
+          style={{ marginHorizontal: sideMargin }}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+        >
+          <FrameContext value={{ setTall, setSwipeable, snapAgain }}>{children}</FrameContext>
+        </BottomSheet>
+      </View>
+    </AboveKeyboard>
+  );
+}
+
+export function SheetBody(props: SheetBodyProps): ReactNode {
+  const { title, tall, holdsDrag, swipeable, children } = props;
+  const frame = useContext(FrameContext);
+  const scroller = useScrollToTop<BottomSheetScrollViewMethods>(title);
+  const [scrolled, setScrolled] = useState(false);
+  const aboveHomeBar = { paddingBottom: useInsets().bottom };
+  useLayoutEffect(() => {
+    frame?.setTall(tall);
+    frame?.setSwipeable(swipeable);
+  }, [frame, tall, swipeable]);
+
+  return tall ? (
+    <SwipeArea enabled={swipeable} height={HEADER_HEIGHT} style={[FILL, aboveHomeBar]}>
+      {children}
+    </SwipeArea>
+  ) : (
+    <BottomSheetScrollView
+      ref={scroller}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={frame?.snapAgain}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+    >
+      <SwipeArea
+        enabled={swipeable && !scrolled}
+        height={holdsDrag ? HEADER_HEIGHT : undefined}
+        style={aboveHomeBar}
+      >
+        {children}
+      </SwipeArea>
+    </BottomSheetScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  fill: { flex: 1 },
   background: {
     backgroundColor: colors.page,
     borderTopLeftRadius: RADIUS.sheet,

@@ -1,28 +1,31 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { Overlay } from '../Overlay';
 import { Slide } from '../Slide';
+import type { SheetBodyProps, SheetFrameProps } from './frame';
 import { useScrollToTop } from './scroll-to-top';
-import type { SheetFrameProps } from './SheetFrame';
 import { useBreakpoints } from '../theme/breakpoints';
 import { RADIUS, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
 
-/** In a browser, bottom-sheet neither closes on Escape nor keeps the focus inside. */
-export function SheetFrame({ label, tall, onClose, children }: SheetFrameProps): ReactNode {
+/** A browser's sheet is a dialog for a mouse and keys, and opens without waiting for Reanimated. */
+export function SheetFrame({ children }: SheetFrameProps): ReactNode {
   const styles = useStyles();
-  const scroller = useScrollToTop<ScrollView>(label);
   const { wide } = useBreakpoints();
   return (
-    <Overlay label={label} onClose={onClose}>
-      <Slide
-        from="below"
-        style={[styles.sheet, wide ? styles.floating : styles.docked, tall && styles.tall]}
-      >
-        {tall ? children : <ScrollView ref={scroller}>{children}</ScrollView>}
-      </Slide>
-    </Overlay>
+    <Slide from="below" style={[styles.sheet, wide ? styles.floating : styles.docked]}>
+      {children}
+    </Slide>
+  );
+}
+
+export function SheetBody({ title, tall, children }: SheetBodyProps): ReactNode {
+  const styles = useStyles();
+  const scroller = useScrollToTop<ScrollView>(title);
+  return tall ? (
+    <View style={styles.tall}>{children}</View>
+  ) : (
+    <ScrollView ref={scroller}>{children}</ScrollView>
   );
 }
 
@@ -39,7 +42,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  tall: { height: 720 },
+  tall: { height: 720, flexShrink: 1 },
   floating: { marginBottom: 'auto' },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 }));

@@ -1,59 +1,53 @@
 import {
   createContext,
-  Fragment,
   type ReactNode,
   useContext,
+  useEffect,
   useLayoutEffect,
   useState,
 } from 'react';
 
-type Sheets = {
-  /** A `holdsText` sheet outlives `closeViews` for as long as it is open. */
-  open(sheet: ReactNode, options?: { holdsText: boolean }): void;
-  close(): void;
-  /** Closes the sheet unless it holds text, so that nobody is cut off while typing. */
-  closeViews(): void;
-  /** Marks the sheet as holding text, until the returned call. */
-  hold(): () => void;
-};
+import { Overlay } from '../Overlay';
+import { SheetFrame } from './SheetFrame';
+import { createSheets, NO_SHEET, type Sheets } from './sheets';
+
+/** The open sheet's heading, which names its dialog. */
+export const TITLE_ID = 'sheet-title';
 
 const SheetsContext = createContext<Sheets | null>(null);
 const OpenContext = createContext(false);
+/** Whether this sheet has taken the place of another. */
+export const ReplacesContext = createContext(false);
 
-/** Shows one sheet at a time, above every screen and apart from the one that opened it. */
+/**
+ * Shows one sheet at a time, above every screen and apart from the one that opened it. The window
+ * and its frame stay while one sheet replaces another: iOS may never show a second Modal.
+ */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const [shown, setShown] = useState<ReactNode>(null);
-  const [sheets] = useState(() => createSheets(setShown));
+  const [shown, setShown] = useState(NO_SHEET);
+  const [{ sheets, requestClose, onClosed }] = useState(() => createSheets(setShown));
+  const { sheet, serial, replaces, holdsText, panel } = shown;
+  useEffect(() => {
+    if (!sheet) onClosed(serial);
+  }, [onClosed, sheet, serial]);
+
+  // The key keeps a sheet from inheriting the state of the one that it replaces.
+  const content = (
+    <ReplacesContext key={serial} value={replaces}>
+      {sheet}
+      {holdsText && <Hold />}
+    </ReplacesContext>
+  );
   return (
     <SheetsContext value={sheets}>
-      <OpenContext value={Boolean(shown)}>{children}</OpenContext>
-      {shown}
+      <OpenContext value={Boolean(sheet)}>{children}</OpenContext>
+      {sheet && (
+        <Overlay label={panel} labelledBy={panel ? undefined : TITLE_ID} onClose={requestClose}>
+          {panel ? content : <SheetFrame onClose={requestClose}>{content}</SheetFrame>}
+        </Overlay>
+      )}
     </SheetsContext>
   );
-}
-
-function createSheets(show: (sheet: ReactNode) => void): Sheets {
-  let serial = 0;
-  let holds = 0;
-  return {
-    open(sheet, options) {
-      // The key keeps a sheet from inheriting the state of the one that it replaces.
-      show(
-        <Fragment key={++serial}>
-          {sheet}
-          {options?.holdsText && <Hold />}
-        </Fragment>,
-      );
-    },
-    close: () => show(null),
-    closeViews() {
-      if (holds === 0) show(null);
-    },
-    hold() {
-      holds++;
-      return () => void holds--;
-    },
-  };
 }
 
 export function useSheets(): Sheets {
@@ -65,11 +59,11 @@ export function useSheets(): Sheets {
 /** While this is mounted, `closeViews` leaves the sheet open. */
 export function Hold(): null {
   const { hold } = useSheets();
-  useLayoutEffect(hold, [hold]);
+  useLayoutEffect(() => hold(), [hold]);
   return null;
 }
 
-/** Whether a sheet is over the screen, which must then leave the focus alone. */
+/** Whether a sheet is over the screen. The caller draws again whenever that changes. */
 export function useCoveredBySheet(): boolean {
   return useContext(OpenContext);
 }

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { moveFocusTo } from '../announce';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
-import { SheetFrame } from './SheetFrame';
-import { Hold, useSheets } from './SheetHost';
+import { SheetBody } from './SheetFrame';
+import { Hold, ReplacesContext, TITLE_ID, useSheets } from './SheetHost';
 import { useBreakpoints } from '../theme/breakpoints';
 import { FONTS } from '../theme/fonts';
 import { ROW } from '../theme/shapes';
@@ -18,18 +19,32 @@ type Props = {
   holdsText?: boolean;
   /** Fills the height above the keyboard, for a child with `flex: 1` that scrolls by itself. */
   tall?: boolean;
+  /** For a sheet with something to drag in it, which only its title swipes away. */
+  holdsDrag?: boolean;
   children: ReactNode;
 };
 
-export function Sheet({ title, onClose, holdsText, tall = false, children }: Props): ReactNode {
-  const { close } = useSheets();
+export function Sheet({
+  title,
+  onClose,
+  holdsText,
+  holdsDrag,
+  tall = false,
+  children,
+}: Props): ReactNode {
+  const { close, askBeforeClosing } = useSheets();
+  useLayoutEffect(() => onClose && askBeforeClosing(onClose), [askBeforeClosing, onClose]);
+  // The control that had the focus has gone with the last sheet.
+  const takesFocus = useContext(ReplacesContext);
   const { tight } = useBreakpoints();
   return (
-    <SheetFrame label={title} tall={tall} swipeable={!onClose} onClose={onClose ?? close}>
+    <SheetBody title={title} tall={tall} holdsDrag={holdsDrag} swipeable={!onClose}>
       {holdsText && <Hold />}
       <View style={[styles.content, tall && styles.tall]}>
         <View style={styles.header}>
           <Text
+            id={TITLE_ID}
+            ref={takesFocus ? moveFocusTo : undefined}
             kind="title"
             tone="accent"
             level={2}
@@ -41,7 +56,7 @@ export function Sheet({ title, onClose, holdsText, tall = false, children }: Pro
         </View>
         {children}
       </View>
-    </SheetFrame>
+    </SheetBody>
   );
 }
 

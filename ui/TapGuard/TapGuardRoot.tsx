@@ -1,8 +1,8 @@
 import type { MouseEvent, ReactNode } from 'react';
 import { type NativeTouchEvent, View, type ViewProps } from 'react-native';
 
-import { FILL } from '../theme/shapes';
 import { forgetLastTap, isStrayTap } from '.';
+import { FILL } from '../theme/shapes';
 
 /** A finger that travels further than this is scrolling. */
 const SLOP = 20;

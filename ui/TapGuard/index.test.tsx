@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
+import { forgetLastTap } from '.';
 import { Tappable } from '../Tappable';
 import { TextField } from '../TextField';
-import { forgetLastTap } from '.';
 import { TapGuardRoot } from './TapGuardRoot';
 
 const ROW = { x: 0, y: 100, width: 400, height: 50 };

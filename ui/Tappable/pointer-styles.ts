@@ -1,5 +1,5 @@
-import { PALETTES } from '../theme/palette';
 import { PRESSED_SCALE, surfaceLooks } from './surfaces';
+import { PALETTES } from '../theme/palette';
 
 const LIVE = ':not([aria-disabled])';
 

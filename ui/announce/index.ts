@@ -18,3 +18,8 @@ export function moveFocusTo(element: HostInstance | null): (() => void) | void {
   }, ENTRANCE_TIME);
   return () => clearTimeout(timer);
 }
+
+/** For a sheet, which gives the focus back with the returned call. A device does that by itself. */
+export function borrowFocus(): () => void {
+  return () => {};
+}

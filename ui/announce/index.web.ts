@@ -16,3 +16,20 @@ export function moveFocusTo(element: HTMLElement | null): void {
   element.tabIndex = -1;
   element.focus({ preventScroll: true });
 }
+
+/** react-native-web's Modal would scroll to the opener, which a list may have reused far away. */
+export function borrowFocus(): () => void {
+  const opener = document.activeElement as HTMLElement | null;
+  const row = opener?.closest<HTMLElement>('[data-cell]');
+  const list = row?.parentElement;
+  const index = row?.dataset.cell;
+  opener?.blur();
+  return () => {
+    if (document.activeElement !== document.body) return;
+    const stayed = opener?.isConnected && row?.dataset.cell === index;
+    const target = stayed
+      ? opener
+      : list?.querySelector<HTMLElement>(`[data-cell="${index}"] [tabindex="0"]`);
+    target?.focus({ preventScroll: true });
+  };
+}

@@ -3,6 +3,6 @@ import type { View } from 'react-native';
 
 export function holdScroll(_grip: View | null, _isLifted: () => boolean): (() => void) | void {}
 
-export function onEscape(_cancel: () => void): () => void {
+export function onEscape(_cancel: () => boolean | void): () => void {
   return () => {};
 }

@@ -8,9 +8,18 @@ export function holdScroll(grip: HTMLElement | null, isLifted: () => boolean): (
   return () => grip?.removeEventListener('touchmove', hold);
 }
 
-/** Listens until the returned call. */
-export function onEscape(cancel: () => void): () => void {
-  const listener = ({ key }: KeyboardEvent): void => void (key === 'Escape' && cancel());
-  addEventListener('keydown', listener, true);
-  return () => removeEventListener('keydown', listener, true);
+/** Listens until the returned call. If `cancel` returns true, that key closes no sheet. */
+export function onEscape(cancel: () => boolean | void): () => void {
+  const listening = new AbortController();
+  const options = { capture: true, signal: listening.signal };
+  addEventListener(
+    'keydown',
+    ({ key }) => {
+      if (key !== 'Escape' || !cancel()) return;
+      // A sheet closes when the key comes up.
+      addEventListener('keyup', (event) => event.stopPropagation(), { ...options, once: true });
+    },
+    options,
+  );
+  return () => listening.abort();
 }
