@@ -4,9 +4,19 @@ import { readOrphans } from '@/storage/kept-copies';
 import { useQuery } from './query';
 import type { Query } from './query-cache';
 
-// Only a sync finds orphans, so the user's own changes to tasks need not read them again.
-const ORPHANS: Query<Orphan[]> = { key: 'orphans', topics: ['integrations'], read: readOrphans };
+const FOUND: Query<Orphan[]> = {
+  key: 'orphans found',
+  topics: ['integrations', 'days'],
+  read: readOrphans,
+};
+const LEFT: Query<Orphan[]> = {
+  key: 'orphans left',
+  topics: ['integrations', 'tasks'],
+  read: readOrphans,
+};
 
 export function useOrphans(): Orphan[] {
-  return useQuery(ORPHANS) ?? [];
+  // Only a sync or a restore brings any, so while there are none an edit need not read them again.
+  const found = useQuery(FOUND);
+  return useQuery(found?.length ? LEFT : FOUND) ?? [];
 }

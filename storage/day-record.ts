@@ -4,18 +4,15 @@ import type { PlannerDay } from '@/planner/day/day';
 import type { Writer } from './database';
 import { EACH } from './sql';
 
-/**
- * Makes the live day's record say what its tasks say, or only the tasks named. It then stands still
- * once the day ends.
- */
+/** Makes the live day's record say what these tasks say. It then stands still once the day ends. */
 export async function followTasks(
   writer: Writer,
   today: PlannerDay,
-  ids?: readonly string[],
+  ids: readonly string[],
 ): Promise<void> {
   const state = '(iif(repeated, doneAtEndOfDay, t.done), t.deleted)';
-  const named = 'date = ?1 AND (?2 IS NULL OR taskId IN (SELECT value FROM json_each(?2)))';
-  const params = [today, ids ? JSON.stringify(ids) : null];
+  const named = `date = ? AND taskId IN ${EACH}`;
+  const params = [today, JSON.stringify(ids)];
   await writer.run(
     'focus',
     `UPDATE focus_snapshots SET (doneAtEndOfDay, removed) = ${state} FROM tasks t

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { plannerDay } from '@/planner/day/day';
 import type { StoredTask } from '@/planner/tasks/task-edits';
 import type { Reader, Writer } from '@/storage/database';
-import { handOverSlots } from '@/storage/day-record';
+import { followTasks, handOverSlots } from '@/storage/day-record';
 import { readKeptCopies } from '@/storage/kept-copies';
 import { saveLists } from '@/storage/lists';
 import { type ListProgress, saveProgress } from '@/storage/sync-state';
@@ -83,8 +83,16 @@ async function store(
   const altered = lists.filter((list) => list.altered).map(({ listing, fetched, ...list }) => list);
   if (altered.length > 0) await saveLists(writer, altered);
   await saveRemoteChanges(writer, plan.changes, run.clock());
-  if (plan.kept.moves.length > 0) await handOverSlots(writer, plan.kept.moves);
-  await saveRemoteChanges(writer, plan.kept.changes, run.clock());
+  const { changes, moves } = plan.kept;
+  if (changes.length > 0) {
+    await handOverSlots(writer, moves);
+    await saveRemoteChanges(writer, changes, run.clock());
+    await followTasks(
+      writer,
+      plannerDay(run.clock()),
+      moves.map(({ to }) => to),
+    );
+  }
   for (const { listing } of lists.filter(hasChanged)) {
     await orderTasks(writer, run.source, inSourceOrder(listing?.items ?? []));
   }

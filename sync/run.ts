@@ -99,9 +99,8 @@ export async function saveRemoteChanges(
     ({ before, after }) =>
       before && (before.done !== after.done || before.deleted !== after.deleted),
   );
-  await followTasks(
-    writer,
-    today,
-    closedOrOpened.map(({ after }) => after.id),
+  const followed = changes.flatMap(({ before, after }) =>
+    before && (before.done !== after.done || before.deleted !== after.deleted) ? after.id : [],
   );
+  if (followed.length > 0) await followTasks(writer, today, followed);
 }

@@ -8,7 +8,7 @@ import { Failure } from '@/ui/Notice';
 import { Cluster, Section } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { RestoreButton } from './RestoreButton';
+import { useAskToRestore } from './RestoreSheet';
 import { useSavedAt } from './saved-at';
 import { Working } from './Working';
 
@@ -16,6 +16,7 @@ export function Backups(): ReactNode {
   const savedAt = useSavedAt();
   const last = useSetting('lastBackupAt');
   const { working, failure, save, choose, exportJournal } = useBackups();
+  const ask = useAskToRestore();
   return (
     <Section title="Backups">
       <Text tone="quiet">
@@ -25,7 +26,7 @@ export function Backups(): ReactNode {
       {failure && <Failure text={failure} />}
       <Cluster>
         <Button text="Save a backup" icon="save" onPress={save} />
-        <RestoreButton choose={choose} />
+        <Button text="Restore a backup" icon="restore" onPress={() => choose(ask)} />
         <Button text="Export journal" icon="book" onPress={exportJournal} />
       </Cluster>
       <View style={styles.status}>

@@ -68,9 +68,12 @@ function SideChoice({ clashes, preferred, onChange }: Props): ReactNode {
                 {name}
               </Text>
             </View>
-            {only && (
-              <Text kind="caption">{LINE_FIELDS.map((field) => only[side][field]).join('\n')}</Text>
-            )}
+            {only &&
+              LINE_FIELDS.map((field) => (
+                <Text key={field} kind="caption">
+                  {only[side][field]}
+                </Text>
+              ))}
           </Tappable>
         ))}
       </View>
@@ -103,12 +106,12 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 160,
-    gap: 8,
+    gap: 4,
     padding: 12,
     borderRadius: RADIUS.field,
     borderWidth: 1.5,
     borderColor: colors.border,
   },
   chosen: { borderColor: colors.accent },
-  name: { ...ROW, gap: 8 },
+  name: { ...ROW, gap: 8, paddingBottom: 4 },
 }));

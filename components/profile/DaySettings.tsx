@@ -27,8 +27,7 @@ export function DaySettings(): ReactNode {
           onChange={(dayStartHour) => changeSettings({ dayStartHour })}
         />
         <Text tone="quiet">
-          Until then, a late night still belongs to the day before. Events and due dates keep their
-          own dates.
+          Until then, a late night belongs to the day before. Events and due dates do not move.
         </Text>
       </Section>
       <Section title="Looking back">

@@ -26,7 +26,7 @@ export function RestoreSheet({ savedAt, summary, restore }: FoundBackup): ReactN
   return (
     <Sheet title="Restore this backup?" onClose={busy ? () => {} : undefined}>
       {failure && <Failure {...failure} />}
-      <Stack>
+      <Stack gap={4}>
         <Text ref={moveFocusTo} kind="strong">{`Saved ${when}.`}</Text>
         {restoreNotes(summary).map((note) => (
           <Text key={note}>{note}</Text>
@@ -47,4 +47,10 @@ export function RestoreSheet({ savedAt, summary, restore }: FoundBackup): ReactN
       </Stack>
     </Sheet>
   );
+}
+
+export function useAskToRestore(): (found: FoundBackup) => void {
+  const sheets = useSheets();
+  // A restore can open the gate, and its sheet has to outlive that to show a failure.
+  return (found) => sheets.open(<RestoreSheet {...found} />, { holdsText: true });
 }

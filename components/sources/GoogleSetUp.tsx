@@ -49,7 +49,7 @@ export function GoogleSetUp(): ReactNode {
 
 function Steps(): ReactNode {
   return (
-    <Stack gap={8} role="list">
+    <Stack gap={8} role="list" style={styles.steps}>
       {stepsFor(clientType(), redirectUri()).map((step, index) => (
         <View key={step} role="listitem" style={styles.step}>
           <Text kind="strong" tone="accent" style={styles.number}>
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
   },
   foldText: { flexShrink: 1 },
+  steps: { paddingBottom: 12 },
   step: { flexDirection: 'row', gap: 8 },
   number: { minWidth: 18, fontVariant: ['tabular-nums'] },
 });
