@@ -24,7 +24,7 @@ export function useHistory(until: PlannerDay, limit: number): HistoryBatch | und
   return useQuery<HistoryBatch>(
     {
       key: `history ${until} ${limit}`,
-      topics: ['days', 'focus'],
+      topics: ['days'],
       read: (reader) => readHistory(reader, until, limit),
     },
     { ...BY_IDENTITY, keepPreviousData: true },
@@ -54,7 +54,7 @@ export function useWrittenDates(): PlannerDay[] | undefined {
   return useQuery<PlannerDay[]>(
     {
       key: `dates until ${today}`,
-      topics: ['days', 'focus'],
+      topics: ['days'],
       read: (reader) => readWrittenDates(reader, today),
     },
     BY_IDENTITY,

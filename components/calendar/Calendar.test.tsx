@@ -68,7 +68,8 @@ test('with nothing linked Today has no Schedule, and a failed first read is not 
   expect(app.text('No calendar yet')).toBeVisible();
 
   await app.goTo('Profile');
-  google.grantedScopes = google.grantedScopes.filter((scope) => !scope.includes('calendar'));
+  google.intercept = ({ url }, answer) =>
+    url.pathname.startsWith('/calendar') ? { status: 503, body: {} } : answer();
   await app.signIn();
   await app.goTo('Calendar');
   expect(app.text('Your calendar has not loaded')).toBeVisible();

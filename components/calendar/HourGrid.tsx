@@ -95,7 +95,7 @@ export function HourGrid({ timed, date, width, onNowPlaced }: Props): ReactNode 
       <View style={{ height: height + line }}>
         {hours.map(({ hour, top }) => (
           <Text key={hour} kind="caption" tone="quiet" style={[styles.hour, { top }]}>
-            {!underNowMark(top) && formatHour(locale, hour)}
+            {!tight && !underNowMark(top) && formatHour(locale, hour)}
           </Text>
         ))}
         {/* Under the blocks, so that it strikes out no title. */}

@@ -129,7 +129,7 @@ export function WeekView({ dates, onOpen }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  page: { gap: 16, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  page: { gap: 16, paddingHorizontal: GUTTER, paddingBottom: 12 },
   columns: { flexDirection: 'row', gap: 6 },
   column: { flex: 1, gap: 8 },
   beside: { flexDirection: 'row' },

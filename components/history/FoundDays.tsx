@@ -71,7 +71,13 @@ export function FoundDays({ query }: { query: string | null }): ReactNode {
   const list = useRef<FlatList<JournalDay>>(null);
   const journal = useJournal();
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
-  if (!journal || query === null) return null;
+  if (query === null) return null;
+  if (!journal)
+    return (
+      <Text tone="quiet" style={styles.note}>
+        Searching…
+      </Text>
+    );
 
   const days = searchDays(journal, query);
   return (
