@@ -32,7 +32,12 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroups: [
+            { pattern: '@/**', group: 'internal' },
+            // The rule has no order of its own between `../` and `./`.
+            { pattern: './**', group: 'sibling', position: 'after' },
+          ],
+          distinctGroup: false,
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

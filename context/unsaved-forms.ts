@@ -50,7 +50,6 @@ export function useKeptForm(form: Form): KeptForm {
         setWarning(`This text will be lost if the app closes before you save (${causeOf(error)}).`),
     );
   });
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates useEffectEvent
   useEffect(() => store(), [JSON.stringify(form.values)]);
 
   return {
@@ -79,6 +78,5 @@ export function useUnsavedForm(onFound: (unsaved: Unsaved) => void): void {
     return () => {
       wanted = false;
     };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates useEffectEvent
   }, [runtime, covered]);
 }

@@ -65,7 +65,8 @@ test('damaged data is left alone until its files are saved and the user starts a
 
 test('a form that a kill interrupted opens again with its text', async () => {
   await app.open(FINISHED_DAY);
-  await app.press('New task');
+  await app.press('Options: Order ink');
+  await app.press('Edit');
   await app.type('Title', 'Half a thought');
   await app.killAndReopen();
   await wait();

@@ -31,7 +31,6 @@ export function usePasteCheck(
     const frame = box.current;
     frame?.addEventListener('beforeinput', check);
     return () => frame?.removeEventListener('beforeinput', check);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates useEffectEvent
   }, [box]);
   return LONG_RUN.test(value) ? WRAP_ANYWHERE : {};
 }
