@@ -1,11 +1,11 @@
+import type { IsoDate, PlannerDay } from '../day/day';
+import type { Locale } from '../text/format';
+import { isBlank } from '../text/text';
 import { dayMeant, findDay, monthlyOn } from './day-words';
 import type { Repeat } from './fields';
 import { type Phrase, without } from './phrases';
 import { firstOccurrence } from './recurrence';
 import { findRepeat, isStorable, namesRhythm, type RepeatWords } from './repeat-words';
-import type { IsoDate, PlannerDay } from '../day/day';
-import type { Locale } from '../text/format';
-import { isBlank } from '../text/text';
 
 export type DateOffer = { title: string; due: IsoDate; repeat: Repeat | null };
 

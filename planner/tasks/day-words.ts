@@ -2,6 +2,15 @@
 // only says which day they mean.
 import { casual, Chrono, GB, type Parser } from 'chrono-node/en';
 
+import {
+  addDays,
+  daysBetween,
+  type IsoDate,
+  type PlannerDay,
+  utcDate,
+  utcMidnight,
+} from '../day/day';
+import type { Locale } from '../text/format';
 import type { Repeat } from './fields';
 import {
   comesAfter,
@@ -15,15 +24,6 @@ import {
   weekdaysIn,
 } from './phrases';
 import { firstOccurrence } from './recurrence';
-import {
-  addDays,
-  daysBetween,
-  type IsoDate,
-  type PlannerDay,
-  utcDate,
-  utcMidnight,
-} from '../day/day';
-import type { Locale } from '../text/format';
 
 const COUNT = '(?:\\d{1,3}|a|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)';
 const SPAN = `${COUNT} (?:day|week|month|year)s?`;

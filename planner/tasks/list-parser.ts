@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { cleanLine, isBlank, joinLines } from '../text/text';
 import { isTableRule, tableRows, withoutMarkdown } from './markdown';
 import { withoutNumbering } from './numbering';
 import {
@@ -11,7 +12,6 @@ import {
   typedTasks,
   withoutMarks,
 } from './pasted-list';
-import { cleanLine, isBlank, joinLines } from '../text/text';
 
 const HEADING = /^#{1,6}\s+\S/;
 const UNDERLINE = /^={3,}\s*$/;

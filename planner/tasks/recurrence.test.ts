@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { addDays, daysBetween, utcMidnight } from '../day/day';
 import type { Repeat } from './fields';
 import { firstOccurrence } from './recurrence';
-import { addDays, daysBetween, utcMidnight } from '../day/day';
 
 test.each<[Repeat['every'], number[], string, string, string]>([
   ['day', [], '2020-01-01', '2027-01-06', '2027-01-06'],

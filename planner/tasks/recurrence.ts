@@ -1,7 +1,7 @@
 import { type Options, RRule } from 'rrule';
 
-import type { Repeat } from './fields';
 import { addDays, daysBetween, type IsoDate, utcDate, utcMidnight } from '../day/day';
+import type { Repeat } from './fields';
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 

@@ -1,6 +1,6 @@
-import { ICON_PATHS, type IconName } from './paths';
 import type { ColorRole } from '../theme/palette';
 import { useColors } from '../theme/ThemeProvider';
+import { ICON_PATHS, type IconName } from './paths';
 
 export type IconProps = { name: IconName; size?: number; tone?: ColorRole; weight?: number };
 

@@ -3,8 +3,8 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { GestureRoot } from '../GestureRoot';
 import { useGuardedPress } from '../TapGuard';
-import { ShownContext, WAITS_FOR_WINDOW } from './auto-focus';
 import { themedStyles } from '../theme/ThemeProvider';
+import { ShownContext, WAITS_FOR_WINDOW } from './auto-focus';
 
 type Props = { label?: string; labelledBy?: string; onClose(): void; children: ReactNode };
 

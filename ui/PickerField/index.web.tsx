@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { PickerFieldProps } from './index';
 import { FONTS } from '../theme/fonts';
 import { RADIUS, TARGET } from '../theme/shapes';
 import { useColors } from '../theme/ThemeProvider';
+import type { PickerFieldProps } from './index';
 
 /** datetimepicker draws nothing in a browser, which has its own. */
 export function PickerField({

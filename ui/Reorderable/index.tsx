@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Text } from '../Text';
+import { CENTERED, TARGET } from '../theme/shapes';
 import { useDrag } from './drag';
 import { Grip } from './Grip';
 import { useOrder } from './order';
 import { Places } from './Places';
 import type { ReorderableProps } from './reorderable';
-import { CENTERED, TARGET } from '../theme/shapes';
 
 /** A short column whose order changes by a drag, a tap or the arrow keys. */
 export function Reorderable<Item>(props: ReorderableProps<Item>): ReactNode {

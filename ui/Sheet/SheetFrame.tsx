@@ -15,12 +15,12 @@ import {
 import { useWindowDimensions, View } from 'react-native';
 
 import { AboveKeyboard } from '../Keyboard';
-import type { SheetBodyProps, SheetFrameProps } from './frame';
-import { useScrollToTop } from './scroll-to-top';
-import { SwipeArea } from './SwipeArea';
 import { useInsets } from '../theme/insets';
 import { FILL, RADIUS, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
+import type { SheetBodyProps, SheetFrameProps } from './frame';
+import { useScrollToTop } from './scroll-to-top';
+import { SwipeArea } from './SwipeArea';
 
 const TALL = { snapPoints: ['100%'], enableDynamicSizing: false };
 /** What the longest sheet leaves in view of the screen behind it. */

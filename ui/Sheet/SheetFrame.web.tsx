@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Slide } from '../Slide';
-import type { SheetBodyProps, SheetFrameProps } from './frame';
-import { useScrollToTop } from './scroll-to-top';
 import { useBreakpoints } from '../theme/breakpoints';
 import { RADIUS, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
+import type { SheetBodyProps, SheetFrameProps } from './frame';
+import { useScrollToTop } from './scroll-to-top';
 
 /** A browser's sheet is a dialog for a mouse and keys, and opens without waiting for Reanimated. */
 export function SheetFrame({ children }: SheetFrameProps): ReactNode {

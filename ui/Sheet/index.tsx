@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { moveFocusTo } from '../announce';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
-import { SheetBody } from './SheetFrame';
-import { Hold, ReplacesContext, TITLE_ID, useSheets } from './SheetHost';
 import { useBreakpoints } from '../theme/breakpoints';
 import { FONTS } from '../theme/fonts';
 import { ROW } from '../theme/shapes';
 import { typeface } from '../theme/type-size';
+import { SheetBody } from './SheetFrame';
+import { Hold, ReplacesContext, TITLE_ID, useSheets } from './SheetHost';
 
 type Props = {
   title: string;

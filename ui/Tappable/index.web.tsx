@@ -2,10 +2,10 @@ import type { KeyboardEvent, MouseEvent, PointerEvent, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useGuardedPress } from '../TapGuard';
+import { useScheme } from '../theme/ThemeProvider';
 import { awaitLongPress } from './long-press';
 import { POINTER_STYLES } from './pointer-styles';
 import { type TappableProps, useSurfaces } from './surfaces';
-import { useScheme } from '../theme/ThemeProvider';
 
 const ARROWS: Record<string, 1 | -1> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 

@@ -1,5 +1,5 @@
-import { PRESSED_SCALE, surfaceLooks } from './surfaces';
 import { PALETTES } from '../theme/palette';
+import { PRESSED_SCALE, surfaceLooks } from './surfaces';
 
 const LIVE = ':not([aria-disabled])';
 
