@@ -98,15 +98,16 @@ test('a long sheet stays clear of the top and scrolls, and with unsaved words no
   app,
   page,
 }) => {
-  await page.setViewportSize({ width: 390, height: 420 });
+  await page.setViewportSize({ width: 390, height: 660 });
   await app.openFinishedDay();
   const finger = await fingerOn(page);
   await app.button(`Edit ${FOUR[0]}`).tap();
   const title = await middleOf(titleOf(page));
-  await finger.swipe({ x: 10, y: 400 }, -380);
+  expect(title.y).toBeGreaterThan(80);
+  await finger.swipe({ x: 10, y: 640 }, -600);
   await expect(app.button('Delete')).toBeInViewport();
   await restingBox(titleOf(page));
-  await finger.swipe({ x: 10, y: 60 }, 355);
+  await finger.swipe({ x: 10, y: 60 }, 580);
   await expect.poll(() => middleOf(titleOf(page))).toEqual(title);
 
   await app.field('Title').fill('Not saved yet');
