@@ -53,17 +53,22 @@ function rebuild(folder) {
 
 const isNewBuild = (page) => page.evaluate(() => !!document.querySelector('[src*=index-00000000]'));
 
-/** Looks for a new build, and resolves to how its installation ended. */
-const update = (page) =>
-  page.evaluate(async () => {
+/** Returns a check that looks for a new build until an installation has ended in that state. */
+async function watchInstalls(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  const watcher = await page.evaluateHandle(async () => {
     const registration = await navigator.serviceWorker.ready;
-    await registration.update();
-    const worker = registration.installing;
-    while (!['activated', 'redundant'].includes(worker.state)) {
-      await new Promise((resolve) => (worker.onstatechange = resolve));
-    }
-    return worker.state;
+    const states = [];
+    registration.onupdatefound = () =>
+      (registration.installing.onstatechange = ({ target }) => states.push(target.state));
+    return { registration, states };
   });
+  const update = () =>
+    watcher.evaluate(({ registration, states }) =>
+      states.length > 0 ? states : registration.update().then(() => states),
+    );
+  return (state) => expect.poll(update, { timeout: 60_000 }).toContain(state);
+}
 
 test('after one visit, a whole morning and every route work with the server stopped', async ({
   app,
@@ -101,14 +106,9 @@ test('a new build leaves a check-in alone, and takes over at the next launch', a
   await visit(page);
   await app.button('Skip').click();
   await app.field('Grateful 1').fill('Before the update');
-  await page.goto('/first-paint.js');
+  const expectInstall = await watchInstalls(page);
   rebuild(site.folder);
-
-  await page.addInitScript(() =>
-    navigator.serviceWorker.addEventListener('controllerchange', () => (window.updated = true)),
-  );
-  await page.goto('/');
-  await page.waitForFunction(() => window.updated);
+  await expectInstall('activated');
   await expect(app.field('Grateful 1')).toHaveValue('Before the update');
   await checkIn(app);
   expect(await isNewBuild(page)).toBe(false);
@@ -125,7 +125,7 @@ test('a half-uploaded build is not taken, and the whole one takes over when a da
   site,
 }) => {
   await app.openFinishedDay();
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  const expectInstall = await watchInstalls(page);
   rebuild(site.folder);
   const scripts = join(site.folder, '_expo/static/js/web');
   const script = join(
@@ -135,11 +135,13 @@ test('a half-uploaded build is not taken, and the whole one takes over when a da
   const uploaded = readFileSync(script);
   // What a host answers for a file that it does not have.
   cpSync(join(site.folder, 'index.html'), script);
-  expect(await update(page)).toBe('redundant');
+  await expectInstall('redundant');
   await page.reload();
   await expect(app.checkbox(FOUR[0])).toBeVisible();
   expect(await isNewBuild(page)).toBe(false);
-  expect(await update(page)).toBe('redundant');
+  await (
+    await watchInstalls(page)
+  )('redundant');
 
   writeFileSync(script, uploaded);
   await Promise.all([page.waitForEvent('load'), page.clock.fastForward('24:00:00')]);
@@ -153,9 +155,9 @@ test('a new build waits while a check-in is being written across midnight', asyn
   site,
 }) => {
   await app.open({ now: Date.parse(`${TODAY}T23:55Z`) });
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  const expectInstall = await watchInstalls(page);
   rebuild(site.folder);
-  expect(await update(page)).toBe('activated');
+  await expectInstall('activated');
   await app.field('Grateful 1').fill('A late evening');
   await page.clock.fastForward('06:00');
   await expect(app.text(/new day/i)).toBeVisible();

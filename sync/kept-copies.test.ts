@@ -122,7 +122,7 @@ describe.each(['google', 'apple'])('%s', (source) => {
       const before = planner.account.live().map((task) => ({ ...task }));
       await planner.replaceDevice();
       if (linksFirst) await linkAgain(planner);
-      for (const _ of ['once', 'twice']) {
+      for (let time = 0; time < 2; time++) {
         await planner.restore(backup);
         await linkAgain(planner);
       }

@@ -95,10 +95,6 @@ export async function saveRemoteChanges(
   }
   await recordTicks(writer, ticks, today);
   await markRepeated(writer, repeated, today);
-  const closedOrOpened = changes.filter(
-    ({ before, after }) =>
-      before && (before.done !== after.done || before.deleted !== after.deleted),
-  );
   const followed = changes.flatMap(({ before, after }) =>
     before && (before.done !== after.done || before.deleted !== after.deleted) ? after.id : [],
   );

@@ -107,9 +107,11 @@ test('the reminder is silent on a day that is checked in, and on no other', asyn
   expect(reminder).toMatchObject({ time: '09:00', except: null });
 });
 
-test('Google’s set-up is numbered steps for this platform', async () => {
+test('Google’s set-up is numbered steps for this platform, shown when asked for', async () => {
   await app.open(IN_PROFILE);
   const client = { ios: 'iOS', android: 'Android' }[Platform.OS];
+  expect(app.text('1.')).toBeNull();
+  await app.press('How to make a client');
   expect(
     app.text(new RegExp(`^Create an ${client} client .* app.mindfuldailyplanner`)),
   ).toBeVisible();

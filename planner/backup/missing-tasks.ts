@@ -1,3 +1,4 @@
+import { seriesOf } from '../tasks/task';
 import type { FinishedDay, SavedTask } from './backup';
 
 /** This device's tasks, deleted ones included, and which of them each of the backup's ids means. */
@@ -14,7 +15,6 @@ type Missing = {
   idHere(id: string): string;
 };
 
-const seriesOf = (task: SavedTask): string => task.seriesId ?? task.id;
 const isOpen = (task: SavedTask): boolean => task.doneAt === null && !task.deleted;
 const isOccurrence = (task: SavedTask): boolean => isOpen(task) && task.repeat !== null;
 

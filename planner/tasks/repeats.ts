@@ -3,6 +3,7 @@ import { addDays, type PlannerDay, weekdayOf } from '../day/day';
 import { editedFields, type Repeat, type TaskEdits, type TaskValues } from './fields';
 import { waitingUntil } from './putting-off';
 import { firstOccurrence } from './recurrence';
+import { seriesOf } from './task';
 import { newTask, type StoredTask } from './task-edits';
 
 /** With a new repeat or a new date, a repeating task waits for the first day that matches. */
@@ -22,10 +23,6 @@ export function withOccurrenceDay(
   };
   const due = edited.due && !changes.repeat ? edited.due : firstOccurrence(repeat, from);
   return { ...changes, repeat, due, putOff: waitingUntil(due) };
-}
-
-export function seriesOf({ id, seriesId }: StoredTask): string {
-  return seriesId ?? id;
 }
 
 /** The occurrence that follows one which was finished `today`. */

@@ -118,3 +118,8 @@ export function localListNamed(lists: readonly TaskList[], typed: string): TaskL
   const name = cleanLine(typed).toLowerCase();
   return lists.find((list) => list.source === 'local' && list.name.toLowerCase() === name);
 }
+
+/** A repeat's occurrences all go by the id of the first. */
+export function seriesOf({ id, seriesId }: Pick<Task, 'id' | 'seriesId'>): string {
+  return seriesId ?? id;
+}

@@ -243,7 +243,7 @@ describe('restoring', () => {
     const clashing = async () =>
       (await previewRestore(runtime, backup)).clashes.map(({ date }) => date);
     expect(await clashing()).toEqual([TODAY, '2027-03-09']);
-    for (const _ of ['once', 'twice']) await restoreBackup(runtime, backup, [TODAY]);
+    for (let time = 0; time < 2; time++) await restoreBackup(runtime, backup, [TODAY]);
     expect(await runtime.database.read(readFinishedDays)).toMatchObject([
       { ...lines, slots: focus.map((taskId) => ({ taskId })) },
       { ...LINES, slots: FOUR.map((taskId) => ({ taskId })) },

@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import { type DayMoment, plannerDay } from '@/planner/day/day';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
-import { isUntouchedNext, nextOccurrence, seriesOf } from '@/planner/tasks/repeats';
+import { isUntouchedNext, nextOccurrence } from '@/planner/tasks/repeats';
+import { seriesOf } from '@/planner/tasks/task';
 import { deleteTask, editTask } from '@/planner/tasks/task-edits';
 import type { Reader, Writer } from '@/storage/database';
 import { hasHadSlot, readSwappedOutRows } from '@/storage/focus';
