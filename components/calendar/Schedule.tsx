@@ -37,5 +37,5 @@ export function Schedule({ booked }: { booked?: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   total: { paddingVertical: 12 },
-  fold: { ...FIT, marginHorizontal: -10 },
+  fold: { ...FIT, paddingHorizontal: 0 },
 });
