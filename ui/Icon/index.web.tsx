@@ -5,7 +5,7 @@ import { ICON_SIZE, type IconProps, useStroke } from './stroke';
 // A clip for each icon would slow every frame of a list, and no path leaves its box.
 const RIGID = { flexShrink: 0, overflow: 'visible' };
 
-/** react-native-svg's layer over the browser's own SVG costs more than the rest of a row. */
+/** react-native-svg would add 60 kB to the script that a launch waits for. */
 export function Icon(props: IconProps): ReactNode {
   const { size = ICON_SIZE } = props;
   return (
