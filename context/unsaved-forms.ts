@@ -50,7 +50,8 @@ export function useKeptForm(form: Form): KeptForm {
         setWarning(`This text will be lost if the app closes before you save (${causeOf(error)}).`),
     );
   });
-  useEffect(() => store(), [JSON.stringify(form.values)]);
+  const typed = JSON.stringify(form.values);
+  useEffect(() => store(), [typed]);
 
   return {
     edited,

@@ -11,9 +11,9 @@ import { Button } from '@/ui/Button';
 import { Failure, Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 
-import { LimitedField } from './LimitedField';
 import { ConfirmDiscard } from '../layout/Confirm';
 import { DayLines } from '../today/DayLines';
+import { LimitedField } from './LimitedField';
 
 /** Corrects the morning's lines, under the check-in's own rules, for as long as their day lasts. */
 export function LinesSheet({ form }: { form: LinesForm }): ReactNode {

@@ -94,8 +94,9 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
       const change = task
         ? taskCommands.edit(task.id, changes)
         : taskCommands.create(changes, form.id);
+      const whole = then ? together(withoutUndo(change), then) : change;
       try {
-        await commands.submit(then ? together(withoutUndo(change), then) : change);
+        await commands.submit(whole);
         if (changes.listId) changeSettings({ lastListId: listId });
       } catch (error) {
         if (error instanceof Refusal && error.message === TASK_REMOVED) setTask(undefined);

@@ -60,6 +60,11 @@ export function AddTaskField({
   const problem = tasksProblem(tasks) ?? noTasks;
   const [typed] = problem || isList(value) ? [] : tasks;
 
+  function add(pasted: PastedList): void {
+    if (pasted.tasks.length > 0 && !tasksProblem(pasted.tasks)) adder.add(pasted, target);
+    field.current?.focus();
+  }
+
   const change = (text: string): void => {
     // A list too long to be corrected here is not laid out either.
     const refused =
@@ -71,11 +76,6 @@ export function AddTaskField({
     adder.type(text);
     if (pasted) add(parseList(text));
   };
-
-  function add(pasted: PastedList): void {
-    if (pasted.tasks.length > 0 && !tasksProblem(pasted.tasks)) adder.add(pasted, target);
-    field.current?.focus();
-  }
 
   const addTyped = (): void => add(parseList(adder.read()));
   const prompt = hasChoice && (list || !tight) ? `Add to ${target.name}` : 'Add a task';

@@ -1,6 +1,6 @@
 // expo-sqlite would start its worker at the first query, and wait for ever if that failed.
-import { isPoolWhole, topUpPool } from './file-pool';
 import { StorageObstacle } from '../storage-obstacle';
+import { isPoolWhole, topUpPool } from './file-pool';
 
 // Chromium lets a closed page's busy worker hold the files for two seconds more.
 const TRIES_WHILE_LOCKED = 8;

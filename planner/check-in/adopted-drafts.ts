@@ -1,7 +1,7 @@
-import { BLANK_DRAFT, type Draft, hasWords, LINE_FIELDS, pickedIds } from './check-in';
 import type { PlannerDay } from '../day/day';
 import type { Drafts, EntryState } from '../day/new-day';
 import { cleanLine, joinLines } from '../text/text';
+import { BLANK_DRAFT, type Draft, hasWords, LINE_FIELDS, pickedIds } from './check-in';
 
 /** Words that another check-in of the same date has left no room for. */
 export type SpareWords = { date: PlannerDay; editedAt: number; text: string };

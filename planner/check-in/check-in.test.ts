@@ -1,9 +1,9 @@
 import { LINES, SIX } from '@/test/seed';
 import { task } from '@/test/tasks';
 
-import { applyAction, BLANK_DRAFT, pickedIds, resume } from './check-in';
 import { MINUTE } from '../day/day';
 import { draftsForDate } from '../day/new-day';
+import { applyAction, BLANK_DRAFT, pickedIds, resume } from './check-in';
 
 const WRITTEN = { ...BLANK_DRAFT, ...LINES };
 const after = (draft, ...actions) =>

@@ -1,5 +1,5 @@
-import type { Lines } from './check-in';
 import { DAY, type IsoDate, utcMidnight } from '../day/day';
+import type { Lines } from './check-in';
 
 // One of each kind a day. No list comes round within a month, and their lengths vary the mix.
 const PEOPLE = [

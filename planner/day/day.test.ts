@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { addDays, daysBetween, calendarDate, startOfDay, wallClock, weekOf } from './day';
 import { greetingAt } from '../check-in/prompts';
 import { formatDate, formatDue, formatTime } from '../text/format';
+import { addDays, calendarDate, daysBetween, startOfDay, wallClock, weekOf } from './day';
 
 test.each([
   ['Pacific/Kiritimati', '2027-03-11', 2 * 60],

@@ -1,11 +1,11 @@
 // Showing why a task matched.
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import type { Task } from '../tasks/task';
+import { cleanLine } from '../text/text';
 import { fold, isPlain } from './fold';
 import { looseMatcher } from './loose-match';
 import { wordsOf, wordsOnlyInNotes } from './search';
-import type { Task } from '../tasks/task';
-import { cleanLine } from '../text/text';
 
 function matchedIndexes(title: string, words: string[]): readonly number[] {
   const phrase = words.join(' ');
