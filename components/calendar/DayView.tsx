@@ -23,7 +23,7 @@ import { NO_CALENDAR, UpdatedNote } from './UpdatedNote';
 
 /** The share of the window that shows what came before now, when the day opens. */
 const LEAD_IN = 0.4;
-const ROW_HEIGHT = 60;
+const ROW_HEIGHT = 72;
 /** The share of a wide window that the sidebar and the tasks leave to the schedule. */
 const SCHEDULE_SHARE = 0.47;
 

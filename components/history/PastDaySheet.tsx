@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePastDay } from '@/context/history';
 import { useLocale, useToday } from '@/context/session';
 import type { PlannerDay } from '@/planner/day/day';
-import { outcomeWords, slotOutcome, type SlotOutcome } from '@/planner/day/history';
+import { liveOutcome, outcomeWords, slotOutcome, type SlotOutcome } from '@/planner/day/history';
 import { displayTitle } from '@/planner/tasks/task';
 import { formatDate } from '@/planner/text/format';
 import { announce } from '@/ui/announce';
@@ -83,7 +83,7 @@ export function PastDaySheet({ first }: { first: PlannerDay }): ReactNode {
               <TaskRecord
                 key={card.slot}
                 title={card.titleAtSelection}
-                outcome={slotOutcome(card)}
+                outcome={dayEnded ? slotOutcome(card) : liveOutcome(card)}
                 dayEnded={dayEnded}
               />
             ))}

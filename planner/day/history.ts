@@ -1,4 +1,4 @@
-import type { FocusCard } from '../check-in/focus';
+import { type FocusCard, isTicked } from '../check-in/focus';
 import type { Locale } from '../text/format';
 import { addDays, type PlannerDay } from './day';
 import { newestOfEachMonth } from './months';
@@ -53,6 +53,11 @@ export type SlotOutcome = 'done' | 'removed' | 'open';
 export function slotOutcome({ doneAtEndOfDay, removed }: SlotRecord): SlotOutcome {
   if (doneAtEndOfDay) return 'done';
   return removed ? 'removed' : 'open';
+}
+
+/** The live day reads as Today does. Its record differs once travel has brought an ended day back. */
+export function liveOutcome(card: FocusCard): SlotOutcome {
+  return slotOutcome({ doneAtEndOfDay: isTicked(card), removed: card.task.deleted });
 }
 
 export function outcomeWords(outcome: SlotOutcome, dayEnded: boolean): string {
