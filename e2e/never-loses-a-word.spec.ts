@@ -99,8 +99,7 @@ test('midnight closes the gate, and Back in the browser does not open it', async
 
 test('an open form keeps the focus through midnight', async ({ app, page }) => {
   await app.openFinishedDay({ now: `${TODAY}T23:58:00Z` });
-  await app.button('Options: Order ink').click();
-  await app.button('Edit').click();
+  await app.button('Edit Call the bank').click();
   await app.field('Title').fill('Late ');
   await page.clock.fastForward('02:00');
   await expect(page).toHaveURL(/\/power-list/);

@@ -65,8 +65,7 @@ test('damaged data is left alone until its files are saved and the user starts a
 
 test('a form that a kill interrupted opens again with its text', async () => {
   await app.open(FINISHED_DAY);
-  await app.press('Options: Order ink');
-  await app.press('Edit');
+  await app.press('Edit Call the bank');
   await app.type('Title', 'Half a thought');
   await app.killAndReopen();
   await wait();
