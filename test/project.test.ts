@@ -1,6 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 
+const { appFiles } = require('@/scripts/app-files');
+
 test('each web twin has its sibling’s extension, or Metro would take the sibling', () => {
   const twins = ['components', 'device', 'ui'].flatMap((folder) =>
     readdirSync(folder, { recursive: true })
