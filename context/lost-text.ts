@@ -4,8 +4,6 @@ import { readLostText } from '@/storage/lost-text';
 import { useQuery } from './query';
 import type { Query } from './query-cache';
 
-export * as lostTextCommands from '@/runtime/commands/lost-text';
-
 const LOST_TEXT: Query<LostText[]> = {
   key: 'lost text',
   topics: ['integrations'],

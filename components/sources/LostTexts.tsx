@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useCommands } from '@/context/commands';
-import { lostTextCommands, useLostText } from '@/context/lost-text';
+import { lostTextCommands, useCommands } from '@/context/commands';
+import { useLostText } from '@/context/lost-text';
 import { quoted, shortTitle, SOURCE_NAMES } from '@/planner/tasks/task';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
