@@ -12,6 +12,7 @@ export * as lostTextCommands from '@/runtime/commands/lost-text';
 export * as dayCommands from '@/runtime/commands/day';
 export type { SlotOfDay } from '@/runtime/commands/day';
 export * as listCommands from '@/runtime/commands/lists';
+export * as lostTextCommands from '@/runtime/commands/lost-text';
 export * as taskCommands from '@/runtime/commands/tasks';
 export { tick } from '@/runtime/commands/tick';
 

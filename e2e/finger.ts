@@ -45,3 +45,27 @@ export async function middleOf(locator) {
   const { x, y, width, height } = await restingBox(locator);
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+/** Taps these spots `gap` apart on the page's clock, however slow the machine is. */
+export async function tapInTurn(page, spots, gap) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+  for (const { x, y } of spots) {
+    await page.touchscreen.tap(x, y);
+    await page.waitForTimeout(200);
+    await page.clock.runFor(gap);
+  }
+  await page.clock.runFor(700);
+  await page.clock.resume();
+}
+
+export async function tapTwice(locator, gap) {
+  const { x, y } = await middleOf(locator);
+  await tapInTurn(
+    locator.page(),
+    [
+      { x, y },
+      { x: x + 4, y: y - 3 },
+    ],
+    gap,
+  );
+}
