@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { lightTap } from '@/device/haptics';
 import { keepStorage } from '@/device/storage-access';
 import type { NamedList } from '@/planner/check-in/addition-types';
-import { tasksOf } from '@/planner/check-in/additions';
+import { taskIdOf, tasksOf } from '@/planner/check-in/additions';
 import type { CheckInAction, PickedTask } from '@/planner/check-in/check-in';
 import type { Task } from '@/planner/tasks/task';
 import { announce } from '@/ui/announce';
@@ -43,9 +43,15 @@ export function useWithArriving(tasks: Task[] | undefined): Task[] | undefined {
   const adding = useSession((state) => state.draft.adding);
   return useMemo(() => {
     if (!tasks || adding.length === 0) return tasks;
-    const pending = [...adding].reverse().flatMap(tasksOf);
-    const isStored = new Set(tasks.filter(({ addedAt }) => addedAt !== null).map(({ id }) => id));
-    const arriving = pending.filter(({ id, done }) => !done && !isStored.has(id));
+    // An addition is stored whole, so its first task tells whether it has arrived.
+    const arriving = adding
+      .filter((addition) => {
+        const first = taskIdOf(addition.id, 0);
+        return !tasks.some(({ id }) => id === first);
+      })
+      .reverse()
+      .flatMap(tasksOf)
+      .filter(({ done }) => !done);
     return arriving.length > 0 ? [...arriving, ...tasks] : tasks;
   }, [tasks, adding]);
 }

@@ -10,17 +10,14 @@ import { scaled } from '@/ui/theme/type-size';
 /** A plus that becomes its slot's number. It is square, since a circle always means "complete". */
 export function PickMark({ slot, empty }: { slot: number; empty?: boolean }): ReactNode {
   const styles = useStyles();
-  const filled = slot > 0 && !empty;
+  if (slot === 0) return <Icon name="plus" size={scaled(26)} weight={1.3} />;
+  const filled = !empty;
 
   return (
     <View aria-hidden style={[styles.mark, filled && styles.filled]}>
-      {slot > 0 ? (
-        <Text kind="captionStrong" tone={filled ? 'onPrimary' : 'accent'}>
-          {slot}
-        </Text>
-      ) : (
-        <Icon name="plus" size={scaled(20)} />
-      )}
+      <Text kind="captionStrong" tone={filled ? 'onPrimary' : 'accent'}>
+        {slot}
+      </Text>
     </View>
   );
 }

@@ -134,7 +134,7 @@ export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
           {text}
         </Pickable>
       )}
-      {closed === 'done' && look.query !== '' && (
+      {closed === 'done' && props.kind === 'finished' && (
         <TextButton
           text="Do again"
           label={`Do again: ${words.title}`}

@@ -69,6 +69,7 @@ export function TaskPicker(props: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const [refusal, setRefusal] = useState<string | null>(null);
   const query = cleanLine(typed);
+  const searching = query !== '';
   const listId = chosen?.id ?? null;
   const view = `${listId} ${query}`;
   const { list, leading } = useOffers({
@@ -82,7 +83,7 @@ export function TaskPicker(props: Props): ReactNode {
   const target = useSession(({ draft }) =>
     returnTarget(leading, query, [...pickedIds(draft), ...slotIds]),
   );
-  const look = useRowLook(props.oneLine, query, props.packed);
+  const look = useRowLook(props.oneLine, props.packed);
   const last = useLastCheckIn();
 
   function search(text: string): void {
@@ -106,7 +107,7 @@ export function TaskPicker(props: Props): ReactNode {
 
   const controls: PickerControls = {
     ...rowFocus,
-    toggle: (task, picked) => (picked && onUnpick ? onUnpick(task) : onPick(task, query !== '')),
+    toggle: (task, picked) => (picked && onUnpick ? onUnpick(task) : onPick(task, searching)),
     doAgain: (task) =>
       add(
         displayTitle(task),
@@ -117,7 +118,7 @@ export function TaskPicker(props: Props): ReactNode {
   };
 
   const beside = typed === '' && props.besideSearch;
-  const addRow = query !== '' && !twinOf(leading, query) && (
+  const addRow = searching && !twinOf(leading, query) && (
     <Tappable
       wide
       onPress={addQuery}
@@ -152,6 +153,7 @@ export function TaskPicker(props: Props): ReactNode {
       <TaskRows
         list={list}
         view={view}
+        query={query}
         actions={props.actions}
         renderTask={(row) => (
           <PickerRow
@@ -165,8 +167,8 @@ export function TaskPicker(props: Props): ReactNode {
         )}
         contentContainerStyle={styles.rows}
         // Hidden and not removed, so that clearing a search has less to draw.
-        header={<View style={query ? HIDDEN : styles.header}>{props.header}</View>}
-        footer={query ? addRow : props.footer}
+        header={<View style={searching ? HIDDEN : styles.header}>{props.header}</View>}
+        footer={searching ? addRow : props.footer}
       />
     </View>
   );

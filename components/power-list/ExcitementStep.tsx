@@ -49,7 +49,6 @@ export function ExcitementStep({ onLeave }: { onLeave(byReturn: boolean): void }
     <FlowPage footer={<StepFooter step={2} onPress={() => next(false)} />}>
       <DayNote />
       <Question
-        label="Daily excitement"
         title="What are you looking forward to?"
         subtitle="One thing in the day ahead, however small."
       />

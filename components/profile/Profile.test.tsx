@@ -44,7 +44,7 @@ test('acceptance 11: Delete all data leaves nothing here, and everything at Goog
 
   await app.press('Skip');
   await app.writeLines();
-  expect(app.text('Your master list is empty')).toBeVisible();
+  expect(app.text('Add 4 more tasks, then pick four.')).toBeVisible();
 });
 
 test('one reminder, at the chosen wall-clock time', async () => {

@@ -77,13 +77,14 @@ export function MasterRows({ filter, query, chosen, onChoose, above }: MasterRow
   );
   const focusIds = useFocusIds(useToday());
   const { narrow } = useBreakpoints();
-  const look = useRowLook(!narrow, query);
+  const look = useRowLook(!narrow);
   const adder = useDayAdder();
   const empty = list?.late.length === 0 && list.sections.every(({ tasks }) => tasks.length === 0);
   return (
     <TaskRows
       list={list}
       view={view}
+      query={query}
       renderTask={(row) => (
         <TaskListRow {...row} look={look} inFocus={focusIds?.includes(row.task.id)} />
       )}

@@ -26,6 +26,7 @@ import { Text } from '@/ui/Text';
 import { FIT } from '@/ui/theme/shapes';
 import { ToastSpacer } from '@/ui/Toast';
 
+import { QueryContext } from './Marked';
 import { type SectionActions, SectionHeading } from './SectionHeading';
 
 /** `task` is as it is now, and `laidOut` as it was when it got its row. One that is `gone` only holds its place. */
@@ -41,6 +42,7 @@ type Props = Pick<FlashListProps<Row>, 'refreshControl' | 'contentContainerStyle
   list: StillList | undefined;
   /** The list goes back to its top when this changes. */
   view?: string;
+  query?: string;
   renderTask(row: TaskRowProps): ReactElement;
   actions?: SectionActions;
   header: ReactNode;
@@ -50,7 +52,6 @@ type Props = Pick<FlashListProps<Row>, 'refreshControl' | 'contentContainerStyle
 };
 
 const END: Row = { type: 'end' };
-const typeOf = (row: Row): string => row.type;
 
 /** Late rows that have gone again need to hold no place, unless others stand under them. */
 function lateRows({ late, changes }: StillList, unfolded: readonly string[]): Row[] {
@@ -64,6 +65,7 @@ function lateRows({ late, changes }: StillList, unfolded: readonly string[]): Ro
 export function TaskRows({
   list,
   view,
+  query = '',
   renderTask,
   actions,
   header,
@@ -128,25 +130,27 @@ export function TaskRows({
   }
 
   return (
-    <List
-      {...scroll}
-      ref={ref}
-      // No keyExtractor: rows go by index, so the tree keeps the order that is on screen.
-      data={rows}
-      renderItem={renderItem}
-      getItemType={typeOf}
-      ListHeaderComponent={
-        <>
-          {header}
-          {cap && (
-            <Text kind="caption" tone="quiet" style={styles.cap}>
-              {cap}
-            </Text>
-          )}
-        </>
-      }
-      ListFooterComponent={ToastSpacer}
-    />
+    <QueryContext value={query}>
+      <List
+        {...scroll}
+        ref={ref}
+        // No keyExtractor: rows go by index, so the tree keeps the order that is on screen.
+        data={rows}
+        renderItem={renderItem}
+
+        ListHeaderComponent={
+          <>
+            {header}
+            {cap && (
+              <Text kind="caption" tone="quiet" style={styles.cap}>
+                {cap}
+              </Text>
+            )}
+          </>
+        }
+        ListFooterComponent={ToastSpacer}
+      />
+    </QueryContext>
   );
 }
 

@@ -1,28 +1,31 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
 
-import { markMatches, noteSnippet } from '@/planner/search/marks';
+import { noteSnippet } from '@/planner/search/marks';
 import type { Task } from '@/planner/tasks/task';
 import type { TaskWords } from '@/planner/tasks/wording';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
+import { Marked, QueryContext } from './Marked';
 import { type RowLook, SOURCE_ICONS } from './row-look';
 import { useRowStyles } from './row-styles';
 
 const BADGE_SIZE = 15;
 const NOTE_MARK = <Icon name="note" size={BADGE_SIZE} tone="quiet" />;
 
-function marked(text: string, query: string, style: object): ReactNode {
-  if (!query) return text;
-  return markMatches(text, query).map((part, index) =>
-    part.matched ? (
-      <NativeText key={index} style={style}>
-        {part.text}
-      </NativeText>
-    ) : (
-      part.text
-    ),
+/** The task's parent, and the part of its notes that a search found. */
+function Aside({ task, parent }: { task: Task; parent: string | null }): ReactNode {
+  const query = useContext(QueryContext);
+  const text = [parent, query && task.notes && noteSnippet(task, query)]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    text !== '' && (
+      <Text kind="caption" tone="quiet" numberOfLines={1}>
+        <Marked text={text} />
+      </Text>
+    )
   );
 }
 
@@ -40,18 +43,20 @@ type Props = {
 /** A row's title, and its details beside it or under it. */
 export function TaskText({ task, words, look, remark, struck, badge }: Props): ReactNode {
   const styles = useRowStyles();
-  const { query, oneLine } = look;
+  const { oneLine, packed } = look;
   const facts = [...words.dates, remark].filter(Boolean).join(' · ');
-  const snippet = query && task.notes ? noteSnippet(task, query) : null;
-  const aside = [words.parent, snippet].filter(Boolean).join(' · ');
-  const noted = task.notes !== null && !snippet;
+  const noted = task.notes !== null;
+  const hasAside = noted || words.parent !== null;
+  const hasDetails = !oneLine && (badge || facts !== '');
+  const alone = !hasAside && !hasDetails;
+  const column = [styles.text, !packed && styles.airy];
   const title = (
     <Text
       tone={struck ? 'quiet' : 'text'}
-      numberOfLines={look.packed ? 2 : 3}
-      style={struck && styles.struck}
+      numberOfLines={packed ? 2 : 3}
+      style={[alone && column, struck && styles.struck]}
     >
-      {marked(words.title, query, styles.mark)}
+      <Marked text={words.title} />
     </Text>
   );
   const dates = facts !== '' && (
@@ -68,26 +73,26 @@ export function TaskText({ task, words, look, remark, struck, badge }: Props): R
         numberOfLines={1}
         style={oneLine ? styles.listBeside : styles.list}
       >
-        {marked(task.listName, query, styles.mark)}
+        <Marked text={task.listName} />
       </Text>
     </>
   );
   return (
     <>
-      <View style={[styles.text, !look.packed && styles.airy]}>
-        {title}
-        {!oneLine && (source || dates) && (
-          <View style={styles.details}>
-            {source}
-            {dates}
-          </View>
-        )}
-        {aside !== '' && (
-          <Text kind="caption" tone="quiet" numberOfLines={1}>
-            {marked(aside, query, styles.mark)}
-          </Text>
-        )}
-      </View>
+      {alone ? (
+        title
+      ) : (
+        <View style={column}>
+          {title}
+          {hasDetails && (
+            <View style={styles.details}>
+              {source}
+              {dates}
+            </View>
+          )}
+          {hasAside && <Aside task={task} parent={words.parent} />}
+        </View>
+      )}
       {noted && NOTE_MARK}
       {oneLine && dates}
       {oneLine && source}

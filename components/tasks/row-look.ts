@@ -7,17 +7,15 @@ import type { IconName } from '@/ui/Icon/paths';
 
 /** What all the rows of a list share. */
 export type RowLook = DateContext & {
-  /** The search whose matches are marked. */
-  query: string;
   /** Details stand beside the title, and not under it. */
   oneLine: boolean;
   /** Height is scarce: titles stop at two lines, with no air around them. */
   packed: boolean;
 };
 
-export function useRowLook(oneLine: boolean, query = '', packed = false): RowLook {
+export function useRowLook(oneLine: boolean, packed = false): RowLook {
   const dates = useDateContext();
-  return useMemo(() => ({ ...dates, query, oneLine, packed }), [dates, query, oneLine, packed]);
+  return useMemo(() => ({ ...dates, oneLine, packed }), [dates, oneLine, packed]);
 }
 
 export const SOURCE_ICONS: Record<Source, IconName> = {

@@ -34,5 +34,4 @@ export const useRowStyles = themedStyles((colors) => ({
   listBeside: { width: scaled(72), marginLeft: -5 },
   factsBeside: { maxWidth: '45%', textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
-  mark: { backgroundColor: colors.borderStrong, color: colors.text },
 }));

@@ -36,18 +36,23 @@ export const DraggableRow = memo(function DraggableRow(row: TaskListRowProps): R
     ? pan(false).minDistance(SLOP)
     : pan(true).activateAfterLongPress(HOLD_TO_LIFT);
 
+  const gesture = Gesture.Race(
+    byGrip.hitSlop({ right: 0, width: TARGET }),
+    pan(false).activeOffsetX([-SLOP, SLOP]),
+  );
+  // "Move to Focus 4" in the task's form does the same without a pointer.
   const grip = (
-    <GestureDetector gesture={byGrip} touchAction="pan-y">
-      {/* "Move to Focus 4" in the task's form does the same without a pointer. */}
-      <View aria-hidden testID="grip" collapsable={false}>
-        <View ref={(view) => holdScroll(view, drag.wasDragged)} style={styles.grip}>
-          <Icon name="grip" size={18} weight={2.4} tone="quiet" />
-        </View>
-      </View>
-    </GestureDetector>
+    <View
+      aria-hidden
+      testID="grip"
+      ref={(view) => holdScroll(view, drag.wasDragged)}
+      style={styles.grip}
+    >
+      <Icon name="grip" size={18} weight={2.4} tone="quiet" />
+    </View>
   );
   return (
-    <GestureDetector gesture={pan(false).activeOffsetX([-SLOP, SLOP])} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
         <TaskListRow {...row} wasDragged={drag.wasDragged} after={grip} />
       </View>

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { useDayAdder } from '@/context/adding';
 import { useFocusIds, useLists } from '@/context/queries';
+import { useRuntime } from '@/context/runtime';
 import { useStillList } from '@/context/still-list';
 import { useTasks } from '@/context/tasks';
 import type { PlannerDay } from '@/planner/day/day';
@@ -34,12 +35,13 @@ type Props = { date: PlannerDay; above?: ReactNode; ref: Ref<SideListHandle> };
 export function SideList({ date, above, ref }: Props): ReactNode {
   const lists = useLists();
   const focusIds = useFocusIds(date);
+  const [{ now: opened }] = useState(useRuntime().clock);
   const arrange = useMemo(
     () =>
       lists &&
       focusIds &&
-      ((tasks: readonly Task[]) => todaySections(tasks, lists, date, focusIds)),
-    [lists, date, focusIds],
+      ((tasks: readonly Task[]) => todaySections(tasks, lists, date, focusIds, opened)),
+    [lists, date, focusIds, opened],
   );
   const list = useStillList(useTasks(), arrange, String(useIsFocused()));
   const look = useRowLook(false);

@@ -125,7 +125,7 @@ export function resultSections(
   const earlier = foundFinished
     .slice(0, FINISHED_SHOWN)
     .filter(({ title }) => !found.some((task) => task.title === title));
-  return [section('results', '', open), section('done', 'Finished', done.concat(earlier))];
+  return [section('results', '', open), section('finished', 'Finished', done.concat(earlier))];
 }
 
 /** How many tasks could be picked, counted no further than `enough`. */

@@ -3,24 +3,33 @@ import { isForToday, isPutOff, returnDay } from './putting-off';
 import type { Task, TaskList } from './task';
 import { byDate, section, type Section, sectionsByList } from './task-rows';
 
-/** Today's list: what is for today, and then each list. It leaves out the Focus 4 and what is put off. */
+/**
+ * Today's list: what was added after the instant `opened`, what is for today, and then each list.
+ * It leaves out the Focus 4 and what is put off.
+ */
 export function todaySections(
   tasks: readonly Task[],
   lists: readonly TaskList[],
   today: PlannerDay,
   focusIds: readonly string[],
+  opened: number,
 ): Section[] {
-  const [forToday, others]: [Task[], Task[]] = [[], []];
+  const [added, forToday, others]: [Task[], Task[], Task[]] = [[], [], []];
   const yesterday = addDays(today, -1);
   for (const task of tasks) {
     if (task.done || isPutOff(task, today) || focusIds.includes(task.id)) continue;
-    (isForToday(task, today, yesterday) ? forToday : others).push(task);
+    if ((task.addedAt ?? 0) > opened) added.push(task);
+    else (isForToday(task, today, yesterday) ? forToday : others).push(task);
   }
   const byList = sectionsByList(others, lists);
   // A single list, with nothing above it, needs no heading.
-  if (lists.length === 1 && forToday.length === 0)
+  if (lists.length === 1 && added.length + forToday.length === 0)
     return byList.map((only) => ({ ...only, title: '' }));
-  return [section('forToday', 'For today', forToday), ...byList];
+  return [
+    section('added', 'Just added', added),
+    section('forToday', 'For today', forToday),
+    ...byList,
+  ];
 }
 
 /** The Master list's open tasks: each list, and then what is put off. */

@@ -14,7 +14,8 @@ export type SectionKind =
   | 'list'
   | 'later'
   | 'done'
-  | 'results';
+  | 'results'
+  | 'finished';
 
 export type Section = {
   /** Its kind, unless there can be several of that kind. */

@@ -31,7 +31,10 @@ export function Tappable(props: TappableProps): ReactNode {
   const browserProps = {
     href: props.href,
     'aria-current': props.current ? 'page' : undefined,
-    dataSet: { surface: `${scheme} ${surface}`, press: props.wide ? 'wide' : 'normal' },
+    dataSet: {
+      surface: `${scheme} ${surface}`,
+      press: props.wide || props.subject ? 'wide' : 'normal',
+    },
     onClick(event: MouseEvent) {
       event.preventDefault();
       if (!disabled) press(event);
