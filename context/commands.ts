@@ -8,7 +8,6 @@ import { oncePerRuntime, useRuntime } from './runtime';
 import { undoOnThisScreen, type UndoStep } from './undo';
 
 export { type Command, together, withoutUndo } from '@/runtime/commands/command';
-export * as lostTextCommands from '@/runtime/commands/lost-text';
 export * as dayCommands from '@/runtime/commands/day';
 export type { SlotOfDay } from '@/runtime/commands/day';
 export * as listCommands from '@/runtime/commands/lists';
