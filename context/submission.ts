@@ -7,7 +7,6 @@ import { failureText } from './failure';
 type Action = () => Promise<unknown>;
 
 type Submission = {
-  busy: boolean;
   failure: { text: string; onRetry?(): void } | null;
   /** A second call while the first is under way does nothing. */
   submit(action: Action): void;
@@ -16,21 +15,21 @@ type Submission = {
 };
 
 /** Runs a form's action, and keeps its failure for the form to show. */
-export function useSubmission(onDone?: () => void): Submission {
+export function useSubmission(onDone?: () => void, onBusy?: (busy: boolean) => void): Submission {
   const running = useRef(false);
-  const [busy, setBusy] = useState(false);
+
   const [failed, setFailed] = useState<{ error: unknown; action: Action } | null>(null);
 
   function submit(action: Action): void {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    onBusy?.(true);
     setFailed(null);
     void action()
       .then(onDone, (error: unknown) => setFailed({ error, action }))
       .then(() => {
         running.current = false;
-        setBusy(false);
+        onBusy?.(false);
       });
   }
 
@@ -38,5 +37,5 @@ export function useSubmission(onDone?: () => void): Submission {
     text: failureText(failed.error),
     onRetry: failed.error instanceof Refusal ? undefined : () => submit(failed.action),
   };
-  return { busy, failure, submit, dismiss: () => setFailed(null) };
+  return { failure, submit, dismiss: () => setFailed(null) };
 }

@@ -97,7 +97,7 @@ test('a paste’s Undo ends with step 3, so a second tap on Finish deletes nothi
 
 /** The controls, headings and banners that lie under any part of the toast. */
 function coveredByToast() {
-  const toast = document.querySelector('[data-sonner-toast]');
+  const toast = document.querySelector('[data-testid=toast]');
   const { left, top, width, height } = toast.getBoundingClientRect();
   const steps = [0.05, 0.25, 0.5, 0.75, 0.95];
   return steps

@@ -18,7 +18,7 @@ import { focusIdsOf, slotRefusal } from '@/planner/check-in/focus';
 import { Refusal, TASK_REMOVED } from '@/planner/refusal';
 import type { Until } from '@/planner/tasks/putting-off';
 import type { Task } from '@/planner/tasks/task';
-import { changesFrom, type TaskFormValues } from '@/planner/tasks/task-form';
+import { changesFrom, changesProblem, type TaskFormValues } from '@/planner/tasks/task-form';
 import { isBlank } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
 import { Failure, Notice } from '@/ui/Notice';
@@ -103,9 +103,11 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
         throw error;
       }
     });
-  const save = (): void => void handleSubmit(() => store())();
-  const storeWith = (then: Command): void =>
-    void handleSubmit(() => store({ ...then, rearranges: true }))();
+  // Only values with a fault go through the form's own submit, which draws every field again.
+  const ifValid = (action: () => void): void =>
+    changesProblem(changesFrom(before, getValues())) ? void handleSubmit(action)() : action();
+  const save = (): void => ifValid(() => store());
+  const storeWith = (then: Command): void => ifValid(() => store({ ...then, rearranges: true }));
   const putOff = (until: Until): void => task && storeWith(taskCommands.putOff([task.id], until));
 
   return (
@@ -121,7 +123,7 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
             <PutOffField
               task={task}
               onChoose={putOff}
-              onAnotherDay={() => void handleSubmit(show('day'))()}
+              onAnotherDay={() => ifValid(show('day'))}
               onBringBack={() => storeWith(taskCommands.bringBack(task.id))}
             />
           )}
@@ -148,7 +150,7 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
                   text="Move to Focus 4"
                   icon="target"
                   disabled={Boolean(cannotMove)}
-                  onPress={() => void handleSubmit(show('slots'))()}
+                  onPress={() => ifValid(show('slots'))}
                   style={narrow && GROW}
                 />
               )}

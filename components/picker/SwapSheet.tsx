@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { dayCommands, type SlotOfDay, useCommands } from '@/context/commands';
@@ -26,7 +26,8 @@ export function SwapSheet(target: SlotOfDay): ReactNode {
   const search = useRef<TextInput>(null);
   const [chosen, choose] = useChosenList();
   const tasks = useTasks();
-  const cards = useFocus(target.date);
+  // As they stood, or the swap would have the whole list ranked again just as it closes.
+  const [cards] = useState(useFocus(target.date));
   const slotIds = focusIdsOf(cards ?? []);
   const outgoing = cards?.[target.slot - 1];
   return (

@@ -21,7 +21,8 @@ import { Working } from './Working';
 export function RestoreSheet({ savedAt, summary, restore }: FoundBackup): ReactNode {
   const { close } = useSheets();
   const when = useSavedAt()(savedAt);
-  const { busy, failure, submit } = useSubmission(close);
+  const [busy, setBusy] = useState(false);
+  const { failure, submit } = useSubmission(close, setBusy);
   const [preferred, setPreferred] = useState<PlannerDay[]>([]);
   return (
     <Sheet title="Restore this backup?" onClose={busy ? () => {} : undefined}>

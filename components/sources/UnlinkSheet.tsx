@@ -23,7 +23,8 @@ export function UnlinkSheet({
   const { close } = useSheets();
   const { unlink, sendWaiting, countUnsent } = useIntegrationActions();
   const [unsent, setUnsent] = useState(unsentAtFirst);
-  const sending = useSubmission();
+  const [busy, setBusy] = useState(false);
+  const sending = useSubmission(undefined, setBusy);
   const { failure, submit } = useSubmission(close);
   const sendFirst = async (): Promise<void> => {
     await sendWaiting();
@@ -52,9 +53,9 @@ export function UnlinkSheet({
       >
         {unsent > 0 && (
           <Button
-            text={sending.busy ? 'Sending…' : 'Send changes first'}
+            text={busy ? 'Sending…' : 'Send changes first'}
             surface="primary"
-            disabled={sending.busy}
+            disabled={busy}
             onPress={() => sending.submit(sendFirst)}
           />
         )}

@@ -1,8 +1,10 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import {
+  createContext,
   type ReactElement,
   type ReactNode,
   type RefObject,
+  useContext,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -48,10 +50,32 @@ type Props = Pick<FlashListProps<Row>, 'refreshControl' | 'contentContainerStyle
   header: ReactNode;
   /** Stands under the rows, and above any that arrive later, so that it never moves. */
   footer?: ReactNode;
+  /** Rows are then moved and not drawn again, but the tree loses the order that is on screen. */
+  keyedByTask?: boolean;
   listRef?: RefObject<FlashListRef<Row> | null>;
 };
 
 const END: Row = { type: 'end' };
+
+const keyOf = (row: Row, index: number): string =>
+  row.type === 'task' ? row.task.id : row.type === 'end' ? 'end' : `${row.section.key} ${index}`;
+
+/** A change reaches its row through this, so the list itself is neither drawn nor measured again. */
+const ChangesContext = createContext<StillList['changes'] | undefined>(undefined);
+
+type CurrentProps = Pick<TaskRowProps, 'laidOut' | 'kind' | 'index'> & {
+  render: Props['renderTask'];
+};
+
+function CurrentTask({ laidOut, kind, index, render }: CurrentProps): ReactNode {
+  const now = useContext(ChangesContext)?.get(laidOut.id);
+  const task = now ?? laidOut;
+  const gone = now === null;
+  return useMemo(
+    () => render({ task, laidOut, gone, kind, index }),
+    [render, task, laidOut, gone, kind, index],
+  );
+}
 
 /** Late rows that have gone again need to hold no place, unless others stand under them. */
 function lateRows({ late, changes }: StillList, unfolded: readonly string[]): Row[] {
@@ -71,7 +95,9 @@ export function TaskRows({
   header,
   footer,
   listRef,
-  ...scroll
+  keyedByTask,
+  refreshControl,
+  contentContainerStyle,
 }: Props): ReactNode {
   const [unfolded, setUnfolded] = useState<readonly string[]>([]);
   const fold = ({ key }: Section): void =>
@@ -94,19 +120,13 @@ export function TaskRows({
     if (ref.current?.getAbsoluteLastScrollOffset()) ref.current.scrollToOffset({ offset: 0 });
   }, [ref, view]);
 
-  const changes = list?.changes;
   function renderItem({ item: row, index }: { item: Row; index: number }): ReactElement {
     if (row.type === 'end') return <>{footer}</>;
     const { section } = row;
     if (row.type === 'task') {
-      const now = changes?.get(row.task.id);
-      return renderTask({
-        task: now ?? row.task,
-        laidOut: row.task,
-        gone: now === null,
-        kind: section.kind,
-        index,
-      });
+      return (
+        <CurrentTask laidOut={row.task} kind={section.kind} index={index} render={renderTask} />
+      );
     }
     if (row.type === 'heading') {
       return (
@@ -131,25 +151,28 @@ export function TaskRows({
 
   return (
     <QueryContext value={query}>
-      <List
-        {...scroll}
-        ref={ref}
-        // No keyExtractor: rows go by index, so the tree keeps the order that is on screen.
-        data={rows}
-        renderItem={renderItem}
+      <ChangesContext value={list?.changes}>
+        <List
+          refreshControl={refreshControl}
+          contentContainerStyle={contentContainerStyle}
+          ref={ref}
+          keyExtractor={keyedByTask ? keyOf : undefined}
+          data={rows}
+          renderItem={renderItem}
 
-        ListHeaderComponent={
-          <>
-            {header}
-            {cap && (
-              <Text kind="caption" tone="quiet" style={styles.cap}>
-                {cap}
-              </Text>
-            )}
-          </>
-        }
-        ListFooterComponent={ToastSpacer}
-      />
+          ListHeaderComponent={
+            <>
+              {header}
+              {cap && (
+                <Text kind="caption" tone="quiet" style={styles.cap}>
+                  {cap}
+                </Text>
+              )}
+            </>
+          }
+          ListFooterComponent={ToastSpacer}
+        />
+      </ChangesContext>
     </QueryContext>
   );
 }

@@ -43,7 +43,7 @@ export function SideList({ date, above, ref }: Props): ReactNode {
       ((tasks: readonly Task[]) => todaySections(tasks, lists, date, focusIds, opened)),
     [lists, date, focusIds, opened],
   );
-  const list = useStillList(useTasks(), arrange, String(useIsFocused()));
+  const list = useStillList(useTasks(), arrange, useIsFocused() ? 'today' : null);
   const look = useRowLook(false);
   const empty = list?.late.length === 0 && list.sections.every(({ tasks }) => tasks.length === 0);
 
@@ -61,8 +61,9 @@ export function SideList({ date, above, ref }: Props): ReactNode {
   return (
     <TaskRows
       listRef={rows}
+      keyedByTask
       list={list}
-      renderTask={(row) => <DraggableRow {...row} look={look} />}
+      renderTask={({ index: _index, ...row }) => <DraggableRow {...row} look={look} />}
       refreshControl={usePullToSync()}
       contentContainerStyle={styles.rows}
       header={

@@ -15,7 +15,11 @@ export function ToastBody(): ReactNode {
   if (!toast) return null;
   const { text, action } = toast;
   return (
-    <View onLayout={({ nativeEvent }) => makeRoom(nativeEvent.layout.height)} style={styles.place}>
+    <View
+      testID="toast"
+      onLayout={({ nativeEvent }) => makeRoom(nativeEvent.layout.height)}
+      style={styles.place}
+    >
       <View style={styles.box}>
         <Text numberOfLines={4} style={styles.text}>
           {text}

@@ -1,21 +1,22 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useToastState } from './toast-state';
 import { Toaster } from './Toaster';
 
 export { endToast, isToastShown, showToast } from './toast-state';
 
+// A device announces the toast by itself, and Android would say it twice.
+const LIVE = Platform.select({ web: { 'aria-live': 'polite' } as const });
+
 /** The place in a screen's layout for its toast. It makes room, so a toast covers nothing. Only one may be mounted. */
 export function ToastDock(): ReactNode {
   const height = useToastState((state) => state.height);
   useEffect(() => () => useToastState.setState({ tallest: 0 }), []);
   return (
-    height > 0 && (
-      <View style={{ height, overflow: 'hidden' }}>
-        <Toaster />
-      </View>
-    )
+    <View {...LIVE} style={{ height, overflow: 'hidden' }}>
+      {height > 0 && <Toaster />}
+    </View>
   );
 }
 
