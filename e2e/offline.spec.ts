@@ -119,6 +119,24 @@ test('a new build leaves a check-in alone, and takes over at the next launch', a
   expect(await isNewBuild(page)).toBe(true);
 });
 
+test('a page that is still launching when a new build takes over gets all of its own', async ({
+  page,
+  context,
+  site,
+}) => {
+  await visit(page);
+  const launching = await context.newPage();
+  await launching.goto('/profile');
+  await expect(launching.getByText('open in another tab')).toBeVisible();
+  const expectInstall = await watchInstalls(page);
+  rebuild(site.folder);
+  await expectInstall('activated');
+  await (await context.newCDPSession(launching)).send('Network.clearBrowserCache');
+  await page.close();
+  await expect(launching.getByRole('heading', { name: 'Profile', level: 1 })).toBeVisible();
+  expect(await isNewBuild(launching)).toBe(false);
+});
+
 test('a half-uploaded build is not taken, and the whole one takes over when a day starts', async ({
   app,
   page,

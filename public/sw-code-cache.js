@@ -6,7 +6,8 @@ addEventListener('activate', (event) => {
     for (const name of await caches.keys()) {
       const cache = await caches.open(name);
       for (const request of await cache.keys()) {
-        const response = request.url.endsWith('.js') && (await cache.match(request));
+        const isScript = new URL(request.url).pathname.endsWith('.js');
+        const response = isScript && (await cache.match(request));
         if (response) await cache.put(request, response);
       }
     }

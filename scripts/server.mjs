@@ -6,7 +6,7 @@ import sirv from 'sirv';
 import { CONTENT_SECURITY_POLICY } from './content-security-policy.mjs';
 
 /** A file whose name changes whenever its content does. */
-const HASHED_NAME = /[.-][0-9a-f]{32}\.\w+$/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}\.\w+$/;
 
 /**
  * @param {string} directory

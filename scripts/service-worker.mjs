@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
+import { HASHED_NAME } from './server.mjs';
+
 const [directory = 'dist'] = process.argv.slice(2);
 
 /**
@@ -27,13 +29,21 @@ const { warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 4_000_000,
   manifestTransforms: [withIntegrity],
   swDest: join(directory, 'sw.js'),
-  importScripts: ['sw-code-cache.js'],
+  importScripts: ['sw-code-cache.js', 'sw-previous-build.js'],
+  // For a file that is not of this build. Only sw-previous-build.js writes to this cache.
+  runtimeCaching: [
+    {
+      urlPattern: HASHED_NAME,
+      handler: 'CacheFirst',
+      options: { cacheName: 'previous-build', plugins: [{ cacheWillUpdate: async () => null }] },
+    },
+  ],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   mode: 'production',
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/oauthredirect/],
-  // An open page has all of its code and carries on with it. A launch or a new day gets the new build.
+  // An open page carries on with its own build. A launch or a new day gets the new one.
   skipWaiting: true,
   clientsClaim: true,
 });

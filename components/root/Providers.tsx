@@ -22,7 +22,7 @@ function AfterFirstScreen(): ReactNode {
   const screens = useLoadedScreens();
   const drawn = useDeferredValue(true, false);
   useEffect(() => {
-    // In this order, because a newer build's copy replaces the files of this one.
+    // In this order, so that the screens do not wait behind the download of a whole build.
     if (drawn) void preloadScreens().then(keepOfflineCopy);
   }, [drawn]);
   return drawn && screens && <screens.UnsavedForm />;
