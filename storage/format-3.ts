@@ -7,7 +7,7 @@ export const FORMAT_3 = `
   ALTER TABLE tasks ADD COLUMN addedAt INTEGER;
   CREATE INDEX tasks_by_series ON tasks (seriesId) WHERE seriesId IS NOT NULL;
 
-  -- It has been read since it was last switched on, so a task that appears in it is news.
+  -- The list has been read since it was switched on, so a task that appears in it was just added.
   ALTER TABLE task_lists ADD COLUMN caughtUp INTEGER NOT NULL DEFAULT 0 CHECK (caughtUp IN (0, 1));
   UPDATE task_lists SET caughtUp = enabled WHERE source <> 'local';
 
@@ -28,7 +28,8 @@ export const FORMAT_3 = `
 
   CREATE INDEX kept_copies ON tasks (origin ->> 'source') WHERE origin IS NOT NULL;
   UPDATE tasks SET origin = json_set(origin, '$.updatedAt', localUpdatedAt) WHERE origin IS NOT NULL;
-  -- An unlink marked all four fields of an unsent task as edited here, and a restore did not.
+  -- An unsent task from a backup may have been sent by the device that saved it. One left by an
+  -- unlink cannot have been, and is told apart by having all four of its fields in editedAt.
   UPDATE tasks SET origin = json_set(origin, '$.maybeSent',
     json_object('titles', json_array(title), 'namesakes', json_array()))
   WHERE json_type(origin, '$.externalId') = 'null' AND (SELECT count(*) FROM json_each(editedAt)) < 4;

@@ -48,8 +48,7 @@ async function releaseTasks(
   const { source } = account;
   const lists = new Map((await readLists(writer)).map((list) => [list.id, list]));
   const inFocus = (await readFocus(writer, today)).map(({ task }) => task.id);
-  const copyOf = (task: StoredTask): StoredTask =>
-    keptCopy(task, { ...account, listId: lists.get(task.listId)?.externalId ?? '' });
+  const copyOf = (task: StoredTask): StoredTask => keptCopy(task, account, lists.get(task.listId));
   const stays = (task: StoredTask): boolean => {
     const onlyHere = task.externalId === null || task.deletionSent;
     const wanted =
@@ -74,7 +73,7 @@ async function releaseTasks(
   if (!keep) {
     await writer.run('integrations', `DELETE FROM lost_text WHERE taskId IN ${EACH}`, [dropped]);
   }
-  // Those that something points to stay as empty rows.
+  // A task that a slot or a set-aside edit points to stays, as an empty row.
   await writer.run(
     'tasks',
     `DELETE FROM tasks WHERE id IN ${EACH}

@@ -40,7 +40,7 @@ export async function fetchLists(run: TaskRun): Promise<List[]> {
         id: randomUUID(),
         source: run.source,
         enabled: switches?.get(externalId) ?? true,
-        // A list that was made after the first sync holds nothing but news.
+        // In a list that was made after the first sync, every task counts as just added.
         caughtUp: stored.length > 0,
         readUntil: null,
         digest: null,

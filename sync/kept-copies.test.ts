@@ -213,6 +213,19 @@ describe.each(['google', 'apple'])('%s', (source) => {
     expect([(await planner.card()).task.source, await planner.notice()]).toEqual([source, null]);
   });
 
+  test('a backup’s unsent task whose list was deleted stays local, and the user is told', async () => {
+    const planner = await start();
+    await planner.create({ title: 'Task' });
+    const backup = await planner.backup();
+    planner.account.addList('Other');
+    planner.account.removeList(planner.listId);
+    await planner.replaceDevice();
+    await planner.restore(backup);
+    await linkAgain(planner);
+    expect(await planner.listed()).toMatchObject([{ title: 'Task', source: 'local' }]);
+    expect(await planner.problems()).toEqual([expect.stringContaining('Its list was deleted')]);
+  });
+
   test('a copy hands its slot and its put-off day to an original that is here already', async () => {
     const putOff = { until: 'someday', despiteDue: null };
     const planner = await start();
@@ -250,6 +263,19 @@ test('reminders rejoin after iCloud has given them new ids', async () => {
   planner.account.reissueIds();
   await linkAgain(planner);
   expect(await planner.listed()).toMatchObject([{ id, source: 'apple' }]);
+});
+
+test('a backup’s unsent reminders reach their list once, though it has another id here', async () => {
+  const planner = await SyncedPlanner.apple().start();
+  for (const title of ['Never sent', 'Sent since']) await planner.create({ title });
+  const backup = await planner.backup();
+  planner.addRemote('Sent since');
+  planner.account.reissueIds();
+  await planner.replaceDevice();
+  await planner.restore(backup);
+  await linkAgain(planner);
+  expect(await listedTitles(planner)).toEqual(['Never sent', 'Sent since']);
+  expect(titlesOf(planner.account.live())).toEqual(['Sent since', 'Never sent']);
 });
 
 test('switches and kept copies return for the same account, and for no other', async () => {

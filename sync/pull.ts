@@ -129,7 +129,7 @@ export async function pullTasks(run: TaskRun, inDoubt: ReadonlySet<string>): Pro
     }
   }
 
-  const { stranded, kept, ...plan } = await run.write(async (writer) => {
+  const { kept, ...plan } = await run.write(async (writer) => {
     const planned = await planFor(run, writer, pulled);
     await store(run, writer, lists, planned);
     return planned;
@@ -139,7 +139,7 @@ export async function pullTasks(run: TaskRun, inDoubt: ReadonlySet<string>): Pro
   for (const name of lists.flatMap(({ listing }) => listing?.unreadable ?? [])) {
     run.report({ code: 'malformed', item: { kind: 'task', name } });
   }
-  for (const { title: name } of stranded) {
+  for (const { title: name } of [...plan.stranded, ...kept.stranded]) {
     run.report({ code: 'list-gone', item: { kind: 'task', name } });
   }
   for (let start = 0; start < absent.length; start += BATCH) {

@@ -9,7 +9,7 @@ import {
 } from '../tasks/fields';
 import type { Origin } from '../tasks/task-edits';
 
-/** `doneAt` says whether a task is done, and a restored task is no news. */
+/** `doneAt` says whether a task is done, and a restored task does not count as just added. */
 const LEFT_OUT = ['done', 'addedAt'] as const;
 export type SavedField = Exclude<FieldName, (typeof LEFT_OUT)[number]>;
 export const SAVED_FIELDS = FIELD_NAMES.filter((name): name is SavedField =>

@@ -3,7 +3,7 @@ import { SYNCED_FIELDS, type SyncedField, type TaskContent } from '../tasks/fiel
 import type { Origin } from '../tasks/task-edits';
 import { savedContent, type SavedTask } from './backup';
 
-/** Notes on each task that was still to be sent how to know it, should its device send it later. */
+/** This device may yet send these tasks, so each unsent one gets what a restore needs to find it. */
 export function markUnsent(tasks: readonly SavedTask[]): SavedTask[] {
   const sentIds = new Map<string, string[]>();
   for (const { title, origin } of tasks) {

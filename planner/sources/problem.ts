@@ -4,6 +4,8 @@ export type Part = 'tasks' | 'calendars';
 
 export const SIGN_IN_AGAIN = 'Sign in again';
 
+export const NO_PERMISSION = 'Access is switched off in Settings.';
+
 export const ADMIN_BLOCKED =
   'Your Google Workspace administrator has blocked this client. Ask them to allow it, then sign in again.';
 
@@ -19,7 +21,7 @@ const CAUSES = {
   'admin-blocked': () => ADMIN_BLOCKED,
   'scope-missing': (_, api) => askForScope(api),
   'api-disabled': (_, api) => `Enable the ${api} API in your Google Cloud project.`,
-  'no-permission': () => 'Access is switched off in Settings.',
+  'no-permission': () => NO_PERMISSION,
   unreachable: (source) => `${source} could not be reached. ${TRIES_AGAIN}`,
   'rate-limited': (source) => `${source} asked for a pause. ${TRIES_AGAIN}`,
   'server-trouble': (_, api) => `${api} is having trouble. ${TRIES_AGAIN}`,

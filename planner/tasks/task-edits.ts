@@ -18,6 +18,8 @@ export type Origin = {
   source: RemoteSource;
   accountId: string | null;
   listId: string;
+  /** Kept for an unsent task, since Apple's lists have other ids on another device. */
+  listName?: string;
   /** Null for a task that had not reached its source yet. */
   externalId: string | null;
   createdAt: number | null;

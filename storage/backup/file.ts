@@ -44,6 +44,7 @@ const ORIGIN = v.object({
   source: v.picklist(['apple', 'google']),
   accountId: v.nullable(v.string()),
   listId: v.string(),
+  listName: v.optional(v.string()),
   externalId: v.nullable(v.string()),
   createdAt: v.nullable(INSTANT_SCHEMA),
   agreed: v.partial(v.object(entries(SYNCED_FIELDS, ({ schema }) => schema))),

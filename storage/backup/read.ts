@@ -58,21 +58,21 @@ async function readSavedTasks(reader: Reader, lists: readonly TaskList[]): Promi
     'SELECT json_quote(id) AS item FROM tasks ORDER BY position DESC',
   );
   const stored = new Map((await readStoredTasks(reader, ids)).map((task) => [task.id, task]));
-  const listIds = new Map(lists.map(({ id, externalId }) => [id, externalId]));
+  const listsById = new Map(lists.map((list) => [list.id, list]));
   const { google, apple_tasks: apple } = await readIntegrations(reader);
 
   function originNow(task: StoredTask): Origin | null {
     const { source } = task;
     if (source === 'local') return task.origin;
     const { accountId } = { google, apple }[source];
-    return keptCopy(task, { source, accountId, listId: listIds.get(task.listId) ?? '' }).origin;
+    return keptCopy(task, { source, accountId }, listsById.get(task.listId)).origin;
   }
 
   function savedOrigin(task: StoredTask): Origin | null {
     const origin = originNow(task);
     if (!origin) return null;
     if (task.deleted) return { ...origin, agreed: {} };
-    // A create whose reply is still owed may have arrived, under the title that it had then.
+    // A create that got no reply may have arrived, under the title that it had then.
     return origin.externalId === null && task.unconfirmed
       ? { ...origin, maybeSent: { titles: [task.unconfirmed.title], namesakes: [] } }
       : origin;

@@ -6,6 +6,7 @@ import { readClock } from '@/device/clock';
 import { hasGregorianCalendar } from '@/device/system-calendar';
 import { instantsOf } from '@/planner/calendar/calendar';
 import { calendarDate, type CalendarDate } from '@/planner/day/day';
+import { NO_PERMISSION } from '@/planner/sources/problem';
 import type { TaskContent } from '@/planner/tasks/fields';
 
 import type { RemoteTask } from '../merge/conflict';
@@ -17,7 +18,7 @@ import {
   UNTITLED_EVENT,
 } from '../source';
 import { datesFor, instant } from './reminder-dates';
-import { type AppleClient, NO_PERMISSION } from './source';
+import type { AppleClient } from './source';
 
 /** Expo makes each code from the name of a Swift exception, misspelling included. */
 function explain(error: Error & { code?: string }): never {

@@ -1,4 +1,5 @@
 import type { DateRange } from '@/planner/calendar/calendar';
+import { NO_PERMISSION } from '@/planner/sources/problem';
 import type { TaskContent } from '@/planner/tasks/fields';
 
 import type { RemoteTask } from '../merge/conflict';
@@ -30,8 +31,6 @@ export type AppleClient = {
   ): Promise<string>;
   deleteReminder(id: string): Promise<void>;
 };
-
-export const NO_PERMISSION = 'Access is switched off in Settings.';
 
 export async function connectApple(
   client: AppleClient | null,

@@ -20,6 +20,8 @@ export type KeptPlan = {
   moves: { from: string; to: string }[];
   /** In no listing. Each original is asked for by id before it counts as deleted. */
   unlisted: StoredTask[];
+  /** Unsent tasks whose list has been deleted, and that stay local. */
+  stranded: StoredTask[];
   /** Some copy cannot be settled until every list has been read whole. */
   waiting: boolean;
 };
@@ -32,7 +34,7 @@ export type Claims = {
 
 const UNSYNCED_FIELDS = FIELD_NAMES.filter((name) => !('synced' in TASK_FIELDS[name]));
 
-/** It has yet to learn what became of its original. */
+/** No sync has found this copy's original yet, or found that it is gone. */
 export function isUnsettled({ origin, deleted }: StoredTask): boolean {
   return !deleted && !origin?.orphan;
 }
@@ -42,6 +44,16 @@ export function orphaned(copy: StoredTask): TaskChange {
   return { before: copy, after: { ...copy, origin: origin && { ...origin, orphan: 'undecided' } } };
 }
 
+/** Left by an unlink before it had an id. Unlike a backup's, no other device can have sent it. */
+const isOwnUnsent = (origin: Origin): boolean => origin.externalId === null && !origin.maybeSent;
+
+/** Where the source has given its lists new ids, the origin's list is known by its name. */
+function withCurrentList(origin: Origin, pulled: Pulled): Origin {
+  if (!reissuesIds(pulled.source) || listOf(pulled, origin)) return origin;
+  const list = pulled.lists.find(({ name, gone }) => !gone && name === origin.listName);
+  return list ? { ...origin, listId: list.externalId } : origin;
+}
+
 /** Copies take their originals out of `unclaimed`, before those count as new. */
 export function planKeptCopies(
   kept: readonly StoredTask[],
@@ -49,7 +61,7 @@ export function planKeptCopies(
   { claimed, unclaimed }: Claims,
   now: number,
 ): KeptPlan {
-  const plan: KeptPlan = { changes: [], moves: [], unlisted: [], waiting: false };
+  const plan: KeptPlan = { changes: [], moves: [], unlisted: [], stranded: [], waiting: false };
   if (kept.length === 0) return plan;
   const { source } = pulled;
   const listed = [...unclaimed.values(), ...[...claimed.values()].map(({ remote }) => remote)];
@@ -63,7 +75,7 @@ export function planKeptCopies(
     const listId = listOf(pulled, remote)?.id ?? '';
     const before = { ...copy, source, listId, origin: null, repeat: null };
     if (copy.deleted) return { before, after: adopt(before, remote), remote };
-    return origin.externalId === null && !origin.maybeSent
+    return isOwnUnsent(origin)
       ? { ...acknowledge(before, contentOf(remote), remote), before, remote }
       : rejoin(before, origin, remote);
   }
@@ -79,12 +91,11 @@ export function planKeptCopies(
   }
 
   function rejoins(copy: StoredTask, origin: Origin): boolean {
-    const remote =
-      origin.externalId === null && !origin.maybeSent
-        ? findCreated(copy, origin.listId, (sought, accepts) =>
-            amongLive(sought, (task) => unclaimed.has(task.id) && Boolean(accepts?.(task))),
-          )
-        : findOriginal(origin, amongLive);
+    const remote = isOwnUnsent(origin)
+      ? findCreated(copy, origin.listId, (sought, accepts) =>
+          amongLive(sought, (task) => unclaimed.has(task.id) && Boolean(accepts?.(task))),
+        )
+      : findOriginal(origin, amongLive);
     if (!remote) return false;
     const twin = claimed.get(remote.id)?.task;
     unclaimed.delete(remote.id);
@@ -100,9 +111,10 @@ export function planKeptCopies(
       list?.listing?.unreadable.includes(copy.title) ||
       (reissuesIds(source) &&
         list?.listing?.items.length === 0 &&
-        plan.unlisted.some((other) => other.origin?.listId === origin.listId));
+        plan.unlisted.some((other) => other.origin?.listId === copy.origin?.listId));
     if (doubtful) return;
-    // One that has been given a repeat would lose it there.
+    if (!list || list.gone) plan.stranded.push(copy);
+    // A copy that was given a repeat stays local, since the source would drop the repeat.
     const placement =
       list && !list.gone && !copy.repeat
         ? placedIn({ id: list.id, source })
@@ -112,8 +124,8 @@ export function planKeptCopies(
 
   function settle(copy: StoredTask, origin: Origin): void {
     const listDeleted = !reissuesIds(source) && (listOf(pulled, origin)?.gone ?? true);
-    const neverSent = origin.externalId === null && !origin.maybeSent;
-    if (!allReadWhole && !(neverSent && listOf(pulled, origin)?.listing)) plan.waiting = true;
+    const readEnough = allReadWhole || (isOwnUnsent(origin) && listOf(pulled, origin)?.listing);
+    if (!readEnough) plan.waiting = true;
     else if (findOriginal(origin, amongDeleted)) plan.changes.push(orphaned(copy));
     else if (origin.externalId === null) send(copy, origin);
     else if (listDeleted) plan.changes.push(orphaned(copy));
@@ -123,7 +135,8 @@ export function planKeptCopies(
   // Those with an id choose first, since a likeness is the weaker proof.
   const hasId = ({ origin }: StoredTask): boolean => origin?.externalId !== null;
   for (const copy of [...kept.filter(hasId), ...kept.filter((each) => !hasId(each))]) {
-    if (copy.origin && !rejoins(copy, copy.origin) && isUnsettled(copy)) settle(copy, copy.origin);
+    const origin = copy.origin && withCurrentList(copy.origin, pulled);
+    if (origin && !rejoins(copy, origin) && isUnsettled(copy)) settle(copy, origin);
   }
   return plan;
 }

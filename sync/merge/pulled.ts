@@ -6,9 +6,10 @@ import type { TaskListing } from '../source';
 export type PulledList = {
   id: string;
   externalId: string;
+  name: string;
   /** The source no longer lists it. */
   gone: boolean;
-  /** A task that is not here yet is news, and not just one that was never read. */
+  /** It has been read since it was switched on, so a task that appears in it was just added. */
   caughtUp: boolean;
   /** Missing for a list that was not read, or not to its end. */
   listing?: TaskListing;
