@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { FILL, RADIUS, ROW } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 
-/** The most choices that are put. The last of them then stands for all the earlier dates. */
+/** With more clashes than this, the last choice covers all the earlier dates together. */
 const MOST_CHOICES = 7;
 
 const SIDES = [
@@ -91,7 +91,9 @@ export function ClashChoices({ clashes, ...choice }: Props): ReactNode {
     <Stack gap={14}>
       <Stack gap={2}>
         <Text kind="strong">Which check-in should stay?</Text>
-        <Text tone="quiet">The other one’s words are kept in a task’s notes.</Text>
+        <Text tone="quiet">
+          If you choose the backup’s, this device’s words are kept in a task’s notes.
+        </Text>
       </Stack>
       {groups.map((group) => (
         <SideChoice key={group[0]?.date} clashes={group} {...choice} />
