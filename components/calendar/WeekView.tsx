@@ -102,7 +102,7 @@ export function WeekView({ dates, onOpen }: Props): ReactNode {
   const styles = useStyles();
   const columns = useBreakpoints().ample;
   const today: IsoDate = useToday();
-  const due = useTasksDue(dates[0] ?? today, dates[6] ?? today) ?? [];
+  const due = useTasksDue(dates[0] ?? today, dates[6] ?? today);
   const page = useRef<ScrollView>(null);
   const opened = useRef(false);
   const openAtToday = ({ nativeEvent }: LayoutChangeEvent): void => {
@@ -116,7 +116,7 @@ export function WeekView({ dates, onOpen }: Props): ReactNode {
           <WeekDay
             key={date}
             date={date}
-            due={due.filter((task) => task.due === date)}
+            due={due?.filter((task) => task.due === date && !task.done) ?? []}
             column={columns}
             onOpen={onOpen}
             onLayout={date === today ? openAtToday : undefined}

@@ -50,7 +50,7 @@ export function Tappable(props: TappableProps): ReactNode {
       role={role}
       aria-label={props.label}
       aria-checked={props.checked}
-      aria-selected={props.current}
+      accessibilityState={{ selected: props.current }}
       aria-expanded={props.expanded}
       disabled={props.disabled}
       onPress={press}
