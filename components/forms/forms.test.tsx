@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform, TextInput } from 'react-native';
 
@@ -154,4 +155,19 @@ test('a new task’s title takes the focus, and a screen reader can leave the sh
   fireEvent(app.field('Title'), 'accessibilityEscape');
   await wait();
   expect(app.heading('New task')).toBeNull();
+});
+
+test('a form that is edited while a swipe carries it away rises again, to ask', async () => {
+  await app.open(ON_THE_LIST);
+  await app.press(app.row('Order ink'));
+  await app.type('Title', 'Order inks');
+  const frame = screen.UNSAFE_getByType(BottomSheet.type).props;
+  act(() => {
+    frame.onAnimate(0, -1);
+    frame.onClose();
+  });
+  const snapToIndex = jest.spyOn(frame.ref.current, 'snapToIndex');
+  await wait(100);
+  expect(app.button('Keep editing')).toBeOnTheScreen();
+  expect(snapToIndex).toHaveBeenCalledWith(0);
 });

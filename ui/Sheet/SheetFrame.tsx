@@ -86,7 +86,12 @@ export function SheetFrame({ onClose, children }: SheetFrameProps): ReactNode {
           onAnimate={(_from, to) => {
             closing.current = to === -1;
           }}
-          onClose={onClose}
+          onClose={() => {
+            closing.current = false;
+            onClose();
+            // A form that was edited on its way down stays open to ask, so it has to rise again.
+            snapAgain();
+          }}
           topInset={insets.top + TOP_GAP}
           style={{ marginHorizontal: sideMargin }}
           backgroundComponent={Background}
