@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { ENTRANCE_TIME } from '../Slide/entrance';
 import { Reorderable } from '.';
 import { moved } from './reorderable';
 
@@ -37,12 +38,15 @@ const report = (names) => names.forEach((name) => act(REPORTS[name]));
 
 beforeEach(() => jest.useFakeTimers());
 
-test('a screen reader’s press on a grip offers the other positions', () => {
+test('a screen reader’s press on a grip offers the other positions, and returns to it', () => {
   render(<Letters />);
   fireEvent.press(screen.getByRole('button', { name: 'Move a' }));
   expect(screen.getAllByRole('button', { name: /^To position/ })).toHaveLength(2);
   fireEvent.press(screen.getByRole('button', { name: 'To position 3, after c' }));
   expect(order()).toBe('bca');
+  act(() => jest.advanceTimersByTime(ENTRANCE_TIME));
+  const [focused] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  expect(focused.props.accessibilityLabel).toBe('Move a');
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { moveFocusTo } from '../announce';
 import { Text } from '../Text';
 import { CENTERED, TARGET } from '../theme/shapes';
 import { useDrag } from './drag';
@@ -31,7 +32,7 @@ export function Reorderable<Item>(props: ReorderableProps<Item>): ReactNode {
         keyExtractor={({ key }) => key}
         rowGap={gap}
         customHandle
-        // A grip has nothing else to do, so it needs no hold.
+        // A touch on a grip never scrolls, so the drag starts at once.
         dragActivationDelay={0}
         dragActivationFailOffset={Infinity}
         overDrag="vertical"
@@ -67,7 +68,7 @@ export function Reorderable<Item>(props: ReorderableProps<Item>): ReactNode {
             labels={entries.map(({ label }) => label)}
             from={chosenIndex}
             onPick={(to) => {
-              chosenGrip.current?.focus();
+              moveFocusTo(chosenGrip.current);
               move(chosen, to);
             }}
           />

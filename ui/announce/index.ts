@@ -10,7 +10,7 @@ export function announce(text: string): void {
 /** For text that is on screen with the role `alert`, which only a browser reads out by itself. */
 export const announceAlert: (text: string) => void = announce;
 
-/** As a `ref`, moves a screen reader to the element when it appears. */
+/** Moves a screen reader to the element. As a `ref`, it does so when the element appears. */
 export function moveFocusTo(element: HostInstance | null): (() => void) | void {
   // A ref is set before its native view is mounted.
   const timer = setTimeout(() => {

@@ -13,7 +13,8 @@ export function announceAlert(): void {}
 
 export function moveFocusTo(element: HTMLElement | null): void {
   if (!element) return;
-  element.tabIndex = -1;
+  // A heading needs this to take the focus. A button keeps its place in the Tab order.
+  if (!element.hasAttribute('tabindex')) element.tabIndex = -1;
   element.focus({ preventScroll: true });
 }
 
