@@ -10,16 +10,13 @@ import {
   type Turn,
 } from '@/storage/history';
 
-import { useQuery } from './query';
+import { BY_IDENTITY, useQuery } from './query';
 import { useToday } from './session';
-
-// SWR's own comparison would hash every day.
-const BY_IDENTITY = { compare: Object.is };
 
 /** Entries are read in growing batches, so that ten years open as fast as a month. */
 export const FIRST_BATCH = 32;
 
-/** The newest `limit` entries up to `until`. While more are being read, these are still the ones before. */
+/** The newest `limit` entries up to `until`. The last batch stays while a larger one is read. */
 export function useHistory(until: PlannerDay, limit: number): HistoryBatch | undefined {
   return useQuery<HistoryBatch>(
     {
@@ -31,7 +28,7 @@ export function useHistory(until: PlannerDay, limit: number): HistoryBatch | und
   );
 }
 
-/** For whatever links to History, which then opens whole in its first frame. */
+/** Keeps the first batch loaded, so that History opens without waiting for storage. */
 export function useHistoryAhead(): void {
   useHistory(useToday(), FIRST_BATCH);
 }
@@ -61,7 +58,7 @@ export function useWrittenDates(): PlannerDay[] | undefined {
   );
 }
 
-/** While another day is being read, this is still the one before it. */
+/** The day last shown stays while another is read. */
 export function usePastDay(turn: Turn): PastDay | null | undefined {
   const today = useToday();
   return useQuery(

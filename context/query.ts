@@ -11,8 +11,8 @@ export function useQueryCache(): QueryCache {
   return queries;
 }
 
-// SWR's own comparison would go through every task.
-const BY_IDENTITY = { compare: Object.is };
+/** For long lists, since SWR's own comparison would go through every item. */
+export const BY_IDENTITY = { compare: Object.is };
 
 /** Undefined until the first read has finished. Every write that affects it is then followed. */
 export function useQuery<Result>(

@@ -6,14 +6,13 @@ import {
   isLoaded,
   scheduleOf,
 } from '@/planner/calendar/calendar';
-import { type Suggestion, suggestionsFor } from '@/planner/check-in/suggestions';
-import { type CalendarDate, type Moment, type PlannerDay, wallClock } from '@/planner/day/day';
+import { type CalendarDate, wallClock } from '@/planner/day/day';
 import { INTEGRATIONS } from '@/planner/sources/integration';
 import type { Task } from '@/planner/tasks/task';
 
 import { useCalendars, useEvents, useIntegrations } from './queries';
 import { useRuntime } from './runtime';
-import { useSession, useToday, useZone } from './session';
+import { useSession, useZone } from './session';
 import { useTasks } from './tasks';
 
 export function useShownCalendars(): CalendarSource[] {
@@ -51,7 +50,7 @@ export function useMinutesInto(date: CalendarDate): number | null {
   });
 }
 
-/** `note` says why a day shows no events, where there is a calendar to have had some. */
+/** `note` says why a day shows no events. It is null when no calendar is switched on. */
 export function useSchedule(date: CalendarDate): DaySchedule & { note: string | null } {
   const calendars = useShownCalendars();
   const events = useEvents();
@@ -61,23 +60,4 @@ export function useSchedule(date: CalendarDate): DaySchedule & { note: string | 
   const busy = schedule.allDay.length + schedule.timed.length > 0;
   const note = calendars.length === 0 || busy ? null : loaded ? 'No events' : 'Not loaded';
   return { ...schedule, note };
-}
-
-/** Step 2's chips. Once shown, each keeps its place, and what a sync brings goes after them. */
-export function useSuggestions(): Suggestion[] {
-  const { state } = useRuntime().session;
-  const today = useToday();
-  const events = useEvents();
-  const opening = (): { today: PlannerDay; moment: Moment; chips: Suggestion[] } => ({
-    today,
-    moment: state.getState().moment,
-    chips: [],
-  });
-  const [shown, setShown] = useState(opening);
-  const added = (events ? suggestionsFor(shown.today, events, shown.moment) : []).filter(
-    ({ text }) => !shown.chips.some((chip) => chip.text === text),
-  );
-  if (shown.today !== today) setShown(opening);
-  else if (added.length > 0) setShown({ ...shown, chips: [...shown.chips, ...added] });
-  return shown.chips;
 }

@@ -10,14 +10,13 @@ import { PlainList } from '@/ui/PlainList';
 import { Text } from '@/ui/Text';
 import { FIT } from '@/ui/theme/shapes';
 
-import { useDayStyles } from './day-styles';
+import { styles } from './day-styles';
 import { DayRow, SkippedRow } from './DayRow';
 
 const ROW_HEIGHT = 125;
 
 /** The days up to `until`, newest first, under their months. */
 export function DayList({ until, onToday }: { until: PlannerDay; onToday(): void }): ReactNode {
-  const styles = useDayStyles();
   const locale = useLocale();
   const today = useToday();
   const [limit, setLimit] = useState(FIRST_BATCH);

@@ -13,13 +13,12 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL } from '@/ui/theme/shapes';
 import { scaled } from '@/ui/theme/type-size';
 
-import { useDayStyles } from './day-styles';
+import { styles } from './day-styles';
 import { PastDaySheet } from './PastDaySheet';
 
 /** A morning's words beside its date. */
 export function DayRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { date, complete, gratitudes, excitement } = entry;
-  const styles = useDayStyles();
   const sheets = useSheets();
   const locale = useLocale();
   const today = useToday();
@@ -72,7 +71,6 @@ export function DayRow({ entry }: { entry: HistoryEntry }): ReactNode {
 
 /** A run of dates with no check-in. */
 export function SkippedRow({ first, last }: { first: PlannerDay; last: PlannerDay }): ReactNode {
-  const styles = useDayStyles();
   const locale = useLocale();
   const today = useToday();
   const name =

@@ -1,11 +1,10 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { type FlatList, Text as NativeText, View } from 'react-native';
+import { type FlatList, View } from 'react-native';
 
 import { useJournal } from '@/context/history';
 import { useLocale, useToday } from '@/context/session';
 import { checkInWords } from '@/planner/day/history';
 import { type FoundLine, foundLines, type JournalDay, searchDays } from '@/planner/search/days';
-import { markMatches } from '@/planner/search/marks';
 import { counted, formatDate } from '@/planner/text/format';
 import { EmptyState } from '@/ui/EmptyState';
 import { Icon } from '@/ui/Icon';
@@ -16,7 +15,8 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { scaled } from '@/ui/theme/type-size';
 
-import { useDayStyles } from './day-styles';
+import { Marked } from '../tasks/Marked';
+import { styles } from './day-styles';
 import { PastDaySheet } from './PastDaySheet';
 
 const ROW_HEIGHT = 72;
@@ -28,7 +28,6 @@ const ICONS: Record<FoundLine['kind'], IconName> = {
 };
 
 function FoundDay({ day, query }: { day: JournalDay; query: string }): ReactNode {
-  const styles = useDayStyles();
   const sheets = useSheets();
   const date = formatDate(useLocale(), day.date, 'long', useToday());
   const lines = foundLines(day, query);
@@ -49,15 +48,7 @@ function FoundDay({ day, query }: { day: JournalDay; query: string }): ReactNode
             <Icon name={ICONS[kind]} size={scaled(18)} />
           </View>
           <Text style={styles.text}>
-            {markMatches(text, matched).map((part, index) =>
-              part.matched ? (
-                <NativeText key={index} style={styles.match}>
-                  {part.text}
-                </NativeText>
-              ) : (
-                part.text
-              ),
-            )}
+            <Marked text={text} query={matched} />
           </Text>
         </View>
       ))}
@@ -65,9 +56,8 @@ function FoundDay({ day, query }: { day: JournalDay; query: string }): ReactNode
   );
 }
 
-/** The days that match, each with the lines that it matched by. */
+/** The days that match, each with its matching lines. With no query it only loads the days. */
 export function FoundDays({ query }: { query: string | null }): ReactNode {
-  const styles = useDayStyles();
   const list = useRef<FlatList<JournalDay>>(null);
   const journal = useJournal();
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);

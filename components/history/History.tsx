@@ -41,7 +41,7 @@ export function History(): ReactNode {
       <View style={styles.search} onFocus={() => setFieldTouched(true)}>
         <SearchField label="Search your days" value={query} onChange={setQuery} />
       </View>
-      {/* It reads the days once the field is touched, so that the first letter does not wait. */}
+      {/* Mounted as soon as the field has the focus, so the days load before the first letter. */}
       {(fieldTouched || searching) && <FoundDays query={searching ? query : null} />}
       {!searching && <DayList key={visit} until={until ?? today} onToday={() => goTo(today)} />}
     </Screen>

@@ -1,12 +1,13 @@
+import { StyleSheet } from 'react-native';
+
 import { COLUMN, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
-import { themedStyles } from '@/ui/theme/ThemeProvider';
 import { scaled } from '@/ui/theme/type-size';
 
 import { GUTTER } from '../layout/Screen';
 
 const INSET = 10;
 
-export const useDayStyles = themedStyles((colors) => ({
+export const styles = StyleSheet.create({
   list: { paddingBottom: 24, ...COLUMN, paddingHorizontal: GUTTER - INSET },
   heading: { paddingHorizontal: INSET, paddingTop: 22, paddingBottom: 4 },
   row: {
@@ -28,6 +29,5 @@ export const useDayStyles = themedStyles((colors) => ({
   marked: { flexDirection: 'row', gap: 6 },
   icon: { paddingTop: scaled(3) },
   text: { flexShrink: 1 },
-  match: { backgroundColor: colors.borderStrong, color: colors.text },
   note: { padding: 24, textAlign: 'center' },
-}));
+});

@@ -9,7 +9,7 @@ import { IconButton } from '@/ui/Button';
 import { useSheets } from '@/ui/Sheet/SheetHost';
 import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { COLUMN, ROW } from '@/ui/theme/shapes';
+import { COLUMN, FILL, ROW } from '@/ui/theme/shapes';
 
 import { Drawer } from './Drawer';
 import { returnTo, type RouteName } from './navigation';
@@ -48,7 +48,7 @@ export function Screen({
   const route = useRoute().name as RouteName;
   const roomy = wide && !short;
   return (
-    <View style={styles.fill}>
+    <View style={FILL}>
       <View style={[styles.header, roomy && styles.roomyHeader, column && COLUMN]}>
         {behindGate && <BackToGate />}
         {!behindGate && !wide && (
@@ -59,7 +59,7 @@ export function Screen({
             onPress={() => sheets.open(<Drawer route={route} />, { panel: 'Menu' })}
           />
         )}
-        <View style={styles.fill}>
+        <View style={FILL}>
           {subtitle && (
             <Text kind={roomy ? 'label' : 'caption'} tone="quiet">
               {subtitle}
@@ -76,14 +76,13 @@ export function Screen({
         </View>
         {action}
       </View>
-      <View style={styles.fill}>{children}</View>
+      <View style={FILL}>{children}</View>
       <ScreenToasts />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   header: { ...ROW, gap: 12, paddingHorizontal: GUTTER, paddingVertical: 12 },
   roomyHeader: { paddingTop: 24, paddingBottom: 16 },
 });

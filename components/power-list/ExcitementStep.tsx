@@ -2,8 +2,8 @@ import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useCheckIn } from '@/context/check-in';
-import { useSuggestions } from '@/context/schedule';
 import { useSession } from '@/context/session';
+import { useSuggestions } from '@/context/suggestions';
 import { isBlank } from '@/planner/text/text';
 import { Chip } from '@/ui/Button';
 import { Cluster } from '@/ui/Stack';

@@ -1,6 +1,6 @@
 import type { CalendarEvent, TimedEvent } from './calendar';
 
-export type GridScale = { hourHeight: number; leastHeight: number; mostLanes: number };
+type GridScale = { hourHeight: number; leastHeight: number; mostLanes: number };
 
 export type PlacedEvent = {
   event: CalendarEvent;
@@ -14,7 +14,7 @@ export type PlacedEvent = {
   onTop: boolean;
 };
 
-export type DayLayout = {
+type DayLayout = {
   hours: { hour: number; top: number }[];
   events: PlacedEvent[];
   /** Null when the present time is outside these hours. */
@@ -22,7 +22,7 @@ export type DayLayout = {
   height: number;
 };
 
-/** Something that happens on the way down the day. */
+/** An event's start or end, an hour's line, or now. `reach` places it at the height so far. */
 type Stop = { minute: number; reach(): void };
 
 /**

@@ -20,7 +20,7 @@ const DATE_STYLES = {
   day: { day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 function formatDay(locale: Locale, date: IsoDate, options: Intl.DateTimeFormatOptions): string {
   return format(locale, utcMidnight(date).getTime(), { ...options, timeZone: 'UTC' });

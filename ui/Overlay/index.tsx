@@ -3,6 +3,7 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { GestureRoot } from '../GestureRoot';
 import { useGuardedPress } from '../TapGuard';
+import { FILL } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
 import { ShownContext, WAITS_FOR_WINDOW } from './auto-focus';
 
@@ -30,7 +31,7 @@ export function Overlay({ label, labelledBy, onClose, children }: Props): ReactN
       onShow={() => setShown(true)}
     >
       {/* A Modal is its own window on Android, and needs its own root for gestures. */}
-      <GestureRoot style={styles.window} collapsable={false} onAccessibilityEscape={onClose}>
+      <GestureRoot style={FILL} collapsable={false} onAccessibilityEscape={onClose}>
         <View aria-hidden {...scrimProps} style={[StyleSheet.absoluteFill, styles.scrim]} />
         <ShownContext value={shown}>{children}</ShownContext>
       </GestureRoot>
@@ -39,6 +40,5 @@ export function Overlay({ label, labelledBy, onClose, children }: Props): ReactN
 }
 
 const useStyles = themedStyles((colors) => ({
-  window: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
 }));

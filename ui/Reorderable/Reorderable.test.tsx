@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { ENTRANCE_TIME } from '../Slide/entrance';
 import { Reorderable } from '.';
+import { ENTRANCE_TIME } from '../Slide/entrance';
 import { moved } from './reorderable';
 
 const same = (item) => item;

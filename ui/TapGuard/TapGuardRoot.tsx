@@ -9,7 +9,7 @@ const SLOP = 20;
 
 let start: NativeTouchEvent | undefined;
 
-// Not scroll events, which also come when the app moves a list under the finger.
+// Touches are watched because scroll events also come when the app itself moves a list.
 const TOUCHES: ViewProps = {
   onTouchStart: ({ nativeEvent }) => void (start = nativeEvent.touches[0]),
   onTouchMove({ nativeEvent }) {

@@ -105,9 +105,9 @@ test('a swipe ends the wait, and a trembling finger does not', () => {
   expect(counts(20)).toBe(true);
 });
 
-test('a screen reader’s press always counts', () => {
+test('a press that has no place, as TalkBack’s, always counts', () => {
   tapAndReplace();
-  fireEvent.press(screen.getByRole('button'), { nativeEvent: {} });
+  fireEvent.press(screen.getByRole('button'), { nativeEvent: { timeStamp: performance.now() } });
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 

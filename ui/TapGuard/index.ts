@@ -10,7 +10,7 @@ const REACH = 26;
 type Box = { x: number; y: number; width: number; height: number };
 
 /** A device's touch or a browser's click, which spell their time differently. */
-export type TapEvent = {
+type TapEvent = {
   nativeEvent: {
     pageX?: number;
     pageY?: number;
@@ -26,7 +26,7 @@ type Tap = { x: number; y: number; time: number; box: Box };
 /** `busy` is how long the app took to draw that tap's result. */
 let last: (Tap & { control: string; busy: number }) | null = null;
 
-/** Null for a key or a screen reader, whose presses have no place. */
+/** Null for a key or TalkBack, whose presses have no place. VoiceOver sends an ordinary touch. */
 function readTap(event?: TapEvent): Tap | null {
   const { pageX: x, pageY: y, detail, timestamp, timeStamp } = event?.nativeEvent ?? {};
   const time = timestamp ?? timeStamp;
@@ -40,7 +40,7 @@ function isInside({ x, y }: Tap, box: Box): boolean {
   return x > box.x + 1 && x < box.x + box.width - 1 && y > box.y + 1 && y < box.y + box.height - 1;
 }
 
-/** Controls that stand side by side share no point. If two do, one has taken the other's place. */
+/** Neighbours never overlap, so a tap inside both controls means that one replaced the other. */
 function hitsNewControl(tap: Tap): boolean {
   if (!last || tap.time - last.time >= NEW_CONTROL_TIME + last.busy) return false;
   const distance = Math.hypot(tap.x - last.x, tap.y - last.y);
