@@ -5,7 +5,7 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@shopify/flash-list',
   '@gorhom',
-  'sonner-native',
+  
   'standard-navigation',
   'marked',
   'p-limit',

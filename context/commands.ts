@@ -19,7 +19,7 @@ type Commands = {
   /** A failure becomes a toast with Retry. Resolves to whether it worked. */
   perform(command: Command, afterUndo?: () => void): Promise<boolean>;
   /** The same for a form, which shows its own failure: this one rejects. */
-  submit(command: Command, afterUndo?: () => void): Promise<void>;
+  submit(command: Command): Promise<void>;
   /** For a change that stores nothing. */
   offerUndo(step: UndoStep): void;
 };
@@ -27,7 +27,7 @@ type Commands = {
 /** The one road for a change: it shows at once, goes back on failure, and offers its Undo. */
 export const useCommands = oncePerRuntime((runtime): Commands => {
   const { run } = runtime.commands;
-  const submit: Commands['submit'] = async (command, afterUndo) => {
+  const submit = async (command: Command, afterUndo?: () => void): Promise<void> => {
     if (command.tick) lightTap();
     const offer = undoOnThisScreen(runtime);
     const { report, inverse } = await run(command);

@@ -54,7 +54,7 @@ function dateAt(moment: Moment): CalendarDate {
   return date;
 }
 
-/** The date that events and due dates go by. Late at night it is ahead of the planner's day. */
+/** The date that events go by. Late at night it is ahead of the planner's day. */
 export function useCalendarDate(): CalendarDate {
   return useSession((state) => dateAt(state.moment));
 }

@@ -72,8 +72,11 @@ async function tour({ app, page }, inspect) {
   await at(app.button('Sign in with Google'));
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing at WCAG 2.2 AA in the ${colorScheme} theme @phone`, async ({
+for (const [colorScheme, tag] of [
+  ['light', ''],
+  ['dark', '@phone-only'],
+]) {
+  test(`axe finds nothing at WCAG 2.2 AA in the ${colorScheme} theme ${tag}`, async ({
     app,
     page,
   }) => {

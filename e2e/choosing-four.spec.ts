@@ -135,7 +135,7 @@ test('a phone has the day’s schedule in one line, which opens the timeline @ph
   app,
 }) => {
   await app.open(LIFE);
-  await app.row('Schedule: 4 events').click();
+  await app.row('Schedule: 2 h 15 min booked').click();
   await expect(app.row('Design review')).toBeVisible();
 });
 

@@ -74,7 +74,11 @@ export function plannerOn(page) {
 
     async expectAccessible() {
       const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-      const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();
+      // The default mode opens a second page for the sake of frames, and the app has none.
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .withTags(tags)
+        .analyze();
       const found = violations.map(
         ({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`,
       );

@@ -100,6 +100,7 @@ test('after a sign-in window is closed, the next try works and closes its own', 
   google,
 }) => {
   await app.open({ path: '/profile' });
+  await app.button('How to make a client').click();
   await expect(page.getByRole('listitem').filter({ hasText: 'Desktop client' })).toContainText(
     '/oauthredirect',
   );

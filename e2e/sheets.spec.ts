@@ -222,6 +222,8 @@ test.describe('arranging the four', () => {
       const [{ x, y }, distance] = await measure(page);
       await page.mouse.move(x, y);
       await page.mouse.down();
+      // A drag counts from where it starts, which is a moment after the press.
+      await restingBox(grip(page, A));
       await page.mouse.move(x, y + distance, { steps: 12 });
       await expectOrder(page, [B, C, A, D]);
       if (escapes) await page.keyboard.press('Escape');

@@ -39,7 +39,7 @@ test('acceptance 7: an offline edit shows the banner, and syncs on reconnecting'
   await context.setOffline(true);
   await app.goTo('Master list');
   await app.button('New task').click();
-  await page.getByRole('radio', { name: /^Work/ }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: /^Work/ }).click();
   await app.field('Title').fill('Written in the air');
   await app.button('Save').click();
   await expect(app.row('Written in the air')).toBeVisible();

@@ -21,7 +21,7 @@ export function createTypedTask(values: KeyValues): TypedTask {
     if (typed) text.setState(joinLines([typed, text.getState()]), true);
   };
   const loaded = loadTypedTask(values).then(putBack);
-  // The first save reports it.
+  // A failed load is reported by the first save, which waits for it.
   loaded.catch(() => {});
 
   async function save(): Promise<void> {

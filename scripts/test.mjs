@@ -9,6 +9,9 @@ import { ensureChromium, PLAYWRIGHT } from './chromium.mjs';
 import { ensureInstalled, ENV, EXPO, ROOT } from './project.mjs';
 import { DIST } from './web-build.mjs';
 
+// Babel, Jest and ESLint spend much of their time collecting short-lived objects.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 const MEGABYTE = 1_000_000;
 const tests = { passed: 0, failed: 0 };
 /** @type {string[]} */
@@ -34,7 +37,7 @@ async function check(name, args, { env, live } = {}) {
   const began = performance.now();
   const child = spawn(process.execPath, args, {
     cwd: ROOT,
-    env: { ...ENV, ...env },
+    env: { ...ENV, NODE_OPTIONS, ...env },
     stdio: live ? 'inherit' : 'pipe',
   });
   let output = '';

@@ -4,8 +4,8 @@ import { BLANK_DRAFT, type Draft } from '@/planner/check-in/check-in';
 import { SLOTS } from '@/planner/check-in/focus';
 import type { Drafts } from '@/planner/day/new-day';
 import { TASK_FIELDS } from '@/planner/tasks/fields';
+import { MY_LIST } from '@/planner/tasks/lists';
 import { fitsInDraft, MAX_LINES } from '@/planner/tasks/pasted-list';
-import { MY_LIST } from '@/planner/tasks/task';
 
 import type { KeyValues } from './key-values';
 

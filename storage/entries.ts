@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Addition, NamedList } from '@/planner/check-in/addition-types';
-import { taskIdOf } from '@/planner/check-in/additions';
+import type { NamedList } from '@/planner/check-in/addition-types';
 import { type SpareWords, spareWordsId } from '@/planner/check-in/adopted-drafts';
 import {
   type Draft,
@@ -15,15 +14,15 @@ import { newCard, slotRefusal, SLOTS } from '@/planner/check-in/focus';
 import { type DayMoment, plannerDay, type PlannerDay } from '@/planner/day/day';
 import type { EntryState } from '@/planner/day/new-day';
 import { Refusal } from '@/planner/refusal';
+import { MY_LIST } from '@/planner/tasks/lists';
 import { typedTasks } from '@/planner/tasks/pasted-list';
-import { LOCAL_LIST_ID, MY_LIST } from '@/planner/tasks/task';
 import { LOCAL_LIST, newTask } from '@/planner/tasks/task-edits';
 import { cleanLine } from '@/planner/text/text';
 
+import { storeAddition } from './additions';
 import type { Reader, Writer } from './database';
 import { parseDraft } from './drafts';
 import { saveFocus } from './focus';
-import { readLists } from './lists';
 import { columns, EACH, flag } from './sql';
 import { readTasks, saveTasks } from './tasks';
 
@@ -84,27 +83,6 @@ export async function keepSpareWords(
   if ((await readTasks(writer, [id])).length > 0) return;
   const content = { title: `Words from an unfinished check-in, ${words.date}`, notes: words.text };
   await saveTasks(writer, [newTask(id, content, LOCAL_LIST, now)]);
-}
-
-/** Adds the tasks, unless an earlier try did. If their list has gone since, they go to My list. */
-export async function storeAddition(
-  writer: Writer,
-  { id, tasks, list }: Omit<Addition, 'text'>,
-  now: number,
-): Promise<void> {
-  if (tasks.length === 0) return;
-  const [[stored], lists] = await Promise.all([
-    readTasks(writer, [taskIdOf(id, 0)]),
-    list.id === LOCAL_LIST_ID ? [] : readLists(writer),
-  ]);
-  if (stored) return;
-  const target = lists.find((each) => each.id === list.id && !each.gone) ?? LOCAL_LIST;
-  await saveTasks(
-    writer,
-    tasks.map((task, index) =>
-      newTask(taskIdOf(id, index), { ...task, addedAt: now }, target, now),
-    ),
-  );
 }
 
 /** Only the live day's entry is the user's to change. */

@@ -57,11 +57,8 @@ export async function saveFocus(
 }
 
 /** The titles of tasks that were finished in a slot and then swapped out, oldest first. */
-export function readSwappedOut(reader: Reader, date: PlannerDay): Promise<string[]> {
-  return reader.items(
-    'SELECT json_quote(titleAtSelection) AS item FROM swapped_out WHERE date = ? ORDER BY rowid',
-    [date],
-  );
+export async function readSwappedOut(reader: Reader, date: PlannerDay): Promise<string[]> {
+  return (await readSwappedOutRows(reader, date)).map((row) => row.titleAtSelection);
 }
 
 export type SwappedOutRow = { taskId: string; titleAtSelection: string; repeated: boolean };

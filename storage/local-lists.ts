@@ -1,4 +1,5 @@
-import { LOCAL_LIST_ID, MY_LIST } from '@/planner/tasks/task';
+import { MY_LIST } from '@/planner/tasks/lists';
+import { LOCAL_LIST_ID } from '@/planner/tasks/task';
 
 import type { Writer } from './database';
 import { saveLists } from './lists';

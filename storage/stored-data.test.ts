@@ -2,17 +2,18 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { BLANK_DRAFT } from '@/planner/check-in/check-in';
-import { MY_LIST } from '@/planner/tasks/task';
+import { MY_LIST } from '@/planner/tasks/lists';
 import { disk } from '@/test/disk';
+import { readListedTasks } from '@/test/listed-tasks';
 import { reminder } from '@/test/recording-reminder';
 import { FINISHED_DAY, FOUR, LINES, MORNING, SIX, TODAY } from '@/test/seed';
 import { titlesOf } from '@/test/tasks';
 
-import { completeEntry, startEntry, storeAddition } from './entries';
+import { storeAddition } from './additions';
+import { completeEntry, startEntry } from './entries';
 import { readHistory } from './history';
 import { migrate, MIGRATIONS } from './migrations';
 import { closeStoredData, markForWipe, openStoredData } from './stored-data';
-import { readListedTasks } from './tasks';
 
 const settle = () => new Promise(setImmediate);
 

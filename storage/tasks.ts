@@ -59,14 +59,6 @@ const STORED_COLUMNS = Object.keys({ ...SHOWN_COLUMNS, ...SYNC_COLUMNS });
 const STORED_TASKS = `SELECT json_object(${properties(SHOWN_COLUMNS)}, ${properties(SYNC_COLUMNS)})
   AS item FROM tasks t`;
 
-/** Every open task, or every done one, of the lists that are switched on, top first. */
-export function readListedTasks(reader: Reader, done: boolean): Promise<Task[]> {
-  return reader.items(
-    `${TASKS} WHERE l.enabled AND NOT t.deleted AND t.done = ? ORDER BY t.position DESC`,
-    [done],
-  );
-}
-
 /** The open tasks together with those done from `since` on, top first. */
 export function readCurrentTasks(reader: Reader, since: number): Promise<Task[]> {
   return reader.items(

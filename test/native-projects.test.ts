@@ -14,6 +14,8 @@ import { join, resolve } from 'node:path';
 import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
 
+import { xcodeProblem } from '@/scripts/xcode';
+
 const APP_ID = 'com.example.planner';
 const IOS = 'ios/MindfulDailyPlanner';
 const ANDROID = 'android/app/src/main';

@@ -14,7 +14,7 @@ import { readIntegrations, updateIntegration } from '@/storage/integrations';
 import { readOrphans } from '@/storage/kept-copies';
 import { enableList, readLists } from '@/storage/lists';
 import { readLostText } from '@/storage/lost-text';
-import { changeTask, readListedTasks, readTasksOfSource, saveTasks } from '@/storage/tasks';
+import { changeTask, readTasksOfSource, saveTasks } from '@/storage/tasks';
 import { createConnect } from '@/sync/connect';
 import { createSyncEngine } from '@/sync/engine';
 import { unlink } from '@/sync/linking';
@@ -23,6 +23,7 @@ import { device } from './device';
 import { disk } from './disk';
 import { eventKit } from './event-kit';
 import { GoogleServer } from './google-server';
+import { readListedTasks } from './listed-tasks';
 import { MORNING, TODAY } from './seed';
 
 /** A real database and engine, linked to one account that has a list called Inbox. */

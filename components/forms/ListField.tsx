@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { useLists } from '@/context/queries';
 import { useSubmission } from '@/context/submission';
-import { listLabel } from '@/planner/tasks/task';
+import { listLabel } from '@/planner/tasks/lists';
 import { isBlank, TEXT_LIMITS } from '@/planner/text/text';
 import { TextButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';

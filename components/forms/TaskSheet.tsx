@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
@@ -81,6 +81,7 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
     setPage(next);
   };
 
+  const lastAsked = useRef<Command>(undefined);
   const listNamed = useListNamed();
   const changeSettings = useChangeSettings();
 
@@ -88,12 +89,13 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
   const store = (then?: Command): void =>
     submit(async () => {
       const typed = getValues();
+      lastAsked.current = then;
       const listId =
         typed.newList && !isBlank(typed.newList) ? await listNamed(typed.newList) : typed.listId;
       const changes = changesFrom(before, { ...typed, listId });
       const change = task
         ? taskCommands.edit(task.id, changes)
-        : taskCommands.create(changes, form.id);
+        : taskCommands.createFrom(typed.title, changes, form.id);
       const whole = then ? together(withoutUndo(change), then) : change;
       try {
         await commands.submit(whole);
@@ -132,7 +134,10 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
               <Notice text="This task has been deleted, but your words are still here." />
             )}
             {failure && failure.text !== TASK_REMOVED ? (
-              <Failure text={failure.text} onRetry={failure.onRetry && save} />
+              <Failure
+                text={failure.text}
+                onRetry={failure.onRetry && (() => ifValid(() => store(lastAsked.current)))}
+              />
             ) : (
               warning && <Failure text={warning} />
             )}

@@ -7,15 +7,24 @@ import { useUndoKey } from '@/ui/Keyboard/undo-key';
 import { useCoveredBySheet } from '@/ui/Sheet/SheetHost';
 import { ToastDock } from '@/ui/Toast';
 
-function Toasts(): ReactNode {
+function Undo(): null {
   const covered = useCoveredBySheet();
   useUndoKey(() => covered || undoNewest());
   useEffect(() => forgetUndo, []);
-  return <ToastDock />;
+  return null;
 }
 
 /** Each page has one. An Undo then ends with the screen, and with the day, that offered it. */
-export function ScreenToasts(): ReactNode {
+export function ScreenUndo(): ReactNode {
   const today = useToday();
-  return useIsFocused() && <Toasts key={today} />;
+  return useIsFocused() && <Undo key={today} />;
+}
+
+export function ScreenToasts(): ReactNode {
+  return (
+    <>
+      <ScreenUndo />
+      {useIsFocused() && <ToastDock />}
+    </>
+  );
 }

@@ -7,14 +7,8 @@ import type { NamedList } from '@/planner/check-in/addition-types';
 import { pickedIds } from '@/planner/check-in/check-in';
 import { carriedSince } from '@/planner/check-in/offers';
 import { returnTarget, twinOf } from '@/planner/search/search';
-import {
-  displayTitle,
-  MY_LIST,
-  quoted,
-  type Task,
-  type TaskList,
-  titleProblem,
-} from '@/planner/tasks/task';
+import { MY_LIST } from '@/planner/tasks/lists';
+import { displayTitle, quoted, type Task, type TaskList, titleProblem } from '@/planner/tasks/task';
 import { cleanLine } from '@/planner/text/text';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';

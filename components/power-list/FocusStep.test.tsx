@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { addDays } from '@/planner/day/day';
 import { app, wait } from '@/test/app';
@@ -126,11 +127,12 @@ async function choose(title, ...buttons) {
   for (const name of [`Options: ${title}`, ...buttons]) await app.press(name);
 }
 
-test('Undo goes back through every change, and a task deleted from its form gets its slot again', async () => {
+test('Undo goes back through every change, also after a rotation, and a task deleted from its form gets its slot again', async () => {
   await app.open(ON_STEP_3);
   await app.pick(FOUR.slice(0, 2));
   await choose(SIX[5], 'Delete');
   await wait(11_000);
+  act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 2, fontScale: 1 } }));
   await choose(FOUR[1], 'Edit', 'Delete', 'Delete task');
   await app.press('Undo');
   expect(picks()).toEqual([FOUR[0], FOUR[1], 'empty', 'empty']);
@@ -180,14 +182,15 @@ test('going through the overdue takes one tap each, with Undo, and the rest go t
     due: addDays(TODAY, -1 - index),
   }));
   await app.open({ draft: { step: 3 }, tasks: late, size: 'phone' });
+  await choose('Late 1.', 'Next week');
   await app.press('Go through them: Overdue');
   for (const name of ['Pick it', 'Leave it', 'Already done', 'Delete', 'Undo'])
     await app.press(name);
-  expect(app.heading('Late 3.')).toBeVisible();
+  expect(app.heading('Late 4.')).toBeVisible();
   for (const name of ['Tomorrow', 'Put all off']) await app.press(name);
   await app.press(screen.getAllByRole('button', { name: 'Someday' }).at(-1));
-  expect(app.text('14 tasks wait under Later.')).toBeVisible();
-  expect(titlesWhere('putOff IS NULL AND NOT done')).toEqual(['Late 1.', 'Late 0.']);
+  expect(app.text('13 tasks wait under Later.')).toBeVisible();
+  expect(titlesWhere('putOff IS NULL AND NOT done')).toEqual(['Late 2.', 'Late 0.']);
   expect(picks()[0]).toBe('Late 0.');
 });
 

@@ -5,10 +5,10 @@ import { ScrollView, type TextInput, View } from 'react-native';
 import { useCheckIn, useOpenPicksOnly, useWithArriving } from '@/context/check-in';
 import { useRuntime } from '@/context/runtime';
 import { useToday } from '@/context/session';
-import { useTasks } from '@/context/tasks';
+import { useTasks, useTasksNow } from '@/context/tasks';
 import { pickedIds, tooFewTasksHint } from '@/planner/check-in/check-in';
 import { SLOTS } from '@/planner/check-in/focus';
-import { countOffered } from '@/planner/check-in/offers';
+import { countOffered, stillOffered } from '@/planner/check-in/offers';
 import type { Section as TaskSection } from '@/planner/tasks/task-rows';
 import { Section } from '@/ui/Stack';
 import { focusAtEnd } from '@/ui/TextField/caret';
@@ -16,12 +16,13 @@ import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { COLUMN } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
 import { scaled } from '@/ui/theme/type-size';
+import { ToastDock } from '@/ui/Toast';
 import { showToast } from '@/ui/Toast/toast-state';
 
 import { Schedule } from '../calendar/Schedule';
 import { Question } from '../layout/Question';
 import { GUTTER } from '../layout/Screen';
-import { ScreenToasts } from '../layout/ScreenToasts';
+import { ScreenUndo } from '../layout/ScreenToasts';
 import { useChosenList } from '../tasks/ListChips';
 import { ArrangeButton } from './ArrangeButton';
 import { DayNote } from './DayNote';
@@ -51,6 +52,7 @@ export function FocusStep({ typing, shown, reviewed, onReview }: Props): ReactNo
   const { tight } = useBreakpoints();
   const today = useToday();
   const tasks = useWithArriving(useTasks());
+  const tasksNow = useTasksNow();
   const [chosen, choose] = useChosenList();
   const search = useRef<TextInput>(null);
   const onTop = useIsFocused();
@@ -64,7 +66,9 @@ export function FocusStep({ typing, shown, reviewed, onReview }: Props): ReactNo
   }, [reviewEnded, onReview]);
   const startReview = (section: TaskSection): void => {
     const picked = pickedIds(state.getState().draft);
-    const unpicked = section.tasks.filter(({ id }) => !picked.includes(id));
+    const unpicked = stillOffered(section.tasks, tasksNow(), today).filter(
+      ({ id }) => !picked.includes(id),
+    );
     if (unpicked.length > 0) onReview({ ...section, tasks: unpicked });
     else showToast('You have picked all of these.');
   };
@@ -74,12 +78,14 @@ export function FocusStep({ typing, shown, reviewed, onReview }: Props): ReactNo
   const sideways = layout === 'sideways';
   const gutter = headingInBar ? styles.lowGutter : styles.gutter;
   const hint = tasks && tooFewTasksHint(countOffered(tasks, today, SLOTS.length));
-  const toasts = shown && <ScreenToasts />;
+  const toasts = shown && onTop && <ToastDock />;
   const actions = review && <ReviewActions review={review} />;
   const actionsScroll = layout === 'lowest';
 
   return (
     <View style={columns || sideways ? styles.columns : styles.column}>
+      {/* Apart from the dock, which moves when a phone is turned. */}
+      {shown && <ScreenUndo />}
       <View style={styles.main}>
         <View style={[styles.picker, gutter]}>
           {shown && <DayNote />}

@@ -7,10 +7,10 @@ import { FINISHED_DAY, TODAY } from '@/test/seed';
 
 const QUESTION = 'What are three things you are grateful for?';
 
-test('Welcome names the app, and says what Profile is for', async () => {
+test('Welcome names the app, and offers to restore a backup', async () => {
   await app.open();
   expect(app.text('Mindful Daily Planner')).toBeVisible();
-  expect(app.text(/Google tasks and calendars/)).toBeVisible();
+  expect(app.button('Restore a backup')).toBeVisible();
 });
 
 test('step 1 leads with its question, and a prompt is set apart from an answer', async () => {

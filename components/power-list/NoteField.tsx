@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { useCheckInAdder } from '@/context/adding';
 import { useSession } from '@/context/session';
+import { useTasks } from '@/context/tasks';
 import { counted } from '@/planner/text/format';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -19,20 +20,21 @@ export function NoteField({
   onDone(): void;
 }): ReactNode {
   const field = useRef<TextInput>(null);
-  const added = useSession(({ justAdded }) => justAdded.size);
-  const [addedBefore] = useState(added);
+  const justAdded = useSession((state) => state.justAdded);
+  const [before] = useState(justAdded);
+  const noted = useTasks()?.filter(({ id }) => justAdded.has(id) && !before.has(id)).length ?? 0;
   useEffect(() => {
     if (takesFocus) focusAtEnd(field.current);
   }, [takesFocus]);
   return (
     <Stack gap={6}>
       <AddTaskField adder={useCheckInAdder()} fieldRef={field} onReturnWhenEmpty={onDone} />
-      {added > addedBefore && (
+      {noted > 0 && (
         <Text
           kind="caption"
           tone="quiet"
           style={styles.note}
-        >{`${counted(added - addedBefore, 'task')} noted for step 3.`}</Text>
+        >{`${counted(noted, 'task')} noted for step 3.`}</Text>
       )}
     </Stack>
   );

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useSession } from '@/context/session';
 import { displayTitle } from '@/planner/tasks/task';
 import { formatCount } from '@/planner/text/format';
-import { moveFocusTo } from '@/ui/announce';
+import { announce, moveFocusTo } from '@/ui/announce';
 import { Button, TextButton } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { useSheets } from '@/ui/Sheet/SheetHost';
@@ -48,6 +48,9 @@ export function ReviewCard({
   const sheets = useSheets();
   const { narrow } = useBreakpoints();
   const { title, task, place, total } = review;
+  const name = displayTitle(task);
+  // The focus stays on the tile, so the next card has to be said.
+  useEffect(() => announce(name), [name]);
   return (
     <View style={FILL}>
       <View style={styles.bar}>
@@ -62,9 +65,9 @@ export function ReviewCard({
         />
       </View>
       <ScrollView contentContainerStyle={styles.stage} tabIndex={0}>
-        <View aria-live="polite" style={styles.card}>
+        <View style={styles.card}>
           <Text ref={moveFocusTo} kind={narrow ? 'heading' : 'title'} level={2}>
-            {displayTitle(task)}
+            {name}
           </Text>
           <TaskFacts task={task} />
         </View>

@@ -7,7 +7,7 @@ import { Button } from '@/ui/Button';
 import { Failure, Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
-import { ROW } from '@/ui/theme/shapes';
+import { FILL, ROW } from '@/ui/theme/shapes';
 
 type Props = {
   step: Step;
@@ -63,8 +63,8 @@ export function StepFooter({ step, onPress, hint, low, beside, children }: Props
       {!inLine && note}
       <View style={styles.row}>
         {beside}
-        {inLine && <View style={styles.fill}>{note}</View>}
-        <View style={!inLine && styles.fill}>{button}</View>
+        {inLine && <View style={FILL}>{note}</View>}
+        <View style={!inLine && FILL}>{button}</View>
       </View>
     </>
   );
@@ -73,5 +73,4 @@ export function StepFooter({ step, onPress, hint, low, beside, children }: Props
 const styles = StyleSheet.create({
   hint: { textAlign: 'center' },
   row: { ...ROW, gap: 8 },
-  fill: { flex: 1 },
 });

@@ -72,7 +72,7 @@ export function useReview(
     putRestOff: (until) =>
       perform(
         taskCommands.putOff(
-          ahead.map(({ id }) => id),
+          stillOffered(ahead, tasks, today).map(({ id }) => id),
           until,
         ),
       ),

@@ -43,9 +43,10 @@ test('acceptance 6: a tick reaches Google 30 s later', async () => {
 test('acceptance 7: an offline edit syncs on reconnecting, and local tasks never do', async () => {
   const google = await openWithGoogleInFocus();
   act(() => device.setOnline(false));
-  await app.press('New task');
+  await app.goTo('Master list');
   await app.press(screen.getByRole('radio', { name: 'Work · Google Tasks' }));
-  await app.enter('Title', 'Written in the air');
+  await app.enter('Add task', 'Written in the air');
+  await app.goTo('Today');
   await wait(60_000);
   expect(app.text('Offline, changes saved')).toBeVisible();
   expect(app.row('Stocktaking')).toBeVisible();

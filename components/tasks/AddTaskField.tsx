@@ -11,15 +11,17 @@ import { StyleSheet, type TextInput } from 'react-native';
 import type { Adder } from '@/context/adding';
 import { useOpenLists } from '@/context/queries';
 import { parseList } from '@/planner/tasks/list-parser';
+import { MY_LIST } from '@/planner/tasks/lists';
 import {
   fitsInDraft,
   isList,
+  listProblem,
   listRefusal,
   MAX_CODE_UNITS,
   type PastedList,
   tasksProblem,
 } from '@/planner/tasks/pasted-list';
-import { MY_LIST, type TaskList } from '@/planner/tasks/task';
+import type { TaskList } from '@/planner/tasks/task';
 import { counterFor, isBlank, TEXT_LIMITS } from '@/planner/text/text';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
@@ -55,13 +57,13 @@ export function AddTaskField({
   const field = fieldRef ?? ownRef;
   const target = list ?? MY_LIST;
 
-  const { tasks } = useMemo(() => parseList(value), [value]);
-  const noTasks = tasks.length === 0 && isList(value) ? 'That list has no tasks in it.' : null;
-  const problem = tasksProblem(tasks) ?? noTasks;
+  const parsed = useMemo(() => parseList(value), [value]);
+  const { tasks } = parsed;
+  const problem = isList(value) ? listProblem(parsed) : tasksProblem(tasks);
   const [typed] = problem || isList(value) ? [] : tasks;
 
   function add(pasted: PastedList): void {
-    if (pasted.tasks.length > 0 && !tasksProblem(pasted.tasks)) adder.add(pasted, target);
+    if (!listProblem(pasted)) adder.add(pasted, target);
     field.current?.focus();
   }
 

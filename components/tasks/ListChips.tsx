@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useOpenLists } from '@/context/queries';
-import { listLabel, type TaskList } from '@/planner/tasks/task';
+import { listLabel } from '@/planner/tasks/lists';
+import type { TaskList } from '@/planner/tasks/task';
 import { Choice } from '@/ui/Choice';
 import type { IconName } from '@/ui/Icon/paths';
 import { scaled } from '@/ui/theme/type-size';

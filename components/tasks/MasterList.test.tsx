@@ -79,7 +79,7 @@ test('an empty or overlong title gets a message, and the form keeps its text', a
 
   await app.press('Close');
   await app.press('Keep editing');
-  await app.type('Title', ' Book the\nferry ');
+  await app.type('Title', ' Book the ferry\n');
   await app.press('Set a due date');
   await app.pickInstant('Due date', '2027-04-01T12:00Z');
   await app.press('Save');
@@ -162,4 +162,15 @@ test('a repeat is set in the form, and the text of “Add task” outlives a kil
   await app.killAndReopen({ path: '/tasks' });
   expect(app.button('Order ink, Local, Every Wed, Sat, Back Saturday')).toBeVisible();
   expect(app.field('Add task')).toHaveDisplayValue('Buy st');
+});
+
+test('a list pasted as a new task’s title becomes tasks, each with the form’s date', async () => {
+  await app.open(ON_THE_LIST);
+  await app.press('New task');
+  await app.type('Title', '- Milk\n- Stamps\n- Batteries');
+  await app.press('Due tomorrow');
+  await app.press('Save');
+  expect(
+    disk.query("SELECT title FROM tasks WHERE due = '2027-03-11' ORDER BY position DESC"),
+  ).toEqual(['Milk', 'Stamps', 'Batteries'].map((title) => ({ title })));
 });

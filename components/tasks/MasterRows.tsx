@@ -8,7 +8,7 @@ import { useStillList } from '@/context/still-list';
 import { useTasksWithDone } from '@/context/tasks';
 import { searchTasks } from '@/planner/search/search';
 import { byWhenDone, openSections } from '@/planner/tasks/master-order';
-import type { Arrange } from '@/planner/tasks/still-list';
+import { type Arrange, isEmpty } from '@/planner/tasks/still-list';
 import type { Task, TaskList } from '@/planner/tasks/task';
 import { section } from '@/planner/tasks/task-rows';
 import { EmptyState } from '@/ui/EmptyState';
@@ -79,7 +79,7 @@ export function MasterRows({ filter, query, chosen, onChoose, above }: MasterRow
   const { narrow } = useBreakpoints();
   const look = useRowLook(!narrow);
   const adder = useDayAdder();
-  const empty = list?.late.length === 0 && list.sections.every(({ tasks }) => tasks.length === 0);
+
   return (
     <TaskRows
       list={list}
@@ -102,7 +102,7 @@ export function MasterRows({ filter, query, chosen, onChoose, above }: MasterRow
         </View>
       }
       footer={
-        empty && (
+        isEmpty(list) && (
           <EmptyState icon={query ? 'search' : 'list'} {...(query ? NO_MATCH : EMPTY)[filter]} />
         )
       }

@@ -50,7 +50,7 @@ type Props = Pick<FlashListProps<Row>, 'refreshControl' | 'contentContainerStyle
   header: ReactNode;
   /** Stands under the rows, and above any that arrive later, so that it never moves. */
   footer?: ReactNode;
-  /** Rows are then moved and not drawn again, but the tree loses the order that is on screen. */
+  /** A new row then costs one render and not a screenful, but rows may be out of order in the view tree. */
   keyedByTask?: boolean;
   listRef?: RefObject<FlashListRef<Row> | null>;
 };

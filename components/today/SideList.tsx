@@ -10,6 +10,7 @@ import { useStillList } from '@/context/still-list';
 import { useTasks } from '@/context/tasks';
 import type { PlannerDay } from '@/planner/day/day';
 import { todaySections } from '@/planner/tasks/master-order';
+import { isEmpty } from '@/planner/tasks/still-list';
 import type { Task } from '@/planner/tasks/task';
 import type { Row } from '@/planner/tasks/task-rows';
 import { Section } from '@/ui/Stack';
@@ -45,7 +46,6 @@ export function SideList({ date, above, ref }: Props): ReactNode {
   );
   const list = useStillList(useTasks(), arrange, useIsFocused() ? 'today' : null);
   const look = useRowLook(false);
-  const empty = list?.late.length === 0 && list.sections.every(({ tasks }) => tasks.length === 0);
 
   const rows = useRef<FlashListRef<Row>>(null);
   const field = useRef<TextInput>(null);
@@ -77,7 +77,7 @@ export function SideList({ date, above, ref }: Props): ReactNode {
         </View>
       }
       footer={
-        empty && (
+        isEmpty(list) && (
           <Text tone="quiet" style={styles.header}>
             Nothing else is waiting.
           </Text>

@@ -47,7 +47,7 @@ export function afterStoring(draft: Draft, { id }: Addition): Draft {
   return { ...draft, adding: draft.adding.filter((other) => other.id !== id) };
 }
 
-export function withoutBatch(draft: Draft, id: string): Draft {
+function withoutBatch(draft: Draft, id: string): Draft {
   return { ...draft, added: draft.added.filter((batch) => batch.id !== id) };
 }
 

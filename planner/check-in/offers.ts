@@ -4,6 +4,7 @@ import { isForToday, isPutOff, returnDay } from '../tasks/putting-off';
 import type { Task, TaskList } from '../tasks/task';
 import { byDate, section, type Section, sectionsByList } from '../tasks/task-rows';
 import { type DateContext, dayName } from '../tasks/wording';
+import { SLOTS } from './focus';
 
 /** The last finished check-in before today. */
 export type LastCheckIn = {
@@ -95,12 +96,14 @@ export function stillOffered(
   rows: readonly Task[],
   tasks: readonly Task[],
   today: PlannerDay,
-  count: number,
+  count: number = rows.length,
 ): Task[] {
   const offered: Task[] = [];
+  // Looking a few up is quicker than indexing them all.
+  const byId = count > SLOTS.length ? new Map(tasks.map((task) => [task.id, task])) : null;
   for (const row of rows) {
     if (offered.length >= count) break;
-    const task = tasks.find(({ id }) => id === row.id);
+    const task = byId ? byId.get(row.id) : tasks.find(({ id }) => id === row.id);
     if (task && !task.done && !isPutOff(task, today)) offered.push(task);
   }
   return offered;
@@ -122,10 +125,13 @@ export function resultSections(
 ): Section[] {
   const [open, done]: [Task[], Task[]] = [[], []];
   for (const task of found) (task.done && !slotIds.includes(task.id) ? done : open).push(task);
-  const earlier = foundFinished
-    .slice(0, FINISHED_SHOWN)
-    .filter(({ title }) => !found.some((task) => task.title === title));
-  return [section('results', '', open), section('finished', 'Finished', done.concat(earlier))];
+  const finished = done.slice(0, FINISHED_SHOWN).concat(foundFinished.slice(0, FINISHED_SHOWN));
+  const again = finished.filter(
+    ({ title }, index) =>
+      finished.findIndex((other) => other.title === title) === index &&
+      !open.some((task) => task.title === title),
+  );
+  return [section('results', '', open), section('finished', 'Finished', again)];
 }
 
 /** How many tasks could be picked, counted no further than `enough`. */

@@ -1,9 +1,10 @@
 import type { CalendarDate } from '../day/day';
 import { counted, formatCount } from '../text/format';
 import { SOMEDAY, type TaskValues } from './fields';
+import { MY_LIST } from './lists';
 import { describePaste, type PastedList } from './pasted-list';
 import type { Until } from './putting-off';
-import { MY_LIST, quoted } from './task';
+import { quoted } from './task';
 import { type DateContext, dayName } from './wording';
 
 type Titled = { title: string };

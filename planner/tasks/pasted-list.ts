@@ -107,6 +107,10 @@ function countsOf(kinds: Record<string, number>): string {
     .join(' and ');
 }
 
+export function listProblem({ tasks }: PastedList): string | null {
+  return tasks.length === 0 ? 'That list has no tasks in it.' : tasksProblem(tasks);
+}
+
 /** Counts each kind of line that a paste held. */
 export function describePaste({ tasks, headings, cancelled = 0 }: PastedList): string {
   const done = tasks.filter((task) => task.done).length;

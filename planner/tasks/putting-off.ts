@@ -19,7 +19,9 @@ export function isPutOff(task: Dated, today: PlannerDay): boolean {
 /** Only a due date that has come is moved. One that is still ahead limits the wait. */
 export function puttingOff({ due }: Dated, until: Until, today: PlannerDay): Dated {
   if (due !== null && due <= today) {
-    return { due: until === SOMEDAY ? due : until, putOff: { until, despiteDue: due } };
+    return until === SOMEDAY
+      ? { due, putOff: { until, despiteDue: due } }
+      : { due: until, putOff: waitingUntil(until) };
   }
   return { due, putOff: waitingUntil(due !== null && due < until ? due : until) };
 }

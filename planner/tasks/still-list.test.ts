@@ -80,3 +80,8 @@ test('a task that is put off holds its place, and is under Later at once', () =>
   );
   expect([placed(list).length, titlesOf(list.sections[2].tasks)]).toEqual([5, ['t5']]);
 });
+
+test('a task that had no row gets one once it is reopened', () => {
+  const before = changed(FIVE, numbered(5, { done: true }));
+  expect(placed(layOutAgain(layOut(before, arrange), FIVE, arrange))).toContain('t5');
+});

@@ -41,7 +41,11 @@ export function layOut(tasks: readonly Task[], arrange: Arrange): StillList {
 /** Lays the list out afresh, but for its ticked and reopened rows, which stay where they belonged. */
 export function layOutAgain(list: StillList, tasks: readonly Task[], arrange: Arrange): StillList {
   const [old, fresh] = difference(list.laidOut, tasks);
-  const shown = old.concat(list.late.flatMap((each) => each.tasks));
+  const changed = new Set(old);
+  const shown = [
+    ...list.sections.map((each) => each.tasks.filter((task) => changed.has(task))),
+    ...list.late.map((each) => each.tasks),
+  ].flat();
   const before = new Map(shown.map((task) => [task.id, task]));
   const ticked = fresh.filter(({ id, done }) => before.get(id)?.done === !done);
   if (ticked.length === 0) return layOut(tasks, arrange);
@@ -86,4 +90,8 @@ export function holdStill(list: StillList, tasks: readonly Task[], arrange: Arra
     else late = [...late, { ...arrived, tasks: newcomers }];
   }
   return { laidOut: list.laidOut, sections, late, changes };
+}
+
+export function isEmpty(list: StillList | undefined): boolean {
+  return list?.late.length === 0 && list.sections.every(({ tasks }) => tasks.length === 0);
 }

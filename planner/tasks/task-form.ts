@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import type { CalendarDate } from '../day/day';
 import { cleanLine, lengthProblem, TEXT_LIMITS, trim } from '../text/text';
 import type { Repeat, TaskEdits } from './fields';
+import { isList } from './pasted-list';
 import { LOCAL_LIST_ID, type Task, titleProblem } from './task';
 
 export type TaskFormValues = {
@@ -42,8 +43,10 @@ export function formValuesOf(
  * A new task has no `before`.
  */
 export function changesFrom(before: TaskFormValues | null, after: TaskFormValues): TaskChanges {
+  // A list that is pasted into a new task is no title, and is read when the form is saved.
+  const retitled = before ? after.title !== before.title : !isList(after.title);
   return {
-    ...(after.title !== before?.title && { title: cleanLine(after.title) }),
+    ...(retitled && { title: cleanLine(after.title) }),
     ...(after.notes !== before?.notes && { notes: trim(after.notes) || null }),
     ...(after.due !== before?.due && { due: after.due }),
     ...(!dequal(after.repeat, before?.repeat) && { repeat: after.repeat }),

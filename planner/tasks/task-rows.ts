@@ -44,6 +44,17 @@ export type Row =
   | { type: 'heading' | 'more'; section: Section }
   | { type: 'end' };
 
+const taskRows = new WeakMap<Section, Row[]>();
+
+/** A section's rows keep their identity, so a list does not draw them again when another section changes. */
+function taskRowsOf(of: Section): Row[] {
+  const rows =
+    taskRows.get(of) ??
+    of.tasks.slice(0, ROW_CAP).map((task): Row => ({ type: 'task', task, section: of }));
+  taskRows.set(of, rows);
+  return rows;
+}
+
 export function rowsOf(sections: readonly Section[], unfolded: readonly string[] = []): Row[] {
   const rows: Row[] = [];
   let room = ROW_CAP;
@@ -53,8 +64,8 @@ export function rowsOf(sections: readonly Section[], unfolded: readonly string[]
     const limit = foldsTo === undefined ? room : unfolded.includes(key) ? ROW_CAP : foldsTo;
     if (tasks.length === 0 || (foldsTo === undefined && limit <= 0)) continue;
     if (title) rows.push({ type: 'heading', section: each });
-    const shown = tasks.slice(0, limit);
-    for (const task of shown) rows.push({ type: 'task', task, section: each });
+    const shown = taskRowsOf(each).slice(0, limit);
+    rows.push(...shown);
     room -= shown.length;
     if (foldsTo && limit === foldsTo && tasks.length > limit)
       rows.push({ type: 'more', section: each });

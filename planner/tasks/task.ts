@@ -22,19 +22,6 @@ export type TaskList = {
   enabled: boolean;
 };
 
-export const MY_LIST: TaskList = {
-  id: LOCAL_LIST_ID,
-  source: 'local',
-  externalId: null,
-  name: 'My list',
-  enabled: true,
-};
-
-/** A list's name with its source, since Apple and Google may both have one called "Work". */
-export function listLabel({ name, source }: TaskList): string {
-  return source === 'local' ? name : `${name} · ${SOURCE_NAMES[source]}`;
-}
-
 /** A task as screens see it. `hidden` means that its list is switched off. */
 export type Task = TaskValues & {
   id: string;
@@ -78,12 +65,6 @@ export function quoted(task: { title: string }): string {
   return RIGHT_TO_LEFT.test(title) ? `\u200E“\u2068${title}\u2069”` : `“${title}”`;
 }
 
-export function listNameProblem(name: string): string | null {
-  return isBlank(name)
-    ? 'Give the list a name.'
-    : lengthProblem('The name', name, TEXT_LIMITS.listName);
-}
-
 export function titleProblem(title: string): string | null {
   return isBlank(title)
     ? 'Give the task a title.'
@@ -112,11 +93,6 @@ export function withChanges(
     );
   }
   return next.concat(entering.reverse());
-}
-
-export function localListNamed(lists: readonly TaskList[], typed: string): TaskList | undefined {
-  const name = cleanLine(typed).toLowerCase();
-  return lists.find((list) => list.source === 'local' && list.name.toLowerCase() === name);
 }
 
 /** A repeat's occurrences all go by the id of the first. */

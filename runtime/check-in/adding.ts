@@ -9,10 +9,10 @@ import {
   withoutText,
 } from '@/planner/check-in/additions';
 import { applyAction, type Draft, SLOTS_FULL } from '@/planner/check-in/check-in';
+import { MY_LIST } from '@/planner/tasks/lists';
 import { isList, tasksProblem, typedTasks } from '@/planner/tasks/pasted-list';
-import { MY_LIST } from '@/planner/tasks/task';
 import { cleanLine } from '@/planner/text/text';
-import { storeAddition } from '@/storage/entries';
+import { storeAddition } from '@/storage/additions';
 
 import type { SessionParts } from './parts';
 

@@ -1,8 +1,8 @@
 import { describeChange } from '@/planner/tasks/change-report';
 import { returnDay } from '@/planner/tasks/putting-off';
-import { readListedTasks } from '@/storage/tasks';
 import { newDevice } from '@/test/backups';
 import { disk } from '@/test/disk';
+import { readListedTasks } from '@/test/listed-tasks';
 import { FINISHED_DAY, SIX, TODAY } from '@/test/seed';
 
 import * as day from './day';
@@ -86,6 +86,13 @@ test.each([
   expect(disk.query("SELECT changedFields FROM tasks WHERE pendingSync <> 'none'")).toEqual(
     due === dueAfter ? [] : [{ changedFields: '["due"]' }],
   );
+});
+
+test('a due date that was put off, and is then set back, ends the wait', async () => {
+  const { run, open } = await planner({ due: TODAY });
+  await run(tasks.putOff(['It'], '2027-03-17'));
+  await run(tasks.edit('It', { due: TODAY }));
+  expect((await open()).map(returnDay)).toEqual([TODAY]);
 });
 
 test('a deadline that is set later ends the wait, and so does a slot', async () => {

@@ -1,5 +1,6 @@
 import { Refusal } from '@/planner/refusal';
-import { listNameProblem, localListNamed, quoted, type TaskList } from '@/planner/tasks/task';
+import { listNameProblem, localListNamed } from '@/planner/tasks/lists';
+import { quoted, type TaskList } from '@/planner/tasks/task';
 import { cleanLine } from '@/planner/text/text';
 import type { Reader } from '@/storage/database';
 import { readLists } from '@/storage/lists';

@@ -49,7 +49,7 @@ export function createCommandRunner(
     };
   }
 
-  /** Frees the slots of picks that are now closed or put off, and returns those tasks' ids. */
+  /** Frees the slots of picks that can no longer be picked or are put off, and returns those tasks' ids. */
   function freeSlots(
     picks: readonly PickedTask[],
     tasks: readonly Task[],

@@ -5,6 +5,8 @@ import { batchOf, idsOf } from '@/planner/check-in/additions';
 import { type DayMoment, plannerDay } from '@/planner/day/day';
 import { Refusal } from '@/planner/refusal';
 import { INITIAL_VALUES, type TaskEdits, type TaskValues } from '@/planner/tasks/fields';
+import { parseList } from '@/planner/tasks/list-parser';
+import { isList, listProblem } from '@/planner/tasks/pasted-list';
 import {
   puttingOff,
   returnDay,
@@ -22,8 +24,9 @@ import {
   type StoredTask,
 } from '@/planner/tasks/task-edits';
 import { changesProblem, type TaskChanges } from '@/planner/tasks/task-form';
+import { joinLines } from '@/planner/text/text';
+import { storeAddition } from '@/storage/additions';
 import type { Reader } from '@/storage/database';
-import { storeAddition } from '@/storage/entries';
 import { readLists } from '@/storage/lists';
 import { changeTask, changeTasks, saveTasks } from '@/storage/tasks';
 
@@ -77,6 +80,38 @@ export function addAll(addition: Addition): Command {
     async run(writer, { now }) {
       await storeAddition(writer, addition, now);
       return { inverse: unmake(idsOf(batchOf(addition))) };
+    },
+  };
+}
+
+/** The form's Save for a new task. A list pasted as its title gives a task for each line, each with the form's other fields. */
+export function createFrom(typedTitle: string, changes: TaskChanges, id: string): Command {
+  if (!isList(typedTitle)) return create(changes, id);
+  return {
+    rearranges: true,
+    async run(writer, moment) {
+      const { listId = LOCAL_LIST_ID, title: _title, ...rest } = changes;
+      const pasted = parseList(typedTitle);
+      check(rest);
+      const problem = listProblem(pasted);
+      if (problem) throw new Refusal(problem);
+      const list = await findList(writer, listId);
+      const shared = {
+        ...editsFor(INITIAL_VALUES, rest, list.source, moment),
+        addedAt: moment.now,
+      };
+      const tasks = pasted.tasks.map((task, index) => {
+        const notes = joinLines([task.notes ?? '', rest.notes ?? '']) || null;
+        // The form is known to be saved by a task that has its id.
+        return newTask(
+          index === 0 ? id : randomUUID(),
+          { ...shared, ...task, notes },
+          list,
+          moment.now,
+        );
+      });
+      await saveTasks(writer, tasks);
+      return { report: { kind: 'pasted', pasted }, inverse: unmake(tasks.map((task) => task.id)) };
     },
   };
 }

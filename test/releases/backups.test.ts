@@ -4,10 +4,10 @@ import { openDatabase } from '@/storage/database';
 import { readFocus, readSwappedOut } from '@/storage/focus';
 import { readHistory } from '@/storage/history';
 import { readKeptCopies } from '@/storage/kept-copies';
-import { readListedTasks } from '@/storage/tasks';
 
 import { newDevice, restore } from '../backups';
 import { disk } from '../disk';
+import { readListedTasks } from '../listed-tasks';
 import { reminder } from '../recording-reminder';
 import { LINES, TODAY } from '../seed';
 

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Platform, View } from 'react-native';
 
 import { useToastState } from './toast-state';
-import { Toaster } from './Toaster';
+import { ToastBody } from './ToastBody';
 
 export { endToast, isToastShown, showToast } from './toast-state';
 
@@ -15,7 +15,7 @@ export function ToastDock(): ReactNode {
   useEffect(() => () => useToastState.setState({ tallest: 0 }), []);
   return (
     <View {...LIVE} style={{ height, overflow: 'hidden' }}>
-      {height > 0 && <Toaster />}
+      {height > 0 && <ToastBody />}
     </View>
   );
 }
