@@ -25,7 +25,6 @@ import { Failure, Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { Cluster, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useBreakpoints } from '@/ui/theme/breakpoints';
 
 import { ConfirmDiscard } from '../layout/Confirm';
 import { ANOTHER_DAY_TITLE, AnotherDay } from '../tasks/PutOffTiles';
@@ -46,13 +45,12 @@ const TITLES = {
 type Page = keyof typeof TITLES;
 
 const GROW = { flexGrow: 1 };
-const WHOLE_LINE = { width: '100%' } as const;
 
 /** Without a task, the form makes a new one: also from the words of one that has been deleted. */
 export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task }): ReactNode {
   const commands = useCommands();
   const [task, setTask] = useState(opened);
-  const { narrow } = useBreakpoints();
+
   const orphaned = !task && form.taskId !== null;
   const before = task ? form.initial : null;
 
@@ -112,14 +110,30 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
   const storeWith = (then: Command): void => ifValid(() => store({ ...then, rearranges: true }));
   const putOff = (until: Until): void => task && storeWith(taskCommands.putOff([task.id], until));
 
+  const saveButton = (text: string): ReactNode => (
+    <Button text={text} surface="primary" disabled={overLimit} onPress={save} />
+  );
+
   return (
     <Sheet
       title={page === 'form' && form.taskId === null ? 'New task' : TITLES[page]}
       holdsText={edited}
+      action={page === 'form' && !orphaned && saveButton('Save')}
       onClose={edited ? show(page === 'form' ? 'discard' : 'form') : undefined}
     >
       {page === 'form' && (
         <>
+          {orphaned && <Notice text="This task has been deleted, but your words are still here." />}
+          {failure && failure.text !== TASK_REMOVED ? (
+            <Failure
+              text={failure.text}
+              onRetry={failure.onRetry && (() => ifValid(() => store(lastAsked.current)))}
+            />
+          ) : (
+            warning && <Failure text={warning} />
+          )}
+          {dayEnded && <Notice text="A new day has started. You can still save this task." />}
+          {orphaned && saveButton('Save as a new task')}
           <TaskFields task={task} before={before} control={control} onSubmit={save} />
           {task && !task.done && (
             <PutOffField
@@ -130,33 +144,14 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
             />
           )}
           <Stack>
-            {orphaned && (
-              <Notice text="This task has been deleted, but your words are still here." />
-            )}
-            {failure && failure.text !== TASK_REMOVED ? (
-              <Failure
-                text={failure.text}
-                onRetry={failure.onRetry && (() => ifValid(() => store(lastAsked.current)))}
-              />
-            ) : (
-              warning && <Failure text={warning} />
-            )}
-            {dayEnded && <Notice text="A new day has started. You can still save this task." />}
             <Cluster>
-              <Button
-                text={orphaned ? 'Save as a new task' : 'Save'}
-                surface="primary"
-                disabled={overLimit}
-                onPress={save}
-                style={narrow ? WHOLE_LINE : GROW}
-              />
               {task && hasSlots && (
                 <Button
                   text="Move to Focus 4"
                   icon="target"
                   disabled={Boolean(cannotMove)}
                   onPress={() => ifValid(show('slots'))}
-                  style={narrow && GROW}
+                  style={GROW}
                 />
               )}
               {task && (
@@ -165,7 +160,7 @@ export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task 
                   icon="trash"
                   surface="danger"
                   onPress={show('delete')}
-                  style={narrow && GROW}
+                  style={GROW}
                 />
               )}
             </Cluster>

@@ -9,13 +9,12 @@ import { taskWords } from '@/planner/tasks/wording';
 import { TextButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
-import { scaled } from '@/ui/theme/type-size';
 
 import type { RowLook } from '../tasks/row-look';
 import { useRowStyles } from '../tasks/row-styles';
 import type { TaskRowProps } from '../tasks/TaskRows';
 import { TaskText } from '../tasks/TaskText';
-import { PickMark } from './PickMark';
+import { MARK_SIZE, PickMark } from './PickMark';
 import type { RowFocus } from './row-focus';
 
 export type PickerControls = RowFocus & {
@@ -119,7 +118,7 @@ export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
           aria-label={`${CLOSED[closed].name}: ${words.title}`}
           style={styles.main}
         >
-          <Icon name={CLOSED[closed].icon} size={scaled(26)} tone="quiet" weight={1.2} />
+          <Icon name={CLOSED[closed].icon} size={MARK_SIZE} tone="quiet" weight={1.2} />
           {text}
         </View>
       ) : (

@@ -162,7 +162,7 @@ const LOW_GUTTER = 10;
 const useStyles = themedStyles((colors) => ({
   column: { ...COLUMN, maxWidth: scaled(COLUMN.maxWidth), flex: 1 },
   columns: { ...COLUMN, maxWidth: 1120, flex: 1, flexDirection: 'row' },
-  main: { flex: 2 },
+  main: { flex: 2.3 },
   picker: { flex: 1, gap: 12 },
   gutter: { paddingHorizontal: GUTTER },
   lowGutter: { paddingHorizontal: LOW_GUTTER },

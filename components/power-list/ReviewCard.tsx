@@ -13,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL, RADIUS, ROW } from '@/ui/theme/shapes';
 import { themedStyles } from '@/ui/theme/ThemeProvider';
+import { scaled } from '@/ui/theme/type-size';
 import { Tile, Tiles } from '@/ui/Tile';
 
 import { PutOffTiles } from '../tasks/PutOffTiles';
@@ -57,7 +58,7 @@ export function ReviewCard({
         <Text
           kind="label"
           tone="accent"
-          style={FILL}
+          style={styles.place}
         >{`${title} · ${formatCount(place)}\u00A0of\u00A0${formatCount(total)}`}</Text>
         <TextButton
           text="Put all off"
@@ -98,7 +99,8 @@ export function ReviewActions({ review }: { review: Review }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { ...ROW, gap: 8 },
+  bar: { ...ROW, flexWrap: 'wrap' },
+  place: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(150) },
   stage: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 8 },
   card: {
     gap: 8,

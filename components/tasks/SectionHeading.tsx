@@ -8,6 +8,7 @@ import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/Icon/paths';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { useBreakpoints } from '@/ui/theme/breakpoints';
 import { FILL, RADIUS, ROW, TARGET } from '@/ui/theme/shapes';
 import { scaled } from '@/ui/theme/type-size';
 
@@ -34,6 +35,7 @@ export const SectionHeading = memo(function SectionHeading({
   unfolded,
   onFold,
 }: Props): ReactNode {
+  const { tight } = useBreakpoints();
   const { title, tasks, foldsTo, source } = section;
   if (source) {
     return (
@@ -46,7 +48,11 @@ export const SectionHeading = memo(function SectionHeading({
     );
   }
   const text = (
-    <Text kind="label" tone="accent" style={styles.title}>
+    <Text
+      kind={tight ? 'captionStrong' : 'label'}
+      tone="accent"
+      style={[styles.title, tight && actions && styles.wholeLine]}
+    >
       {tasks.length > (foldsTo ?? Infinity) ? `${title} · ${formatCount(tasks.length)}` : title}
     </Text>
   );
@@ -83,6 +89,7 @@ export const SectionHeading = memo(function SectionHeading({
 const styles = StyleSheet.create({
   list: { ...ROW, gap: 6, paddingTop: 16, paddingBottom: 4, paddingHorizontal: 12 },
   heading: { ...ROW, flexWrap: 'wrap', alignContent: 'center', minHeight: TARGET, paddingLeft: 12 },
+  wholeLine: { flexBasis: '100%' },
   folding: { paddingRight: 13, borderRadius: RADIUS.card },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(85) },
 });

@@ -45,6 +45,7 @@ export function TaskText({ task, words, look, remark, struck, badge }: Props): R
   const styles = useRowStyles();
   const { oneLine, packed } = look;
   const facts = [...words.dates, remark].filter(Boolean).join(' · ');
+  const named = badge && !(look.tight && facts !== '');
   const noted = task.notes !== null;
   const hasAside = noted || words.parent !== null;
   const hasDetails = !oneLine && (badge || facts !== '');
@@ -61,20 +62,22 @@ export function TaskText({ task, words, look, remark, struck, badge }: Props): R
   );
   const dates = facts !== '' && (
     <Text kind="caption" tone="quiet" style={oneLine ? styles.factsBeside : styles.facts}>
-      {badge && !oneLine ? `· ${facts}` : facts}
+      {named && !oneLine ? `· ${facts}` : facts}
     </Text>
   );
   const source = badge && (
     <>
       <Icon name={SOURCE_ICONS[task.source]} size={BADGE_SIZE} tone="quiet" />
-      <Text
-        kind="caption"
-        tone="quiet"
-        numberOfLines={1}
-        style={oneLine ? styles.listBeside : styles.list}
-      >
-        <Marked text={task.listName} />
-      </Text>
+      {named && (
+        <Text
+          kind="caption"
+          tone="quiet"
+          numberOfLines={1}
+          style={oneLine ? [styles.listBeside, look.ample && styles.listColumn] : styles.list}
+        >
+          <Marked text={task.listName} />
+        </Text>
+      )}
     </>
   );
   return (
@@ -93,7 +96,7 @@ export function TaskText({ task, words, look, remark, struck, badge }: Props): R
           {hasAside && <Aside task={task} parent={words.parent} />}
         </View>
       )}
-      {noted && NOTE_MARK}
+      {noted && !look.tight && NOTE_MARK}
       {oneLine && dates}
       {oneLine && source}
     </>

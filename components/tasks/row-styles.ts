@@ -30,8 +30,8 @@ export const useRowStyles = themedStyles((colors) => ({
   // A long list name gives way, and a date never does.
   list: { flexShrink: 1000 },
   facts: { flexShrink: 1 },
-  // One width for all, so that the badges make a column.
-  listBeside: { width: scaled(72), marginLeft: -5 },
+  listBeside: { maxWidth: scaled(72), marginLeft: -5 },
+  listColumn: { width: scaled(72) },
   factsBeside: { maxWidth: '45%', textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
 }));

@@ -21,6 +21,8 @@ type Props = {
   tall?: boolean;
   /** For a sheet with something to drag in it, which only its title swipes away. */
   holdsDrag?: boolean;
+  /** Stands beside Close, where a long sheet or a keyboard does not hide it. */
+  action?: ReactNode;
   children: ReactNode;
 };
 
@@ -30,6 +32,7 @@ export function Sheet({
   holdsText,
   holdsDrag,
   tall = false,
+  action,
   children,
 }: Props): ReactNode {
   const { close, askBeforeClosing } = useSheets();
@@ -52,6 +55,7 @@ export function Sheet({
           >
             {title}
           </Text>
+          {action}
           <IconButton icon="close" label="Close" surface="filled" onPress={onClose ?? close} />
         </View>
         {children}

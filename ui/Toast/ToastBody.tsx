@@ -4,12 +4,14 @@ import { View } from 'react-native';
 import { announceAlert } from '../announce';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import { useBreakpoints } from '../theme/breakpoints';
 import { RADIUS, ROW, SHEET_WIDTH } from '../theme/shapes';
 import { themedStyles } from '../theme/ThemeProvider';
 import { makeRoom, useToastState, USUAL_HEIGHT } from './toast-state';
 
 export function ToastBody(): ReactNode {
   const styles = useStyles();
+  const { tight, short } = useBreakpoints();
   const toast = useToastState((state) => state.toast);
   useEffect(() => void (toast && announceAlert(toast.text)), [toast]);
   if (!toast) return null;
@@ -21,7 +23,11 @@ export function ToastBody(): ReactNode {
       style={styles.place}
     >
       <View style={styles.box}>
-        <Text numberOfLines={4} style={styles.text}>
+        <Text
+          kind={tight || short ? 'caption' : 'body'}
+          numberOfLines={tight ? 3 : 4}
+          style={styles.text}
+        >
           {text}
         </Text>
         {action && <Button text={action.label} surface="primary" onPress={action.onPress} />}
