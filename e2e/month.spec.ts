@@ -50,6 +50,7 @@ test('in a month with 150 tasks, five chores and a holiday, nothing is typed twi
     for (const chore of day === 0 ? CHORES : []) {
       await app.field('Add task').fill(chore);
       await app.row('Repeat').click();
+      await expect(app.text(`Added “${chore.split(' every')[0]}”`)).toBeVisible();
     }
     await expect(app.row('Pick these').first()).toBeVisible();
     const headings = await page.evaluate(headingsInView);
@@ -68,7 +69,7 @@ test('in a month with 150 tasks, five chores and a holiday, nothing is typed twi
     for (const slot of [0, 1, 2, 3]) {
       const ring = page.getByRole('checkbox').nth(slot);
       chosen.push(await ring.getAttribute('aria-label'));
-      if (random() < 0.65) await ring.press('Space');
+      if (random() < 0.65) await ring.click();
     }
     // In the evening, one task is put first thing tomorrow, and now and then a new one comes up.
     await page

@@ -37,7 +37,11 @@ beforeEach(() => {
 });
 
 test.each([
-  ['a new task', NEW, () => tasks.create(changesFrom(null, NEW.values), NEW.id)],
+  [
+    'a new task',
+    NEW,
+    () => tasks.createFrom(NEW.values.title, changesFrom(null, NEW.values), NEW.id),
+  ],
   ['an edit', EDIT, () => tasks.edit(EDIT.taskId, changesFrom(EDIT.initial, EDIT.values))],
   ['corrected lines', CORRECTION, () => day.correct(TODAY, CORRECTION.values)],
 ])('%s: the form returns after a kill before Save, and not after it', async (_, form, save) => {

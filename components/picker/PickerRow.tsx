@@ -99,10 +99,13 @@ export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
   // A row that has closed keeps its details, or its height would change.
   const words = taskWords(closed ? { ...props.laidOut, title: task.title } : task, look, remark);
   const { openOptions } = controls;
+  // Beside "Since Monday", only a deadline that is still to come adds anything.
+  const shown =
+    remark && (task.repeat || (task.due ?? '') < look.today) ? { ...words, dates: [] } : words;
   const text = (
     <TaskText
       task={task}
-      words={words}
+      words={shown}
       look={look}
       remark={remark}
       struck={closed !== null}

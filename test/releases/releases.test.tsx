@@ -1,4 +1,4 @@
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
@@ -9,6 +9,7 @@ import { readIntegrations } from '@/storage/integrations';
 import { app, connectGoogle, wait } from '../app';
 import { disk } from '../disk';
 import { eventKit } from '../event-kit';
+import { files } from '../files';
 
 // Each folder here is what a release left on a device. None may ever be edited or made again.
 function restore(format) {
@@ -140,4 +141,36 @@ test('format 2 opens whole: the form, the draft, history, settings and all that 
   expect(disk.query("SELECT source FROM tasks WHERE title = 'Descale the kettle'")).toEqual([
     { source: 'apple' },
   ]);
+});
+
+async function expectFormat3Morning() {
+  expect(app.button('Slot 1: Send the invoice. Clear')).toBeVisible();
+  await app.press(app.row('Later'));
+  for (const name of [
+    'Water the ferns, Local, Every day',
+    'Post the letter, Local, Errands',
+    '東京 tickets 🚄, Local, Someday',
+    /^File the report, .*Due Mar 29, Back Tuesday$/,
+  ]) {
+    expect(screen.getByRole('checkbox', { name })).toBeVisible();
+  }
+}
+
+test('format 3 opens whole: lists, repeats, what is put off or new, and a half-typed task', async () => {
+  restore(3);
+  await app.open();
+  await expectFormat3Morning();
+  expect(app.text('New since yesterday')).toBeVisible();
+  for (const name of ['Pick these: Unfinished last time', 'Pick these: For today', 'Finish'])
+    await app.press(name);
+  expect(app.field('Add task')).toHaveDisplayValue('Buy st');
+});
+
+test('a backup from release 1.2 restores whole', async () => {
+  await app.open();
+  files.toPick = readFileSync(`${__dirname}/3/backup.json`, 'utf8');
+  await app.press('Restore a backup');
+  await app.press('Restore');
+  await app.killAndReopen();
+  await expectFormat3Morning();
 });
