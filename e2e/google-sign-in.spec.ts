@@ -4,6 +4,7 @@ import { FOUR } from '@/test/seed';
 
 import { expect, plannerOn, test } from './fixtures';
 import { routeGoogle } from './google';
+import { killBrowser } from './kill';
 
 const SECRETS = /the-secret|token-\d/;
 
@@ -38,11 +39,7 @@ test('a sign-in outlives a killed browser', async ({ launchOptions, baseURL }, t
   }
   const first = await launch();
   await first.app.signIn();
-  const session = await first.context.browser().newBrowserCDPSession();
-  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-  const closed = first.context.waitForEvent('close');
-  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
-  await closed;
+  await killBrowser(first.context);
 
   google.accessTokens.clear();
   google.account.addList('Made since');

@@ -4,6 +4,7 @@ import { BROWSER } from '@/playwright.config';
 import { FOUR, LINES, SIX, TODAY } from '@/test/seed';
 
 import { expect, plannerOn, test } from './fixtures';
+import { killBrowser } from './kill';
 import { runSql } from './stored-data';
 
 test('a real SIGKILL keeps the step, the words and the picks', async ({}, testInfo) => {
@@ -26,12 +27,7 @@ test('a real SIGKILL keeps the step, the words and the picks', async ({}, testIn
   await first.app.field('Add task').pressSequentially('Half a thou');
   // A write takes a moment to reach the disk. localStorage would take several seconds.
   await first.page.waitForTimeout(1000);
-  const browser = await first.context.browser().newBrowserCDPSession();
-  const { processInfo } = await browser.send('SystemInfo.getProcessInfo');
-  const closed = first.context.waitForEvent('close');
-  // Playwright makes the browser the leader of its own process group.
-  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
-  await closed;
+  await killBrowser(first.context);
 
   const { app, context } = await launch();
   await expect(app.checkbox(FOUR[2])).toBeChecked();

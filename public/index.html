@@ -44,7 +44,8 @@
         outline: 2px solid var(--accent);
         outline-offset: -2px;
       }
-      /* A field's box shows its focus, and a heading takes it only for screen readers. */
+      /* A field's box shows its focus, and a heading or a sheet takes it only for screen readers. */
+      [role='dialog'] div:not([tabindex]):focus-visible,
       [aria-invalid]:focus-visible,
       [tabindex='-1']:focus-visible {
         outline: none;

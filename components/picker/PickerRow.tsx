@@ -108,7 +108,8 @@ export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
       words={shown}
       look={look}
       remark={remark}
-      struck={closed !== null}
+      struck={closed === 'done' || closed === 'gone'}
+      waiting={closed === 'putOff'}
       badge
     />
   );

@@ -38,6 +38,7 @@ function useRanking({ listId, revision }: Props): Arrange | undefined {
   const { state } = useRuntime().session;
   return useMemo(() => {
     if (!lists || last === undefined) return undefined;
+    // `justAdded` is read late and `revision` stands for it, since an idea's task must not move the rows.
     const ranking = { ...dates, dayStart, last, listId, revision };
     return (tasks: readonly Task[]) =>
       rankTasks(tasks, lists, { ...ranking, justAdded: state.getState().justAdded });

@@ -89,7 +89,7 @@ export function FocusStep({ typing, shown, reviewed, onReview }: Props): ReactNo
       <View style={styles.main}>
         <View style={[styles.picker, gutter]}>
           {shown && <DayNote />}
-          {!headingInBar && (
+          {!headingInBar && (columns || !review) && (
             <Question title={FOCUS_HEADING} compact={!columns} takesFocus={shown && !typing} />
           )}
           {review ? (

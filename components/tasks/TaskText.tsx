@@ -36,12 +36,14 @@ type Props = {
   /** Stands with the dates. */
   remark?: string;
   struck?: boolean;
+  /** Out of the way, though not finished. */
+  waiting?: boolean;
   /** Names the source and the list, which a heading may have done already. */
   badge: boolean;
 };
 
 /** A row's title, and its details beside it or under it. */
-export function TaskText({ task, words, look, remark, struck, badge }: Props): ReactNode {
+export function TaskText({ task, words, look, remark, struck, waiting, badge }: Props): ReactNode {
   const styles = useRowStyles();
   const { oneLine, packed } = look;
   const facts = [...words.dates, remark].filter(Boolean).join(' · ');
@@ -53,7 +55,7 @@ export function TaskText({ task, words, look, remark, struck, badge }: Props): R
   const column = [styles.text, !packed && styles.airy];
   const title = (
     <Text
-      tone={struck ? 'quiet' : 'text'}
+      tone={struck || waiting ? 'quiet' : 'text'}
       numberOfLines={packed ? 2 : 3}
       style={[alone && column, struck && styles.struck]}
     >

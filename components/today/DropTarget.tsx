@@ -7,7 +7,7 @@ import { themedStyles } from '@/ui/theme/ThemeProvider';
 
 import { HoveredSlotContext, useDrag } from './drag';
 
-type Props = { slot: Slot; accepts: boolean; look?: 'empty' | 'done'; children: ReactNode };
+type Props = { slot: Slot; accepts: boolean; look?: 'empty' | 'settled'; children: ReactNode };
 
 /** A slot's card, which lights up under a dragged task. */
 export function DropTarget({ slot, accepts, look, children }: Props): ReactNode {
@@ -33,6 +33,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   empty: { borderStyle: 'dashed', borderColor: colors.borderStrong, backgroundColor: colors.page },
-  done: { backgroundColor: colors.page },
+  settled: { backgroundColor: colors.page },
   hovered: { borderColor: colors.accent, backgroundColor: colors.fillHover },
 }));

@@ -29,7 +29,7 @@ function ArrangeCards({ date }: { date: PlannerDay }): ReactNode {
   );
 }
 
-const ALL_DONE = 'All four are done. The rest of the day is yours.';
+const ALL_DONE = 'All four are done.\nThe rest of the day is yours.';
 
 function AllDone(): ReactNode {
   useEffect(() => announceAlert(ALL_DONE), []);

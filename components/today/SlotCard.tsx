@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { dayCommands, useCommands, useShownDone } from '@/context/commands';
 import { useDateContext } from '@/context/session';
 import { cardTitle, type FocusCard, isTicked } from '@/planner/check-in/focus';
+import { isPutOff } from '@/planner/tasks/putting-off';
 import { taskWords } from '@/planner/tasks/wording';
 import { cleanLine } from '@/planner/text/text';
 import { Button, IconButton } from '@/ui/Button';
@@ -50,7 +51,11 @@ export const SlotCard = memo(function SlotCard({ card, broad, acceptsDrops }: Pr
   const facts = [...words.dates, words.parent].filter(Boolean).join(' · ');
   const note = task.notes && cleanLine(task.notes.slice(0, NOTE_START));
   return (
-    <DropTarget slot={slot} accepts={acceptsDrops} look={done ? 'done' : undefined}>
+    <DropTarget
+      slot={slot}
+      accepts={acceptsDrops}
+      look={done || isPutOff(task, date) ? 'settled' : undefined}
+    >
       <View style={[styles.card, broad && styles.broad]}>
         <Tappable
           role="checkbox"

@@ -48,7 +48,7 @@ export type DragTracker = Drag & {
   cancel(): void;
 };
 
-type Journey = {
+type ActiveDrag = {
   task: Task;
   from: Point;
   at: Point;
@@ -62,7 +62,7 @@ type Journey = {
   approached: Set<Slot>;
 };
 
-function slotUnder({ from, at, area, boxes, approached }: Journey): Slot | null {
+function slotUnder({ from, at, area, boxes, approached }: ActiveDrag): Slot | null {
   if (!area || !contains(area, at) || distance(from, at) < LEAST_TRAVEL) return null;
   return [...boxes].find(([slot, box]) => approached.has(slot) && contains(box, at))?.[0] ?? null;
 }
@@ -72,22 +72,22 @@ export function createDragTracker(listeners: Listeners): DragTracker {
   const slotViews = new Map<Measurable, Slot>();
   let areaView: Measurable | null = null;
   let onMove: Follower | undefined;
-  let journey: Journey | null = null;
+  let active: ActiveDrag | null = null;
   let swallowsClick = false;
 
   function show(): void {
-    if (!journey?.area) return;
-    onMove?.(journey.at.absoluteX - journey.area.x, journey.at.absoluteY - journey.area.y);
-    listeners.onHover(slotUnder(journey));
+    if (!active?.area) return;
+    onMove?.(active.at.absoluteX - active.area.x, active.at.absoluteY - active.area.y);
+    listeners.onHover(slotUnder(active));
   }
 
   function move(at: Point): void {
-    if (!journey) return;
-    const { from, boxes, approached } = journey;
-    journey.at = at;
-    if (distance(journey.restingAt, at) > REST.reach) {
-      journey.restingAt = at;
-      journey.restingSince = performance.now();
+    if (!active) return;
+    const { from, boxes, approached } = active;
+    active.at = at;
+    if (distance(active.restingAt, at) > REST.reach) {
+      active.restingAt = at;
+      active.restingSince = performance.now();
     }
     // Measured afresh, since the slots may only appear once the drag has begun.
     for (const [view, slot] of slotViews) {
@@ -101,7 +101,7 @@ export function createDragTracker(listeners: Listeners): DragTracker {
   }
 
   function cancel(): void {
-    journey = null;
+    active = null;
     listeners.onLifted(null);
     listeners.onHover(null);
   }
@@ -122,11 +122,11 @@ export function createDragTracker(listeners: Listeners): DragTracker {
     start(task, at, mayBeFlick) {
       const resting = { restingAt: at, restingSince: performance.now() };
       const slots = { boxes: new Map<Slot, Box>(), approached: new Set<Slot>() };
-      const begun: Journey = { task, from: at, at, mayBeFlick, ...resting, ...slots };
-      journey = begun;
+      const begun: ActiveDrag = { task, from: at, at, mayBeFlick, ...resting, ...slots };
+      active = begun;
       swallowsClick = true;
       measure(areaView, (area) => {
-        if (journey !== begun) return;
+        if (active !== begun) return;
         begun.area = area;
         const farEdge = at.absoluteY < area.y + area.height / 2 ? 'bottom' : 'top';
         listeners.onLifted({ task, farEdge });
@@ -134,14 +134,14 @@ export function createDragTracker(listeners: Listeners): DragTracker {
       });
     },
     end(at) {
-      if (journey && at) {
+      if (active && at) {
         move(at);
-        const slot = slotUnder(journey);
-        const rested = performance.now() - journey.restingSince >= REST.milliseconds;
-        if (slot && (rested || !journey.mayBeFlick)) listeners.onDrop(journey.task, slot);
+        const slot = slotUnder(active);
+        const rested = performance.now() - active.restingSince >= REST.milliseconds;
+        if (slot && (rested || !active.mayBeFlick)) listeners.onDrop(active.task, slot);
       }
       cancel();
-      setTimeout(() => (swallowsClick = journey !== null), CLICK_AFTER_DRAG);
+      setTimeout(() => (swallowsClick = active !== null), CLICK_AFTER_DRAG);
     },
   };
 }

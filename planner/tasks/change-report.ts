@@ -12,10 +12,11 @@ type Titled = { title: string };
 /** What a change did, for its toast. */
 export type ChangeReport =
   | {
-      kind: 'edited' | 'reopened' | 'deleted' | 'broughtBack' | 'picked' | 'left' | 'discarded';
+      kind: 'edited' | 'reopened' | 'broughtBack' | 'picked' | 'left' | 'discarded';
       task: Titled;
     }
   | { kind: 'added'; task: Titled; list: string; due?: CalendarDate | null }
+  | { kind: 'deleted'; task: TaskValues }
   | { kind: 'pasted'; pasted: PastedList }
   | { kind: 'done'; task: Titled; next?: CalendarDate | null }
   // `early` of the `count` tasks come back sooner than `until`, on their due dates.
@@ -51,7 +52,7 @@ export function describeChange(report: ChangeReport, context: DateContext): stri
     case 'reopened':
       return `${quoted(report.task)} is open again.`;
     case 'deleted':
-      return `Deleted ${quoted(report.task)}.`;
+      return `Deleted ${quoted(report.task)}.${report.task.repeat && !report.task.done ? ' It will not repeat.' : ''}`;
     case 'putOff':
       return describePuttingOff(report, context);
     case 'broughtBack':

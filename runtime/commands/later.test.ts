@@ -142,7 +142,8 @@ test('unticking takes the next one back unless it has been changed, and deleting
     { id: 'It', repeat: null },
   ]);
 
-  await run(tasks.remove([next.id]));
+  const { report } = await run(tasks.remove([next.id]));
+  expect(describeChange(report, WORDS)).toBe('Deleted “It”. It will not repeat.');
   await run(tick('It', true));
   expect(await open()).toEqual([]);
 });

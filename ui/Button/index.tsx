@@ -78,7 +78,7 @@ export function Chip({ text, icon, small, style, ...rest }: ChipProps): ReactNod
     <Tappable
       {...rest}
       surface={rest.disabled ? 'plain' : (rest.surface ?? 'filled')}
-      style={[styles.chip, style]}
+      style={[styles.chip, rest.surface === 'selected' && styles.chosen, style]}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
       <Text kind={small ? 'caption' : 'body'} tone={tone} numberOfLines={1} style={styles.text}>
@@ -111,7 +111,10 @@ const useStyles = themedStyles((colors) => ({
     gap: 8,
     minHeight: TARGET,
     maxWidth: '100%',
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     borderRadius: RADIUS.chip,
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
+  chosen: { borderColor: colors.accent },
 }));
