@@ -15,7 +15,7 @@ export const BROWSER = {
   timezoneId: 'UTC',
   // It would answer the requests that tests route, and spoil a cold start.
   serviceWorkers: 'block',
-  launchOptions: { executablePath: process.env.CHROMIUM_PATH },
+  launchOptions: { executablePath: process.env.HEADLESS_PATH ?? process.env.CHROMIUM_PATH },
 };
 
 const server = (folder, port) => ({ command: `node e2e/serve.mjs ${folder} ${port}`, port });

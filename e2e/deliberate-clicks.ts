@@ -43,7 +43,7 @@ export function makeClicksDeliberate(page) {
     const act = locators[method];
     locators[method] = async function (options) {
       if (await this.evaluate(watchClicks)) {
-        await this.scrollIntoViewIfNeeded();
+        await this.evaluate((element) => element.scrollIntoViewIfNeeded());
         // Twice, since the wait only starts once the last click's result is drawn.
         for (let round = 0; round < 2; round++) {
           const wait = await this.evaluate(timeToWait, options?.position);

@@ -15,7 +15,13 @@ async function withProfile(testInfo, preferences, work) {
   mkdirSync(join(profile, 'Default'), { recursive: true });
   writeFileSync(join(profile, 'Default/Preferences'), JSON.stringify(preferences));
   const { launchOptions, ...options } = BROWSER;
-  const context = await chromium.launchPersistentContext(profile, { ...launchOptions, ...options });
+  const context = await chromium.launchPersistentContext(profile, {
+    ...launchOptions,
+    ...options,
+    // Only the whole browser reads its settings.
+    channel: 'chromium',
+    executablePath: process.env.CHROMIUM_PATH,
+  });
   const page = await context.newPage();
   const devtools = await context.newCDPSession(page);
   const setQuota = (quotaSize) =>

@@ -174,6 +174,17 @@ test.describe('arranging the four', () => {
 
   /** The first grip's place, and the distance to the third. */
   async function measure(page) {
+    // sortables ignores a press until it has measured its items and placed them itself.
+    await expect
+      .poll(() =>
+        grip(page, A).evaluate((element) => {
+          let item = element;
+          while (item.parentElement.querySelectorAll('[aria-label^="Move "]').length === 1)
+            item = item.parentElement;
+          return getComputedStyle(item).position;
+        }),
+      )
+      .toBe('absolute');
     const from = await middleOf(grip(page, A));
     return [from, (await middleOf(grip(page, C))).y - from.y];
   }
