@@ -114,6 +114,7 @@ export function FocusStep({ typing, shown, reviewed, onReview }: Props): ReactNo
       {columns || sideways ? (
         <View style={[styles.side, sideways && styles.lowSide]}>
           <ScrollView
+            style={columns && styles.sideScroll}
             contentContainerStyle={columns && styles.sideContent}
             keyboardShouldPersistTaps="handled"
           >
@@ -169,6 +170,8 @@ const useStyles = themedStyles((colors) => ({
   actions: { paddingBottom: 16 },
   side: { flex: 1, minWidth: scaled(230), gap: 8, paddingRight: GUTTER, paddingBottom: 16 },
   lowSide: { gap: 4, paddingRight: LOW_GUTTER, paddingBottom: 6 },
+  // Wider than the column, since Arrange overhangs it and would be clipped.
+  sideScroll: { marginHorizontal: -10 },
   sideContent: { gap: 28, paddingTop: 26, paddingHorizontal: 10 },
   foot: { gap: 8, paddingTop: 8, paddingBottom: 16, borderTopWidth: 1, borderColor: colors.border },
   lowFoot: { gap: 4, paddingTop: 4, paddingBottom: 6 },

@@ -10,7 +10,6 @@ export const useRowStyles = themedStyles((colors) => ({
     gap: 10,
     minHeight: 48,
     paddingHorizontal: 8,
-
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: 'transparent',
