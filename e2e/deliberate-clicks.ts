@@ -12,7 +12,8 @@ function watchClicks() {
       setTimeout(() => setTimeout(() => (click.drawnAt = performance.now())));
     };
     addEventListener('click', note, true);
-    addEventListener('input', () => (clicks.last = null), true);
+    // Typing makes the next tap deliberate. Choosing a file sends the same event, and does not.
+    addEventListener('input', ({ target }) => target.type !== 'file' && (clicks.last = null), true);
   }
   return performance.now() - window.clicks.last?.drawnAt < 600;
 }
