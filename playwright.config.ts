@@ -18,6 +18,13 @@ export const BROWSER = {
   launchOptions: { executablePath: process.env.HEADLESS_PATH ?? process.env.CHROMIUM_PATH },
 };
 
+// A test's page is closed before optimised code pays for itself. These save a quarter of its work.
+const FOR_SHORT_VISITS = [
+  '--disable-gpu',
+  '--disable-software-rasterizer',
+  '--js-flags=--no-turbofan --no-maglev --liftoff-only --min-semi-space-size=32',
+];
+
 const server = (folder, port) => ({ command: `node e2e/serve.mjs ${folder} ${port}`, port });
 export const SERVER = server('dist', PORT);
 
@@ -33,7 +40,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: [['list'], ['json', { outputFile: '.cache/playwright.json' }]],
-  use: BROWSER,
+  use: { ...BROWSER, launchOptions: { ...BROWSER.launchOptions, args: FOR_SHORT_VISITS } },
   // Either build is enough to run its own projects.
   webServer: [
     ...(existsSync('dist') ? [SERVER] : []),
