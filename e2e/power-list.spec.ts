@@ -69,18 +69,17 @@ test('arrows, Space and Tab follow the rows as shown, however far down', async (
     tasks: Array.from({ length: 80 }, (_, index) => `Chore ${index}.`),
   });
   await expect(app.checkbox('Chore 0.')).toBeVisible();
-  for (let row = 0; row <= 40; row++) {
-    await page.keyboard.press('ArrowDown');
+  async function moveTo(row, keys) {
+    // The list draws its next rows a frame after it scrolls, and these keys can come sooner.
+    await expect(app.checkbox(`Chore ${row}.`)).toBeAttached();
+    for (const key of keys) await page.keyboard.press(key);
     await expect(app.checkbox(`Chore ${row}.`)).toBeFocused();
   }
+  for (let row = 0; row <= 40; row++) await moveTo(row, ['ArrowDown']);
   await page.keyboard.press('Space');
   await expect(app.checkbox('Chore 40.')).toBeChecked();
   await expect(page.locator('#announcements')).toHaveText('Slot 1: Chore 40.');
-  for (let row = 41; row <= 60; row++) {
-    await page.keyboard.press('Tab');
-    await page.keyboard.press('Tab');
-    await expect(app.checkbox(`Chore ${row}.`)).toBeFocused();
-  }
+  for (let row = 41; row <= 60; row++) await moveTo(row, ['Tab', 'Tab']);
 });
 
 test('the Return that confirms a conversion does not advance', async ({ app, page }) => {
