@@ -50,6 +50,8 @@ module.exports = defineConfig([
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TESTS,
     rules: {
+      // tsc checks the same, and this rule would be a quarter of ESLint's time.
+      'import/namespace': 'off',
       'import/no-restricted-paths': ['error', { zones }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
