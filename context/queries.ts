@@ -16,7 +16,11 @@ import type { Query } from './query-cache';
 import { useToday } from './session';
 import { currentTasks } from './tasks';
 
-const LISTS: Query<StoredList[]> = { key: 'lists', topics: ['lists'], read: readLists };
+const LISTS: Query<StoredList[]> = {
+  key: 'lists',
+  topics: ['lists', 'localLists'],
+  read: readLists,
+};
 
 const CALENDARS: Query<CalendarSource[]> = {
   key: 'calendars',

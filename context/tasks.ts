@@ -57,22 +57,24 @@ export function useTasksWithDone(wanted: boolean): Task[] | undefined {
 }
 
 /** One that is finished just now is among the current tasks, so none has to be added here. */
-function withoutReopened(finished: Task[], changed: readonly Task[]): Task[] {
-  const left = new Set(changed.filter((task) => !task.done || !isListed(task)).map(({ id }) => id));
-  const kept = finished.filter(({ id }) => !left.has(id));
-  return kept.length === finished.length ? finished : kept;
+function patchFinished(finished: Task[], changed: readonly Task[]): Task[] {
+  const byId = new Map(changed.map((task) => [task.id, task]));
+  if (!finished.some(({ id }) => byId.has(id))) return finished;
+  return finished
+    .map((task) => byId.get(task.id) ?? task)
+    .filter((task) => task.done && isListed(task));
+}
+
+export function finishedTasks(limit: number): Query<Task[]> {
+  return {
+    key: `finished tasks ${limit}`,
+    topics: ['tasks', 'lists'],
+    read: (reader) => readFinishedTasks(reader, limit),
+    patch: patchFinished,
+  };
 }
 
 /** Tasks that could be done again, latest first. */
 export function useFinishedTasks(wanted: boolean, limit = -1): Task[] | undefined {
-  return useQuery(
-    wanted
-      ? {
-          key: `finished tasks ${limit}`,
-          topics: ['tasks', 'lists'],
-          read: (reader) => readFinishedTasks(reader, limit),
-          patch: withoutReopened,
-        }
-      : null,
-  );
+  return useQuery(wanted ? finishedTasks(limit) : null);
 }

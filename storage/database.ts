@@ -6,13 +6,17 @@ import { migrate } from './migrations';
 
 export const DATABASE_FILE = 'planner.db';
 
-/** `focus` is what the user does to the live day's slots. `days` is any other change to an entry. */
-export type Topic = 'tasks' | 'lists' | 'days' | 'focus' | 'calendar' | 'integrations';
+/**
+ * `focus` is what the user does to the live day's slots. `days` is any other change to an entry.
+ * `lists` may alter any task, and `localLists` only those that the write names.
+ */
+export type Topic =
+  'tasks' | 'lists' | 'localLists' | 'days' | 'focus' | 'calendar' | 'integrations';
 
 /** What a write changed. */
 export type Change = {
   topics: Set<Topic>;
-  /** Names the tasks, unless their lists changed too. */
+  /** Names all the tasks that changed, unless `lists` did too. */
   taskIds: string[];
   /** The user has asked for rows to move, as by adding a task, so lists need not hold still. */
   rearranges: boolean;
@@ -91,6 +95,7 @@ export async function openDatabase(): Promise<Database> {
           if ((await statements.run(sql, params)) > 0) change.topics.add(topic);
         },
         changedTasks(ids) {
+          if (ids.length > 0) change.topics.add('tasks');
           change.taskIds = change.taskIds.concat(ids);
         },
       };

@@ -1,28 +1,36 @@
-import { MY_LIST } from '@/planner/tasks/lists';
 import { LOCAL_LIST_ID } from '@/planner/tasks/task';
 
 import type { Writer } from './database';
-import { saveLists } from './lists';
 import { columns, EACH } from './sql';
 
 /** All that it takes to put a deleted list back. */
 export type DeletedList = { id: string; name: string; place: number; taskIds: string[] };
 
-export function saveLocalList(writer: Writer, id: string, name: string): Promise<void> {
-  return saveLists(writer, [{ ...MY_LIST, id, name, gone: false }]);
+export async function saveLocalList(writer: Writer, id: string, name: string): Promise<void> {
+  await writer.run(
+    'localLists',
+    `INSERT INTO task_lists (id, name, source) VALUES (?, ?, 'local')
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name`,
+    [id, name],
+  );
+  // A task's row names its list.
+  writer.changedTasks(
+    await writer.items('SELECT json_quote(id) AS item FROM tasks WHERE listId = ?', [id]),
+  );
 }
 
-function moveTasks(
+async function moveTasks(
   writer: Writer,
   taskIds: readonly string[],
   from: string,
   to: string,
 ): Promise<void> {
-  return writer.run('lists', `UPDATE tasks SET listId = ? WHERE listId = ? AND id IN ${EACH}`, [
+  await writer.run('tasks', `UPDATE tasks SET listId = ? WHERE listId = ? AND id IN ${EACH}`, [
     to,
     from,
     JSON.stringify(taskIds),
   ]);
+  writer.changedTasks(taskIds);
 }
 
 /** Its tasks go to My list. */
@@ -38,7 +46,7 @@ export async function deleteLocalList(
   );
   if (!list) return undefined;
   await moveTasks(writer, list.taskIds, id, LOCAL_LIST_ID);
-  await writer.run('lists', 'DELETE FROM task_lists WHERE id = ?', [id]);
+  await writer.run('localLists', 'DELETE FROM task_lists WHERE id = ?', [id]);
   return list;
 }
 
@@ -48,7 +56,7 @@ export async function restoreLocalList(
   { id, name, place, taskIds }: DeletedList,
 ): Promise<void> {
   await writer.run(
-    'lists',
+    'localLists',
     `INSERT INTO task_lists (id, name, source, rowid)
      VALUES (?1, ?2, 'local', (SELECT ?3 WHERE ?3 NOT IN (SELECT rowid FROM task_lists)))`,
     [id, name, place],
