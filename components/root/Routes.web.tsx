@@ -1,5 +1,5 @@
-// With no headers, gestures or animation, the stack's cards would draw just this, and take a
-// fifth of a browser's launch to do it. The routes and their order are still its router's.
+// With no headers, gestures or animation, the stack's cards would draw just this, and slow a
+// browser's launch to do it. The routes and their order are still its router's.
 import {
   createNavigatorFactory,
   StackRouter,
