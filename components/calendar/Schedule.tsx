@@ -24,7 +24,7 @@ export function Schedule({ booked }: { booked?: boolean }): ReactNode {
     <TextButton
       text={folded ? `${ended.length} earlier` : 'Hide earlier'}
       onPress={() => setFolded(!folded)}
-      style={styles.fold}
+      style={Boolean(total) && styles.foldUnderTitle}
     />
   );
   return (
@@ -36,6 +36,6 @@ export function Schedule({ booked }: { booked?: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  total: { paddingVertical: 12 },
-  fold: { ...FIT, paddingHorizontal: 0 },
+  total: { paddingVertical: 12, paddingRight: 10 },
+  foldUnderTitle: { ...FIT, paddingHorizontal: 0 },
 });
