@@ -26,7 +26,7 @@ import {
 import { changesProblem, type TaskChanges } from '@/planner/tasks/task-form';
 import { joinLines } from '@/planner/text/text';
 import { storeAddition } from '@/storage/additions';
-import type { Reader } from '@/storage/database';
+import type { Reader, Writer } from '@/storage/database';
 import { readLists } from '@/storage/lists';
 import { changeTask, changeTasks, saveTasks } from '@/storage/tasks';
 
@@ -56,20 +56,53 @@ function editsFor(
     : { ...changes, repeat: null };
 }
 
+/** Saves a task for each content, all with the form's other fields. */
+async function saveNew(
+  writer: Writer,
+  moment: DayMoment,
+  { listId = LOCAL_LIST_ID, ...fields }: TaskChanges,
+  contents: readonly (Partial<TaskValues> & { id: string; title: string })[],
+): Promise<{ list: string; due: TaskEdits['due'] }> {
+  const list = await findList(writer, listId);
+  const shared = { ...editsFor(INITIAL_VALUES, fields, list.source, moment), addedAt: moment.now };
+  await saveTasks(
+    writer,
+    contents.map(({ id, ...content }) => newTask(id, { ...shared, ...content }, list, moment.now)),
+  );
+  return { list: list.name, due: shared.due ?? null };
+}
+
 export function create(changes: TaskChanges, id: string = randomUUID()): Command {
   return {
     rearranges: true,
     async run(writer, moment) {
-      const { listId = LOCAL_LIST_ID, title = '', ...rest } = changes;
-      check({ ...rest, title });
-      const list = await findList(writer, listId);
-      const edits = editsFor(INITIAL_VALUES, rest, list.source, moment);
-      const task = newTask(id, { ...edits, title, addedAt: moment.now }, list, moment.now);
-      await saveTasks(writer, [task]);
-      return {
-        report: { kind: 'added', task, list: list.name, due: task.due },
-        inverse: unmake([id]),
-      };
+      const { title = '' } = changes;
+      check({ ...changes, title });
+      const saved = await saveNew(writer, moment, changes, [{ id, title }]);
+      return { report: { kind: 'added', task: { title }, ...saved }, inverse: unmake([id]) };
+    },
+  };
+}
+
+/** The form's Save for a new task. A list pasted as its title gives a task for each line. */
+export function createFrom(typedTitle: string, changes: TaskChanges, id: string): Command {
+  if (!isList(typedTitle)) return create(changes, id);
+  return {
+    rearranges: true,
+    async run(writer, moment) {
+      const { title: _title, ...rest } = changes;
+      const pasted = parseList(typedTitle);
+      check(rest);
+      const problem = listProblem(pasted);
+      if (problem) throw new Refusal(problem);
+      const tasks = pasted.tasks.map((task, index) => ({
+        ...task,
+        // The form is known to be saved by a task that has its id.
+        id: index === 0 ? id : randomUUID(),
+        notes: joinLines([task.notes ?? '', rest.notes ?? '']) || null,
+      }));
+      await saveNew(writer, moment, rest, tasks);
+      return { report: { kind: 'pasted', pasted }, inverse: unmake(tasks.map((task) => task.id)) };
     },
   };
 }
@@ -80,38 +113,6 @@ export function addAll(addition: Addition): Command {
     async run(writer, { now }) {
       await storeAddition(writer, addition, now);
       return { inverse: unmake(idsOf(batchOf(addition))) };
-    },
-  };
-}
-
-/** The form's Save for a new task. A list pasted as its title gives a task for each line, each with the form's other fields. */
-export function createFrom(typedTitle: string, changes: TaskChanges, id: string): Command {
-  if (!isList(typedTitle)) return create(changes, id);
-  return {
-    rearranges: true,
-    async run(writer, moment) {
-      const { listId = LOCAL_LIST_ID, title: _title, ...rest } = changes;
-      const pasted = parseList(typedTitle);
-      check(rest);
-      const problem = listProblem(pasted);
-      if (problem) throw new Refusal(problem);
-      const list = await findList(writer, listId);
-      const shared = {
-        ...editsFor(INITIAL_VALUES, rest, list.source, moment),
-        addedAt: moment.now,
-      };
-      const tasks = pasted.tasks.map((task, index) => {
-        const notes = joinLines([task.notes ?? '', rest.notes ?? '']) || null;
-        // The form is known to be saved by a task that has its id.
-        return newTask(
-          index === 0 ? id : randomUUID(),
-          { ...shared, ...task, notes },
-          list,
-          moment.now,
-        );
-      });
-      await saveTasks(writer, tasks);
-      return { report: { kind: 'pasted', pasted }, inverse: unmake(tasks.map((task) => task.id)) };
     },
   };
 }
