@@ -5,7 +5,6 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@shopify/flash-list',
   '@gorhom',
-
   'standard-navigation',
   'marked',
   'p-limit',

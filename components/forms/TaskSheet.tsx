@@ -50,7 +50,6 @@ const GROW = { flexGrow: 1 };
 export function TaskSheet({ form, task: opened }: { form: TaskForm; task?: Task }): ReactNode {
   const commands = useCommands();
   const [task, setTask] = useState(opened);
-
   const orphaned = !task && form.taskId !== null;
   const before = task ? form.initial : null;
 
